@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import { id, instant, pageSize, requiredText, wholeNumber } from './fields';
+import { LIMITS } from './limits';
+import { CLOSE_REASONS, SIDES } from './scout-states';
+
+const seq = wholeNumber(0, Number.MAX_SAFE_INTEGER);
+
+export const message = z.object({
+  id,
+  conversationId: id,
+  seq: z.int(),
+  clientId: z.string().nullable(),
+  from: z.enum(SIDES),
+  /** Empty once its writer's data has been purged. */
+  text: z.string(),
+  createdAt: instant,
+});
+export type Message = z.output<typeof message>;
+
+export const messageQuery = z.object({ after: seq.optional(), before: seq.optional(), limit: pageSize });
+export type MessageQuery = z.output<typeof messageQuery>;
+
+export const messagePage = z.object({
+  items: z.array(message),
+  /** With `after`, newer messages remain; otherwise older ones do. */
+  hasMore: z.boolean(),
+  closed: z.boolean(),
+  closeReason: z.enum(CLOSE_REASONS).nullable(),
+  readSeq: z.object({ seeker: z.int(), company: z.int() }),
+});
+export type MessagePage = z.output<typeof messagePage>;
+
+export const conversationRef = z.object({ conversationId: id });
+export type ConversationRef = z.output<typeof conversationRef>;
+
+export const sendInput = conversationRef.extend({
+  text: requiredText(LIMITS.chatMessage),
+  clientId: requiredText(100).optional(),
+});
+export type SendInput = z.output<typeof sendInput>;
+
+export const readInput = conversationRef.extend({ seq: seq.optional() });
+export type ReadInput = z.output<typeof readInput>;

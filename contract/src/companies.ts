@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { newCompany } from './accounts';
+import { catalogId, emailOrEmpty, flag, httpsUrlOrEmpty, id, instant, pageQuery, text } from './fields';
+import { LIMITS } from './limits';
+
+/** Enough to draw a company on a card of something else. */
+export const companySummary = z.object({
+  id,
+  name: z.string(),
+  industry: z.string(),
+  area: z.string(),
+  /** Needs no token. */
+  logoUrl: z.string().nullable(),
+  verified: z.boolean(),
+});
+export type CompanySummary = z.output<typeof companySummary>;
+
+export const company = companySummary.extend({ description: z.string(), culture: z.string() });
+export type Company = z.output<typeof company>;
+
+/** `GET /companies/:id`. Both marks are about the calling seeker, and false for anyone else. */
+export const companyDetail = company.extend({ blocked: z.boolean(), favoritedMe: z.boolean() });
+export type CompanyDetail = z.output<typeof companyDetail>;
+
+/** For its own recruiters and for operators. */
+export const companyRecord = company.extend({
+  website: z.string(),
+  workEmail: z.string(),
+  createdAt: instant,
+});
+export type CompanyRecord = z.output<typeof companyRecord>;
+
+/** A field that is left out keeps its value. */
+export const companyInput = newCompany.extend({
+  description: text(LIMITS.description).optional(),
+  culture: text(LIMITS.description).optional(),
+  website: httpsUrlOrEmpty.optional(),
+  workEmail: emailOrEmpty.optional(),
+});
+export type CompanyInput = z.output<typeof companyInput>;
+
+const nameSearch = pageQuery.extend({ q: text(LIMITS.searchText).optional() });
+
+export const companyQuery = nameSearch.extend({ industry: catalogId.optional(), area: catalogId.optional() });
+export type CompanyQuery = z.output<typeof companyQuery>;
+
+export const operatorCompanyQuery = nameSearch.extend({ verified: flag.optional() });
+export type OperatorCompanyQuery = z.output<typeof operatorCompanyQuery>;
+
+/** With `name`, verifying is refused if the company was renamed after the operator looked at it. */
+export const verifyInput = z.object({ name: text(LIMITS.name).optional() }).nullish();

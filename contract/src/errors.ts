@@ -1,0 +1,48 @@
+import type { ProfileFinding } from './identifying-text';
+import { LIMITS } from './limits';
+
+/** Refusals by a rule, answered with 409. The apps show these texts as they are. */
+export const REFUSALS = {
+  FULL: 'Full',
+  SCOUT_OPEN: 'A scout is already open',
+  CONVERSATION_CLOSED: 'Conversation closed',
+  QR_INVALID: 'This code is no longer valid',
+  SCOUT_FINAL: 'This scout has already ended. Open it again to see how.',
+  SCOUT_NOT_OPENED: 'You have not opened this scout yet. Read it, then reply.',
+  SCOUT_QUOTA: `Your company has sent its ${LIMITS.scoutsPerMonth} scouts for this month. Try again next month.`,
+  COMPANY_UNVERIFIED: 'This company is not verified yet. Try again once the operators have checked it.',
+  IDENTITY_MISSING: 'Your profile has no name or e-mail to share. Add both, then accept.',
+  CONTACT_IN_PROFILE: 'Your public text could show who you are. Edit it, or save it anyway.',
+  ALREADY_BOOKED: 'You already have a seat. Find it in My area.',
+  EVENT_CANCELLED: 'This event was cancelled. Choose another one.',
+  EVENT_STARTED: 'This event has already started. Choose a later one.',
+  BOOKING_CANCELLED: 'This booking was cancelled. Ask the guest for a current ticket.',
+  ROLE_CHOSEN: 'This account already has a role. Sign in with another account to use the other one.',
+  INVITE_INVALID: 'This invite is used or has expired. Ask your colleague for a new one.',
+  DELETION_PENDING:
+    'This account is being deleted, so nothing can be changed. You can still read and sign out.',
+} as const;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export const FAULT_STATUS = {
+  VALIDATION: 400,
+  UNAUTHENTICATED: 401,
+  FORBIDDEN: 403,
+  NOT_FOUND: 404,
+  TOO_LARGE: 413,
+  RATE_LIMITED: 429,
+  INTERNAL: 500,
+  UNAVAILABLE: 503,
+} as const;
+
+export type ErrorCode = RefusalCode | keyof typeof FAULT_STATUS;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  /** With `VALIDATION`: a message for each field at fault. */
+  fields?: Record<string, string>;
+  /** With `CONTACT_IN_PROFILE`. */
+  findings?: ProfileFinding[];
+}

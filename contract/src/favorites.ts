@@ -1,0 +1,24 @@
+import * as z from 'zod';
+import { companySummary } from './companies';
+import { eventSummary } from './events';
+import { flag, instant, pageQuery } from './fields';
+import { seeker } from './profiles';
+import { scoutSummary } from './scouts';
+
+/** A row of the company's list. */
+export const favorite = z.object({ seeker, createdAt: instant, scout: scoutSummary.nullable() });
+export type Favorite = z.output<typeof favorite>;
+
+/** `scouted=false` keeps those that the company has never scouted. */
+export const favoriteQuery = pageQuery.extend({ scouted: flag.optional() });
+export type FavoriteQuery = z.output<typeof favoriteQuery>;
+
+/** A row of the seeker's "Favorited me". */
+export const favoritedBy = z.object({
+  company: companySummary,
+  createdAt: instant,
+  isNew: z.boolean(),
+  scout: scoutSummary.nullable(),
+  nextEvent: eventSummary.nullable(),
+});
+export type FavoritedBy = z.output<typeof favoritedBy>;

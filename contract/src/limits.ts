@@ -1,0 +1,33 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Text lengths count characters as people see them (see `countCharacters`). */
+export const LIMITS = {
+  name: 100,
+  email: 254,
+  phone: 30,
+  title: 120,
+  place: 200,
+  url: 2000,
+  intro: 1000,
+  description: 4000,
+  scoutMessage: 2000,
+  chatMessage: 2000,
+  reportReason: 1000,
+  searchText: 100,
+  skill: 40,
+  skills: 30,
+  choices: 50,
+  earliestGradYear: 1950,
+  latestGradYear: 2100,
+  eventCapacity: 100_000,
+  defaultPage: 20,
+  largestPage: 50,
+  imageBytes: 15 * MEGABYTE,
+  imagePixels: 64_000_000,
+  bodyBytes: MEGABYTE / 2,
+  scoutsPerMonth: 50,
+  scoutDays: 14,
+  favoritesPerDay: 1000,
+  inviteDays: 7,
+  deletionDays: 30,
+} as const;

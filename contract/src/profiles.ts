@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import { company } from './companies';
+import {
+  catalogId,
+  emailOrEmpty,
+  id,
+  instant,
+  orNull,
+  phoneOrEmpty,
+  requiredText,
+  text,
+  typedCode,
+  wholeNumber,
+} from './fields';
+import { LIMITS } from './limits';
+import { withoutRepeats } from './text';
+
+export const gradYear = wholeNumber(LIMITS.earliestGradYear, LIMITS.latestGradYear);
+export const skill = requiredText(LIMITS.skill);
+
+const choices = z
+  .array(catalogId)
+  .max(LIMITS.choices, `Choose at most ${LIMITS.choices}`)
+  .transform((ids) => [...new Set(ids)]);
+
+/** A save replaces the whole profile, so only the fields that may be null can be left out. */
+export const profileInput = z.object({
+  fullName: text(LIMITS.name),
+  email: emailOrEmpty,
+  phone: orNull(phoneOrEmpty),
+  gradYear: z
+    .union([z.number(), z.string()])
+    .nullish()
+    .transform((year) => (String(year ?? '').trim() === '' ? null : (year ?? null)))
+    .pipe(gradYear.nullable()),
+  schoolOrEmployer: text(LIMITS.title),
+  jobTypes: choices,
+  areas: choices,
+  skills: z.array(skill).max(LIMITS.skills, `Add at most ${LIMITS.skills} skills`).transform(withoutRepeats),
+  intro: text(LIMITS.intro),
+  visible: z.boolean(),
+  acknowledged: z.boolean().optional(),
+});
+export type ProfileInput = z.input<typeof profileInput>;
+export type ProfileValues = z.output<typeof profileInput>;
+
+const publicFields = z.object({
+  publicCode: z.string(),
+  photoUrl: z.string().nullable(),
+  gradYear: z.int().nullable(),
+  jobTypes: z.array(z.string()),
+  areas: z.array(z.string()),
+  skills: z.array(z.string()),
+  intro: z.string(),
+  schoolOrEmployer: z.string(),
+});
+
+const identity = z.object({ fullName: z.string(), email: z.string(), phone: z.string().nullable() });
+export type Identity = z.output<typeof identity>;
+
+/** All that a company can receive of a seeker. The identity keys are absent until a scout is accepted. */
+export const seeker = publicFields.extend(identity.partial().shape);
+export type Seeker = z.output<typeof seeker>;
+
+/** The seeker's own view. */
+export const profile = publicFields.extend({
+  ...identity.shape,
+  userId: id,
+  visible: z.boolean(),
+  completeness: z.int(),
+  updatedAt: instant,
+});
+export type Profile = z.output<typeof profile>;
+
+export const ownCard = z.object({ seeker });
+export type OwnCard = z.output<typeof ownCard>;
+
+export const disclosure = z.object({
+  company,
+  revealedAt: instant,
+  /** When a block took the name back out of the company's view. They may still remember it. */
+  revokedAt: instant.nullable(),
+});
+export type Disclosure = z.output<typeof disclosure>;
+
+export const block = z.object({ company, createdAt: instant });
+export type Block = z.output<typeof block>;
+
+export const publicCodeParams = z.object({ publicCode: typedCode });

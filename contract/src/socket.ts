@@ -1,0 +1,48 @@
+import type { ConversationRef, Message, ReadInput, SendInput } from './chat';
+import type { ErrorBody } from './errors';
+import type { InboxMessage } from './inbox';
+import type { CloseReason, Side } from './scout-states';
+
+/** The lists that a `changed` event can mark as stale. */
+export const TOPICS = [
+  'me',
+  'profile',
+  'seekers',
+  'favorites',
+  'scouts',
+  'inbox',
+  'events',
+  'company',
+  'members',
+  'blocks',
+  'disclosures',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export type Acknowledgement<Reply = object> = ({ ok: true } & Reply) | ({ ok: false } & ErrorBody);
+
+/** What a client emits, and what the acknowledgement adds to `ok`. */
+export interface ClientCalls {
+  'conversation:join': { payload: ConversationRef; reply: object };
+  'conversation:leave': { payload: ConversationRef; reply: object };
+  'message:send': { payload: SendInput; reply: { message: Message } };
+  'message:read': { payload: ReadInput; reply: { seq: number } };
+}
+
+export interface ServerPayloads {
+  'message:new': Message;
+  'message:read': { conversationId: string; by: Side; seq: number };
+  'conversation:closed': { conversationId: string; reason: CloseReason };
+  /** The push: sent only when the receiver's toggles allow it. `changed` with `inbox` always is. */
+  'inbox:new': InboxMessage;
+  changed: { topics: Topic[] };
+}
+
+export type ClientEvents = {
+  [Name in keyof ClientCalls]: (
+    payload: ClientCalls[Name]['payload'],
+    acknowledge: (result: Acknowledgement<ClientCalls[Name]['reply']>) => void,
+  ) => void;
+};
+
+export type ServerEvents = { [Name in keyof ServerPayloads]: (payload: ServerPayloads[Name]) => void };
