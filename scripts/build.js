@@ -1,0 +1,3 @@
+import { ensureBuilt } from './lib/builds.js';
+
+await ensureBuilt(process.argv.slice(2));

@@ -1,0 +1,35 @@
+import { join } from 'node:path';
+import { ensureBuilt } from './lib/builds.js';
+import { ensureChromium } from './lib/chromium.js';
+import { ensureInstalled } from './lib/install.js';
+import { announce, fail, ROOT } from './lib/run.js';
+import { tool } from './lib/tools.js';
+
+const [chosen, ...args] = process.argv.slice(2);
+
+/** @param {string} workspace */
+const vitest = (workspace) => tool('vitest', ['run', ...args], { cwd: join(ROOT, workspace) });
+
+/** @type {Record<string, () => Promise<void>>} */
+const SUITES = {
+  contract: () => vitest('contract'),
+  scripts: () => vitest('scripts'),
+  async server() {
+    await ensureBuilt(['server']);
+    await vitest('server');
+  },
+  app: () => tool('jest', args, { cwd: join(ROOT, 'mobile') }),
+  async browser() {
+    await ensureChromium();
+    await ensureBuilt();
+    await tool('playwright', ['test', ...args], { cwd: join(ROOT, 'e2e') });
+  },
+};
+
+await ensureInstalled();
+for (const name of chosen ? [chosen] : Object.keys(SUITES)) {
+  const suite =
+    SUITES[name] ?? fail(`There is no suite "${name}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
+  announce(`Running the ${name} tests`);
+  await suite();
+}
