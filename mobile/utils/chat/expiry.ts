@@ -1,0 +1,20 @@
+import { isOpen } from '@job-scouting/contract/scout-states';
+import type { ScoutSummary } from '@job-scouting/contract/scouts';
+
+// A longer delay overflows, and the timer would fire at once.
+const LONGEST_TIMER = 2 ** 31 - 1;
+
+/** Calls back at the instant an open scout expires, which can be a minute before the server announces it. */
+export function onExpiry(
+  scout: Pick<ScoutSummary, 'status' | 'expiresAt'>,
+  callback: () => void,
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function check() {
+    const left = Date.parse(scout.expiresAt) - Date.now();
+    if (left > 0) timer = setTimeout(check, Math.min(left, LONGEST_TIMER));
+    else callback();
+  }
+  if (isOpen(scout.status)) check();
+  return () => clearTimeout(timer);
+}

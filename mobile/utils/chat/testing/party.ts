@@ -1,0 +1,39 @@
+import type { Side } from '@job-scouting/contract/scout-states';
+import type { Unsent } from '../outbox';
+import { rowsOf } from '../rows';
+import { Thread } from '../thread';
+import { conversationId, Device, type Network } from './network';
+
+let clientIds = 0;
+
+/** A person with the thread on their screen. Needs Jest's fake timers. */
+export function openThread(network: Network, side: Side, unsent: readonly Unsent[] = []) {
+  const device = new Device(network, side);
+  const disk = { unsent };
+  const thread = new Thread({
+    conversationId,
+    side,
+    transport: device,
+    fetchPage: device.fetchPage,
+    newClientId: () => `client-${++clientIds}`,
+    unsent,
+    keepUnsent: (kept) => (disk.unsent = kept),
+  });
+  thread.setWatched(true);
+  const shown = () => rowsOf(thread.state, side).map(({ text, delivery }) => [text, delivery]);
+  return { device, thread, disk, shown };
+}
+
+/** Lets the promises that a packet resolved run to their next wait. */
+export async function react(): Promise<void> {
+  for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+}
+
+export async function deliverAll(network: Network): Promise<void> {
+  await react();
+  for (let delivered = 0; network.packets.length > 0; delivered++) {
+    if (delivered > 10_000) throw new Error('The clients never go quiet');
+    network.packets.shift()?.deliver();
+    await react();
+  }
+}
