@@ -11,7 +11,6 @@ function readJson(file) {
 const INSTALLED = 'node_modules/.package-lock.json';
 
 function matchesLock() {
-  if (!existsSync(join(ROOT, INSTALLED))) return false;
   const installed = readJson(INSTALLED).packages;
   return Object.entries(readJson('package-lock.json').packages).every(
     ([path, locked]) =>
@@ -25,7 +24,8 @@ export async function ensureInstalled() {
   if (process.versions.node.localeCompare(oldest, 'en', { numeric: true }) < 0) {
     fail(`Job Scouting needs Node.js ${oldest} or later. This is ${process.versions.node}.`);
   }
-  if (matchesLock()) return;
+  const installedBefore = existsSync(join(ROOT, INSTALLED));
+  if (installedBefore && matchesLock()) return;
   announce('Installing the libraries, which takes a few minutes');
-  await npm(['ci', '--include=dev', '--no-audit', '--no-fund']);
+  await npm([installedBefore ? 'install' : 'ci', '--no-save', '--include=dev', '--no-audit', '--no-fund']);
 }
