@@ -1,0 +1,21 @@
+import './no-eval';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import { Provider } from 'react-redux';
+import { App } from './App';
+import { finishSignIn } from './session/sign-in';
+import { store } from './store';
+import './styles/theme.css';
+import './styles/layout.css';
+import './styles/parts.css';
+import './styles/table.css';
+
+const signInProblem = await finishSignIn(store.dispatch);
+
+createRoot(document.getElementById('root')!).render(
+  <StrictMode>
+    <Provider store={store}>
+      <App signInProblem={signInProblem} />
+    </Provider>
+  </StrictMode>,
+);

@@ -1,0 +1,176 @@
+.desk {
+  display: grid;
+  grid-template-columns: 15rem minmax(0, 1fr);
+  min-height: 100vh;
+}
+
+.desk main {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 20px;
+  max-width: 80rem;
+  padding: 32px;
+}
+
+.side-bar {
+  --focus: var(--on-navy);
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex-direction: column;
+  gap: 24px;
+  height: 100vh;
+  padding: 24px 16px;
+  overflow-y: auto;
+  background: var(--navy);
+  color: var(--on-navy);
+
+  nav {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    gap: 8px;
+  }
+
+  a,
+  .button {
+    display: flex;
+    align-items: center;
+    justify-content: start;
+    gap: 12px;
+    min-height: 44px;
+    padding: 0 12px;
+    border: 0;
+    border-radius: 12px;
+    background: none;
+    color: var(--on-navy-soft);
+    font-size: 1rem;
+    font-weight: 600;
+    text-decoration: none;
+    white-space: nowrap;
+
+    &:hover,
+    &[aria-current] {
+      background: var(--navy-raised);
+      color: var(--on-navy);
+    }
+
+    &[aria-current] {
+      box-shadow: inset 4px 0 var(--navy-accent);
+    }
+  }
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  font-size: 1.125rem;
+  font-weight: 700;
+  line-height: 1.25;
+
+  img {
+    width: 44px;
+  }
+
+  small {
+    color: var(--on-navy-soft);
+    font-weight: 400;
+  }
+}
+
+.heading,
+.tools {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px;
+}
+
+.heading {
+  justify-content: space-between;
+
+  p {
+    margin-top: 4px;
+    color: var(--secondary);
+  }
+}
+
+.tools input {
+  width: min(20rem, 100%);
+  padding-inline: 16px;
+  border-radius: 22px;
+}
+
+.gate {
+  display: grid;
+  place-items: center;
+  min-height: 100vh;
+  padding: 24px;
+  background: linear-gradient(var(--navy), var(--navy-raised));
+
+  .card {
+    display: grid;
+    gap: 16px;
+    width: min(28rem, 100%);
+    padding: 32px;
+    text-align: center;
+  }
+
+  img {
+    width: 72px;
+    margin: auto;
+  }
+}
+
+@media (max-width: 60rem) {
+  .desk {
+    display: block;
+  }
+
+  .desk main {
+    padding: 16px;
+  }
+
+  .side-bar {
+    position: static;
+    height: auto;
+    padding: 16px;
+  }
+
+  .side-bar,
+  .side-bar nav {
+    flex-flow: row wrap;
+    gap: 8px 16px;
+  }
+}
+
+/* Printing with a QR code open gives a poster of it alone. */
+@media print {
+  :root {
+    color-scheme: light;
+  }
+
+  body:has(.qr-picture) {
+    background: none;
+
+    .side-bar,
+    main > :not(dialog),
+    .actions,
+    .toast,
+    dialog::backdrop {
+      display: none;
+    }
+
+    dialog {
+      width: 16cm;
+      border: 0;
+      text-align: center;
+    }
+
+    canvas {
+      width: 14cm !important;
+    }
+  }
+}

@@ -1,0 +1,170 @@
+.icon::before {
+  content: attr(data-glyph);
+  display: block;
+  font: 1.25em/1 Ionicons;
+}
+
+.card,
+dialog {
+  border: 1px solid var(--border);
+  border-radius: 16px;
+  background: var(--card);
+  color: inherit;
+}
+
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  min-height: 44px;
+  padding: 0 16px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--card);
+  color: var(--heading);
+  font:
+    600 0.875rem system-ui,
+    sans-serif;
+  white-space: nowrap;
+  cursor: pointer;
+
+  &:hover {
+    border-color: var(--heading);
+  }
+
+  &:active,
+  &[aria-disabled='true'] {
+    opacity: 0.7;
+  }
+
+  &.main,
+  &[aria-pressed='true'] {
+    background: var(--action);
+    color: var(--on-action);
+  }
+
+  &.danger {
+    background: var(--danger);
+    color: var(--on-action);
+  }
+}
+
+.filter,
+.actions {
+  display: flex;
+  justify-content: end;
+  gap: 8px;
+}
+
+.filter .button {
+  border-radius: 22px;
+}
+
+input {
+  min-height: 44px;
+  padding: 0 12px;
+  border: 1px solid var(--secondary);
+  border-radius: 8px;
+  background: var(--card);
+  color: inherit;
+  font: inherit;
+
+  &::placeholder {
+    color: var(--secondary);
+  }
+
+  &[aria-invalid='true'],
+  &[aria-invalid='true'] + small {
+    border-color: var(--danger);
+    color: var(--danger);
+  }
+}
+
+.field {
+  display: grid;
+  gap: 4px;
+
+  label {
+    font-size: 0.875rem;
+    font-weight: 600;
+  }
+}
+
+.status {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  padding: 4px 12px;
+  border-radius: 20px;
+  background: var(--grey);
+  font-size: 0.75rem;
+  font-weight: 700;
+  white-space: nowrap;
+}
+
+.green {
+  background: var(--green);
+  color: var(--on-green);
+}
+
+.amber {
+  background: var(--amber);
+  color: var(--on-amber);
+}
+
+.red,
+[role='alert'] {
+  background: var(--red);
+  color: var(--on-red);
+}
+
+[role='alert'] {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 12px 16px;
+  border-radius: 12px;
+}
+
+.toast {
+  position: fixed;
+  bottom: 24px;
+  left: 50%;
+  translate: -50%;
+  padding: 12px 20px;
+  border-left: 4px solid var(--navy-accent);
+  border-radius: 12px;
+  background: var(--navy);
+  color: var(--on-navy);
+  pointer-events: none;
+}
+
+dialog {
+  width: 32rem;
+  padding: 24px;
+  font-size: 1rem;
+  text-align: start;
+
+  &[open],
+  form {
+    display: grid;
+    gap: 16px;
+  }
+
+  &::backdrop {
+    background: var(--scrim);
+  }
+}
+
+.qr-picture {
+  text-align: center;
+
+  /* The QR library sets the picture's full size inline. */
+  canvas {
+    width: min(18rem, 100%) !important;
+    height: auto !important;
+    border-radius: 12px;
+  }
+}

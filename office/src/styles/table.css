@@ -1,0 +1,83 @@
+.list {
+  display: grid;
+  gap: 16px;
+
+  .card {
+    overflow-x: auto;
+  }
+
+  > .button {
+    justify-self: center;
+  }
+}
+
+table {
+  width: 100%;
+  min-width: 44rem;
+  border-collapse: collapse;
+  font-size: 0.875rem;
+}
+
+th,
+td {
+  max-width: 24rem;
+  padding: 12px 20px;
+  text-align: start;
+
+  &:last-child {
+    width: 0;
+    text-align: end;
+  }
+}
+
+th {
+  color: var(--secondary);
+  font-size: 0.75rem;
+  letter-spacing: 0.04em;
+  text-transform: uppercase;
+  white-space: nowrap;
+}
+
+td {
+  border-top: 1px solid var(--border);
+
+  &:first-child {
+    min-width: 12rem;
+  }
+
+  strong {
+    font-size: 1rem;
+  }
+}
+
+.evidence {
+  display: grid;
+  justify-items: start;
+  gap: 4px;
+}
+
+.written,
+blockquote {
+  white-space: pre-wrap;
+}
+
+blockquote {
+  margin-top: 8px;
+  padding: 8px 12px;
+  border-radius: 8px;
+  background: var(--grey);
+}
+
+.empty {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding: 56px 24px;
+  color: var(--secondary);
+  text-align: center;
+
+  .icon {
+    font-size: 3rem;
+    opacity: 0.5;
+  }
+}
