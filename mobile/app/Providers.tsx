@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { PALETTES } from '@/constants/theme';
+import { useConnectionWatch } from '@/hooks/useConnectionWatch';
+import { ThemeContext } from '@/hooks/useTheme';
+import type { AppStore } from '@/store';
+import { useAppSelector } from '@/store/hooks';
+
+function Themed({ children }: { children: ReactNode }) {
+  const system = useColorScheme();
+  const choice = useAppSelector((state) => state.preferences.theme);
+  const colors = (choice === 'system' ? system : choice) === 'dark' ? PALETTES.dark : PALETTES.light;
+  useConnectionWatch();
+  return (
+    <ThemeContext value={colors}>
+      <View style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.page }}>
+        {children}
+        <ToastHost />
+      </View>
+    </ThemeContext>
+  );
+}
+
+/** What every screen can count on: the store, safe areas, the theme and toasts. */
+export function Providers({ store, children }: { store: AppStore; children: ReactNode }) {
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Themed>{children}</Themed>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/data/OfflineBanner';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { commonTexts } from '@/constants/texts/common';
+import { SPACE, TARGET } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+
+interface Props {
+  title: string | undefined;
+  onBack?: () => void;
+  right?: ReactNode;
+}
+
+export function Header({ title, onBack, right }: Props) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const focused = useIsFocused();
+  return (
+    <View>
+      <View style={[styles.bar, { paddingTop: top + SPACE.sm }]}>
+        <View style={styles.side}>
+          {onBack && (
+            <IconButton icon="arrow-back" color="onBrand" label={commonTexts.back} onPress={onBack} />
+          )}
+        </View>
+        <Text
+          variant="section"
+          color="onBrand"
+          role="heading"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <View style={styles.side}>{right}</View>
+      </View>
+      {focused && <OfflineBanner />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.sm,
+    backgroundColor: colors.header,
+  },
+  side: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,35 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { navigationTexts } from '@/constants/texts/navigation';
+import { Header } from './Header';
+import type { StackParams } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
+import type { ScreenTable } from './tables';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const WITHOUT_HEADER: (keyof StackParams)[] = ['Welcome', 'SignInReturn', 'Tabs'];
+
+/** A stack of a table's screens, starting at its first. A screen can set its own `title` and `headerRight`. */
+export function ScreenStack({ screens, headerRight }: { screens: ScreenTable; headerRight?: ReactNode }) {
+  return (
+    <Stack.Navigator
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenOptions={({ route }) => ({
+        title: navigationTexts.titles[route.name],
+        headerShown: !WITHOUT_HEADER.includes(route.name),
+        header: ({ options, back, navigation }) => (
+          <Header
+            title={options.title}
+            onBack={back && (() => navigation.goBack())}
+            right={options.headerRight ? options.headerRight({}) : !back && headerRight}
+          />
+        ),
+      })}
+    >
+      {Object.entries(screens).map(([name, screen]) => (
+        <Stack.Screen key={name} name={name as keyof StackParams} component={screen as ComponentType} />
+      ))}
+    </Stack.Navigator>
+  );
+}

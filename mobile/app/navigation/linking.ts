@@ -1,0 +1,77 @@
+import { APP_PATH, APP_SCHEME, SIGNED_IN_PATH } from '@job-scouting/contract/addresses';
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type PathConfigMap,
+} from '@react-navigation/native';
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+import { SERVER_URL } from '@/constants/server';
+import type { Audience } from './audience';
+import type { StackParams } from './routes';
+
+type Paths = PathConfigMap<StackParams>;
+
+const QR: Paths = { QrScan: 'scan', QrCode: 'qr/:code' };
+const ACCOUNT: Paths = { ...QR, Settings: 'settings', Browser: 'link' };
+const MEMBER: Paths = {
+  ...ACCOUNT,
+  Company: 'companies/:id',
+  Event: 'events/:id',
+  Scout: 'scouts/:id',
+  Chat: 'scouts/:id/chat',
+};
+
+/** Each audience's first screen is listed first, and lies under whatever a link opens. */
+const PATHS: Record<Audience, Paths> = {
+  signedOut: { Welcome: '', SignInReturn: SIGNED_IN_PATH, ...QR },
+  newcomer: { RoleCheck: 'role', ...ACCOUNT },
+  operator: { Operator: 'operator', ...ACCOUNT },
+  seeker: {
+    Tabs: {
+      screens: { Home: '', Companies: 'companies', Events: 'events', MyArea: 'my-area', Inbox: 'inbox' },
+    },
+    ...MEMBER,
+    Profile: 'profile',
+    OwnCard: 'profile/card',
+    Disclosures: 'profile/disclosures',
+    Blocks: 'profile/blocks',
+  },
+  recruiter: {
+    Tabs: {
+      screens: { Dashboard: '', Search: 'search', Favorites: 'favorites', Scouts: 'scouts', Inbox: 'inbox' },
+    },
+    ...MEMBER,
+    SeekerCard: 'seekers/:publicCode',
+    ScoutForm: 'seekers/:publicCode/scout',
+    CompanyEditor: 'company',
+    CompanyEvents: 'company/events',
+    EventEditor: 'company/event/:id?',
+    Attendees: 'company/event/:id/attendees',
+    Colleagues: 'company/colleagues',
+  },
+};
+
+/** In a browser, the app's paths lie under this one. */
+const BASE = Platform.OS === 'web' ? APP_PATH.slice(0, -1) : '';
+
+let launchLinkTaken = false;
+
+/** A phone repeats the link that launched the app, which must not open again after a sign-in or sign-out. */
+async function takeLaunchLink() {
+  if (launchLinkTaken) return null;
+  launchLinkTaken = true;
+  return Linking.getInitialURL();
+}
+
+export function linkingFor(audience: Audience): LinkingOptions<StackParams> {
+  const screens = PATHS[audience];
+  return {
+    prefixes: [`${APP_SCHEME}://`, `${SERVER_URL}${APP_PATH}`],
+    config: { initialRouteName: Object.keys(screens)[0] as keyof StackParams, screens },
+    getInitialURL: takeLaunchLink,
+    getStateFromPath: (path, config) => getStateFromPath(path.slice(BASE.length), config),
+    getPathFromState: (state, config) => BASE + getPathFromState(state, config),
+  };
+}

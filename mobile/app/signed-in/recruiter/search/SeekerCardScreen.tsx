@@ -1,0 +1,11 @@
+import type { ScreenProps } from '@/app/navigation/routes';
+import { ListHeading } from '@/components/ui/Headings';
+import { Screen } from '@/components/ui/Screen';
+
+export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
+  return (
+    <Screen>
+      <ListHeading title={route.name} />
+    </Screen>
+  );
+}

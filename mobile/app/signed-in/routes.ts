@@ -1,0 +1,20 @@
+import { lazy } from 'react';
+import type { ScreenTable } from '../navigation/tables';
+import { qrScreens } from '../qr/routes';
+import CompanyScreen from './companies/CompanyScreen';
+import EventScreen from './events/EventScreen';
+import BrowserScreen from './inbox/BrowserScreen';
+import ScoutScreen from './scouts/ScoutScreen';
+import SettingsScreen from './settings/SettingsScreen';
+
+/** For every account, with a role or without. */
+export const accountScreens: ScreenTable = { Settings: SettingsScreen, Browser: BrowserScreen, ...qrScreens };
+
+/** For seekers and recruiters alike. The chat's libraries are large, so it loads when first opened. */
+export const memberScreens: ScreenTable = {
+  ...accountScreens,
+  Company: CompanyScreen,
+  Event: EventScreen,
+  Scout: ScoutScreen,
+  Chat: lazy(() => import('./chat/ChatScreen')),
+};

@@ -1,0 +1,39 @@
+import { QueryView } from '@/components/data/QueryView';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { welcomeTexts as texts } from '@/constants/texts/welcome';
+import { useProvidersQuery } from '@/store/api/reference';
+import { startSignIn } from '@/utils/signIn';
+import { showToast } from '@/utils/toast';
+
+const ICONS: Record<string, IconName> = {
+  google: 'logo-google',
+  apple: 'logo-apple',
+  linkedin: 'logo-linkedin',
+  line: 'chatbubble',
+};
+
+/** A button for each provider that the server has set up. */
+export function ProviderButtons({ qrCode }: { qrCode: string | undefined }) {
+  const signIn = (providerId: string) =>
+    startSignIn(providerId, qrCode).catch(() => showToast('danger', texts.failures.failed));
+  return (
+    <QueryView query={useProvidersQuery()}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <Notice tone="warning" icon="construct" text={texts.noProviders} />
+        ) : (
+          items.map(({ id, name }) => (
+            <Button
+              key={id}
+              icon={ICONS[id] ?? 'log-in-outline'}
+              label={texts.continueWith(name)}
+              onPress={() => signIn(id)}
+            />
+          ))
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,94 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { Image } from 'expo-image';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ScreenProps } from '@/app/navigation/routes';
+import logo from '@/assets/favicon.png';
+import { Button } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { commonTexts } from '@/constants/texts/common';
+import { welcomeTexts as texts } from '@/constants/texts/welcome';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { makeStyles, useTheme } from '@/hooks/useTheme';
+import { LegalLinks } from './LegalLinks';
+import { ProviderButtons } from './ProviderButtons';
+
+const PROMISES: [IconName, string][] = [
+  ['lock-closed', texts.promises.hidden],
+  ['chatbubbles', texts.promises.chat],
+  ['gift', texts.promises.free],
+];
+
+/** The promise of the product, and the ways in. */
+export default function WelcomeScreen({ route: { params }, navigation }: ScreenProps<'Welcome'>) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const failure = params?.failure && texts.failures[params.failure];
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <ScrollView bounces={false} contentContainerStyle={styles.page}>
+        <LinearGradient colors={useTheme().hero} style={styles.hero}>
+          <Column gap="lg" style={styles.column}>
+            <Row gap="md">
+              <Image source={logo} alt="" style={styles.logo} />
+              <Text variant="section" color="onBrand">
+                {commonTexts.appName}
+              </Text>
+            </Row>
+            <Column>
+              <Text variant="display" color="onBrand" role="heading">
+                {texts.headline}
+              </Text>
+              <Text color="onBrandMuted">{texts.lead}</Text>
+            </Column>
+            <Column>
+              {PROMISES.map(([icon, promise]) => (
+                <Row key={icon} gap="md">
+                  <View style={styles.disc}>
+                    <Icon name={icon} size={16} color="onBrand" />
+                  </View>
+                  <Text variant="label" color="onBrand">
+                    {promise}
+                  </Text>
+                </Row>
+              ))}
+            </Column>
+          </Column>
+        </LinearGradient>
+        <View style={[styles.panel, { paddingBottom: bottom + SPACE.xxl }]}>
+          <Column gap="md" style={styles.column}>
+            {failure ? <Notice tone="warning" icon="alert-circle" text={failure} /> : null}
+            {params?.qrCode ? <Notice tone="success" icon="qr-code" text={texts.qrPending} /> : null}
+            <ProviderButtons qrCode={params?.qrCode} />
+            <Button
+              variant="secondary"
+              icon="qr-code-outline"
+              label={texts.scanQr}
+              onPress={() => navigation.navigate('QrScan')}
+            />
+            <LegalLinks />
+          </Column>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.header },
+  page: { flexGrow: 1 },
+  column: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  hero: { flexGrow: 1, justifyContent: 'center', padding: SPACE.xxl, paddingBottom: 2 * SPACE.xxl },
+  logo: { width: 44, height: 44, borderRadius: RADIUS.md },
+  disc: { padding: SPACE.sm, borderRadius: RADIUS.round, backgroundColor: colors.brandGlass },
+  panel: {
+    marginTop: -SPACE.xxl,
+    padding: SPACE.xxl,
+    borderTopLeftRadius: SPACE.xxl,
+    borderTopRightRadius: SPACE.xxl,
+    backgroundColor: colors.card,
+  },
+}));

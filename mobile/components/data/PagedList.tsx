@@ -1,0 +1,82 @@
+import type { Page } from '@job-scouting/contract/fields';
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState, Loading, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { pageStyles } from '@/components/ui/Screen';
+import { commonTexts } from '@/constants/texts/common';
+import { SPACE } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { Missing, shownData, type QueryState } from './QueryView';
+
+interface PagedQuery<Item> extends QueryState<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  /** Define both outside the component, or memoise them: a row is then drawn again only when its item changes. */
+  renderItem: (item: Item) => ReactElement;
+  keyOf: (item: Item) => string;
+  empty: EmptyStateProps;
+  /** Scrolls with the list, and stays through its loading and empty states. */
+  header?: ReactNode;
+}
+
+function PlainRow<Item>({ item, renderItem }: { item: Item } & Pick<Props<Item>, 'renderItem'>) {
+  return <View style={styles.row}>{renderItem(item)}</View>;
+}
+const Row = memo(PlainRow) as typeof PlainRow;
+
+export const byId = (item: { id: string }) => item.id;
+
+/** Every list: loading, empty, failed and offline states, pull to refresh and endless paging. */
+export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Props<Item>) {
+  const bottom = useBottomInset();
+  const pages = shownData(query)?.pages;
+  // A row that moved between two fetches can arrive on two pages.
+  const items = useMemo(
+    () => [...new Map(pages?.flatMap((page) => page.items).map((item) => [keyOf(item), item])).values()],
+    [pages, keyOf],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => <Row item={item} renderItem={renderItem} />,
+    [renderItem],
+  );
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      refreshControl={usePullToRefresh(query.refetch)}
+      onEndReachedThreshold={1.5}
+      onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={pages ? <EmptyState {...empty} /> : <Missing query={query} />}
+      ListFooterComponent={<ListEnd query={query} />}
+      contentContainerStyle={[pageStyles.page, styles.list, { paddingBottom: SPACE.md + bottom }]}
+    />
+  );
+}
+
+/** The button covers a page that failed, and an end that was reached during a refresh. */
+function ListEnd({ query }: { query: PagedQuery<unknown> }) {
+  if (query.isFetchingNextPage) return <Loading />;
+  if (!query.hasNextPage || !shownData(query)) return null;
+  const label = query.isFetchNextPageError ? commonTexts.retry : commonTexts.showMore;
+  return <Button variant="link" label={label} onPress={query.fetchNextPage} needsConnection />;
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 0 },
+  header: { gap: SPACE.md, paddingBottom: SPACE.lg },
+  row: { paddingBottom: SPACE.md },
+});

@@ -1,0 +1,76 @@
+import type { CompanySummary } from '@job-scouting/contract/companies';
+import { Image, type ImageProps } from 'expo-image';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import { SERVER_URL } from '@/constants/server';
+import { RADIUS } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import { useAppSelector } from '@/store/hooks';
+import { bearer } from '@/utils/http';
+import { IconDisc } from './Icon';
+import { Text } from './Text';
+
+export function initialsOf(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map((word) => [...graphemeSegments(word)][0]?.segment ?? '')
+    .join('')
+    .toUpperCase();
+}
+
+/** Lies over its placeholder, which shows through until it loads and if it fails. */
+function Picture({ url, token, ...props }: ImageProps & { url: string; token?: string }) {
+  // A new source object would be fetched again.
+  const source = useMemo(
+    () => ({ uri: new URL(url, SERVER_URL).href, ...(token && { headers: bearer(token) }) }),
+    [url, token],
+  );
+  return <Image source={source} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} {...props} />;
+}
+
+export function CompanyLogo({
+  company,
+  size = 48,
+}: {
+  company: Pick<CompanySummary, 'name' | 'logoUrl'>;
+  size?: number;
+}) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.logo, { width: size, height: size }]}>
+      <Text
+        variant="title"
+        tone="info"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
+      >
+        {initialsOf(company.name)}
+      </Text>
+      {company.logoUrl ? <Picture url={company.logoUrl} /> : null}
+    </View>
+  );
+}
+
+/** A seeker's photo is guarded like their card, so it needs the token and never reaches the disk. */
+export function SeekerPhoto({ photoUrl, size = 56 }: { photoUrl: string | null | undefined; size?: number }) {
+  const styles = useStyles();
+  const token = useAppSelector((state) => state.session?.token);
+  return (
+    <View aria-hidden style={[styles.photo, { width: size, height: size }]}>
+      <IconDisc name="person" size={size} />
+      {photoUrl && token ? <Picture url={photoUrl} token={token} cachePolicy="memory" /> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  logo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.tones.info.fill,
+  },
+  photo: { overflow: 'hidden', borderRadius: RADIUS.round },
+}));

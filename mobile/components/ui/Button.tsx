@@ -1,0 +1,84 @@
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { RADIUS, SPACE, TARGET, type Ink } from '@/constants/theme';
+import { useOnline } from '@/hooks/useOnline';
+import { makeStyles, useTheme } from '@/hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const INKS = {
+  primary: 'onAction',
+  secondary: 'heading',
+  danger: 'onDanger',
+  dangerOutline: 'danger',
+  link: 'action',
+} as const satisfies Record<string, Ink>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof INKS;
+  icon?: IconName;
+  /** A 44-point pill for use inside a card. */
+  compact?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Disables the button while offline. */
+  needsConnection?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  compact,
+  busy,
+  disabled,
+  needsConnection,
+  style,
+  'aria-label': spoken = label,
+}: ButtonProps) {
+  const styles = useStyles();
+  const colors = useTheme();
+  const online = useOnline();
+  const ink = INKS[variant];
+  return (
+    <Touchable
+      aria-label={spoken}
+      aria-busy={busy}
+      disabled={disabled || busy || (needsConnection && !online)}
+      onPress={() => onPress()}
+      style={[styles.button, compact && styles.compact, styles[variant], style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />
+      )}
+      <Text variant={compact ? 'label' : 'strong'} color={ink} centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: 52,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.lg,
+  },
+  compact: { minHeight: TARGET, borderRadius: RADIUS.round },
+  primary: { backgroundColor: colors.action },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
+  danger: { backgroundColor: colors.danger },
+  dangerOutline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.danger },
+  link: { minHeight: TARGET, paddingHorizontal: SPACE.sm },
+}));

@@ -1,0 +1,66 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { commonTexts } from '@/constants/texts/common';
+import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useOnline } from '@/hooks/useOnline';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { makeStyles } from '@/hooks/useTheme';
+import { KeyboardSpace } from './KeyboardSpace';
+import { Text } from './Text';
+
+interface Props {
+  children: ReactNode;
+  /** The buttons pinned at the bottom. */
+  action?: ReactNode;
+  /** Turns on pull to refresh: pass a query's `refetch`. */
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** The frame of a detail screen or form: it scrolls, and stays clear of the keyboard and the home bar. */
+export function Screen({ children, action, onRefresh, scrollRef }: Props) {
+  const bottom = useBottomInset();
+  return (
+    <KeyboardSpace>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(onRefresh)}
+        contentContainerStyle={[pageStyles.page, { paddingBottom: SPACE.xxl + (action ? 0 : bottom) }]}
+      >
+        {children}
+      </ScrollView>
+      {action ? <ActionBar>{action}</ActionBar> : null}
+    </KeyboardSpace>
+  );
+}
+
+/** Pins buttons below a list. `Screen` has one built in. */
+export function ActionBar({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const online = useOnline();
+  return (
+    <View style={[styles.bar, { paddingBottom: useBottomInset() }]}>
+      <View style={styles.buttons}>
+        {!online && (
+          <Text variant="caption" centered>
+            {commonTexts.offlineAction}
+          </Text>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' } as const;
+
+export const pageStyles = StyleSheet.create({
+  page: { ...column, flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },
+});
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border, backgroundColor: colors.card },
+  buttons: { ...column, gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+}));

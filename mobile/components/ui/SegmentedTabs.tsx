@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import { shortCount } from './Badges';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Id> {
+  /** `hasNews` adds a dot. */
+  tabs: readonly { id: Id; label: string; count?: number; hasNews?: boolean }[];
+  value: Id;
+  onChange: (id: Id) => void;
+}
+
+export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Props<Id>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.tray}>
+      {tabs.map(({ id, label, count, hasNews }) => {
+        const selected = id === value;
+        return (
+          <Touchable
+            key={id}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(id)}
+            style={[styles.tab, selected && styles.selected]}
+          >
+            <Text variant="label" color={selected ? 'onAction' : 'body'} centered>
+              {label}
+            </Text>
+            {count !== undefined && (
+              <Text variant="badge" color={selected ? 'onAction' : 'secondary'}>
+                {shortCount(count)}
+              </Text>
+            )}
+            {hasNews && !selected && <View style={styles.dot} />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tray: {
+    flexDirection: 'row',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', padding: SPACE.xs, borderRadius: RADIUS.sm },
+  selected: { backgroundColor: colors.action },
+  dot: {
+    position: 'absolute',
+    top: 3,
+    right: 3,
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.action,
+  },
+}));

@@ -1,0 +1,96 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, type Tone } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Toggle } from './Toggle';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  onPress?: () => void;
+  /** Makes the row a switch, which `onPress` flips. */
+  checked?: boolean;
+  disabled?: boolean;
+}
+
+export function SettingsRow({ icon, title, subtitle, tone = 'info', onPress, checked, disabled }: Props) {
+  const styles = useStyles();
+  const isSwitch = checked !== undefined;
+  const content = (
+    <>
+      <IconDisc name={icon} tone={tone} square />
+      <View style={styles.words}>
+        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'heading'}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="small">{subtitle}</Text> : null}
+      </View>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isSwitch ? 'switch' : 'button'}
+      aria-checked={checked}
+      aria-label={title}
+      accessibilityHint={subtitle}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+      {isSwitch ? <Toggle on={checked} /> : <Icon name="chevron-forward" size={18} />}
+    </Touchable>
+  );
+}
+
+export function SettingsGroup({ title, children }: { title?: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Column>
+      {title ? (
+        <Text variant="badge" color="secondary" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
+      <View style={styles.group}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <View style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </View>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  words: { flex: 1 },
+  title: {
+    textTransform: 'uppercase',
+    letterSpacing: 0.8,
+    paddingHorizontal: SPACE.xs,
+    paddingTop: SPACE.xs,
+  },
+  group: {
+    borderRadius: RADIUS.lg,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  divider: { height: StyleSheet.hairlineWidth, marginLeft: 68, backgroundColor: colors.border },
+}));

@@ -1,0 +1,91 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonTexts } from '@/constants/texts/common';
+import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ visible, ...props }: SheetProps) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visible'>) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(80));
+  useEffect(() => {
+    const rise = Animated.timing(translateY, {
+      toValue: 0,
+      duration: 180,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    rise.start();
+    return () => rise.stop();
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SPACE.xxl }]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Animated.View
+          style={[styles.sheet, { paddingBottom: bottom + SPACE.lg, transform: [{ translateY }] }]}
+        >
+          <Row spread style={styles.heading}>
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+            <IconButton icon="close" color="secondary" label={commonTexts.close} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    backgroundColor: colors.card,
+  },
+  heading: { paddingTop: SPACE.md, paddingLeft: SPACE.xl, paddingRight: SPACE.sm },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.sm },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingTop: SPACE.md },
+}));

@@ -1,0 +1,32 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { TYPE, type Ink, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+type Variant = keyof typeof TYPE;
+
+interface Props extends TextProps {
+  variant?: Variant;
+  color?: Ink;
+  /** For text that lies on this tone's fill. */
+  tone?: Tone;
+  centered?: boolean;
+}
+
+const INKS: Record<Variant, Ink> = {
+  display: 'heading',
+  figure: 'heading',
+  section: 'heading',
+  title: 'heading',
+  strong: 'heading',
+  body: 'body',
+  label: 'body',
+  small: 'secondary',
+  badge: 'body',
+  caption: 'secondary',
+};
+
+export function Text({ variant = 'body', color = INKS[variant], tone, centered, style, ...props }: Props) {
+  const colors = useTheme();
+  const ink = { color: tone ? colors.tones[tone].ink : colors[color], flexShrink: 1 };
+  return <NativeText {...props} style={[TYPE[variant], ink, centered && { textAlign: 'center' }, style]} />;
+}

@@ -1,0 +1,18 @@
+export const welcomeTexts = {
+  headline: 'Get scouted.\nStay anonymous.',
+  lead: 'Companies find your skills. You decide who learns your name.',
+  promises: {
+    hidden: 'Your name is hidden until you accept',
+    chat: 'Chat with a company before you decide',
+    free: 'Free for job seekers',
+  },
+  continueWith: (provider: string) => `Continue with ${provider}`,
+  scanQr: 'Scan QR',
+  noProviders: 'No way to sign in has been set up yet. Ask the people who run this service.',
+  qrPending: 'Your code is valid. Sign in, and its link will be in your Inbox.',
+  agreement: 'By continuing you accept the terms.',
+  failures: {
+    cancelled: 'Sign-in was cancelled. Choose a button to try again.',
+    failed: 'Sign-in did not go through. Choose a button to try again.',
+  },
+};

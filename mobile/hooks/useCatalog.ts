@@ -1,0 +1,19 @@
+import type { Catalog } from '@job-scouting/contract/catalog';
+import { useMemo } from 'react';
+import { useCatalogQuery } from '@/store/api/reference';
+
+const EMPTY: Catalog = { jobTypes: [], areas: [], industries: [] };
+
+/** The job types, areas and industries to choose from, and `label(list, id)` to show one. */
+export function useCatalog() {
+  const { catalog } = useCatalogQuery(undefined, {
+    selectFromResult: ({ data }) => ({ catalog: data ?? EMPTY }),
+  });
+  return useMemo(
+    () => ({
+      ...catalog,
+      label: (list: keyof Catalog, id: string) => catalog[list].find((entry) => entry.id === id)?.label ?? id,
+    }),
+    [catalog],
+  );
+}

@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { PALETTES, type Palette } from '@/constants/theme';
+
+export const ThemeContext = createContext(PALETTES.light);
+
+export function useTheme(): Palette {
+  return useContext(ThemeContext);
+}
+
+/** Makes a hook that gives the current theme's styles. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Palette) => Styles,
+) {
+  const light = StyleSheet.create(build(PALETTES.light));
+  const dark = StyleSheet.create(build(PALETTES.dark));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}

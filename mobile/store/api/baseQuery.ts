@@ -1,0 +1,64 @@
+import type { ErrorCode } from '@job-scouting/contract/errors';
+import { MINUTE, SECOND } from '@job-scouting/contract/time';
+import type { BaseQueryFn } from '@reduxjs/toolkit/query';
+import type { AxiosRequestConfig } from 'axios';
+import { commonTexts } from '@/constants/texts/common';
+import type { ApiError } from '@/utils/apiError';
+import { bearer, http, toApiError } from '@/utils/http';
+import { showToast } from '@/utils/toast';
+import { serverHeard } from '../connection';
+import { signedOut, type Session } from '../session';
+
+/** After this long the saved lists and the banner stand in, while the call goes on. */
+const SLOW = 6 * SECOND;
+const UPLOAD_TIMEOUT = 2 * MINUTE;
+
+export interface Call extends Pick<AxiosRequestConfig, 'method' | 'params' | 'data'> {
+  url: string;
+  /** The address of a local file whose bytes are the body. */
+  file?: string;
+}
+
+interface CallOptions {
+  /** Failures that the screen shows itself. Any other failed write becomes a toast. */
+  quiet?: ErrorCode[] | true;
+}
+
+async function send({ file, ...call }: Call, token: string | undefined) {
+  // Without a body axios would still name a form as the content type.
+  const headers = { ...bearer(token), 'Content-Type': call.data ? 'application/json' : false };
+  if (!file) return http.request<unknown>({ ...call, headers });
+  const data = await (await fetch(file)).blob();
+  headers['Content-Type'] = data.type || 'application/octet-stream';
+  return http.request<unknown>({ ...call, data, headers, timeout: UPLOAD_TIMEOUT });
+}
+
+export const baseQuery: BaseQueryFn<string | Call, unknown, ApiError, CallOptions> = async (
+  target,
+  { dispatch, getState, type },
+  { quiet = [] } = {},
+) => {
+  const call = typeof target === 'string' ? { url: target } : target;
+  const currentToken = () => (getState() as { session: Session | null }).session?.token;
+  const token = currentToken();
+  const slow = call.file ? undefined : setTimeout(() => dispatch(serverHeard(false)), SLOW);
+  try {
+    const { data } = await send(call, token);
+    dispatch(serverHeard(true));
+    return { data };
+  } catch (failure) {
+    const error = toApiError(failure);
+    dispatch(serverHeard(error.code !== 'UNAVAILABLE'));
+    // A late answer to an earlier session must not end this one.
+    if (token !== currentToken()) return { error };
+    if (token && error.code === 'UNAUTHENTICATED') {
+      dispatch(signedOut());
+      showToast('info', commonTexts.sessionEnded);
+    } else if (type === 'mutation' && quiet !== true && !quiet.includes(error.code)) {
+      showToast('danger', error.message);
+    }
+    return { error };
+  } finally {
+    clearTimeout(slow);
+  }
+};

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { secureStorage } from '@/utils/secureStorage';
+import { createStore, type AppStore, type RootState } from './index';
+
+type Storage = typeof secureStorage;
+
+/** One value of the state, kept between runs. Null leaves nothing behind. */
+function kept<Value>(storage: Storage, key: string, select: (state: RootState) => Value | null) {
+  return {
+    /** Storage that is damaged or locked counts as empty. */
+    read: () =>
+      storage
+        .getItem(key)
+        .then((json) => (json ? (JSON.parse(json) as Value) : undefined))
+        .catch(() => undefined),
+    follow(store: AppStore) {
+      let value = select(store.getState());
+      let writing = Promise.resolve();
+      store.subscribe(() => {
+        const next = select(store.getState());
+        if (next === value) return;
+        value = next;
+        // In turn, so that a slow write cannot undo a sign-out. Only the latest value is written.
+        writing = writing
+          .then(() => {
+            if (next !== value) return;
+            return next === null ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(next));
+          })
+          .catch((error: unknown) => console.warn(`Could not save ${key}`, error));
+      });
+    },
+  };
+}
+
+const keptSession = kept(secureStorage, 'session', (state) => state.session);
+const keptPreferences = kept(AsyncStorage, 'preferences', (state) => state.preferences);
+
+/** The store as the last run left it. */
+export async function openStore(): Promise<AppStore> {
+  const [session, preferences] = await Promise.all([keptSession.read(), keptPreferences.read()]);
+  const store = createStore({
+    session: session && { token: session.token, user: session.user },
+    preferences,
+  });
+  for (const value of [keptSession, keptPreferences]) value.follow(store);
+  return store;
+}

@@ -1,0 +1,16 @@
+import { TOPICS } from '@job-scouting/contract/socket';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { http } from '@/utils/http';
+import { api } from './api/base';
+import { serverHeard } from './connection';
+
+export const refreshEverything = () => api.util.invalidateTags([...TOPICS, 'reference']);
+
+/** Asks whether the server is there. Coming back online then refreshes every list. */
+export const probeServer = () => async (dispatch: Dispatch) => {
+  const answers = await http.get('/health').then(
+    () => true,
+    () => false,
+  );
+  dispatch(serverHeard(answers));
+};

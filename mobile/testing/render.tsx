@@ -1,0 +1,130 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { RootNavigator } from '@/app/navigation/RootNavigator';
+import { ScreenStack } from '@/app/navigation/ScreenStack';
+import { Providers } from '@/app/Providers';
+import { TransportContext } from '@/hooks/useTransport';
+import { createStore } from '@/store';
+import { api } from '@/store/api/base';
+import { Emitter } from '@/utils/realtime/emitter';
+import { createSocketTransport } from '@/utils/realtime/socketTransport';
+import { hideToast } from '@/utils/toast';
+import { fakeServer, page } from './fakeServer';
+
+const account = (role, companyId = null) => ({
+  id: `user-${role}`,
+  role,
+  companyId,
+  deletionRequestedAt: null,
+});
+
+export const USERS = {
+  seeker: account('seeker'),
+  recruiter: account('recruiter', 'company-1'),
+  operator: account('operator'),
+  newcomer: account(null),
+};
+
+export const COUNTS = {
+  unreadInbox: 0,
+  unreadMessages: 0,
+  newScouts: 0,
+  newFavorites: 0,
+  scouts: 0,
+  favorites: 0,
+  bookings: 0,
+};
+
+const EVERYDAY_REPLIES = {
+  'GET /health': {},
+  'GET /about': { termsUrl: null, privacyUrl: null, contactEmail: null },
+  'GET /auth/providers': page([{ id: 'google', name: 'Google' }]),
+  'GET /catalog': {
+    jobTypes: [
+      { id: 'engineering', label: 'Engineering' },
+      { id: 'design', label: 'Design' },
+    ],
+    areas: [
+      { id: 'tokyo', label: 'Tokyo' },
+      { id: 'osaka', label: 'Osaka' },
+    ],
+    industries: [{ id: 'software', label: 'Software' }],
+  },
+  'GET /me/counts': COUNTS,
+  'GET /me/bookings': page([]),
+  'POST /push-tokens': undefined,
+  'POST /auth/sign-out': undefined,
+};
+
+const stores = [];
+
+afterEach(async () => {
+  await act(async () => hideToast());
+  // A cached query holds a timer, which would keep Jest running.
+  for (const store of stores.splice(0)) store.dispatch(api.util.resetApiState());
+});
+
+/** A socket whose events the test sends with `emit`. */
+function fakeTransport() {
+  const events = new Emitter();
+  return {
+    connected: true,
+    on: (name, listener) => events.on(name, listener),
+    emit: (name, payload) => act(async () => events.emit(name, payload)),
+    call: jest.fn(async () => ({ ok: true })),
+    reconnectNow: jest.fn(),
+    close: jest.fn(),
+  };
+}
+
+async function mount(
+  content,
+  {
+    user = null,
+    replies = {},
+    transport = fakeTransport(),
+    store = createStore({ session: user && { token: 'token', user } }),
+  },
+) {
+  const server = fakeServer({
+    ...EVERYDAY_REPLIES,
+    'GET /me': () => store.getState().session?.user,
+    ...replies,
+  });
+  createSocketTransport.mockReturnValue(transport);
+  stores.push(store);
+  render(
+    <Providers store={store}>
+      <TransportContext value={transport}>{content}</TransportContext>
+    </Providers>,
+  );
+  await act(async () => {});
+  return { server, store, transport };
+}
+
+/** Opens a link such as `scouts/1/chat` in the running app, as the phone would. */
+export async function openLink(path) {
+  const [, listener] = Linking.addEventListener.mock.calls.findLast(([type]) => type === 'url');
+  await act(async () => listener({ url: `app.jobscouting://${path}` }));
+}
+
+/** The whole app, signed in as `user` if there is one, and opened at `link`. */
+export async function renderApp({ link = undefined, ...options } = {}) {
+  const app = await mount(<RootNavigator />, options);
+  await (app.store.getState().session
+    ? screen.findByLabelText('Account menu')
+    : screen.findAllByRole('heading'));
+  if (link) await openLink(link);
+  return app;
+}
+
+/** One component, on a screen of its own. */
+export function renderPart(element, { user = USERS.seeker, ...options } = {}) {
+  const part = (
+    <NavigationContainer>
+      <ScreenStack screens={{ Tabs: () => element }} />
+    </NavigationContainer>
+  );
+  return mount(part, { user, ...options });
+}

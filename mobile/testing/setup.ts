@@ -1,0 +1,40 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props) => require('react').createElement('Image', props), {
+    clearMemoryCache: jest.fn(),
+  }),
+}));
+jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('@/utils/realtime/socketTransport', () => ({ createSocketTransport: jest.fn() }));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  require('expo-secure-store').keychain.clear();
+  await require('@react-native-async-storage/async-storage').clear();
+});
+
+// Navigation, lists and animations set state from timers of their own, which no test can wrap in act().
+const printError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('not wrapped in act')) printError(message, ...rest);
+};

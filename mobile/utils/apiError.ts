@@ -1,0 +1,14 @@
+import type { ErrorBody } from '@job-scouting/contract/errors';
+import { commonTexts } from '@/constants/texts/common';
+
+/** Every failed call has this shape. `UNAVAILABLE` also stands for no answer at all. */
+export type ApiError = ErrorBody;
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && !(error instanceof Error) && 'code' in error;
+}
+
+export function errorText(error: unknown): string {
+  if (!isApiError(error)) return commonTexts.unexpected;
+  return error.message;
+}

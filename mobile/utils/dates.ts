@@ -1,0 +1,33 @@
+import { DAY, MINUTE, type Instant } from '@job-scouting/contract/time';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { commonTexts } from '@/constants/texts/common';
+
+/** An instant is shown in the device's time zone, and a `TZDate` in its own. */
+type Moment = Instant | Date;
+
+export const now = (): Instant => new Date().toISOString();
+
+/** 6 Jan 2027 */
+export const formatDate = (moment: Moment) => format(moment, 'd MMM yyyy');
+
+/** 14:05 */
+export const formatTime = (moment: Moment) => format(moment, 'HH:mm');
+
+/** Wed 6 Jan 2027, 14:05 */
+export const formatDateTime = (moment: Moment) => format(moment, 'EEE d MMM yyyy, HH:mm');
+
+/** Today, Yesterday or the date. */
+export function formatDay(moment: Moment): string {
+  if (isToday(moment)) return commonTexts.today;
+  return isYesterday(moment) ? commonTexts.yesterday : formatDate(moment);
+}
+
+/** "Just now" or "3 hours ago", and the date after a week. */
+export function formatAgo(instant: Instant): string {
+  const age = Date.now() - Date.parse(instant);
+  if (age < MINUTE) return commonTexts.justNow;
+  return age < 7 * DAY ? formatDistanceStrict(instant, Date.now(), { addSuffix: true }) : formatDate(instant);
+}

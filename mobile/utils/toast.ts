@@ -1,0 +1,24 @@
+import { SECOND } from '@job-scouting/contract/time';
+import Toast from 'react-native-toast-message';
+import type { Tone } from '@/constants/theme';
+
+const DURATION = 4 * SECOND;
+
+let latest: { show: () => void; until: number } | undefined;
+
+export function showToast(tone: Tone, text: string, onPress?: () => void): void {
+  const show = () =>
+    Toast.show({ type: 'app', text1: text, props: { tone, onPress }, visibilityTime: DURATION });
+  latest = { show, until: Date.now() + DURATION };
+  show();
+}
+
+export function hideToast(): void {
+  latest = undefined;
+  Toast.hide();
+}
+
+/** A toast shown over a sheet would vanish with it, so the screen below takes it over. */
+export function handOverToast(shownSince: number): void {
+  if (latest && latest.until > Math.max(Date.now(), shownSince + DURATION - 1)) latest.show();
+}
