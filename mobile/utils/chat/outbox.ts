@@ -3,7 +3,7 @@ import type { ErrorBody } from '@job-scouting/contract/errors';
 import type { Instant } from '@job-scouting/contract/time';
 import { NO_ANSWER, type Transport } from '../realtime/transport';
 
-export interface Unsent {
+interface Unsent {
   clientId: string;
   text: string;
   createdAt: Instant;
@@ -18,7 +18,6 @@ export interface OutboxState {
 interface Options {
   conversationId: string;
   transport: Transport;
-  unsent: readonly Unsent[];
   onChange(state: OutboxState): void;
   /** The receiver takes the message out again with `remove`. */
   onStored(message: Message): void;
@@ -26,11 +25,10 @@ interface Options {
 
 /** Sends one side's messages one at a time. The server knows a repeat by its `clientId`. */
 export class Outbox {
-  state: OutboxState;
+  state: OutboxState = { unsent: [], failure: null };
   private sending = false;
 
   constructor(private readonly options: Options) {
-    this.state = { unsent: options.unsent, failure: null };
     options.transport.on('connection', ({ connected }) => {
       if (connected && this.state.failure?.code === NO_ANSWER.code) this.flush();
     });

@@ -44,7 +44,7 @@ function person(network: Network, side: Side) {
 function watch(party: ReturnType<typeof person>, watching: boolean) {
   party.watching = watching;
   if (watching) party.seenSeq = party.thread.state.history?.syncedSeq ?? 0;
-  party.thread.setWatched(watching);
+  party.setWatched(watching);
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -15,7 +15,7 @@ async function conversation(earlierMessages = 0) {
 
 test('a message shows as sending, then sent, and read only once the other side is looking', async () => {
   const { network, seeker, company } = await conversation();
-  company.thread.setWatched(false);
+  company.setWatched(false);
   await deliverAll(network);
   expect(company.device.inRoom).toBe(false);
 
@@ -24,7 +24,7 @@ test('a message shows as sending, then sent, and read only once the other side i
   await deliverAll(network);
   expect(seeker.shown()).toEqual([['Hello', 'sent']]);
 
-  company.thread.setWatched(true);
+  company.setWatched(true);
   await deliverAll(network);
   expect(company.shown()).toEqual([['Hello', null]]);
   expect(seeker.shown()).toEqual([['Hello', 'read']]);
@@ -49,19 +49,18 @@ test('a send whose answer is lost fails, and goes once and in order after reconn
   expect(seeker.thread.state.link).toBe('live');
 });
 
-test('unsent messages go on after leaving the screen, and after a restart of the app', async () => {
+test('unsent messages still go after leaving the screen, even across a drop', async () => {
   const { network, seeker } = await conversation();
   seeker.thread.send('Before leaving');
-  seeker.thread.setWatched(false);
-  await deliverAll(network);
+  seeker.setWatched(false);
   seeker.device.close();
-  seeker.thread.send('Before the restart');
+  network.packets.length = 0;
   await react();
 
-  const restarted = openThread(network, 'seeker', seeker.disk.unsent);
+  seeker.device.reconnectNow();
   await deliverAll(network);
-  expect(network.messages.map(({ text }) => text)).toEqual(['Before leaving', 'Before the restart']);
-  expect(restarted.disk.unsent).toEqual([]);
+  expect(network.messages.map(({ text }) => text)).toEqual(['Before leaving']);
+  expect(seeker.device.inRoom).toBe(false);
 });
 
 test('a gap in seq is filled over REST, and nothing past it is marked read meanwhile', async () => {

@@ -6,7 +6,7 @@ import { Emitter } from '../realtime/emitter';
 import type { Transport, TransportEvents } from '../realtime/transport';
 import { onExpiry } from './expiry';
 import { startingAt, withMessages, withOlder, type History } from './history';
-import { Outbox, type OutboxState, type Unsent } from './outbox';
+import { Outbox, type OutboxState } from './outbox';
 import { createStepper, type Step } from './stepper';
 
 export interface ThreadState {
@@ -27,9 +27,6 @@ export interface ThreadOptions {
   /** Null when the request failed. */
   fetchPage(query: MessageQuery): Promise<MessagePage | null>;
   newClientId(): string;
-  /** What an earlier run of the app left unsent, and where to keep it for the next. */
-  unsent: readonly Unsent[];
-  keepUnsent(unsent: readonly Unsent[]): void;
 }
 
 type ThreadEvent = 'message:new' | 'message:read' | 'conversation:closed';
@@ -40,7 +37,7 @@ export class Thread {
   private readonly changes = new Emitter<{ change: undefined }>();
   private readonly outbox: Outbox;
   private readonly advance = createStepper(() => this.nextStep());
-  private watched = false;
+  private watchers = 0;
   private joined = false;
   /** Whether events may have been missed since the last fetch began. */
   private stale = true;
@@ -49,12 +46,11 @@ export class Thread {
   private serverCloseReason: CloseReason | null = null;
 
   constructor(private readonly options: ThreadOptions) {
-    const { transport, keepUnsent } = options;
+    const { transport } = options;
     this.outbox = new Outbox({
       ...options,
       onStored: (message) => this.receive([message]),
       onChange: (outbox) => {
-        if (outbox.unsent !== this.state.outbox.unsent) keepUnsent(outbox.unsent);
         this.set({ outbox });
         // The refusal does not say why it closed. A fetch does.
         if (outbox.failure?.code === 'CONVERSATION_CLOSED') this.refresh();
@@ -80,16 +76,19 @@ export class Thread {
       if (connected) this.advance();
       else this.set({ link: 'interrupted' });
     });
-    this.outbox.flush();
   }
 
   readonly subscribe = (listener: () => void) => this.changes.on('change', listener);
 
-  /** True only while the thread is on screen and the app is in the foreground. */
-  setWatched(watched: boolean): void {
-    this.watched = watched;
-    if (watched) this.options.transport.reconnectNow();
+  /** Call while the thread is on screen and the app is in the foreground. Returns the function that ends it. */
+  watch(): () => void {
+    this.watchers++;
+    this.options.transport.reconnectNow();
     this.refresh();
+    return () => {
+      this.watchers--;
+      this.advance();
+    };
   }
 
   /**
@@ -131,7 +130,7 @@ export class Thread {
   /** Steps run one at a time, so a slow join cannot land after the leave that followed it. */
   private nextStep(): Step | null {
     const { history } = this.state;
-    if (!this.watched) return this.joined ? () => this.leave() : null;
+    if (this.watchers === 0) return this.joined ? () => this.leave() : null;
     if (!this.joined && this.options.transport.connected) return () => this.join();
     if (this.stale || !history || history.syncedSeq < this.knownSeq) return () => this.catchUp();
     return this.joined && this.hasUnread(history) ? () => this.markRead(history.syncedSeq) : null;

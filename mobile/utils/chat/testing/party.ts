@@ -1,5 +1,4 @@
 import type { Side } from '@job-scouting/contract/scout-states';
-import type { Unsent } from '../outbox';
 import { rowsOf } from '../rows';
 import { Thread } from '../thread';
 import { conversationId, Device, type Network } from './network';
@@ -7,21 +6,22 @@ import { conversationId, Device, type Network } from './network';
 let clientIds = 0;
 
 /** A person with the thread on their screen. Needs Jest's fake timers. */
-export function openThread(network: Network, side: Side, unsent: readonly Unsent[] = []) {
+export function openThread(network: Network, side: Side) {
   const device = new Device(network, side);
-  const disk = { unsent };
   const thread = new Thread({
     conversationId,
     side,
     transport: device,
     fetchPage: device.fetchPage,
     newClientId: () => `client-${++clientIds}`,
-    unsent,
-    keepUnsent: (kept) => (disk.unsent = kept),
   });
-  thread.setWatched(true);
+  let stopWatching: (() => void) | undefined = thread.watch();
+  function setWatched(watched: boolean) {
+    stopWatching?.();
+    stopWatching = watched ? thread.watch() : undefined;
+  }
   const shown = () => rowsOf(thread.state, side).map(({ text, delivery }) => [text, delivery]);
-  return { device, thread, disk, shown };
+  return { device, thread, setWatched, shown };
 }
 
 /** Lets the promises that a packet resolved run to their next wait. */
