@@ -24,6 +24,11 @@ export const scoutsApi = api.injectEndpoints({
     moveScout: build.mutation<Scout, { id: string; move: PartyMove }>({
       query: ({ id, move }) => post(path`/scouts/${id}/${move}`),
       invalidatesTags: ['scouts', 'disclosures'],
+      // The reply is shown at once, so the old buttons cannot be pressed while the refetch is under way.
+      async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
+        const reply = await queryFulfilled.catch(() => null);
+        if (reply) dispatch(scoutsApi.util.updateQueryData('scout', id, () => reply.data));
+      },
     }),
     messages: build.query<MessagePage, { conversationId: string } & Partial<MessageQuery>>({
       query: ({ conversationId, ...params }) => ({

@@ -1,0 +1,69 @@
+import type { Scout } from '@job-scouting/contract/scouts';
+import { useNavigation } from '@react-navigation/native';
+import { isToday } from 'date-fns/isToday';
+import { StyleSheet } from 'react-native';
+import { CountPill } from '@/components/ui/Badges';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { chatTexts } from '@/constants/texts/chat';
+import { scoutTexts } from '@/constants/texts/scouts';
+import { useScoutStatus } from '@/hooks/useScoutStatus';
+import { useSide } from '@/hooks/useSide';
+import { formatDay, formatTime } from '@/utils/dates';
+import { partyName } from './party';
+import { PartyPicture } from './PartyPicture';
+import { ScoutStatusLine } from './ScoutStatusPill';
+
+/** A seeker opens the scout, to answer it. A recruiter wrote it, and goes straight to the chat. */
+export function ScoutRow({ scout }: { scout: Scout }) {
+  const navigation = useNavigation();
+  const side = useSide();
+  const status = useScoutStatus(scout);
+  const { id, position, unreadCount } = scout;
+  const name = partyName(scout, side);
+  const latest = scout.lastMessage ?? { from: 'company', text: scout.message, createdAt: scout.createdAt };
+  const text = latest.text.replace(/\s+/g, ' ') || chatTexts.removed;
+  const preview = latest.from === side ? scoutTexts.ownMessage(text) : text;
+  const hasNews = unreadCount > 0 || (side === 'seeker' && status === 'sent');
+  const spoken = [
+    name,
+    position,
+    scoutTexts.statuses[side][status],
+    unreadCount && scoutTexts.unread(unreadCount),
+  ];
+
+  return (
+    <Card
+      label={spoken.filter(Boolean).join(', ')}
+      edge={hasNews ? 'action' : undefined}
+      onPress={() => navigation.navigate(side === 'seeker' ? 'Scout' : 'Chat', { id })}
+    >
+      <Row gap="md" style={styles.top}>
+        <PartyPicture scout={scout} size={50} />
+        <Column gap="xs" grow>
+          <Row spread>
+            <Text variant="strong" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="caption" color={hasNews ? 'action' : 'secondary'} style={styles.time}>
+              {isToday(latest.createdAt) ? formatTime(latest.createdAt) : formatDay(latest.createdAt)}
+            </Text>
+          </Row>
+          <Text variant="small" color="body" numberOfLines={1}>
+            {position}
+          </Text>
+          <Row spread>
+            <Text variant={hasNews ? 'label' : 'small'} numberOfLines={1}>
+              {preview}
+            </Text>
+            <CountPill count={unreadCount} />
+          </Row>
+          <ScoutStatusLine scout={scout} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, time: { flexShrink: 0 } });
