@@ -1,0 +1,15 @@
+const { readFileSync } = require('node:fs');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Every checkout on a machine shares Metro's cache, whose keys leave out the settings that Expo inlines.
+config.cacheVersion = JSON.stringify([
+  __dirname,
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+  readFileSync(require.resolve('./app.config.ts'), 'utf8'),
+]);
+
+module.exports = config;
