@@ -1,18 +1,15 @@
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { PALETTES } from '@/constants/theme';
+import { useChosenPalette } from '@/hooks/useChosenPalette';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
 import { ThemeContext } from '@/hooks/useTheme';
 import type { AppStore } from '@/store';
-import { useAppSelector } from '@/store/hooks';
 
 function Themed({ children }: { children: ReactNode }) {
-  const system = useColorScheme();
-  const choice = useAppSelector((state) => state.preferences.theme);
-  const colors = (choice === 'system' ? system : choice) === 'dark' ? PALETTES.dark : PALETTES.light;
+  const colors = useChosenPalette();
   useConnectionWatch();
   return (
     <ThemeContext value={colors}>

@@ -1,8 +1,7 @@
 import { SECOND } from '@job-scouting/contract/time';
-import { useNetworkState } from 'expo-network';
+import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { networkChanged } from '@/store/connection';
 import { useAppDispatch } from '@/store/hooks';
 import { probeServer, refreshEverything } from '@/store/refresh';
 import { useOnline } from './useOnline';
@@ -13,22 +12,21 @@ const PROBE_INTERVAL = 5 * SECOND;
 export function useConnectionWatch() {
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const hasNetwork = useNetworkState().isConnected !== false;
 
   useEffect(() => {
-    dispatch(networkChanged(hasNetwork));
-  }, [dispatch, hasNetwork]);
-
-  useEffect(() => {
-    if (online || !hasNetwork) return;
+    if (online) return;
     const timer = setInterval(() => dispatch(probeServer()), PROBE_INTERVAL);
     return () => clearInterval(timer);
-  }, [dispatch, online, hasNetwork]);
+  }, [dispatch, online]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
+    const network = addNetworkStateListener(() => dispatch(probeServer()));
+    const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') dispatch(refreshEverything());
     });
-    return () => subscription.remove();
+    return () => {
+      network.remove();
+      foreground.remove();
+    };
   }, [dispatch]);
 }

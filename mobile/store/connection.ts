@@ -1,20 +1,20 @@
+import { SECOND } from '@job-scouting/contract/time';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+/** A server that takes longer than this to answer counts as unreachable. */
+export const SLOW = 6 * SECOND;
+
+/** The server's last answer or silence decides. The device's idea of its network only prompts a check. */
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { hasNetwork: true, serverAnswers: true },
+  initialState: { online: true },
   reducers: {
-    networkChanged(state, { payload: hasNetwork }: PayloadAction<boolean>) {
-      // A network that has just come back deserves a try at once.
-      if (hasNetwork && !state.hasNetwork) state.serverAnswers = true;
-      state.hasNetwork = hasNetwork;
-    },
     serverHeard(state, { payload }: PayloadAction<boolean>) {
-      state.serverAnswers = payload;
+      state.online = payload;
     },
   },
-  selectors: { selectOnline: (state) => state.hasNetwork && state.serverAnswers },
+  selectors: { selectOnline: (state) => state.online },
 });
 
-export const { networkChanged, serverHeard } = connectionSlice.actions;
+export const { serverHeard } = connectionSlice.actions;
 export const { selectOnline } = connectionSlice.selectors;

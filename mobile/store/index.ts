@@ -1,37 +1,70 @@
-import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { SECOND } from '@job-scouting/contract/time';
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
+import { notifier } from '@/utils/push/notifier';
+import { hideToast } from '@/utils/toast';
 import { api } from './api/base';
 import { connectionSlice, selectOnline } from './connection';
 import { draftsSlice } from './drafts';
+import { withOfflineCache } from './offlineCache';
 import { preferencesSlice } from './preferences';
 import { refreshEverything } from './refresh';
+import { savedListsSlice } from './savedLists';
 import { sessionSlice, signedOut } from './session';
 
-const reducer = combineSlices(api, sessionSlice, connectionSlice, draftsSlice, preferencesSlice);
+const slices = combineSlices(
+  api,
+  sessionSlice,
+  connectionSlice,
+  draftsSlice,
+  preferencesSlice,
+  savedListsSlice,
+);
 
-export type RootState = ReturnType<typeof reducer>;
+export type RootState = ReturnType<typeof slices>;
 
-export function createStore(preloadedState?: Partial<RootState>) {
+const CATCH_UP_GAP = 3 * SECOND;
+
+function createListener() {
   const listener = createListenerMiddleware<RootState>();
   listener.startListening({
     actionCreator: signedOut,
     effect(_, { dispatch }) {
       dispatch(api.util.resetApiState());
+      hideToast();
       void Image.clearMemoryCache();
+      void notifier.clear();
     },
   });
+
+  let caughtUpAt = 0;
   listener.startListening({
     predicate: (_, state, before) => selectOnline(state) && !selectOnline(before),
-    effect: (_, { dispatch }) => void dispatch(refreshEverything()),
+    async effect(_, { dispatch, cancelActiveListeners, delay }) {
+      // One call that keeps failing among others that work would otherwise refresh them all in a loop.
+      cancelActiveListeners();
+      await delay(Math.max(0, caughtUpAt + CATCH_UP_GAP - Date.now()));
+      caughtUpAt = Date.now();
+      dispatch(refreshEverything());
+    },
   });
+  return listener.middleware;
+}
 
+export function createStore(preloadedState?: Partial<RootState>) {
   return configureStore({
-    reducer,
+    reducer: (state: Partial<RootState> | undefined, action: UnknownAction) =>
+      withOfflineCache(slices(state, action), action),
     preloadedState,
     middleware: (defaults) =>
       // Both development checks walk every cached list on every action.
       defaults({ immutableCheck: false, serializableCheck: false })
-        .prepend(listener.middleware)
+        .prepend(createListener())
         .concat(api.middleware),
   });
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reportCrash } from '@/utils/crashReports';
 import { secureStorage } from '@/utils/secureStorage';
 import { createStore, type AppStore, type RootState } from './index';
 
@@ -13,6 +14,7 @@ function kept<Value>(storage: Storage, key: string, select: (state: RootState) =
         .getItem(key)
         .then((json) => (json ? (JSON.parse(json) as Value) : undefined))
         .catch(() => undefined),
+    forget: () => storage.removeItem(key),
     follow(store: AppStore) {
       let value = select(store.getState());
       let writing = Promise.resolve();
@@ -26,7 +28,7 @@ function kept<Value>(storage: Storage, key: string, select: (state: RootState) =
             if (next !== value) return;
             return next === null ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(next));
           })
-          .catch((error: unknown) => console.warn(`Could not save ${key}`, error));
+          .catch(reportCrash);
       });
     },
   };
@@ -34,14 +36,22 @@ function kept<Value>(storage: Storage, key: string, select: (state: RootState) =
 
 const keptSession = kept(secureStorage, 'session', (state) => state.session);
 const keptPreferences = kept(AsyncStorage, 'preferences', (state) => state.preferences);
+const keptLists = kept(AsyncStorage, 'savedLists', (state) => state.savedLists);
 
 /** The store as the last run left it. */
 export async function openStore(): Promise<AppStore> {
-  const [session, preferences] = await Promise.all([keptSession.read(), keptPreferences.read()]);
+  const [session, preferences, lists] = await Promise.all([
+    keptSession.read(),
+    keptPreferences.read(),
+    keptLists.read(),
+  ]);
+  const ownLists = lists?.accountId === session?.user.id;
+  if (!ownLists) void keptLists.forget();
   const store = createStore({
     session: session && { token: session.token, user: session.user },
     preferences,
+    savedLists: ownLists ? lists : null,
   });
-  for (const value of [keptSession, keptPreferences]) value.follow(store);
+  for (const value of [keptSession, keptPreferences, keptLists]) value.follow(store);
   return store;
 }

@@ -34,7 +34,7 @@ export function fakeServer(replies) {
     server.calls.push(call);
     const known = route in server.replies ? server.replies[route] : refuse(404, 'NOT_FOUND');
     const reply = server.down ? NO_REPLY : typeof known === 'function' ? await known(call) : known;
-    if (!(reply instanceof Failure)) return { status: 200, data: reply, headers: {}, config };
+    if (!(reply instanceof Failure)) return { status: 200, data: reply ?? '', headers: {}, config };
     throw new AxiosError(
       route,
       undefined,

@@ -52,6 +52,7 @@ const EVERYDAY_REPLIES = {
     industries: [{ id: 'software', label: 'Software' }],
   },
   'GET /me/counts': COUNTS,
+  'GET /me/notifications': { scouts: true, messages: true, favorites: true, events: true },
   'GET /me/bookings': page([]),
   'POST /push-tokens': undefined,
   'POST /auth/sign-out': undefined,

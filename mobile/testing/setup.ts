@@ -15,7 +15,18 @@ jest.mock('expo-image', () => ({
     clearMemoryCache: jest.fn(),
   }),
 }));
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    CryptoEncoding: { BASE64: 'base64' },
+    randomUUID: crypto.randomUUID,
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      crypto.createHash(algorithm).update(text).digest(encoding),
+  };
+});
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

@@ -2,6 +2,7 @@ import { Component, Suspense, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
 import { commonTexts } from '@/constants/texts/common';
+import { reportCrash } from '@/utils/crashReports';
 
 /** Waits for a screen's code, and keeps its failure from blanking the whole app. */
 export class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
@@ -9,6 +10,10 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { failed:
 
   static getDerivedStateFromError() {
     return { failed: true };
+  }
+
+  componentDidCatch(error: Error) {
+    reportCrash(error);
   }
 
   // A browser remembers a script that failed to load, until the page is loaded again.

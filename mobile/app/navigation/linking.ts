@@ -14,7 +14,8 @@ import type { StackParams } from './routes';
 type Paths = PathConfigMap<StackParams>;
 
 const QR: Paths = { QrScan: 'scan', QrCode: 'qr/:code' };
-const ACCOUNT: Paths = { ...QR, Settings: 'settings', Browser: 'link' };
+// The in-app browser has no address, so that no outside link can dress a page up as the app.
+const ACCOUNT: Paths = { ...QR, Settings: 'settings' };
 const MEMBER: Paths = {
   ...ACCOUNT,
   Company: 'companies/:id',

@@ -13,6 +13,7 @@ import type { TabParams } from '../navigation/routes';
 import { ScreenBoundary } from '../navigation/ScreenBoundary';
 import type { RoleRoutes } from '../navigation/tables';
 import { AccountMenu } from './AccountMenu';
+import { usePush } from './inbox/usePush';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -27,6 +28,7 @@ function WhileFocused({ children, grow }: { children: ReactNode; grow?: boolean 
 /** The bottom tabs of a role's table, with their live badges. */
 export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
   return function RoleTabs() {
+    usePush();
     const colors = useTheme();
     const { bottom } = useSafeAreaInsets();
     const counts = useCountsQuery().data;

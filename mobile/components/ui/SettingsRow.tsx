@@ -50,15 +50,28 @@ export function SettingsRow({ icon, title, subtitle, tone = 'info', onPress, che
   );
 }
 
-export function SettingsGroup({ title, children }: { title?: string; children: ReactNode }) {
+export function GroupTitle({ title }: { title: string }) {
+  const styles = useStyles();
+  return (
+    <Text variant="badge" color="secondary" role="heading" style={styles.title}>
+      {title}
+    </Text>
+  );
+}
+
+export function SettingsGroup({
+  title,
+  note,
+  children,
+}: {
+  title?: string;
+  note?: string;
+  children: ReactNode;
+}) {
   const styles = useStyles();
   return (
     <Column>
-      {title ? (
-        <Text variant="badge" color="secondary" role="heading" style={styles.title}>
-          {title}
-        </Text>
-      ) : null}
+      {title ? <GroupTitle title={title} /> : null}
       <View style={styles.group}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>
@@ -67,6 +80,11 @@ export function SettingsGroup({ title, children }: { title?: string; children: R
           </Fragment>
         ))}
       </View>
+      {note ? (
+        <Text variant="caption" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
     </Column>
   );
 }
@@ -86,6 +104,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: SPACE.xs,
     paddingTop: SPACE.xs,
   },
+  note: { paddingHorizontal: SPACE.xs },
   group: {
     borderRadius: RADIUS.lg,
     borderWidth: StyleSheet.hairlineWidth,

@@ -1,16 +1,15 @@
 import type { ErrorCode } from '@job-scouting/contract/errors';
-import { MINUTE, SECOND } from '@job-scouting/contract/time';
+import { MINUTE } from '@job-scouting/contract/time';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import type { AxiosRequestConfig } from 'axios';
 import { commonTexts } from '@/constants/texts/common';
 import type { ApiError } from '@/utils/apiError';
+import { reportFailedCall } from '@/utils/crashReports';
 import { bearer, http, toApiError } from '@/utils/http';
 import { showToast } from '@/utils/toast';
-import { serverHeard } from '../connection';
+import { serverHeard, SLOW } from '../connection';
 import { signedOut, type Session } from '../session';
 
-/** After this long the saved lists and the banner stand in, while the call goes on. */
-const SLOW = 6 * SECOND;
 const UPLOAD_TIMEOUT = 2 * MINUTE;
 
 export interface Call extends Pick<AxiosRequestConfig, 'method' | 'params' | 'data'> {
@@ -35,7 +34,7 @@ async function send({ file, ...call }: Call, token: string | undefined) {
 
 export const baseQuery: BaseQueryFn<string | Call, unknown, ApiError, CallOptions> = async (
   target,
-  { dispatch, getState, type },
+  { dispatch, getState, type, endpoint },
   { quiet = [] } = {},
 ) => {
   const call = typeof target === 'string' ? { url: target } : target;
@@ -49,6 +48,7 @@ export const baseQuery: BaseQueryFn<string | Call, unknown, ApiError, CallOption
   } catch (failure) {
     const error = toApiError(failure);
     dispatch(serverHeard(error.code !== 'UNAVAILABLE'));
+    reportFailedCall(endpoint, error.code);
     // A late answer to an earlier session must not end this one.
     if (token !== currentToken()) return { error };
     if (token && error.code === 'UNAUTHENTICATED') {

@@ -16,6 +16,12 @@ export const inboxApi = api.injectEndpoints({
     }),
     setToggles: build.mutation<NotificationToggles, Partial<NotificationToggles>>({
       query: (change) => put('/me/notifications', change),
+      // Shown at once. The fetch that follows puts it back if the server refused.
+      onQueryStarted(change, { dispatch }) {
+        dispatch(
+          inboxApi.util.updateQueryData('toggles', undefined, (toggles) => ({ ...toggles, ...change })),
+        );
+      },
       invalidatesTags: ['me'],
     }),
     registerPushToken: build.mutation<void, PushTokenInput>({

@@ -1,11 +1,78 @@
-import type { ScreenProps } from '@/app/navigation/routes';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListHeading } from '@/components/ui/Headings';
+import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { onboardingTexts as texts } from '@/constants/texts/onboarding';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useUser } from '@/hooks/useUser';
+import { useChooseRoleMutation } from '@/store/api/account';
+import { DeletionStatus } from '../settings/Deletion';
+import { RecruiterFields } from './RecruiterFields';
+import { roleForm } from './roleForm';
+import { RoleOption } from './RoleOption';
 
-export default function RoleCheckScreen({ route }: ScreenProps<'RoleCheck'>) {
+const BLANK = { name: '', invite: '', company: { name: '', industry: '', area: '' } };
+
+/** A new account chooses its role for good. A recruiter with no company chooses only the company. */
+export default function RoleCheckScreen() {
+  const user = useUser();
+  const hasRole = user?.role === 'recruiter';
+  const [chooseRole, { isLoading }] = useChooseRoleMutation();
+  const [confirming, setConfirming] = useState(false);
+  const form = useSchemaForm(roleForm, { ...BLANK, way: hasRole ? 'create' : undefined });
+  const way = useWatch({ control: form.control, name: 'way' });
+  const recruiting = way === 'create' || way === 'join';
+
+  const save = form.submit((choice) =>
+    chooseRole(choice)
+      .unwrap()
+      .finally(() => setConfirming(false)),
+  );
+  const next = hasRole ? save : form.submit(() => setConfirming(true));
+
+  if (user?.deletionRequestedAt) {
+    return (
+      <Screen>
+        <DeletionStatus requestedAt={user.deletionRequestedAt} />
+      </Screen>
+    );
+  }
   return (
-    <Screen>
-      <ListHeading title={route.name} />
+    <Screen
+      action={<Button label={texts.next} onPress={next} disabled={!way} busy={isLoading} needsConnection />}
+    >
+      {hasRole ? (
+        <ListHeading title={texts.rejoinTitle} subtitle={texts.rejoinSubtitle} />
+      ) : (
+        <>
+          <ListHeading title={texts.title} subtitle={texts.subtitle} />
+          <Column gap="md" role="radiogroup" aria-label={texts.title}>
+            <RoleOption
+              {...texts.seeker}
+              icon="person"
+              chosen={way === 'seek'}
+              onPress={() => form.setValue('way', 'seek')}
+            />
+            <RoleOption
+              {...texts.recruiter}
+              icon="business"
+              chosen={recruiting}
+              onPress={() => recruiting || form.setValue('way', 'create')}
+            />
+          </Column>
+        </>
+      )}
+      {recruiting && <RecruiterFields control={form.control} />}
+      <ConfirmSheet
+        visible={confirming}
+        title={texts.confirmTitle(recruiting ? texts.recruiter.title : texts.seeker.title)}
+        text={texts.permanent}
+        confirm={{ label: texts.confirm, onPress: save, busy: isLoading, needsConnection: true }}
+        onClose={() => setConfirming(false)}
+      />
     </Screen>
   );
 }

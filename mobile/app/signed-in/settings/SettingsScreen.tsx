@@ -1,11 +1,42 @@
-import type { ScreenProps } from '@/app/navigation/routes';
-import { ListHeading } from '@/components/ui/Headings';
+import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { GroupTitle, SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { navigationTexts } from '@/constants/texts/navigation';
+import { settingsTexts as texts } from '@/constants/texts/settings';
+import { useUser } from '@/hooks/useUser';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { THEME_CHOICES, themeChosen } from '@/store/preferences';
+import { signOut } from '@/store/signOut';
+import { AboutLinks } from './AboutLinks';
+import { Deletion } from './Deletion';
+import { NotificationSettings } from './NotificationSettings';
 
-export default function SettingsScreen({ route }: ScreenProps<'Settings'>) {
+const THEMES = THEME_CHOICES.map((id) => ({ id, label: texts.themes[id] }));
+
+/** Notifications, the theme, the operator's links, and the two ways to leave. */
+export default function SettingsScreen() {
+  const dispatch = useAppDispatch();
+  const theme = useAppSelector((state) => state.preferences.theme);
+  const user = useUser();
+  if (!user) return null;
   return (
     <Screen>
-      <ListHeading title={route.name} />
+      {(user.role === 'seeker' || user.role === 'recruiter') && <NotificationSettings role={user.role} />}
+      <Column>
+        <GroupTitle title={texts.theme} />
+        <SegmentedTabs tabs={THEMES} value={theme} onChange={(choice) => dispatch(themeChosen(choice))} />
+      </Column>
+      <AboutLinks />
+      <SettingsGroup title={texts.account}>
+        <SettingsRow
+          icon="log-out-outline"
+          tone="danger"
+          title={navigationTexts.signOut}
+          onPress={() => dispatch(signOut())}
+        />
+      </SettingsGroup>
+      <Deletion user={user} />
     </Screen>
   );
 }

@@ -1,0 +1,56 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { EmptyState, Loading } from '@/components/ui/EmptyState';
+import { commonTexts } from '@/constants/texts/common';
+import { inboxTexts as texts } from '@/constants/texts/inbox';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useTheme } from '@/hooks/useTheme';
+import { secureHost } from '@/utils/links';
+
+export interface WebPageProps {
+  url: string;
+  onNavigate: (url: string) => void;
+}
+
+/** Another site's page. It gets no token, no cookies of ours, no files and no way to message the app. */
+export function WebPage({ url, onNavigate }: WebPageProps) {
+  const page = useRef<WebView>(null);
+  const marginBottom = useBottomInset();
+  const retry = () => page.current?.reload();
+  return (
+    <WebView
+      ref={page}
+      testID="web-page"
+      source={{ uri: url }}
+      incognito
+      allowFileAccess={false}
+      setSupportMultipleWindows={false}
+      // An address outside this list would go to another app unasked, so the handler decides on all of them.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={(request) => secureHost(request.url) !== null}
+      onNavigationStateChange={(state) => onNavigate(state.url)}
+      startInLoadingState
+      renderLoading={() => (
+        <Cover>
+          <Loading />
+        </Cover>
+      )}
+      renderError={() => (
+        <Cover>
+          <EmptyState
+            icon="cloud-offline-outline"
+            title={texts.pageFailedTitle}
+            text={texts.pageFailed}
+            action={{ label: commonTexts.retry, onPress: retry }}
+          />
+        </Cover>
+      )}
+      containerStyle={{ marginBottom }}
+    />
+  );
+}
+
+function Cover({ children }: { children: ReactNode }) {
+  return <View style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().page }]}>{children}</View>;
+}

@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { useOnline } from '@/hooks/useOnline';
+import { useTransport } from '@/hooks/useTransport';
+import { useUser } from '@/hooks/useUser';
+import { useBookingsInfiniteQuery } from '@/store/api/events';
+import { inboxApi, useTogglesQuery } from '@/store/api/inbox';
+import { useAppDispatch } from '@/store/hooks';
+import { createLocalPushGateway } from '@/utils/push/gateway';
+import { notifier } from '@/utils/push/notifier';
+import { remindersFor } from '@/utils/push/reminders';
+import { useOpenNotice } from './useOpenNotice';
+
+/** Shows notices as they arrive, opens the one that is pressed, and keeps a seeker's reminders in step. */
+export function usePush() {
+  const dispatch = useAppDispatch();
+  const transport = useTransport();
+  const open = useOpenNotice();
+  const online = useOnline();
+  const { id: userId, role } = useUser() ?? {};
+
+  // Registers again after an outage, which may have swallowed the first try.
+  useEffect(() => {
+    if (!userId) return;
+    const gateway = createLocalPushGateway(
+      transport,
+      async (input) =>
+        online && dispatch(inboxApi.endpoints.registerPushToken.initiate(input, { track: false })),
+    );
+    const stop = gateway.onReceive(notifier.show);
+    void gateway.register(userId);
+    return () => {
+      stop();
+      gateway.unregister();
+    };
+  }, [dispatch, transport, userId, online]);
+
+  useEffect(() => void notifier.askPermission(), []);
+  useEffect(() => notifier.onPress(open), [open]);
+
+  const skip = role !== 'seeker';
+  const bookings = useBookingsInfiniteQuery(undefined, { skip }).data;
+  const wanted = useTogglesQuery(undefined, { skip }).data?.events;
+  useEffect(() => {
+    if (!bookings || wanted === undefined) return;
+    void notifier.setReminders(wanted ? remindersFor(bookings.pages.flatMap((page) => page.items)) : []);
+  }, [bookings, wanted]);
+}

@@ -1,0 +1,65 @@
+import type { User } from '@job-scouting/contract/accounts';
+import { LIMITS } from '@job-scouting/contract/limits';
+import { DAY, shift } from '@job-scouting/contract/time';
+import { useState } from 'react';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Notice } from '@/components/ui/Notice';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { Text } from '@/components/ui/Text';
+import { settingsTexts } from '@/constants/texts/settings';
+import { useRequestDeletionMutation } from '@/store/api/account';
+import { formatDate } from '@/utils/dates';
+
+const texts = settingsTexts.deletion;
+
+export function DeletionStatus({ requestedAt }: { requestedAt: string }) {
+  const due = shift(requestedAt, LIMITS.deletionDays * DAY);
+  return (
+    <Notice
+      tone="warning"
+      icon="hourglass"
+      title={texts.pendingTitle}
+      text={texts.pending(formatDate(requestedAt), formatDate(due))}
+    />
+  );
+}
+
+/** The request with its confirmation, and then its pending status. */
+export function Deletion({ user: { role, deletionRequestedAt } }: { user: User }) {
+  const [requestDeletion, { isLoading }] = useRequestDeletionMutation();
+  const [asking, setAsking] = useState(false);
+  if (deletionRequestedAt) return <DeletionStatus requestedAt={deletionRequestedAt} />;
+
+  const effects = role === 'seeker' || role === 'recruiter' ? texts[role] : texts.other;
+  return (
+    <>
+      <SettingsGroup>
+        <SettingsRow
+          icon="trash-outline"
+          tone="danger"
+          title={texts.request}
+          onPress={() => setAsking(true)}
+        />
+      </SettingsGroup>
+      <ConfirmSheet
+        visible={asking}
+        title={texts.title}
+        confirm={{
+          label: texts.confirm,
+          variant: 'danger',
+          busy: isLoading,
+          needsConnection: true,
+          onPress: requestDeletion,
+        }}
+        cancelLabel={texts.keep}
+        onClose={() => setAsking(false)}
+      >
+        <Notice tone="neutral" icon="eye-off" title={texts.atOnce} text={effects.atOnce} />
+        <Notice tone="neutral" icon="trash" title={texts.later} text={effects.later} />
+        <Text variant="label" color="danger">
+          {texts.final}
+        </Text>
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { NotificationToggles } from '@job-scouting/contract/inbox';
+import { QueryView } from '@/components/data/QueryView';
+import type { IconName } from '@/components/ui/Icon';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { settingsTexts as texts } from '@/constants/texts/settings';
+import { useOnline } from '@/hooks/useOnline';
+import { useSetTogglesMutation, useTogglesQuery } from '@/store/api/inbox';
+
+type Toggle = keyof NotificationToggles;
+
+const ICONS: Record<Toggle, IconName> = {
+  scouts: 'paper-plane-outline',
+  messages: 'chatbubble-outline',
+  favorites: 'heart-outline',
+  events: 'calendar-outline',
+};
+
+const TOGGLES: Record<'seeker' | 'recruiter', Toggle[]> = {
+  seeker: ['scouts', 'messages', 'favorites', 'events'],
+  recruiter: ['scouts', 'messages'],
+};
+
+export function NotificationSettings({ role }: { role: keyof typeof TOGGLES }) {
+  const online = useOnline();
+  const [setToggles] = useSetTogglesMutation();
+  return (
+    <QueryView query={useTogglesQuery()}>
+      {(toggles) => (
+        <SettingsGroup title={texts.notifications} note={texts.notificationsNote}>
+          {TOGGLES[role].map((name) => (
+            <SettingsRow
+              key={name}
+              {...texts.toggles[name]}
+              icon={ICONS[name]}
+              checked={toggles[name]}
+              disabled={!online}
+              onPress={() => setToggles({ [name]: !toggles[name] })}
+            />
+          ))}
+        </SettingsGroup>
+      )}
+    </QueryView>
+  );
+}

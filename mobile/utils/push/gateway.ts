@@ -1,0 +1,39 @@
+import type { InboxMessage, PushTokenInput } from '@job-scouting/contract/inbox';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import type { Transport } from '../realtime/transport';
+
+/** How notices reach this device. A push vendor would be another implementation. */
+export interface PushGateway {
+  register(userId: string): Promise<void>;
+  /** Returns the function that stops listening. */
+  onReceive(handler: (message: InboxMessage) => void): () => void;
+  unregister(): void;
+}
+
+const DEVICE_KEY = 'pushToken';
+
+async function deviceToken(): Promise<string> {
+  const token = (await AsyncStorage.getItem(DEVICE_KEY)) ?? `local-${randomUUID()}`;
+  await AsyncStorage.setItem(DEVICE_KEY, token);
+  return token;
+}
+
+/** With no vendor, notices come over the app's own socket, so only while the app runs. */
+export function createLocalPushGateway(
+  transport: Transport,
+  recordToken: (input: PushTokenInput) => Promise<unknown>,
+): PushGateway {
+  let registered: string | undefined;
+  return {
+    async register(userId) {
+      registered = userId;
+      await recordToken({ token: await deviceToken(), platform: Platform.OS });
+    },
+    onReceive: (handler) =>
+      transport.on('inbox:new', (message) => message.userId === registered && handler(message)),
+    // The server forgets the token with the session.
+    unregister: () => (registered = undefined),
+  };
+}

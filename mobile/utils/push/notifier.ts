@@ -1,0 +1,96 @@
+import type { Event, Notification } from '@notifee/react-native';
+import { NativeModules, Platform } from 'react-native';
+import { inboxTexts } from '@/constants/texts/inbox';
+import { reportCrash } from '../crashReports';
+import type { NoticeLink, Notifier } from './notice';
+import { pressed, toastNotifier } from './toastNotifier';
+
+type Notifee = typeof import('@notifee/react-native');
+
+const CHANNEL = 'notices';
+
+let queue = Promise.resolve();
+
+/** Tasks run in turn, so that a sign-out also removes what was still being scheduled. */
+function withNotifee(task: (library: Notifee) => Promise<unknown>): Promise<void> {
+  queue = queue.then(async () => void (await task(await import('@notifee/react-native')))).catch(reportCrash);
+  return queue;
+}
+
+/** The server's reminder shares this id, so it replaces the local one and does not double it. */
+const reminderId = (eventId: string) => `event-${eventId}`;
+
+async function compose(
+  { default: notifee, AndroidImportance }: Notifee,
+  id: string,
+  body: string,
+  link: NoticeLink,
+): Promise<Notification> {
+  const channelId = await notifee.createChannel({
+    id: CHANNEL,
+    name: inboxTexts.channel,
+    importance: AndroidImportance.HIGH,
+  });
+  return {
+    id,
+    body,
+    data: { link: JSON.stringify(link) },
+    android: { channelId, pressAction: { id: 'default' } },
+  };
+}
+
+function open(notification: Notification | undefined) {
+  const link = notification?.data?.link;
+  if (typeof link === 'string') pressed(JSON.parse(link) as NoticeLink);
+}
+
+const systemNotifier: Notifier = {
+  start: () =>
+    void withNotifee(async ({ default: notifee, EventType }) => {
+      const onEvent = async ({ type, detail }: Event) => {
+        if (type === EventType.PRESS) open(detail.notification);
+      };
+      notifee.onBackgroundEvent(onEvent);
+      notifee.onForegroundEvent(onEvent);
+      // iOS reports the press that started the app as a foreground event.
+      if (Platform.OS === 'android') open((await notifee.getInitialNotification())?.notification);
+    }),
+
+  askPermission: () => withNotifee(({ default: notifee }) => notifee.requestPermission()),
+
+  show: (message) =>
+    withNotifee(async (library) => {
+      const { authorizationStatus } = await library.default.getNotificationSettings();
+      if (authorizationStatus < library.AuthorizationStatus.AUTHORIZED) return toastNotifier.show(message);
+      const { id, kind, title, url, target, targetId } = message;
+      const key = kind === 'eventReminder' && targetId ? reminderId(targetId) : id;
+      return library.default.displayNotification(
+        await compose(library, key, title, { id, url, target, targetId }),
+      );
+    }),
+
+  onPress: toastNotifier.onPress,
+
+  setReminders: (reminders) =>
+    withNotifee(async (library) => {
+      await library.default.cancelTriggerNotifications();
+      for (const { eventId, title, at } of reminders.filter(({ at }) => at > Date.now())) {
+        const notification = await compose(library, reminderId(eventId), title, {
+          target: 'event',
+          targetId: eventId,
+        });
+        await library.default.createTriggerNotification(notification, {
+          type: library.TriggerType.TIMESTAMP,
+          timestamp: at,
+        });
+      }
+    }),
+
+  async clear() {
+    await toastNotifier.clear();
+    await withNotifee(({ default: notifee }) => notifee.cancelAllNotifications());
+  },
+};
+
+// Expo Go lacks Notifee's native module, and importing the library there throws.
+export const notifier = NativeModules.NotifeeApiModule ? systemNotifier : toastNotifier;

@@ -1,0 +1,1 @@
+export { toastNotifier as notifier } from './toastNotifier';
