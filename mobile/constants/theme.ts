@@ -11,7 +11,7 @@ const light = {
   subtle: '#F1F5F9',
   border: '#E5E7EB',
   /** The outline of something that can be typed in or chosen. */
-  outline: '#8A93A3',
+  outline: '#858E9E',
   heading: NAVY,
   body: '#374151',
   secondary: '#636B78',

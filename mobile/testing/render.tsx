@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { ScreenStack } from '@/app/navigation/ScreenStack';
 import { Providers } from '@/app/Providers';
@@ -84,6 +84,7 @@ async function mount(
   {
     user = null,
     replies = {},
+    down = false,
     transport = fakeTransport(),
     store = createStore({ session: user && { token: 'token', user } }),
   },
@@ -93,6 +94,7 @@ async function mount(
     'GET /me': () => store.getState().session?.user,
     ...replies,
   });
+  server.down = down;
   createSocketTransport.mockReturnValue(transport);
   stores.push(store);
   render(
@@ -110,11 +112,19 @@ export async function openLink(path) {
   await act(async () => listener({ url: `app.jobscouting://${path}` }));
 }
 
+/** Picks an option of a select: from a wheel in a sheet on iOS, and from a menu on Android. */
+export function choose(label, id) {
+  if (Platform.OS !== 'ios') return fireEvent(screen.getByLabelText(label), 'valueChange', id);
+  fireEvent.press(screen.getByLabelText(label));
+  fireEvent(screen.getByTestId('wheel'), 'valueChange', id);
+  fireEvent.press(screen.getByLabelText('Done'));
+}
+
 /** The whole app, signed in as `user` if there is one, and opened at `link`. */
 export async function renderApp({ link = undefined, ...options } = {}) {
   const app = await mount(<RootNavigator />, options);
   await (app.store.getState().session
-    ? screen.findByLabelText('Account menu')
+    ? screen.findAllByLabelText('Account menu', { includeHiddenElements: true })
     : screen.findAllByRole('heading'));
   if (link) await openLink(link);
   return app;

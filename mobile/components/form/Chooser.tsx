@@ -39,7 +39,7 @@ function MenuChooser(props: Props) {
       <View aria-hidden>{props.children}</View>
       <View style={styles.unseen}>
         <Picker
-          aria-label={props.label}
+          accessibilityLabel={props.label}
           prompt={props.label}
           selectedValue={props.value}
           onValueChange={(id) => props.onChange(id)}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useOnline } from '@/hooks/useOnline';
 import { useTransport } from '@/hooks/useTransport';
 import { useUser } from '@/hooks/useUser';
@@ -35,7 +35,10 @@ export function usePush() {
   }, [dispatch, transport, userId, online]);
 
   useEffect(() => void notifier.askPermission(), []);
-  useEffect(() => notifier.onPress(open), [open]);
+
+  // A waiting press opens its screen at once, and a stack that is still mounting would lose it.
+  const mounted = useDeferredValue(true, false);
+  useEffect(() => (mounted ? notifier.onPress(open) : undefined), [mounted, open]);
 
   const skip = role !== 'seeker';
   const bookings = useBookingsInfiniteQuery(undefined, { skip }).data;

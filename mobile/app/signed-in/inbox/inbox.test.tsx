@@ -1,0 +1,60 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { page } from '@/testing/fakeServer';
+import { notice } from '@/testing/notices';
+import { renderApp, USERS } from '@/testing/render';
+
+function openInbox(message) {
+  const replies = {
+    'GET /inbox': () => page([message]),
+    'POST /inbox/notice-1/read': () => (message = { ...message, read: true }),
+  };
+  return renderApp({ user: USERS.seeker, link: 'inbox', replies });
+}
+
+const pressNotice = async () => fireEvent.press(await screen.findByLabelText(/^Unread, A notice/));
+
+test('a pressed notice becomes read', async () => {
+  await openInbox(notice());
+  await pressNotice();
+  expect(await screen.findByLabelText(/^A notice/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['scout', 'Scout'],
+  ['company', 'Company'],
+  ['event', 'Event'],
+])('a notice about a %s opens it', async (target, heading) => {
+  await openInbox(notice({ target, targetId: 'target-1' }));
+  await pressNotice();
+  expect(await screen.findByLabelText('Back')).toBeOnTheScreen();
+  expect(screen.getAllByRole('heading', { name: heading })).not.toHaveLength(0);
+});
+
+test('a link opens in the app under its host, and can lead only to other secure pages', async () => {
+  await openInbox(notice({ kind: 'qrLink', url: 'https://fair.example/guide' }));
+  await pressNotice();
+  const {
+    source,
+    incognito,
+    onShouldStartLoadWithRequest: allows,
+  } = (await screen.findByTestId('web-page')).props;
+  expect({ source, incognito }).toEqual({ source: { uri: 'https://fair.example/guide' }, incognito: true });
+  expect(screen.getByRole('heading', { name: 'fair.example' })).toBeOnTheScreen();
+  const urls = ['https://other.example/', 'http://other.example/', 'app.jobscouting://settings', 'nonsense'];
+  expect(urls.filter((url) => allows({ url }))).toEqual(['https://other.example/']);
+});
+
+test('an insecure link is never loaded', async () => {
+  await openInbox(notice({ kind: 'qrLink', url: 'http://fair.example/guide' }));
+  await pressNotice();
+  expect(await screen.findByText('This link cannot be opened')).toBeOnTheScreen();
+  expect(screen.queryByTestId('web-page')).toBeNull();
+});
+
+test('without system notifications a push is a toast that opens its notice', async () => {
+  const { server, transport } = await renderApp({ user: USERS.seeker });
+  await transport.emit('inbox:new', notice({ target: 'event', targetId: 'event-1' }));
+  fireEvent.press(await screen.findByText('A notice'));
+  expect(await screen.findByLabelText('Back')).toBeOnTheScreen();
+  await waitFor(() => expect(server.callsTo('POST /inbox/notice-1/read')).toHaveLength(1));
+});

@@ -1,0 +1,14 @@
+import { USERS } from './render';
+
+export const notice = (fields = {}) => ({
+  id: 'notice-1',
+  userId: USERS.seeker.id,
+  kind: 'system',
+  title: 'A notice',
+  url: null,
+  target: null,
+  targetId: null,
+  read: false,
+  createdAt: '2020-01-02T12:00:00.000Z',
+  ...fields,
+});
