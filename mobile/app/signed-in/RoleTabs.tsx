@@ -50,8 +50,14 @@ export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
           tabBarLabelPosition: 'below-icon',
           tabBarHideOnKeyboard: Platform.OS === 'android',
           tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
-          tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: '600', marginHorizontal: -5 },
-          tabBarBadgeStyle: { color: colors.onAction, fontSize: 11, fontWeight: '700' },
+          tabBarLabelStyle: {
+            fontFamily: 'System',
+            fontSize: 11,
+            lineHeight: 16,
+            fontWeight: '600',
+            marginHorizontal: -5,
+          },
+          tabBarBadgeStyle: { fontFamily: 'System', color: colors.onAction, fontSize: 11, fontWeight: '700' },
         }}
       >
         {Object.entries(tabs).map(([key, { screen, icon, activeIcon, badge }]) => {

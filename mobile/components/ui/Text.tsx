@@ -27,6 +27,11 @@ const INKS: Record<Variant, Ink> = {
 
 export function Text({ variant = 'body', color = INKS[variant], tone, centered, style, ...props }: Props) {
   const colors = useTheme();
-  const ink = { color: tone ? colors.tones[tone].ink : colors[color], flexShrink: 1 };
+  // The limits make a long word or address wrap where it would otherwise overflow.
+  const ink = {
+    color: tone ? colors.tones[tone].ink : colors[color],
+    flexShrink: 1,
+    maxWidth: '100%',
+  } as const;
   return <NativeText {...props} style={[TYPE[variant], ink, centered && { textAlign: 'center' }, style]} />;
 }

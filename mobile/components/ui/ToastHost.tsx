@@ -3,36 +3,39 @@ import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { CONTENT_WIDTH, RADIUS, SPACE, TARGET, type Tone } from '@/constants/theme';
-import { makeStyles } from '@/hooks/useTheme';
+import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { handOverToast, hideToast } from '@/utils/toast';
-import { IconDisc, type IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const ICONS: Record<Tone, IconName> = {
-  neutral: 'information',
+  neutral: 'information-circle',
   info: 'notifications',
-  success: 'checkmark',
+  success: 'checkmark-circle',
   warning: 'warning',
-  danger: 'alert',
+  danger: 'alert-circle',
 };
 
 type Params = ToastConfigParams<{ tone: Tone; onPress?: () => void }>;
 
 function ToastBody({ text1, isVisible, props: { tone, onPress } }: Params) {
   const styles = useStyles();
+  const { tones } = useTheme();
   if (!isVisible) return null;
   return (
     <Pressable
       role="alert"
       aria-live="polite"
-      style={styles.toast}
+      style={[styles.toast, { backgroundColor: tones[tone].fill, borderColor: tones[tone].ink }]}
       onPress={() => {
         hideToast();
         onPress?.();
       }}
     >
-      <IconDisc name={ICONS[tone]} tone={tone} size={32} />
-      <Text variant="label">{text1}</Text>
+      <Icon name={ICONS[tone]} tone={tone} size={24} />
+      <Text variant="label" tone={tone}>
+        {text1}
+      </Text>
     </Pressable>
   );
 }
@@ -58,11 +61,9 @@ const useStyles = makeStyles((colors) => ({
     width: '92%',
     maxWidth: CONTENT_WIDTH,
     minHeight: TARGET,
-    padding: SPACE.md,
+    padding: SPACE.lg,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
     boxShadow: colors.raisedShadow,
   },
 }));

@@ -4,7 +4,7 @@ export const inboxTexts = {
   title: 'Notices',
   subtitle: 'Every alert is kept here, even with notifications off.',
   kinds: {
-    qrLink: 'Your link',
+    qrLink: 'QR code',
     scout: 'Scout',
     favorite: 'Favorite',
     eventReminder: 'Reminder',

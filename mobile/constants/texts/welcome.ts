@@ -2,8 +2,8 @@ export const welcomeTexts = {
   headline: 'Get scouted.\nStay anonymous.',
   lead: 'Companies find your skills. You decide who learns your name.',
   promises: {
-    hidden: 'Your name is hidden until you accept',
-    chat: 'Chat with a company before you decide',
+    hidden: 'Name hidden until you accept',
+    chat: 'Chat before you decide',
     free: 'Free for job seekers',
   },
   continueWith: (provider: string) => `Continue with ${provider}`,
