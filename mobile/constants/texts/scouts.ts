@@ -33,12 +33,13 @@ export const scoutTexts = {
   showAll: 'Show all scouts',
 
   message: 'Message',
+  letter: 'Scout message',
   sentOn: (date: string) => `Sent ${date}`,
   expiresOn: (date: string) => `Expires ${date}`,
   endedOn: (status: string, date: string) => `${status} ${date}`,
   anonymous: {
     seeker: (code: string) =>
-      `This company knows you only as ${code}. You can chat first, and stay anonymous.`,
+      `This company sees your profile as ${code}, with no name or contacts. You can chat before you decide.`,
     company: 'Name and contacts stay hidden until the seeker accepts.',
   },
   stayedAnonymous: 'This company cannot see your name or contacts.',

@@ -1,5 +1,5 @@
 import { otherSide, SIDES, type Side } from '@job-scouting/contract/scout-states';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Network } from './testing/network';
 import { deliverAll, openThread, react } from './testing/party';
 

@@ -1,11 +1,52 @@
+import type { Scout } from '@job-scouting/contract/scouts';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { ListHeading } from '@/components/ui/Headings';
+import { QueryView } from '@/components/data/QueryView';
+import { DisclosureNote } from '@/components/scouts/DisclosureNote';
+import { partyName } from '@/components/scouts/party';
+import { PartyPicture } from '@/components/scouts/PartyPicture';
+import { ScoutActions } from '@/components/scouts/ScoutActions';
+import { ScoutLetter } from '@/components/scouts/ScoutLetter';
+import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
+import { usePartyMenu } from '@/components/scouts/usePartyMenu';
+import { Hero } from '@/components/ui/Hero';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { scoutTexts } from '@/constants/texts/scouts';
+import { useOpenedScout } from '@/hooks/useOpenedScout';
+import { useSide } from '@/hooks/useSide';
 
+/** One scout, for either side. A seeker's visit marks it read. */
 export default function ScoutScreen({ route }: ScreenProps<'Scout'>) {
+  const query = useOpenedScout(route.params.id);
   return (
-    <Screen>
-      <ListHeading title={route.name} />
+    <QueryView query={query}>{(scout) => <ScoutDetail scout={scout} onRefresh={query.refetch} />}</QueryView>
+  );
+}
+
+function ScoutDetail({ scout, onRefresh }: { scout: Scout; onRefresh: () => unknown }) {
+  const side = useSide();
+  const menu = usePartyMenu(scout);
+  return (
+    <Screen onRefresh={onRefresh} action={<ScoutActions scout={scout} />}>
+      <Hero
+        title={scout.position}
+        subtitle={partyName(scout, side)}
+        leading={<PartyPicture scout={scout} size={56} />}
+      >
+        <ScoutStatusLine scout={scout} color="onBrand" />
+      </Hero>
+      {side === 'seeker' && !scout.company.verified && (
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          title={scoutTexts.unverifiedTitle}
+          text={scoutTexts.unverified}
+        />
+      )}
+      <DisclosureNote scout={scout} />
+      <ScoutLetter scout={scout} />
+      {menu.rows}
+      {menu.sheets}
     </Screen>
   );
 }

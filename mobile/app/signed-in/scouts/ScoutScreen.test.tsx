@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { refuse } from '@/testing/fakeServer';
+import { renderApp, USERS } from '@/testing/render';
+import { scoutOf } from '@/testing/scouts';
+
+const PROFILE = {
+  fullName: '',
+  email: 'hana@example.com',
+  phone: null,
+  intro: 'I am Hana Mori',
+  visible: true,
+};
+
+function openScout(scout, replies = {}) {
+  return renderApp({
+    user: USERS.seeker,
+    link: 'scouts/scout-1',
+    replies: { 'GET /scouts/scout-1': scout, 'GET /me/profile': PROFILE, ...replies },
+  });
+}
+
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+test('a scout that a link opens in the background is not marked read', async () => {
+  AppState.currentState = 'background';
+  const { server } = await openScout(scoutOf({ status: 'sent' }));
+  await screen.findByText('We liked your profile.');
+  expect(server.callsTo('POST /scouts/scout-1/read')).toEqual([]);
+});
+
+test('a scout past its time shows as expired and cannot be answered, whatever the server last said', async () => {
+  await openScout(scoutOf({ expiresAt: '2020-01-01T00:00:00.000Z' }));
+  await screen.findByText('Expired');
+  expect(screen.queryByLabelText('Accept')).toBeNull();
+  expect(screen.queryByLabelText('Decline')).toBeNull();
+});
+
+test('an unverified company cannot be accepted, and the screen says why', async () => {
+  await openScout(scoutOf({ company: { ...scoutOf().company, verified: false } }));
+  await screen.findByText('You can accept once the operators have checked this company.');
+  expect(screen.getByLabelText('Accept')).toBeDisabled();
+});
+
+test('a name added while accepting is not saved silently when the public text holds it', async () => {
+  const findings = [{ kind: 'name', field: 'intro', text: 'Hana Mori', start: 5, end: 14 }];
+  const { server } = await openScout(scoutOf(), {
+    'PUT /me/profile': ({ body }) =>
+      body.acknowledged ? body : refuse(409, 'CONTACT_IN_PROFILE', '', { findings }),
+    'POST /scouts/scout-1/accept': scoutOf({ status: 'accepted' }),
+  });
+  await press('Accept');
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Hana Mori');
+  await press('Accept and reveal');
+  await screen.findByText(/Your public profile contains “Hana Mori”/);
+  expect(server.callsTo('POST /scouts/scout-1/accept')).toEqual([]);
+
+  await press('Accept anyway');
+  await screen.findAllByText('Scout accepted');
+  expect(server.callsTo('PUT /me/profile').at(-1).body).toEqual({
+    ...PROFILE,
+    fullName: 'Hana Mori',
+    acknowledged: true,
+  });
+});

@@ -1,0 +1,53 @@
+import { isOpen } from '@job-scouting/contract/scout-states';
+import type { Scout } from '@job-scouting/contract/scouts';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { PartyPicture } from '@/components/scouts/PartyPicture';
+import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
+import { CardLink } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { chatTexts } from '@/constants/texts/chat';
+import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { useScoutStatus } from '@/hooks/useScoutStatus';
+import { useSide } from '@/hooks/useSide';
+import { makeStyles } from '@/hooks/useTheme';
+
+/** Stays above the thread, and leads to the scout's detail. A recruiter finds revealed contacts here. */
+export function PinnedScout({ scout }: { scout: Scout }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const side = useSide();
+  const awaitsAnswer = isOpen(useScoutStatus(scout)) && side === 'seeker';
+  return (
+    <View testID="pinned-scout" style={styles.bar}>
+      <View style={styles.column}>
+        <Touchable
+          accessibilityHint={chatTexts.openScout}
+          style={styles.scout}
+          onPress={() => navigation.navigate('Scout', { id: scout.id }, { pop: true })}
+        >
+          <PartyPicture scout={scout} size={44} />
+          <Column gap="xs" grow>
+            <Text variant="label" color="heading" numberOfLines={1}>
+              {scout.position}
+            </Text>
+            <ScoutStatusLine scout={scout} />
+          </Column>
+          <CardLink label={awaitsAnswer ? chatTexts.respond : chatTexts.details} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.lg },
+  scout: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,90 @@
+import { isOpen } from '@job-scouting/contract/scout-states';
+import type { Scout } from '@job-scouting/contract/scouts';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Row } from '@/components/ui/Layout';
+import { scoutTexts } from '@/constants/texts/scouts';
+import { useScoutStatus } from '@/hooks/useScoutStatus';
+import { useSide } from '@/hooks/useSide';
+import { useMoveScoutMutation } from '@/store/api/scouts';
+import { showToast } from '@/utils/toast';
+import { AcceptSheet } from './AcceptSheet';
+
+/** The chat, and the moves that this side can still make. */
+export function ScoutActions({ scout }: { scout: Scout }) {
+  const navigation = useNavigation();
+  const open = isOpen(useScoutStatus(scout));
+  const answers = useSide() === 'seeker' && open;
+  return (
+    <>
+      <Row>
+        {open && <EndButton id={scout.id} move={answers ? 'decline' : 'withdraw'} />}
+        <Button
+          label={scout.unreadCount ? scoutTexts.chatWithUnread(scout.unreadCount) : scoutTexts.chat}
+          icon="chatbubbles-outline"
+          variant={answers ? 'secondary' : 'primary'}
+          style={styles.share}
+          onPress={() => navigation.navigate('Chat', { id: scout.id }, { pop: true })}
+        />
+      </Row>
+      {answers && <AcceptButton scout={scout} />}
+    </>
+  );
+}
+
+function AcceptButton({ scout }: { scout: Scout }) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        label={scoutTexts.accept}
+        icon="checkmark-circle"
+        disabled={!scout.company.verified}
+        needsConnection
+        onPress={() => setAsking(true)}
+      />
+      {asking && <AcceptSheet scout={scout} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+function EndButton({ id, move }: { id: string; move: 'decline' | 'withdraw' }) {
+  const [asking, setAsking] = useState(false);
+  const [moveScout, { isLoading }] = useMoveScoutMutation();
+  const texts = scoutTexts[move];
+
+  async function confirm() {
+    const { error } = await moveScout({ id, move });
+    if (!error) showToast('success', texts.done);
+    setAsking(false);
+  }
+  return (
+    <>
+      <Button
+        label={texts.label}
+        variant="dangerOutline"
+        needsConnection
+        style={styles.share}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        visible={asking}
+        title={texts.title}
+        text={texts.text}
+        confirm={{
+          label: texts.confirm,
+          variant: 'danger',
+          busy: isLoading,
+          needsConnection: true,
+          onPress: confirm,
+        }}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ share: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,49 @@
+import { isOpen } from '@job-scouting/contract/scout-states';
+import type { ScoutQuota, ScoutSummary } from '@job-scouting/contract/scouts';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { scoutTexts } from '@/constants/texts/scouts';
+import { formatDate } from '@/utils/dates';
+
+interface Props {
+  unverified: boolean;
+  quota: ScoutQuota | undefined;
+  /** The company's latest scout to this seeker. */
+  latest: ScoutSummary | null | undefined;
+}
+
+const link = { variant: 'secondary', compact: true, style: { alignSelf: 'flex-start' } } as const;
+
+/** Says why a scout would be refused, before the recruiter spends time on it. */
+export function ScoutObstacle({ unverified, quota, latest }: Props) {
+  const navigation = useNavigation();
+  if (unverified) {
+    return (
+      <Notice
+        tone="warning"
+        icon="time"
+        title={scoutTexts.ownUnverifiedTitle}
+        text={scoutTexts.ownUnverified}
+      >
+        <Button
+          {...link}
+          label={scoutTexts.addDetails}
+          onPress={() => navigation.navigate('CompanyEditor')}
+        />
+      </Notice>
+    );
+  }
+  if (quota?.left === 0)
+    return <Notice tone="warning" icon="hourglass" text={scoutTexts.quotaUsed(formatDate(quota.resetsAt))} />;
+  if (!latest || !isOpen(latest.status)) return null;
+  return (
+    <Notice tone="warning" icon="paper-plane" text={scoutTexts.alreadyOpen(latest.position)}>
+      <Button
+        {...link}
+        label={scoutTexts.viewScout}
+        onPress={() => navigation.navigate('Scout', { id: latest.id })}
+      />
+    </Notice>
+  );
+}

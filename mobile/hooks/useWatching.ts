@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function onAppStateChange(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Whether the person can see this screen: it is on top, and the app is in the foreground. */
+export function useWatching(): boolean {
+  const foreground = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
+  return useIsFocused() && foreground;
+}
