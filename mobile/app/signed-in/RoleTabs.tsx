@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shortCount } from '@/components/ui/Badges';
+import { CountPill, shortCount } from '@/components/ui/Badges';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { navigationTexts as texts } from '@/constants/texts/navigation';
-import { useTheme } from '@/hooks/useTheme';
 import { useCountsQuery } from '@/store/api/account';
 import { Header } from '../navigation/Header';
 import type { TabParams } from '../navigation/routes';
@@ -25,11 +25,30 @@ function WhileFocused({ children, grow }: { children: ReactNode; grow?: boolean 
   return <View style={[grow && { flex: 1 }, hidden && { display: 'none' }]}>{children}</View>;
 }
 
+/** The badge lies over the icon but follows the title, so that what is shown and what is spoken agree. */
+function TabLabel({ title, news, focused }: { title: string; news: number | undefined; focused: boolean }) {
+  return (
+    <>
+      <Text
+        variant="badge"
+        color={focused ? 'action' : 'secondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={styles.badge}>
+        <CountPill count={news} />
+      </View>
+    </>
+  );
+}
+
 /** The bottom tabs of a role's table, with their live badges. */
 export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
   return function RoleTabs() {
     usePush();
-    const colors = useTheme();
     const { bottom } = useSafeAreaInsets();
     const counts = useCountsQuery().data;
     const accountMenu = <AccountMenu name={useDisplayName()} entries={menu} />;
@@ -46,18 +65,9 @@ export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
               <Header title={options.title} right={accountMenu} />
             </WhileFocused>
           ),
-          tabBarInactiveTintColor: colors.secondary,
           tabBarLabelPosition: 'below-icon',
           tabBarHideOnKeyboard: Platform.OS === 'android',
           tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
-          tabBarLabelStyle: {
-            fontFamily: 'System',
-            fontSize: 11,
-            lineHeight: 16,
-            fontWeight: '600',
-            marginHorizontal: -5,
-          },
-          tabBarBadgeStyle: { fontFamily: 'System', color: colors.onAction, fontSize: 11, fontWeight: '700' },
         }}
       >
         {Object.entries(tabs).map(([key, { screen, icon, activeIcon, badge }]) => {
@@ -71,8 +81,8 @@ export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
               component={screen as ComponentType}
               options={{
                 title,
-                tabBarBadge: news ? shortCount(news) : undefined,
-                tabBarAccessibilityLabel: news ? texts.tabWithNews(title, news) : title,
+                tabBarLabel: ({ focused }) => <TabLabel title={title} news={news} focused={focused} />,
+                tabBarAccessibilityLabel: news ? texts.tabWithNews(title, shortCount(news)) : title,
                 tabBarIcon: ({ focused }) => (
                   <Icon
                     name={focused ? activeIcon : icon}
@@ -88,3 +98,8 @@ export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
     );
   };
 }
+
+const styles = StyleSheet.create({
+  title: { fontSize: 11, maxWidth: '120%' },
+  badge: { position: 'absolute', top: 0, left: '55%' },
+});

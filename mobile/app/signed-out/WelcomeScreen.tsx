@@ -33,7 +33,9 @@ export default function WelcomeScreen({ route: { params }, navigation }: ScreenP
         <LinearGradient colors={useTheme().hero} style={styles.hero}>
           <Column gap="lg" style={styles.column}>
             <Row gap="md">
-              <Image source={logo} alt="" style={styles.logo} />
+              <View aria-hidden>
+                <Image source={logo} style={styles.logo} />
+              </View>
               <Text variant="section" color="onBrand">
                 {commonTexts.appName}
               </Text>

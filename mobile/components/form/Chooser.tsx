@@ -98,6 +98,6 @@ const useStyles = makeStyles((colors) => ({
   frame: { minHeight: TARGET, justifyContent: 'center', borderRadius: 8 },
   focused: { boxShadow: `0 0 0 2px ${colors.action}` },
   // At zero, Android's screen reader would skip it.
-  unseen: { ...StyleSheet.absoluteFill, opacity: 0.011, overflow: 'hidden' },
+  unseen: { ...StyleSheet.absoluteFill, opacity: Platform.OS === 'web' ? 0 : 0.011, overflow: 'hidden' },
   picker: { width: '100%', height: '100%' },
 }));

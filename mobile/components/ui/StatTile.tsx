@@ -15,7 +15,7 @@ interface Props {
 /** Two fit on a line of `<Row wrap gap="md" style={{ alignItems: 'stretch' }}>`. */
 export function StatTile({ icon, value, label, tone, onPress }: Props) {
   return (
-    <Card onPress={onPress} label={`${label}: ${value}`} style={{ flexGrow: 1, flexBasis: '40%' }}>
+    <Card onPress={onPress} style={{ flexGrow: 1, flexBasis: '40%' }}>
       <Row gap="md">
         <IconDisc name={icon} tone={tone} />
         <Text variant="figure">{value}</Text>

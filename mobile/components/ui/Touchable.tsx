@@ -1,8 +1,28 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TARGET } from '@/constants/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+}
+
+/** In a browser, Space presses only a plain button. People expect it of switches, radios and tabs too. */
+function pressOnSpace({ role = 'button' }: TouchableProps) {
+  if (Platform.OS !== 'web' || role === 'button') return undefined;
+  return {
+    onKeyDown(event: KeyboardEvent<HTMLElement>) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      event.currentTarget.click();
+    },
+  };
 }
 
 /** The base of every control: a button role, a thumb-sized target and a pressed state. */
@@ -11,6 +31,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
     <Pressable
       role="button"
       {...props}
+      {...pressOnSpace(props)}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />

@@ -37,5 +37,5 @@ export const navigationTexts = {
   accountMenu: 'Account menu',
   account: 'Account',
   signOut: 'Sign out',
-  tabWithNews: (title: string, count: number) => `${title}, ${count} new`,
+  tabWithNews: (title: string, count: string) => `${title}, ${count} new`,
 };

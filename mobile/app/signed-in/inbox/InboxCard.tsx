@@ -30,13 +30,8 @@ export function InboxCard({ message }: { message: InboxMessage }) {
   const open = useOpenNotice();
   const { title, read, url, target, createdAt } = message;
   const { icon, tone, label } = lookOf(message);
-  const when = formatAgo(createdAt);
   return (
-    <Card
-      edge={read ? undefined : 'action'}
-      label={[!read && texts.unread, title, when].filter(Boolean).join(', ')}
-      onPress={() => open(message)}
-    >
+    <Card edge={read ? undefined : 'action'} onPress={() => open(message)}>
       <Row gap="md">
         <IconDisc name={icon} tone={tone} />
         <Column gap="xs" grow>
@@ -46,9 +41,9 @@ export function InboxCard({ message }: { message: InboxMessage }) {
               {url}
             </Text>
           ) : null}
-          <Text variant="caption">{`${label} · ${when}`}</Text>
+          <Text variant="caption">{`${label} · ${formatAgo(createdAt)}`}</Text>
         </Column>
-        {!read && <View style={styles.dot} />}
+        {!read && <View role="img" aria-label={texts.unread} style={styles.dot} />}
         {read && (url || target) ? <Icon name="chevron-forward" size={18} /> : null}
       </Row>
     </Card>

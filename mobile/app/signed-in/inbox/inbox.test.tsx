@@ -11,12 +11,13 @@ function openInbox(message) {
   return renderApp({ user: USERS.seeker, link: 'inbox', replies });
 }
 
-const pressNotice = async () => fireEvent.press(await screen.findByLabelText(/^Unread, A notice/));
+const pressNotice = async () => fireEvent.press(await screen.findByLabelText('Unread'));
 
 test('a pressed notice becomes read', async () => {
   await openInbox(notice());
   await pressNotice();
-  expect(await screen.findByLabelText(/^A notice/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByLabelText('Unread')).toBeNull());
+  expect(screen.getByText('A notice')).toBeOnTheScreen();
 });
 
 test.each([
