@@ -27,5 +27,13 @@ export async function ensureInstalled() {
   const installedBefore = existsSync(join(ROOT, INSTALLED));
   if (installedBefore && matchesLock()) return;
   announce('Installing the libraries, which takes a few minutes');
-  await npm([installedBefore ? 'install' : 'ci', '--no-save', '--include=dev', '--no-audit', '--no-fund']);
+  await npm([
+    installedBefore ? 'install' : 'ci',
+    '--no-save',
+    '--global=false',
+    '--dry-run=false',
+    '--include=dev',
+    '--no-audit',
+    '--no-fund',
+  ]);
 }
