@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { ReportSheet } from '@/components/ReportSheet';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
@@ -8,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { chatTexts } from '@/constants/texts/chat';
 import { reportTexts } from '@/constants/texts/reports';
 import type { Row } from '@/utils/chat/rows';
-import { showToast } from '@/utils/toast';
+import { copyText } from '@/utils/clipboard';
 
 /** Up to the first character that is not printable ASCII, less any punctuation at the end. */
 const LINKS = /https:\/\/[!-~]*[\w/=#-]/g;
@@ -28,8 +27,7 @@ export function MessageSheet({ row: { id, text, delivery }, failure, onDiscard, 
   if (reporting) return <ReportSheet visible target="message" targetId={id} onClose={onClose} />;
 
   async function copy() {
-    await setStringAsync(text);
-    showToast('success', chatTexts.copied);
+    await copyText(text);
     onClose();
   }
 

@@ -2,6 +2,7 @@ import { isOpen } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { ContactRows } from '@/components/ContactRows';
 import { PartyPicture } from '@/components/scouts/PartyPicture';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { CardLink } from '@/components/ui/Card';
@@ -37,6 +38,7 @@ export function PinnedScout({ scout }: { scout: Scout }) {
           </Column>
           <CardLink label={awaitsAnswer ? chatTexts.respond : chatTexts.details} />
         </Touchable>
+        {side === 'company' && scout.seeker && <ContactRows seeker={scout.seeker} />}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { BlockCompanySheet } from '@/components/BlockCompanySheet';
 import { ReportSheet } from '@/components/ReportSheet';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { reportTexts } from '@/constants/texts/reports';
@@ -41,11 +42,20 @@ export function usePartyMenu({ company, seeker }: Scout, onChoose?: () => void) 
         title={reportTexts.titles[target]}
         onPress={choose(() => setSheet('report'))}
       />
+      {target === 'company' && seeker && (
+        <SettingsRow
+          icon="ban-outline"
+          tone="danger"
+          title={scoutTexts.block}
+          onPress={choose(() => setSheet('block'))}
+        />
+      )}
     </SettingsGroup>
   );
   const sheets = (
     <>
       <ReportSheet visible={sheet === 'report'} target={target} targetId={targetId} onClose={close} />
+      <BlockCompanySheet company={sheet === 'block' ? company : null} onClose={close} />
     </>
   );
   return { rows, sheets };

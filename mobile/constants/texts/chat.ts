@@ -38,7 +38,6 @@ export const chatTexts = {
 
   resend: 'Retry sending',
   copy: 'Copy text',
-  copied: 'Copied',
   openLink: 'Open link',
   discard: 'Delete unsent message',
 

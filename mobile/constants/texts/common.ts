@@ -4,6 +4,8 @@ export const commonTexts = {
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',
+  copied: 'Copied',
+  notCopied: 'This device did not allow copying.',
   retry: 'Retry',
   loading: 'Loading',
   showMore: 'Show more',

@@ -82,6 +82,7 @@ export const scoutTexts = {
     done: 'Scout withdrawn',
   },
 
+  to: (name: string) => `To ${name}`,
   position: 'Position',
   positionExample: 'Such as Backend engineer',
   messageHint: `Say what in their profile caught your eye. They have ${LIMITS.scoutDays} days to answer.`,

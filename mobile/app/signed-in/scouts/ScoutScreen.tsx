@@ -1,5 +1,6 @@
 import type { Scout } from '@job-scouting/contract/scouts';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { ContactRows } from '@/components/ContactRows';
 import { QueryView } from '@/components/data/QueryView';
 import { DisclosureNote } from '@/components/scouts/DisclosureNote';
 import { partyName } from '@/components/scouts/party';
@@ -8,6 +9,7 @@ import { ScoutActions } from '@/components/scouts/ScoutActions';
 import { ScoutLetter } from '@/components/scouts/ScoutLetter';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { usePartyMenu } from '@/components/scouts/usePartyMenu';
+import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -43,6 +45,11 @@ function ScoutDetail({ scout, onRefresh }: { scout: Scout; onRefresh: () => unkn
           text={scoutTexts.unverified}
         />
       )}
+      {side === 'company' && scout.seeker?.email ? (
+        <Card>
+          <ContactRows seeker={scout.seeker} />
+        </Card>
+      ) : null}
       <DisclosureNote scout={scout} />
       <ScoutLetter scout={scout} />
       {menu.rows}

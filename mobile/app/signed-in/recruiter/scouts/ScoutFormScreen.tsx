@@ -1,11 +1,14 @@
 import { LIMITS } from '@job-scouting/contract/limits';
+import type { Seeker } from '@job-scouting/contract/profiles';
 import { scoutInput } from '@job-scouting/contract/scouts';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Missing, shownData } from '@/components/data/QueryView';
 import { FormSection } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { ScoutObstacle } from '@/components/scouts/ScoutObstacle';
+import { SeekerPhoto } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { scoutTexts } from '@/constants/texts/scouts';
@@ -57,6 +60,7 @@ export default function ScoutFormScreen({ route, navigation }: ScreenProps<'Scou
         </>
       }
     >
+      {card && <Recipient seeker={card.seeker} />}
       <ScoutObstacle unverified={unverified} quota={quota} latest={card?.scout} />
       <FormSection>
         <TextField
@@ -77,5 +81,21 @@ export default function ScoutFormScreen({ route, navigation }: ScreenProps<'Scou
         />
       </FormSection>
     </Screen>
+  );
+}
+
+function Recipient({ seeker }: { seeker: Seeker }) {
+  return (
+    <Row gap="md">
+      <SeekerPhoto photoUrl={seeker.photoUrl} />
+      <Column gap="xs" grow>
+        <Text variant="title">{scoutTexts.to(seeker.fullName ?? seeker.publicCode)}</Text>
+        {seeker.skills.length > 0 && (
+          <Text variant="small" numberOfLines={2}>
+            {seeker.skills.join(' · ')}
+          </Text>
+        )}
+      </Column>
+    </Row>
   );
 }

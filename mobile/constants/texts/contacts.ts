@@ -1,0 +1,4 @@
+export const contactTexts = {
+  email: { open: (address: string) => `Write to ${address}`, copy: 'Copy e-mail' },
+  phone: { open: (number: string) => `Call ${number}`, copy: 'Copy phone' },
+};
