@@ -30,19 +30,17 @@ export const MessageRow = memo(function MessageRow({ id, text, sentAt, delivery,
   const styles = useStyles();
   const failed = delivery === 'failed';
   const tone = failed ? 'danger' : undefined;
-  const shown = text || chatTexts.removed;
   const stamp = [formatTime(sentAt), delivery && chatTexts.deliveries[delivery]].filter(Boolean).join(' · ');
   const stampColor = delivery ? 'onBrandMuted' : 'secondary';
   return (
     <View testID="message" style={[styles.row, delivery && styles.ownRow]}>
       <Touchable
-        aria-label={`${delivery ? `${chatTexts.you}: ` : ''}${shown}, ${stamp}`}
         onPress={() => onOpen(id)}
         onLongPress={() => onOpen(id)}
         style={[styles.bubble, delivery ? styles.own : styles.theirs, failed && styles.failed]}
       >
         <Text color={delivery ? 'onBrand' : 'body'} tone={tone} style={!text && styles.removed}>
-          {shown}
+          {text || chatTexts.removed}
         </Text>
         <Line gap="xs" style={styles.stamp}>
           <Text variant="caption" color={stampColor} tone={tone}>

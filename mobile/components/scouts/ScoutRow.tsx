@@ -1,7 +1,7 @@
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { isToday } from 'date-fns/isToday';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CountPill } from '@/components/ui/Badges';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
@@ -21,21 +21,13 @@ export function ScoutRow({ scout }: { scout: Scout }) {
   const side = useSide();
   const status = useScoutStatus(scout);
   const { id, position, unreadCount } = scout;
-  const name = partyName(scout, side);
   const latest = scout.lastMessage ?? { from: 'company', text: scout.message, createdAt: scout.createdAt };
   const text = latest.text.replace(/\s+/g, ' ') || chatTexts.removed;
   const preview = latest.from === side ? scoutTexts.ownMessage(text) : text;
   const hasNews = unreadCount > 0 || (side === 'seeker' && status === 'sent');
-  const spoken = [
-    name,
-    position,
-    scoutTexts.statuses[side][status],
-    unreadCount && scoutTexts.unread(unreadCount),
-  ];
 
   return (
     <Card
-      label={spoken.filter(Boolean).join(', ')}
       edge={hasNews ? 'action' : undefined}
       onPress={() => navigation.navigate(side === 'seeker' ? 'Scout' : 'Chat', { id })}
     >
@@ -44,7 +36,7 @@ export function ScoutRow({ scout }: { scout: Scout }) {
         <Column gap="xs" grow>
           <Row spread>
             <Text variant="strong" numberOfLines={1}>
-              {name}
+              {partyName(scout, side)}
             </Text>
             <Text variant="caption" color={hasNews ? 'action' : 'secondary'} style={styles.time}>
               {isToday(latest.createdAt) ? formatTime(latest.createdAt) : formatDay(latest.createdAt)}
@@ -57,7 +49,11 @@ export function ScoutRow({ scout }: { scout: Scout }) {
             <Text variant={hasNews ? 'label' : 'small'} numberOfLines={1}>
               {preview}
             </Text>
-            <CountPill count={unreadCount} />
+            {unreadCount > 0 && (
+              <View role="img" aria-label={scoutTexts.unread(unreadCount)}>
+                <CountPill count={unreadCount} />
+              </View>
+            )}
           </Row>
           <ScoutStatusLine scout={scout} />
         </Column>

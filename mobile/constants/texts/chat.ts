@@ -10,7 +10,6 @@ export const chatTexts = {
   loadOlder: 'Load earlier messages',
   notLoaded: 'The messages appear once you are connected.',
   toLatest: 'Go to the latest message',
-  you: 'You',
   removed: 'Message removed',
   deliveries: {
     sending: 'Sending',
