@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { chatTexts } from '@/constants/texts/chat';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
 import { makeStyles } from '@/hooks/useTheme';
@@ -21,6 +22,8 @@ export function PinnedScout({ scout }: { scout: Scout }) {
   const navigation = useNavigation();
   const side = useSide();
   const awaitsAnswer = isOpen(useScoutStatus(scout)) && side === 'seeker';
+  // On a small phone, the contacts and the keyboard together would leave no room for messages.
+  const typing = useKeyboardVisible();
   return (
     <View testID="pinned-scout" style={styles.bar}>
       <View style={styles.column}>
@@ -38,7 +41,7 @@ export function PinnedScout({ scout }: { scout: Scout }) {
           </Column>
           <CardLink label={awaitsAnswer ? chatTexts.respond : chatTexts.details} />
         </Touchable>
-        {side === 'company' && scout.seeker && <ContactRows seeker={scout.seeker} />}
+        {side === 'company' && !typing && scout.seeker && <ContactRows seeker={scout.seeker} />}
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { renderApp, USERS } from '@/testing/render';
-import { scoutOf } from '@/testing/scouts';
+import { ANONYMOUS_SEEKER, scoutOf } from '@/testing/scouts';
 import { Device, Network } from '@/utils/chat/testing/network';
 import { deliverAll } from '@/utils/chat/testing/party';
 import { formatTime } from '@/utils/dates';
@@ -116,4 +116,20 @@ test('the limit counts characters as people see them, and a longer text is kept 
   fireEvent.changeText(screen.getByLabelText('Message'), '👩‍💻'.repeat(2001));
   expect(screen.getByText('Too long: 2001 / 2000')).toBeTruthy();
   expect(screen.getByLabelText('Send')).toBeDisabled();
+});
+
+test('revealed contacts make room while the keyboard is up', async () => {
+  const seeker = { ...ANONYMOUS_SEEKER, fullName: 'Hana Mori', email: 'hana@example.com', phone: null };
+  await renderApp({
+    user: USERS.recruiter,
+    transport: new Device(new Network(), 'company'),
+    link: 'scouts/scout-1/chat',
+    replies: { 'GET /scouts/scout-1': scoutOf({ status: 'accepted', seeker }) },
+  });
+  await screen.findByText(seeker.email);
+  const keyboard = { endCoordinates: { screenY: 300, height: 260 } };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
+  expect(screen.queryByText(seeker.email)).toBeNull();
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
+  expect(screen.getByText(seeker.email)).toBeTruthy();
 });

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { AppState, Linking } from 'react-native';
 import { refuse } from '@/testing/fakeServer';
 import { renderApp, USERS } from '@/testing/render';
-import { scoutOf } from '@/testing/scouts';
+import { ANONYMOUS_SEEKER, scoutOf } from '@/testing/scouts';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const PROFILE = {
   fullName: '',
@@ -68,4 +71,37 @@ test('a name added while accepting is not saved silently when the public text ho
     fullName: 'Hana Mori',
     acknowledged: true,
   });
+});
+
+test('a company is blocked from its scout, after a question', async () => {
+  const { server } = await openScout(scoutOf(), { 'PUT /me/blocks/company-1': undefined });
+  await press('Block company');
+  await screen.findByText('Block Example Works?');
+  expect(server.callsTo('PUT /me/blocks/company-1')).toEqual([]);
+
+  server.replies['GET /scouts/scout-1'] = scoutOf({ status: 'declined', closeReason: 'ended', seeker: null });
+  await press('Block');
+  await screen.findByText('This company can no longer see your profile or write to you.');
+  expect(server.callsTo('PUT /me/blocks/company-1')).toHaveLength(1);
+});
+
+test('revealed contacts open the mail and phone apps, or are copied', async () => {
+  const seeker = {
+    ...ANONYMOUS_SEEKER,
+    fullName: 'Hana Mori',
+    email: 'a&b@example.com',
+    phone: '+81 (90) 1234-5678',
+  };
+  await renderApp({
+    user: USERS.recruiter,
+    link: 'scouts/scout-1',
+    replies: { 'GET /scouts/scout-1': scoutOf({ status: 'accepted', seeker }) },
+  });
+  Linking.openURL.mockResolvedValue(true);
+  fireEvent.press(await screen.findByText(seeker.email));
+  fireEvent.press(screen.getByText(seeker.phone));
+  expect(Linking.openURL.mock.calls).toEqual([['mailto:a%26b@example.com'], ['tel:+819012345678']]);
+
+  await press('Copy e-mail');
+  expect(setStringAsync).toHaveBeenCalledWith(seeker.email);
 });
