@@ -1,0 +1,18 @@
+export const seekerTexts = {
+  nameWithheld: 'Name private until a scout is accepted',
+  code: (publicCode: string) => `Code ${publicCode}`,
+  gradYear: (year: number) => `Class of ${year}`,
+  moreSkills: (count: number) => `+${count}`,
+  favorite: (name: string) => `Favorite ${name}`,
+  scouted: 'Scouted',
+  sendScout: 'Send scout',
+  sendScoutTo: (name: string) => `Send scout to ${name}`,
+  openScout: 'Open scout',
+  openScoutTo: (name: string) => `Open scout to ${name}`,
+  report: 'Report this profile',
+  contacts: 'Contacts',
+  lastScout: 'Latest scout',
+  favoriteNote: 'The seeker sees that your company favorited them.',
+  unverifiedTitle: 'Your company is not verified yet',
+  unverified: 'Until an operator verifies it, cards show less and you cannot send scouts.',
+};
