@@ -1,11 +1,42 @@
-import type { ScreenProps } from '@/app/navigation/routes';
+import type { Disclosure } from '@job-scouting/contract/profiles';
+import { PagedList } from '@/components/data/PagedList';
 import { ListHeading } from '@/components/ui/Headings';
-import { Screen } from '@/components/ui/Screen';
+import { IconText } from '@/components/ui/IconText';
+import { privacyTexts } from '@/constants/texts/privacy';
+import { useDisclosuresInfiniteQuery } from '@/store/api/privacy';
+import { formatDate } from '@/utils/dates';
+import { CompanyLine } from './CompanyLine';
+import { Card } from '@/components/ui/Card';
+import { useNavigation } from '@react-navigation/native';
 
-export default function DisclosuresScreen({ route }: ScreenProps<'Disclosures'>) {
+function DisclosureCard({ company, revealedAt, revokedAt }: Disclosure) {
+  const navigation = useNavigation();
   return (
-    <Screen>
-      <ListHeading title={route.name} />
-    </Screen>
+    <Card onPress={() => navigation.navigate('Company', { id: company.id })}>
+      <CompanyLine company={company} />
+      <IconText icon="lock-open-outline">{privacyTexts.revealed(formatDate(revealedAt))}</IconText>
+      {revokedAt ? (
+        <IconText icon="ban-outline">{privacyTexts.revoked(formatDate(revokedAt))}</IconText>
+      ) : null}
+    </Card>
+  );
+}
+
+const renderDisclosure = (disclosure: Disclosure) => <DisclosureCard {...disclosure} />;
+const keyOf = ({ company, revealedAt }: Disclosure) => `${company.id} ${revealedAt}`;
+
+export default function DisclosuresScreen() {
+  return (
+    <PagedList
+      query={useDisclosuresInfiniteQuery()}
+      renderItem={renderDisclosure}
+      keyOf={keyOf}
+      header={<ListHeading title={privacyTexts.disclosures} subtitle={privacyTexts.disclosuresLine} />}
+      empty={{
+        icon: 'lock-closed-outline',
+        title: privacyTexts.noDisclosuresTitle,
+        text: privacyTexts.noDisclosures,
+      }}
+    />
   );
 }

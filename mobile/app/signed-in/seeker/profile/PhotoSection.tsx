@@ -1,0 +1,57 @@
+import { FormSection } from '@/components/form/Field';
+import { SeekerPhoto } from '@/components/ui/Avatars';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { profileTexts } from '@/constants/texts/profile';
+import { useRemovePhotoMutation, useUploadPhotoMutation } from '@/store/api/profile';
+import { pickImage } from '@/utils/pickImage';
+import { showToast } from '@/utils/toast';
+
+export function PhotoSection({ photoUrl }: { photoUrl: string | null }) {
+  const [uploadPhoto, upload] = useUploadPhotoMutation();
+  const [removePhoto, removal] = useRemovePhotoMutation();
+
+  async function choose() {
+    const uri = await pickImage();
+    if (uri && !(await uploadPhoto(uri)).error) showToast('success', profileTexts.photoSaved);
+  }
+
+  async function remove() {
+    if (!(await removePhoto()).error) showToast('success', profileTexts.photoRemoved);
+  }
+
+  return (
+    <FormSection title={profileTexts.photo}>
+      <Row gap="lg">
+        <SeekerPhoto photoUrl={photoUrl} size={88} />
+        <Column gap="xs" grow>
+          <Button
+            compact
+            variant="secondary"
+            label={photoUrl ? profileTexts.changePhoto : profileTexts.addPhoto}
+            busy={upload.isLoading}
+            needsConnection
+            onPress={choose}
+          />
+          {photoUrl ? (
+            <Button
+              compact
+              variant="link"
+              label={profileTexts.removePhoto}
+              busy={removal.isLoading}
+              needsConnection
+              onPress={remove}
+            />
+          ) : null}
+        </Column>
+      </Row>
+      <Column gap="xs">
+        <Text variant="small" color="body">
+          {profileTexts.photoGuidance}
+        </Text>
+        <Text variant="caption">{profileTexts.photoNote}</Text>
+      </Column>
+    </FormSection>
+  );
+}

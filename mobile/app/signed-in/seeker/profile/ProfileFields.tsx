@@ -1,0 +1,62 @@
+import { LIMITS } from '@job-scouting/contract/limits';
+import { FormSection } from '@/components/form/Field';
+import { MultiSelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { profileTexts as texts } from '@/constants/texts/profile';
+import { useCatalog } from '@/hooks/useCatalog';
+import type { ProfileControl } from './profileForm';
+import { SkillsField } from './SkillsField';
+
+export function ProfileFields({ control }: { control: ProfileControl }) {
+  const { jobTypes, areas } = useCatalog();
+  const locked = { control, aside: <Icon name="lock-closed" size={14} />, accessibilityHint: texts.private };
+  return (
+    <>
+      <FormSection title={texts.identity}>
+        <Notice text={texts.private} />
+        <TextField
+          {...locked}
+          name="fullName"
+          label={texts.fullName}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <TextField
+          {...locked}
+          name="email"
+          label={texts.email}
+          autoComplete="email"
+          inputMode="email"
+          autoCapitalize="none"
+        />
+        <TextField {...locked} name="phone" label={texts.phone} autoComplete="tel" inputMode="tel" />
+      </FormSection>
+      <FormSection title={texts.background}>
+        <TextField control={control} name="gradYear" label={texts.gradYear} inputMode="numeric" />
+        <TextField
+          control={control}
+          name="schoolOrEmployer"
+          label={texts.schoolOrEmployer}
+          hint={texts.schoolHint}
+        />
+      </FormSection>
+      <FormSection title={texts.wishes}>
+        <MultiSelectField control={control} name="jobTypes" label={texts.jobTypes} options={jobTypes} />
+        <MultiSelectField control={control} name="areas" label={texts.areas} options={areas} />
+      </FormSection>
+      <FormSection title={texts.about}>
+        <SkillsField control={control} />
+        <TextField
+          control={control}
+          name="intro"
+          label={texts.intro}
+          hint={texts.introHint}
+          limit={LIMITS.intro}
+          multiline
+        />
+      </FormSection>
+    </>
+  );
+}

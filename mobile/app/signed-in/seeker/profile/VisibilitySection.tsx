@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { FormSection } from '@/components/form/Field';
+import { SwitchField } from '@/components/form/SwitchField';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { privacyTexts } from '@/constants/texts/privacy';
+import { profileTexts } from '@/constants/texts/profile';
+import type { ProfileControl } from './profileForm';
+import { VisibilityNotice } from './VisibilityNotice';
+
+/** The notice tells the saved state, so that an unsaved switch never passes for being hidden. */
+export function VisibilitySection({ control, saved }: { control: ProfileControl; saved: boolean }) {
+  const navigation = useNavigation();
+  const chosen = useWatch({ control, name: 'visible' });
+  const pending = chosen ? profileTexts.willShow : profileTexts.willHide;
+  return (
+    <>
+      <FormSection>
+        <SwitchField
+          control={control}
+          name="visible"
+          label={profileTexts.visibleSwitch}
+          hint={chosen === saved ? undefined : pending}
+        />
+        <VisibilityNotice visible={saved} />
+      </FormSection>
+      <SettingsGroup>
+        <SettingsRow
+          icon="eye-outline"
+          title={privacyTexts.ownCard}
+          onPress={() => navigation.navigate('OwnCard')}
+        />
+        <SettingsRow
+          icon="ban-outline"
+          title={profileTexts.blockFirst}
+          onPress={() => navigation.navigate('Blocks')}
+        />
+      </SettingsGroup>
+    </>
+  );
+}
