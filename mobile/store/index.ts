@@ -11,6 +11,7 @@ import { hideToast } from '@/utils/toast';
 import { api } from './api/base';
 import { connectionSlice, selectOnline } from './connection';
 import { draftsSlice } from './drafts';
+import { heartTapsSlice } from './heartTaps';
 import { withOfflineCache } from './offlineCache';
 import { preferencesSlice } from './preferences';
 import { refreshEverything } from './refresh';
@@ -22,6 +23,7 @@ const slices = combineSlices(
   sessionSlice,
   connectionSlice,
   draftsSlice,
+  heartTapsSlice,
   preferencesSlice,
   savedListsSlice,
 );

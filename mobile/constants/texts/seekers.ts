@@ -5,6 +5,8 @@ export const seekerTexts = {
   moreSkills: (count: number) => `+${count}`,
   favorite: (name: string) => `Favorite ${name}`,
   scouted: 'Scouted',
+  notScouted: 'Not yet scouted',
+  viewProfile: 'View profile',
   sendScout: 'Send scout',
   sendScoutTo: (name: string) => `Send scout to ${name}`,
   openScout: 'Open scout',
@@ -12,7 +14,7 @@ export const seekerTexts = {
   report: 'Report this profile',
   contacts: 'Contacts',
   lastScout: 'Latest scout',
-  favoriteNote: 'The seeker sees that your company favorited them.',
+  favoriteNote: 'A seeker sees which companies favorite them.',
   unverifiedTitle: 'Your company is not verified yet',
-  unverified: 'Until an operator verifies it, cards show less and you cannot send scouts.',
+  unverified: 'Until an operator verifies it, cards have no photo, school or intro, and you cannot send scouts.',
 };

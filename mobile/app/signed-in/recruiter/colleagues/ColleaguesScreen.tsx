@@ -1,11 +1,47 @@
-import type { ScreenProps } from '@/app/navigation/routes';
+import type { Member } from '@job-scouting/contract/accounts';
+import { byId, PagedList } from '@/components/data/PagedList';
+import { Button } from '@/components/ui/Button';
 import { ListHeading } from '@/components/ui/Headings';
-import { Screen } from '@/components/ui/Screen';
+import { Notice } from '@/components/ui/Notice';
+import { ActionBar } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { colleagueTexts as texts } from '@/constants/texts/colleagues';
+import { useCreateInviteMutation, useMembersInfiniteQuery } from '@/store/api/ownCompany';
+import { copyText } from '@/utils/clipboard';
+import { formatDateTime } from '@/utils/dates';
+import { ColleagueRow } from './ColleagueRow';
 
-export default function ColleaguesScreen({ route }: ScreenProps<'Colleagues'>) {
+const renderMember = (member: Member) => <ColleagueRow member={member} />;
+
+export default function ColleaguesScreen() {
+  const [createInvite, { data: invite, isLoading, reset }] = useCreateInviteMutation();
   return (
-    <Screen>
-      <ListHeading title={route.name} />
-    </Screen>
+    <>
+      <PagedList
+        query={useMembersInfiniteQuery()}
+        renderItem={renderMember}
+        keyOf={byId}
+        empty={{ icon: 'people-outline', ...texts.none }}
+        header={<ListHeading title={texts.title} subtitle={texts.subtitle} />}
+      />
+      <ActionBar>
+        <Button label={texts.invite} icon="person-add" busy={isLoading} needsConnection onPress={() => void createInvite()} />
+      </ActionBar>
+      {invite && (
+        <Sheet
+          visible
+          title={texts.inviteTitle}
+          onClose={reset}
+          footer={<Button label={texts.copy} icon="copy-outline" onPress={() => void copyText(invite.invite)} />}
+        >
+          <Text variant="figure" centered selectable testID="invite-code">
+            {invite.invite}
+          </Text>
+          <Text>{texts.inviteHow}</Text>
+          <Notice text={texts.inviteWarning(formatDateTime(invite.expiresAt))} />
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -1,11 +1,30 @@
-import type { ScreenProps } from '@/app/navigation/routes';
+import type { SeekerResult } from '@job-scouting/contract/search';
+import { useState } from 'react';
+import { PagedList } from '@/components/data/PagedList';
+import { byPublicCode, SeekerRow } from '@/components/seekers/SeekerRow';
+import { UnverifiedNote } from '@/components/seekers/UnverifiedNote';
 import { ListHeading } from '@/components/ui/Headings';
-import { Screen } from '@/components/ui/Screen';
+import { searchTexts } from '@/constants/texts/search';
+import { useSeekersInfiniteQuery } from '@/store/api/search';
+import { hasFilters, NO_FILTERS, SearchFilters } from './SearchFilters';
 
-export default function SearchScreen({ route }: ScreenProps<'Search'>) {
+const renderResult = (result: SeekerResult) => <SeekerRow {...result} />;
+
+export default function SearchScreen() {
+  const [filters, setFilters] = useState(NO_FILTERS);
   return (
-    <Screen>
-      <ListHeading title={route.name} />
-    </Screen>
+    <PagedList
+      query={useSeekersInfiniteQuery(filters)}
+      renderItem={renderResult}
+      keyOf={byPublicCode}
+      empty={{ icon: 'people-outline', ...(hasFilters(filters) ? searchTexts.noMatch : searchTexts.nobody) }}
+      header={
+        <>
+          <ListHeading title={searchTexts.title} subtitle={searchTexts.subtitle} />
+          <UnverifiedNote />
+          <SearchFilters filters={filters} onChange={setFilters} />
+        </>
+      }
+    />
   );
 }

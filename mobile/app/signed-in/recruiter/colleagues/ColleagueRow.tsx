@@ -1,0 +1,60 @@
+import type { Member } from '@job-scouting/contract/accounts';
+import { useState } from 'react';
+import { Tag } from '@/components/ui/Badges';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconDisc } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { colleagueTexts } from '@/constants/texts/colleagues';
+import { useRemoveMemberMutation } from '@/store/api/ownCompany';
+import { useAppDispatch } from '@/store/hooks';
+import { signedOut } from '@/store/session';
+import { formatDate } from '@/utils/dates';
+import { showToast } from '@/utils/toast';
+
+export function ColleagueRow({ member }: { member: Member }) {
+  const dispatch = useAppDispatch();
+  const [removeMember, { isLoading }] = useRemoveMemberMutation();
+  const [asking, setAsking] = useState(false);
+  const name = member.name || colleagueTexts.unnamed;
+  const texts = member.isMe ? colleagueTexts.leave : colleagueTexts.remove;
+  const remove = async () => {
+    const { error } = await removeMember(member.id);
+    setAsking(false);
+    if (error) return;
+    if (member.isMe) dispatch(signedOut());
+    showToast('success', texts.done);
+  };
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconDisc name="person" size={44} />
+        <Column gap="xs" grow>
+          <Row wrap>
+            <Text variant="strong">{name}</Text>
+            {member.isMe && <Tag label={colleagueTexts.you} />}
+          </Row>
+          <Text variant="caption">{colleagueTexts.joined(formatDate(member.joinedAt))}</Text>
+        </Column>
+        <Button
+          compact
+          variant="dangerOutline"
+          label={texts.label}
+          aria-label={member.isMe ? undefined : `${texts.label} ${name}`}
+          needsConnection
+          onPress={() => setAsking(true)}
+        />
+      </Row>
+      <ConfirmSheet
+        visible={asking}
+        title={texts.title(name)}
+        text={texts.text}
+        onClose={() => setAsking(false)}
+        confirm={{ variant: 'danger', label: texts.confirm, busy: isLoading, needsConnection: true, onPress: () => void remove() }}
+      />
+    </Card>
+  );
+}
