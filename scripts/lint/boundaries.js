@@ -6,7 +6,7 @@ const FLOORS = [
   ['db', 'platform'],
   ['disclosure', 'inbox'],
   ['profiles', 'companies', 'events', 'scouts', 'qr'],
-  ['search', 'favorites', 'chat'],
+  ['search', 'favorites', 'chat', 'colleagues'],
   ['accounts', 'home', 'blocks', 'deletion', 'reports'],
   ['demo', 'assembly'],
 ];

@@ -1,0 +1,29 @@
+import { roleChoice, user } from '@job-scouting/contract/accounts';
+import { eq } from 'drizzle-orm';
+import { sessions } from '../db/accounts';
+import { transact } from '../platform/context';
+import { route } from '../platform/routes';
+import { revokeSessions } from '../platform/sessions';
+import { chooseRole } from './roles';
+
+export const accountRoutes = [
+  route('GET /me', { summary: 'Your account', access: 'account', reply: user }, ({ actor }) => ({
+    ...actor,
+    id: actor.userId,
+  })),
+  route(
+    'POST /me/role',
+    { summary: 'Choose your role, for good', access: 'account', body: roleChoice, reply: user },
+    ({ context, actor, body }) => transact(context, (work) => chooseRole(work, actor.userId, body)),
+  ),
+  route(
+    'POST /auth/sign-out',
+    {
+      summary: 'Revoke this token, its sockets and its push token',
+      access: 'account',
+      reply: 'nothing',
+      whileDeleting: true,
+    },
+    ({ context, actor }) => revokeSessions(context, eq(sessions.id, actor.sessionId)),
+  ),
+];

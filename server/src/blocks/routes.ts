@@ -1,0 +1,70 @@
+import { id, pageOf, pageQuery } from '@job-scouting/contract/fields';
+import { block } from '@job-scouting/contract/profiles';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import * as z from 'zod';
+import { companies } from '../db/companies';
+import { blocks } from '../db/profiles';
+import { scouts } from '../db/scouts';
+import { companyColumns, withLogoUrl } from '../disclosure/companies';
+import { lockOwnProfile, revoke } from '../disclosure/seekers';
+import { favoriteOf, removeFavorites } from '../favorites/favorites';
+import { changed, rooms } from '../platform/announcements';
+import { transact, type Work } from '../platform/context';
+import { notFound } from '../platform/errors';
+import { newestFirst } from '../platform/paging';
+import { route } from '../platform/routes';
+import { endThreads } from '../scouts/moves';
+
+const params = z.object({ companyId: id });
+
+/** A company that had no favorite or scout hears nothing, so blocking one's employer is silent. */
+async function blockCompany(work: Work, seekerId: string, companyId: string): Promise<void> {
+  if (!(await work.db.$count(companies, eq(companies.id, companyId)))) throw notFound();
+  await lockOwnProfile(work, seekerId);
+  await work.db.insert(blocks).values({ seekerId, companyId, createdAt: work.now() }).onConflictDoNothing();
+  await revoke(work, seekerId, companyId);
+  await removeFavorites(work, favoriteOf(companyId, seekerId));
+  await endThreads(work, and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId)));
+  work.announce(changed(rooms.user(seekerId), 'blocks', 'disclosures'));
+}
+
+export const blockRoutes = [
+  route(
+    'GET /me/blocks',
+    { summary: 'Companies that you blocked', access: 'seeker', query: pageQuery, reply: pageOf(block) },
+    ({ context, actor, query }) =>
+      newestFirst(
+        query,
+        ({ before, limit }) =>
+          context.db
+            .select({ ordinal: blocks.ordinal, createdAt: blocks.createdAt, company: companyColumns })
+            .from(blocks)
+            .innerJoin(companies, eq(companies.id, blocks.companyId))
+            .where(and(eq(blocks.seekerId, actor.userId), lt(blocks.ordinal, before)))
+            .orderBy(desc(blocks.ordinal))
+            .limit(limit),
+        (row) => ({ ...row, company: withLogoUrl(context.publicUrl, row.company) }),
+      ),
+  ),
+  route(
+    'PUT /me/blocks/:companyId',
+    { summary: 'Block a company', access: 'seeker', params, reply: 'nothing' },
+    ({ context, actor, params: { companyId } }) =>
+      transact(context, (work) => blockCompany(work, actor.userId, companyId)),
+  ),
+  route(
+    'DELETE /me/blocks/:companyId',
+    {
+      summary: 'Unblock a company; no name, thread or favorite returns',
+      access: 'seeker',
+      params,
+      reply: 'nothing',
+    },
+    async ({ context, actor, params: { companyId } }) => {
+      await context.db
+        .delete(blocks)
+        .where(and(eq(blocks.seekerId, actor.userId), eq(blocks.companyId, companyId)));
+      context.announce(changed(rooms.user(actor.userId), 'blocks'));
+    },
+  ),
+];

@@ -1,0 +1,78 @@
+import {
+  conversationRef,
+  messagePage,
+  messageQuery,
+  readInput,
+  sendInput,
+} from '@job-scouting/contract/chat';
+import { idParams } from '@job-scouting/contract/fields';
+import { otherSide, type Side } from '@job-scouting/contract/scout-states';
+import { and, eq, gt, not } from 'drizzle-orm';
+import { scouts, type ScoutRow } from '../db/scouts';
+import { partyOf } from '../platform/actors';
+import { rooms } from '../platform/announcements';
+import { transact } from '../platform/context';
+import { loggable } from '../platform/errors';
+import { route } from '../platform/routes';
+import { socketCall, type Caller } from '../platform/socket-calls';
+import { tell } from '../scouts/notices';
+import { findThread, markRead, readMessages, sendMessage } from './thread';
+
+/** One notice for a burst, and none for a side that has the thread on screen. */
+async function noticeIfAway({ context, realtime }: Caller, scout: ScoutRow, side: Side): Promise<void> {
+  const notified = `${side}Notified` as const;
+  if (scout[notified] || (await realtime.isAnyoneIn(rooms.thread(scout.conversationId, side)))) return;
+  await transact(context, async (work) => {
+    const stillDue = and(eq(scouts.id, scout.id), not(scouts[notified]), gt(scouts[`${side}Unread`], 0));
+    const claimed = await work.db
+      .update(scouts)
+      .set({ [notified]: true })
+      .where(stillDue)
+      .returning({ id: scouts.id });
+    if (claimed.length === 0) return;
+    await tell(work, scout, side, (other) => `New message from ${other}`, {
+      target: 'chat',
+      toggle: 'messages',
+      subject: `chat:${scout.id}`,
+    });
+  });
+}
+
+export const chatCalls = [
+  socketCall('conversation:join', conversationRef, async ({ context, actor, socket }, { conversationId }) => {
+    await findThread(context, actor, conversationId);
+    if (socket.connected) await socket.join(rooms.thread(conversationId, partyOf(actor).side));
+    return {};
+  }),
+  socketCall('conversation:leave', conversationRef, async ({ actor, socket }, { conversationId }) => {
+    await socket.leave(rooms.thread(conversationId, partyOf(actor).side));
+    return {};
+  }),
+  socketCall('message:send', sendInput, async (caller, input) => {
+    const { scout, message } = await transact(caller.context, (work) =>
+      sendMessage(work, caller.actor, input),
+    );
+    // Not awaited: the message is stored, so its acknowledgement must not depend on the notice.
+    noticeIfAway(caller, scout, otherSide(message.from)).catch((error: unknown) =>
+      caller.context.log.error({ error: loggable(error) }, 'message notice failed'),
+    );
+    return { message };
+  }),
+  socketCall('message:read', readInput, ({ context, actor }, input) =>
+    transact(context, (work) => markRead(work, actor, input)),
+  ),
+];
+
+export const chatRoutes = [
+  route(
+    'GET /conversations/:id/messages',
+    {
+      summary: 'Messages in rising seq',
+      access: 'party',
+      params: idParams,
+      query: messageQuery,
+      reply: messagePage,
+    },
+    ({ context, actor, params, query }) => readMessages(context, actor, params.id, query),
+  ),
+];

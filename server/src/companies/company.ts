@@ -1,0 +1,39 @@
+import type { CompanyInput } from '@job-scouting/contract/companies';
+import { matchKey } from '@job-scouting/contract/text';
+import { eq, sql } from 'drizzle-orm';
+import { companies, lockCompany } from '../db/companies';
+import { withLogoUrl } from '../disclosure/companies';
+import { changed, rooms } from '../platform/announcements';
+import { requireListed } from '../platform/catalog';
+import type { Context, Work } from '../platform/context';
+import { found, only } from '../platform/errors';
+
+export async function createCompany(work: Work, input: CompanyInput): Promise<string> {
+  requireListed(work.catalog.industries, 'company.industry', input.industry);
+  requireListed(work.catalog.areas, 'company.area', input.area);
+  const values = { ...input, nameKey: matchKey(input.name), createdAt: work.now() };
+  return only(await work.db.insert(companies).values(values).returning()).id;
+}
+
+export async function updateCompany(
+  context: Context,
+  id: string,
+  values: Partial<typeof companies.$inferInsert>,
+) {
+  const [row] = await context.db.update(companies).set(values).where(eq(companies.id, id)).returning();
+  context.announce(changed(rooms.company(id), 'company', 'seekers', 'favorites', 'scouts'));
+  return withLogoUrl(context.publicUrl, found(row));
+}
+
+export async function editCompany(work: Work, id: string, input: CompanyInput) {
+  const before = only(await lockCompany(work.db, id));
+  requireListed(work.catalog.industries, 'industry', input.industry, before.industry);
+  requireListed(work.catalog.areas, 'area', input.area, before.area);
+  // The operator vouched for the old name only.
+  const verified = before.verified && input.name === before.name;
+  return updateCompany(work, id, { ...input, nameKey: matchKey(input.name), verified });
+}
+
+export function nameContains(text: string | undefined) {
+  return text ? sql`strpos(${companies.nameKey}, ${matchKey(text)}) > 0` : undefined;
+}

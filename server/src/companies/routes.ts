@@ -1,0 +1,112 @@
+import {
+  company,
+  companyDetail,
+  companyInput,
+  companyQuery,
+  companyRecord,
+} from '@job-scouting/contract/companies';
+import { idParams, pageOf } from '@job-scouting/contract/fields';
+import { and, eq, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { companies, lockCompany } from '../db/companies';
+import { favorites } from '../db/favorites';
+import { images } from '../db/images';
+import { companyColumns, withLogoUrl } from '../disclosure/companies';
+import { hasBlocked } from '../disclosure/gate';
+import { transact } from '../platform/context';
+import { found, only } from '../platform/errors';
+import { cleanImage, replaceImage } from '../platform/images';
+import { ordinalKey, readCursor, rowsToFetch, toPage } from '../platform/paging';
+import { imageBody, route } from '../platform/routes';
+import { editCompany, nameContains, updateCompany } from './company';
+
+const nameOrder = z.tuple([z.string().refine((key) => !key.includes('\0')), ordinalKey]);
+
+export const companyRoutes = [
+  route(
+    'GET /companies',
+    { summary: 'Companies by name', access: 'party', query: companyQuery, reply: pageOf(company) },
+    async ({ context, query }) => {
+      const after = readCursor(query.cursor, nameOrder);
+      const rows = await context.db
+        .select()
+        .from(companies)
+        .where(
+          and(
+            eq(companies.listed, true),
+            nameContains(query.q),
+            query.industry ? eq(companies.industry, query.industry) : undefined,
+            query.area ? eq(companies.area, query.area) : undefined,
+            after && sql`(${companies.nameKey}, ${companies.ordinal}) > (${after[0]}, ${after[1]})`,
+          ),
+        )
+        .orderBy(companies.nameKey, companies.ordinal)
+        .limit(rowsToFetch(query));
+      return toPage(
+        rows,
+        query,
+        (row) => [row.nameKey, row.ordinal],
+        (row) => withLogoUrl(context.publicUrl, row),
+      );
+    },
+  ),
+  route(
+    'GET /companies/:id',
+    { summary: "A company's page", access: 'party', params: idParams, reply: companyDetail },
+    async ({ context, actor, params }) => {
+      const [row] = await context.db
+        .select({
+          ...companyColumns,
+          blocked: hasBlocked(actor.userId, params.id),
+          favoritedMe: sql<boolean>`${favorites.companyId} is not null`,
+        })
+        .from(companies)
+        .leftJoin(favorites, and(eq(favorites.companyId, companies.id), eq(favorites.seekerId, actor.userId)))
+        .where(eq(companies.id, params.id));
+      return withLogoUrl(context.publicUrl, found(row));
+    },
+  ),
+  route(
+    'GET /logos/:id',
+    { summary: "A company's logo", access: 'public', params: idParams, reply: 'image' },
+    async ({ context, params, response }) => {
+      const [row] = await context.db
+        .select({ bytes: images.bytes })
+        .from(images)
+        .innerJoin(companies, eq(companies.logoId, images.id))
+        .where(eq(images.id, params.id));
+      if (row) response.header('cache-control', 'public, max-age=31536000, immutable');
+      return found(row).bytes;
+    },
+  ),
+  route(
+    'GET /company',
+    { summary: 'Your company', access: 'recruiter', reply: companyRecord },
+    async ({ context, actor }) =>
+      withLogoUrl(
+        context.publicUrl,
+        only(await context.db.select().from(companies).where(eq(companies.id, actor.companyId))),
+      ),
+  ),
+  route(
+    'PUT /company',
+    {
+      summary: 'Edit your company; a new name needs verifying again',
+      access: 'recruiter',
+      body: companyInput,
+      reply: companyRecord,
+    },
+    ({ context, actor, body }) => transact(context, (work) => editCompany(work, actor.companyId, body)),
+  ),
+  route(
+    'PUT /company/logo',
+    { summary: 'Set the logo', access: 'recruiter', body: imageBody, rate: 'uploads', reply: companyRecord },
+    async ({ context, actor, body }) => {
+      const logo = await cleanImage(body, { width: 256, height: 256, fit: 'inside' });
+      return transact(context, async (work) => {
+        const { logoId } = only(await lockCompany(work.db, actor.companyId));
+        return updateCompany(work, actor.companyId, { logoId: await replaceImage(work, logoId, logo) });
+      });
+    },
+  ),
+];

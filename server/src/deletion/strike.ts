@@ -1,0 +1,37 @@
+import { findIdentifyingText, type Finding } from '@job-scouting/contract/identifying-text';
+import type { Identity } from '@job-scouting/contract/profiles';
+import { fold, matchKey } from '@job-scouting/contract/text';
+
+const STRUCK = '[deleted]';
+
+/** A phone number is known by its last digits, whatever prefix it was written with. */
+function keyOf({ kind, text }: Pick<Finding, 'kind' | 'text'>): string {
+  return kind === 'phone' ? fold(text).replace(/\D/g, '').slice(-7) : matchKey(text);
+}
+
+/** Takes the person's name and contacts out of what others wrote, and leaves the writer's own. */
+export function strikerFor({ fullName, email, phone }: Identity, ownTexts: string[]) {
+  const theirs = new Set([
+    keyOf({ kind: 'email', text: email }),
+    keyOf({ kind: 'phone', text: phone ?? '' }),
+    ...ownTexts.flatMap((text) => findIdentifyingText(text, fullName)).map(keyOf),
+  ]);
+  const nameParts = fullName
+    .split(/\s+/)
+    .map(matchKey)
+    .filter((part) => part.length >= 3);
+  const isTheirs = (finding: Finding) =>
+    finding.kind === 'name' ||
+    theirs.has(keyOf(finding)) ||
+    nameParts.some((part) => keyOf(finding).includes(part));
+
+  return (text: string): string => {
+    const plain = [email, phone].reduce<string>(
+      (rest, contact) => (contact ? rest.replaceAll(contact, STRUCK) : rest),
+      text,
+    );
+    return findIdentifyingText(plain, fullName)
+      .filter(isTheirs)
+      .reduceRight((rest, { start, end }) => rest.slice(0, start) + STRUCK + rest.slice(end), plain);
+  };
+}

@@ -1,0 +1,59 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { identities } from '../db/identity';
+import { disclosures, profiles } from '../db/profiles';
+import { changed, rooms } from '../platform/announcements';
+import type { Context, Work } from '../platform/context';
+import { found, refusal } from '../platform/errors';
+import { canOpenCard } from './gate';
+
+/** Whatever changes what a company may see of a seeker takes this lock first. */
+export async function lockOwnProfile(work: Work, userId: string) {
+  const [row] = await work.db.select().from(profiles).where(eq(profiles.userId, userId)).for('no key update');
+  if (found(row).deletionRequested) throw refusal('DELETION_PENDING');
+  return found(row);
+}
+
+/** The seeker whose card the company can open; anyone else is not found. */
+export async function findSeeker(context: Context, companyId: string, publicCode: string) {
+  const [row] = await context.db
+    .select({ seekerId: profiles.userId, visible: profiles.visible })
+    .from(profiles)
+    .where(and(eq(profiles.publicCode, publicCode), canOpenCard(companyId, context.now())));
+  return found(row);
+}
+
+export async function lockSeeker(work: Work, companyId: string, publicCode: string) {
+  // The check is a second statement, so that it sees a block committed while the first one waited.
+  await work.db
+    .select({ id: profiles.userId })
+    .from(profiles)
+    .where(eq(profiles.publicCode, publicCode))
+    .for('no key update');
+  return findSeeker(work, companyId, publicCode);
+}
+
+export async function reveal(work: Work, seekerId: string, companyId: string): Promise<void> {
+  const [identity] = await work.db.select().from(identities).where(eq(identities.userId, seekerId));
+  if (!identity?.fullName || !identity.email) throw refusal('IDENTITY_MISSING');
+  await work.db
+    .insert(disclosures)
+    .values({ seekerId, companyId, revealedAt: work.now() })
+    .onConflictDoUpdate({
+      target: [disclosures.seekerId, disclosures.companyId],
+      set: { revokedAt: sql`null` },
+    });
+  work.announce(changed(rooms.user(seekerId), 'disclosures'));
+}
+
+export async function revoke(work: Work, seekerId: string, companyId: string): Promise<void> {
+  await work.db
+    .update(disclosures)
+    .set({ revokedAt: work.now() })
+    .where(
+      and(
+        eq(disclosures.seekerId, seekerId),
+        eq(disclosures.companyId, companyId),
+        isNull(disclosures.revokedAt),
+      ),
+    );
+}

@@ -1,0 +1,54 @@
+import { DAY } from '@job-scouting/contract/time';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { companies } from '../db/companies';
+import { favorites } from '../db/favorites';
+import { lockSeeker } from '../disclosure/seekers';
+import { notify } from '../inbox/notify';
+import type { Recruiter } from '../platform/actors';
+import { changed, rooms } from '../platform/announcements';
+import type { Work } from '../platform/context';
+import { notFound, only } from '../platform/errors';
+import { spend } from '../platform/rate-limits';
+
+export function favoriteOf(companyId: string, seekerId: string) {
+  return and(eq(favorites.companyId, companyId), eq(favorites.seekerId, seekerId));
+}
+
+function announceFavorite(work: Work, { companyId, seekerId }: { companyId: string; seekerId: string }) {
+  work.announce(changed([rooms.user(seekerId), rooms.company(companyId)], 'favorites', 'seekers'));
+}
+
+export async function addFavorite(
+  work: Work,
+  { companyId, userId }: Recruiter,
+  publicCode: string,
+): Promise<void> {
+  const { seekerId, visible } = await lockSeeker(work, companyId, publicCode);
+  if (await work.db.$count(favorites, favoriteOf(companyId, seekerId))) return;
+  if (!visible) throw notFound();
+  await spend(work, 'favorites', companyId);
+  await work.db.insert(favorites).values({ companyId, seekerId, recruiterId: userId, createdAt: work.now() });
+  announceFavorite(work, { companyId, seekerId });
+
+  const { name } = only(
+    await work.db.select({ name: companies.name }).from(companies).where(eq(companies.id, companyId)),
+  );
+  await notify(
+    work,
+    { userIds: [seekerId] },
+    {
+      kind: 'favorite',
+      title: `${name} favorited you`,
+      target: 'company',
+      targetId: companyId,
+      toggle: 'favorites',
+      subject: `favorite:${companyId}`,
+      quietFor: DAY,
+    },
+  );
+}
+
+export async function removeFavorites(work: Work, which: SQL | undefined): Promise<void> {
+  for (const removed of await work.db.delete(favorites).where(which).returning())
+    announceFavorite(work, removed);
+}

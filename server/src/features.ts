@@ -1,0 +1,43 @@
+import { accountRoutes } from './accounts/routes';
+import { blockRoutes } from './blocks/routes';
+import { chatRoutes } from './chat/calls';
+import { colleagueRoutes } from './colleagues/routes';
+import { operatorCompanyRoutes } from './companies/operator-routes';
+import { companyRoutes } from './companies/routes';
+import { purgeOverdue } from './deletion/deletion';
+import { deletionRoutes } from './deletion/routes';
+import { remindGuests } from './events/booking';
+import { endEvents } from './events/hosting';
+import { eventRoutes } from './events/routes';
+import { favoriteRoutes } from './favorites/routes';
+import { homeRoutes } from './home/routes';
+import { inboxRoutes } from './inbox/routes';
+import { serviceRoutes } from './platform/service-routes';
+import { profileRoutes } from './profiles/routes';
+import { qrRoutes } from './qr/routes';
+import { reportRoutes } from './reports/routes';
+import { expireScouts, warnOfExpiry } from './scouts/moves';
+import { scoutRoutes } from './scouts/routes';
+import { searchRoutes } from './search/routes';
+
+export const featureRoutes = [
+  serviceRoutes,
+  accountRoutes,
+  inboxRoutes,
+  profileRoutes,
+  blockRoutes,
+  companyRoutes,
+  operatorCompanyRoutes,
+  colleagueRoutes,
+  searchRoutes,
+  favoriteRoutes,
+  scoutRoutes,
+  chatRoutes,
+  eventRoutes,
+  homeRoutes,
+  qrRoutes,
+  reportRoutes,
+  deletionRoutes,
+].flat();
+
+export const featureJobs = { expireScouts, warnOfExpiry, remindGuests, endEvents, purgeOverdue };

@@ -1,0 +1,83 @@
+import { idParams, pageOf, pageQuery } from '@job-scouting/contract/fields';
+import { inboxMessage, notificationToggles, pushTokenInput } from '@job-scouting/contract/inbox';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { pushTokens, users } from '../db/accounts';
+import { inboxMessages } from '../db/inbox';
+import { changed, rooms } from '../platform/announcements';
+import { param, prepared } from '../platform/database';
+import { found, only } from '../platform/errors';
+import { newestFirst } from '../platform/paging';
+import { route } from '../platform/routes';
+
+const inboxPage = prepared((db) =>
+  db
+    .select()
+    .from(inboxMessages)
+    .where(and(eq(inboxMessages.userId, param('userId')), lt(inboxMessages.ordinal, param('before'))))
+    .orderBy(desc(inboxMessages.ordinal))
+    .limit(sql.placeholder('limit')),
+);
+
+export const inboxRoutes = [
+  route(
+    'GET /inbox',
+    { summary: 'Notices, newest first', access: 'account', query: pageQuery, reply: pageOf(inboxMessage) },
+    ({ context, actor, query }) =>
+      newestFirst(
+        query,
+        (window) => inboxPage(context.db).execute({ ...window, userId: actor.userId }),
+        (row) => row,
+      ),
+  ),
+  route(
+    'POST /inbox/:id/read',
+    {
+      summary: 'Mark a notice read',
+      access: 'account',
+      params: idParams,
+      reply: inboxMessage,
+      whileDeleting: true,
+    },
+    async ({ context, actor, params }) => {
+      const mine = and(eq(inboxMessages.id, params.id), eq(inboxMessages.userId, actor.userId));
+      const [row] = await context.db.update(inboxMessages).set({ read: true }).where(mine).returning();
+      if (row) context.announce(changed(rooms.user(actor.userId), 'inbox'));
+      return found(row);
+    },
+  ),
+  route(
+    'GET /me/notifications',
+    { summary: 'Which notices are pushed', access: 'account', reply: notificationToggles },
+    async ({ context, actor }) =>
+      only(await context.db.select().from(users).where(eq(users.id, actor.userId))).notifications,
+  ),
+  route(
+    'PUT /me/notifications',
+    {
+      summary: 'Choose which notices are pushed',
+      access: 'account',
+      body: notificationToggles.partial(),
+      reply: notificationToggles,
+    },
+    async ({ context, actor, body }) => {
+      const notifications = sql`${users.notifications} || ${JSON.stringify(body)}::text::jsonb`;
+      const rows = await context.db
+        .update(users)
+        .set({ notifications })
+        .where(eq(users.id, actor.userId))
+        .returning();
+      context.announce(changed(rooms.user(actor.userId), 'me'));
+      return only(rows).notifications;
+    },
+  ),
+  route(
+    'POST /push-tokens',
+    { summary: "Record this device's push token", access: 'account', body: pushTokenInput, reply: 'nothing' },
+    async ({ context, actor: { sessionId, userId }, body }) => {
+      await context.db
+        .insert(pushTokens)
+        .values({ ...body, sessionId, userId })
+        .onConflictDoUpdate({ target: pushTokens.sessionId, set: body });
+    },
+  ),
+];

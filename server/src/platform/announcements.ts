@@ -1,0 +1,37 @@
+import type { Side } from '@job-scouting/contract/scout-states';
+import type { ServerPayloads, Topic } from '@job-scouting/contract/socket';
+
+export const rooms = {
+  session: (id: string) => `session:${id}`,
+  user: (id: string) => `user:${id}`,
+  company: (id: string) => `company:${id}`,
+  /** Those of one side who have the thread on screen. */
+  thread: (conversationId: string, side: Side) => `thread:${conversationId}:${side}`,
+};
+
+/** Plain data, so a transaction can hold it back and other server processes can replay it. */
+export type Announcement = { to: string[] } & (
+  | { action: 'emit'; event: keyof ServerPayloads; payload: ServerPayloads[keyof ServerPayloads] }
+  | { action: 'join'; room: string }
+  | { action: 'disconnect' }
+);
+
+export function emit<Event extends keyof ServerPayloads>(
+  to: string | string[],
+  event: Event,
+  payload: ServerPayloads[Event],
+): Announcement {
+  return { to: [to].flat(), action: 'emit', event, payload };
+}
+
+export function changed(to: string | string[], ...topics: Topic[]): Announcement {
+  return emit(to, 'changed', { topics });
+}
+
+export function join(to: string, room: string): Announcement {
+  return { to: [to], action: 'join', room };
+}
+
+export function disconnect(to: string[]): Announcement {
+  return { to, action: 'disconnect' };
+}

@@ -1,0 +1,40 @@
+import type { Catalog } from '@job-scouting/contract/catalog';
+import type { Instant } from '@job-scouting/contract/time';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Announcement } from './announcements';
+import { sqlState, type Db } from './database';
+import type { Settings } from './settings';
+
+export interface Context {
+  settings: Settings;
+  publicUrl: string;
+  catalog: Catalog;
+  db: Db;
+  log: FastifyBaseLogger;
+  now: () => Instant;
+  announce: (...announcements: Announcement[]) => void;
+}
+
+/** A context inside a transaction: `db` is the transaction, and announcements wait for its commit. */
+export interface Work extends Context {
+  inTransaction: true;
+}
+
+const DEADLOCK = '40P01';
+const ATTEMPTS = 3;
+
+/** Rules lock in the order company, profile, then scout or event, so a deadlock is rare, and is retried. */
+export async function transact<Result>(context: Context, apply: (work: Work) => Promise<Result>) {
+  for (let attempt = 1; ; attempt++) {
+    const held: Announcement[][] = [];
+    try {
+      const result = await context.db.transaction((db) =>
+        apply({ ...context, db, inTransaction: true, announce: (...batch) => held.push(batch) }),
+      );
+      context.announce(...held.flat());
+      return result;
+    } catch (error) {
+      if (sqlState(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
+    }
+  }
+}

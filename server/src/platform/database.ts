@@ -1,0 +1,46 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Pool } from 'pg';
+
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Database {
+  db: Db;
+  /** PostgreSQL only: what server processes share. */
+  pool?: Pool;
+  close: () => Promise<void>;
+}
+
+/** The driver's error code, which Drizzle keeps on the cause. */
+export function sqlState(error: unknown): string | undefined {
+  if (!(error instanceof Error)) return undefined;
+  return 'code' in error && typeof error.code === 'string' ? error.code : sqlState(error.cause);
+}
+
+/** A named parameter of a prepared query. */
+export function param(name: string): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
+let statementCount = 0;
+
+/**
+ * Builds a query once for each database and shape. A shape is what changes the SQL text, such as which
+ * filters are present, so it must come from a small set.
+ */
+export function prepared<Query, Shape = void>(
+  build: (db: Db, shape: Shape) => { prepare: (name: string) => Query },
+) {
+  const names = new Map<string, string>();
+  const queries = new WeakMap<Db, Map<string, Query>>();
+  return (db: Db, shape: Shape): Query => {
+    const key = JSON.stringify(shape ?? null);
+    const known = queries.get(db)?.get(key);
+    if (known) return known;
+    const name = names.get(key) ?? `s${++statementCount}`;
+    const query = build(db, shape).prepare(name);
+    names.set(key, name);
+    queries.set(db, (queries.get(db) ?? new Map<string, Query>()).set(key, query));
+    return query;
+  };
+}

@@ -1,0 +1,66 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
+import { LIMITS } from '@job-scouting/contract/limits';
+import { eq } from 'drizzle-orm';
+import type decodeHeic from 'heic-decode';
+import sharp, { type ResizeOptions } from 'sharp';
+import { images } from '../db/images';
+import type { Work } from './context';
+import { fault, invalid, only } from './errors';
+
+const SHARP_FORMATS = ['jpeg', 'png', 'webp'];
+
+// The decoder is WebAssembly that would hold up every other request for seconds.
+const HEIC_WORKER = `
+  const { parentPort, workerData } = require('node:worker_threads');
+  require(workerData.decoder)({ buffer: workerData.bytes })
+    .then((image) => parentPort.postMessage(image, [image.data.buffer]));
+`;
+
+async function readHeic(bytes: Buffer) {
+  const decoder = createRequire(import.meta.url).resolve('heic-decode');
+  const worker = new Worker(HEIC_WORKER, {
+    eval: true,
+    execArgv: [],
+    stdout: true,
+    workerData: { decoder, bytes },
+  });
+  try {
+    const [{ data, width, height }] = (await once(worker, 'message')) as [
+      Awaited<ReturnType<typeof decodeHeic>>,
+    ];
+    return sharp(data, { raw: { width, height, channels: 4 } });
+  } finally {
+    await worker.terminate();
+  }
+}
+
+function unreadable(): never {
+  throw invalid({ image: 'Use an undamaged JPEG, PNG, WebP or HEIC picture' });
+}
+
+/** Upright, small and encoded anew, so that no metadata survives. Only the bytes say what it is. */
+export async function cleanImage(bytes: Buffer, resize: ResizeOptions): Promise<Buffer> {
+  if (bytes.length === 0) unreadable();
+  const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
+  const isHeic = header.compression === 'hevc';
+  if (!isHeic && !SHARP_FORMATS.includes(header.format)) unreadable();
+  if (header.width * header.height > LIMITS.imagePixels) {
+    throw fault('TOO_LARGE', `This picture is over the limit of ${LIMITS.imagePixels / 1e6} megapixels.`);
+  }
+  const image = isHeic
+    ? await readHeic(bytes).catch(unreadable)
+    : sharp(bytes, { failOn: 'error' }).autoOrient();
+  return image
+    .resize({ withoutEnlargement: true, ...resize })
+    .webp()
+    .toBuffer()
+    .catch(unreadable);
+}
+
+/** Stores the new picture, if any, in place of the old one, and returns its id. */
+export async function replaceImage(work: Work, oldId: string | null, bytes: Buffer | null) {
+  if (oldId) await work.db.delete(images).where(eq(images.id, oldId));
+  return bytes && only(await work.db.insert(images).values({ bytes }).returning({ id: images.id })).id;
+}

@@ -1,0 +1,44 @@
+import { Cron } from 'croner';
+import { transact, type Context, type Work } from './context';
+import { loggable } from './errors';
+
+/** Any number of processes may run a job at once: each claims its rows, so an effect happens once. */
+export type Job = (context: Context) => Promise<void>;
+
+const BATCH_SIZE = 200;
+
+/** Short transactions, so requests get their turn. A step returns how many rows it took. */
+export async function inBatches(context: Context, step: (work: Work, size: number) => Promise<number>) {
+  while ((await transact(context, (work) => step(work, BATCH_SIZE))) === BATCH_SIZE) {
+    await new Promise((resolve) => setImmediate(resolve));
+  }
+}
+
+export function createScheduler(context: Context, jobs: Record<string, Job>) {
+  let latestRun = Promise.resolve();
+  let cron: Cron | undefined;
+
+  function run(): Promise<void> {
+    latestRun = latestRun.then(async () => {
+      for (const [name, job] of Object.entries(jobs)) {
+        await job(context).catch((error: unknown) =>
+          context.log.error({ job: name, error: loggable(error) }, 'job failed'),
+        );
+      }
+    });
+    return latestRun;
+  }
+
+  return {
+    run,
+    /** Now, and then every minute. */
+    start: () => {
+      cron = new Cron('* * * * *', { protect: true }, run);
+      void run();
+    },
+    stop: async () => {
+      cron?.stop();
+      await latestRun;
+    },
+  };
+}

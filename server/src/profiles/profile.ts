@@ -1,0 +1,89 @@
+import { isDeepStrictEqual } from 'node:util';
+import { completeness } from '@job-scouting/contract/completeness';
+import { findInProfile } from '@job-scouting/contract/identifying-text';
+import type { Profile, ProfileValues } from '@job-scouting/contract/profiles';
+import { matchKey } from '@job-scouting/contract/text';
+import { eq } from 'drizzle-orm';
+import { NEXT_ORDINAL } from '../db/columns';
+import { identities, identityColumns } from '../db/identity';
+import { profiles } from '../db/profiles';
+import { publicFields } from '../disclosure/gate';
+import { lockOwnProfile } from '../disclosure/seekers';
+import { changed, rooms } from '../platform/announcements';
+import { requireListed } from '../platform/catalog';
+import type { Context, Work } from '../platform/context';
+import { only, refusal } from '../platform/errors';
+import { replaceImage } from '../platform/images';
+import { readableCode } from '../platform/secrets';
+import { syncSearchEntry } from './search-entry';
+
+export async function createProfile(work: Work, userId: string): Promise<void> {
+  const taken = await work.db
+    .insert(profiles)
+    .values({ userId, publicCode: readableCode(8), updatedAt: work.now() })
+    .onConflictDoNothing({ target: profiles.publicCode })
+    .returning();
+  if (taken.length === 0) return createProfile(work, userId);
+  await work.db.insert(identities).values({ userId });
+}
+
+export async function readProfile(context: Context, userId: string): Promise<Profile> {
+  const { profile, identity } = only(
+    await context.db
+      .select({ profile: profiles, identity: identityColumns })
+      .from(profiles)
+      .innerJoin(identities, eq(identities.userId, profiles.userId))
+      .where(eq(profiles.userId, userId)),
+  );
+  const { score } = completeness({ ...profile, ...identity, hasPhoto: profile.photoId !== null });
+  const { visible, updatedAt } = profile;
+  return {
+    ...publicFields(context.publicUrl, profile),
+    ...identity,
+    userId,
+    visible,
+    updatedAt,
+    completeness: score,
+  };
+}
+
+export async function updateProfile(
+  work: Work,
+  userId: string,
+  values: Partial<typeof profiles.$inferInsert>,
+  isPublicChange: boolean,
+) {
+  const rows = await work.db
+    .update(profiles)
+    .set({ ...values, updatedAt: work.now(), ...(isPublicChange && { ordinal: NEXT_ORDINAL }) })
+    .where(eq(profiles.userId, userId))
+    .returning();
+  await syncSearchEntry(work, only(rows));
+  work.announce(changed(rooms.user(userId), 'profile'));
+}
+
+export async function saveProfile(work: Work, userId: string, input: ProfileValues): Promise<Profile> {
+  await lockOwnProfile(work, userId);
+  const before = await readProfile(work, userId);
+  const differs = (...fields: (keyof ProfileValues & keyof Profile)[]) =>
+    fields.some((field) => !isDeepStrictEqual(input[field], before[field]));
+  requireListed(work.catalog.jobTypes, 'jobTypes', input.jobTypes, before.jobTypes);
+  requireListed(work.catalog.areas, 'areas', input.areas, before.areas);
+
+  const { fullName, email, phone, acknowledged, ...shown } = input;
+  if (!acknowledged && differs('fullName', 'intro', 'skills', 'schoolOrEmployer')) {
+    const findings = findInProfile(input);
+    if (findings.length > 0) throw refusal('CONTACT_IN_PROFILE', { findings });
+  }
+  await work.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
+  const isPublicChange = differs('gradYear', 'schoolOrEmployer', 'jobTypes', 'areas', 'skills', 'intro');
+  await updateProfile(work, userId, { ...shown, skillKeys: shown.skills.map(matchKey) }, isPublicChange);
+  return readProfile(work, userId);
+}
+
+export async function savePhoto(work: Work, userId: string, photo: Buffer | null): Promise<Profile> {
+  const before = await lockOwnProfile(work, userId);
+  const photoId = await replaceImage(work, before.photoId, photo);
+  await updateProfile(work, userId, { photoId }, photoId !== before.photoId);
+  return readProfile(work, userId);
+}

@@ -1,0 +1,110 @@
+import { pageOf, pageQuery } from '@job-scouting/contract/fields';
+import {
+  disclosure,
+  ownCard,
+  profile,
+  profileInput,
+  publicCodeParams,
+} from '@job-scouting/contract/profiles';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import { companies } from '../db/companies';
+import { images } from '../db/images';
+import { disclosures, profiles } from '../db/profiles';
+import { companyColumns, withLogoUrl } from '../disclosure/companies';
+import { gatedColumns, presentSeeker, publicColumns, publicFields } from '../disclosure/gate';
+import { partyOf } from '../platform/actors';
+import { transact } from '../platform/context';
+import { found, notFound, only } from '../platform/errors';
+import { cleanImage } from '../platform/images';
+import { newestFirst } from '../platform/paging';
+import { imageBody, route } from '../platform/routes';
+import { readProfile, savePhoto, saveProfile } from './profile';
+
+export const profileRoutes = [
+  route(
+    'GET /me/profile',
+    { summary: 'Your profile', access: 'seeker', reply: profile },
+    ({ context, actor }) => readProfile(context, actor.userId),
+  ),
+  route(
+    'PUT /me/profile',
+    { summary: 'Save your profile', access: 'seeker', body: profileInput, reply: profile },
+    ({ context, actor, body }) => transact(context, (work) => saveProfile(work, actor.userId, body)),
+  ),
+  route(
+    'PUT /me/photo',
+    { summary: 'Set your photo', access: 'seeker', body: imageBody, rate: 'uploads', reply: profile },
+    async ({ context, actor, body }) => {
+      const photo = await cleanImage(body, { width: 640, height: 640, fit: 'inside' });
+      return transact(context, (work) => savePhoto(work, actor.userId, photo));
+    },
+  ),
+  route(
+    'DELETE /me/photo',
+    { summary: 'Remove your photo', access: 'seeker', reply: profile },
+    ({ context, actor }) => transact(context, (work) => savePhoto(work, actor.userId, null)),
+  ),
+  route(
+    'GET /me/card',
+    { summary: 'Your card as a verified company gets it', access: 'seeker', reply: ownCard },
+    async ({ context, actor }) => {
+      const rows = await context.db
+        .select(publicColumns)
+        .from(profiles)
+        .where(eq(profiles.userId, actor.userId));
+      return { seeker: publicFields(context.publicUrl, only(rows)) };
+    },
+  ),
+  route(
+    'GET /me/disclosures',
+    {
+      summary: 'Companies that were given your name',
+      access: 'seeker',
+      query: pageQuery,
+      reply: pageOf(disclosure),
+    },
+    ({ context, actor, query }) =>
+      newestFirst(
+        query,
+        ({ before, limit }) =>
+          context.db
+            .select({
+              ordinal: disclosures.ordinal,
+              revealedAt: disclosures.revealedAt,
+              revokedAt: disclosures.revokedAt,
+              company: companyColumns,
+            })
+            .from(disclosures)
+            .innerJoin(companies, eq(companies.id, disclosures.companyId))
+            .where(and(eq(disclosures.seekerId, actor.userId), lt(disclosures.ordinal, before)))
+            .orderBy(desc(disclosures.ordinal))
+            .limit(limit),
+        (row) => ({ ...row, company: withLogoUrl(context.publicUrl, row.company) }),
+      ),
+  ),
+  route(
+    'GET /seekers/:publicCode/photo',
+    {
+      summary: 'A photo, for its owner and for whoever gets it on the card',
+      access: 'party',
+      params: publicCodeParams,
+      reply: 'image',
+    },
+    async ({ context, actor, params }) => {
+      const [row] = await context.db
+        .select({
+          owner: profiles.userId,
+          bytes: images.bytes,
+          seeker: gatedColumns(partyOf(actor).partyId, context.now()),
+        })
+        .from(profiles)
+        .innerJoin(images, eq(images.id, profiles.photoId))
+        .where(eq(profiles.publicCode, params.publicCode));
+      const { owner, bytes, seeker } = found(row);
+      const onCard =
+        actor.companyId && presentSeeker(context.publicUrl, seeker, actor.companyVerified === true)?.photoUrl;
+      if (owner !== actor.userId && !onCard) throw notFound();
+      return bytes;
+    },
+  ),
+];

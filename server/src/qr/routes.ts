@@ -1,0 +1,89 @@
+import { qrLink } from '@job-scouting/contract/addresses';
+import { pageOf, pageQuery } from '@job-scouting/contract/fields';
+import { inboxMessage } from '@job-scouting/contract/inbox';
+import { qrCode, qrCodeInput, qrCodeParams, validQrCode } from '@job-scouting/contract/qr';
+import { desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import { users } from '../db/accounts';
+import { qrCodes } from '../db/qr';
+import { transact, type Context } from '../platform/context';
+import { found, only, refusal } from '../platform/errors';
+import { newestFirst } from '../platform/paging';
+import { route } from '../platform/routes';
+import { readableCode } from '../platform/secrets';
+import { deliverLink, findValidCode } from './codes';
+
+const signUps = sql`select count(*)::int from ${users} where ${users.qrCode} = ${qrCodes.code}`;
+const columns = { ...getTableColumns(qrCodes), signUps: sql<number>`(${signUps})` };
+
+function withLink<Row extends { code: string }>({ publicUrl }: Context, row: Row) {
+  return { ...row, link: qrLink(publicUrl, row.code) };
+}
+
+async function requireValidCode(context: Context, code: string) {
+  const row = await findValidCode(context, code);
+  if (!row) throw refusal('QR_INVALID');
+  return row;
+}
+
+export const qrRoutes = [
+  route(
+    'GET /qr/:code',
+    { summary: 'Check a registration code', access: 'public', params: qrCodeParams, reply: validQrCode },
+    ({ context, params }) => requireValidCode(context, params.code),
+  ),
+  route(
+    'POST /qr/:code/redeem',
+    {
+      summary: "Put a code's link in your Inbox",
+      access: 'account',
+      params: qrCodeParams,
+      reply: inboxMessage,
+    },
+    ({ context, actor, params }) =>
+      transact(context, async (work) =>
+        deliverLink(work, actor.userId, await requireValidCode(work, params.code)),
+      ),
+  ),
+  route(
+    'GET /operator/qr-codes',
+    { summary: 'Registration codes', access: 'operator', query: pageQuery, reply: pageOf(qrCode) },
+    ({ context, query }) =>
+      newestFirst(
+        query,
+        ({ before, limit }) =>
+          context.db
+            .select(columns)
+            .from(qrCodes)
+            .where(lt(qrCodes.ordinal, before))
+            .orderBy(desc(qrCodes.ordinal))
+            .limit(limit),
+        (row) => withLink(context, row),
+      ),
+  ),
+  route(
+    'POST /operator/qr-codes',
+    { summary: 'Create a registration code', access: 'operator', body: qrCodeInput, reply: qrCode },
+    async ({ context, body }) =>
+      withLink(
+        context,
+        only(
+          await context.db
+            .insert(qrCodes)
+            .values({ ...body, code: readableCode(10), createdAt: context.now() })
+            .returning(columns),
+        ),
+      ),
+  ),
+  route(
+    'POST /operator/qr-codes/:code/deactivate',
+    { summary: 'Deactivate a code', access: 'operator', params: qrCodeParams, reply: qrCode },
+    async ({ context, params }) => {
+      const [row] = await context.db
+        .update(qrCodes)
+        .set({ active: false })
+        .where(eq(qrCodes.code, params.code))
+        .returning(columns);
+      return withLink(context, found(row));
+    },
+  ),
+];

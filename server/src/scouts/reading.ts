@@ -1,0 +1,115 @@
+import { closeReason, isOpen, OPEN_STATUSES, statusAt, type Side } from '@job-scouting/contract/scout-states';
+import type { Scout, ScoutQuery } from '@job-scouting/contract/scouts';
+import { and, desc, eq, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import { isOneOf } from '../db/columns';
+import { companies } from '../db/companies';
+import { profiles } from '../db/profiles';
+import { messages, scouts, type ScoutRow } from '../db/scouts';
+import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
+import { gatedColumns, presentSeeker, type GatedRow } from '../disclosure/gate';
+import { partyOf, type Actor } from '../platform/actors';
+import type { Context } from '../platform/context';
+import { param, prepared, type Db } from '../platform/database';
+import { found } from '../platform/errors';
+import { newestFirst } from '../platform/paging';
+
+export const partyColumn = { seeker: scouts.seekerId, company: scouts.companyId };
+
+export function isPartyTo(actor: Actor) {
+  const { side, partyId } = partyOf(actor);
+  return eq(partyColumn[side], partyId);
+}
+
+export const storedOpen = isOneOf(scouts.status, OPEN_STATUSES);
+
+/** `statusAt` for a query. */
+export function currentStatus(now: SQLWrapper | string) {
+  return sql<
+    Scout['status']
+  >`case when ${storedOpen} and ${scouts.expiresAt} <= ${now} then 'expired' else ${scouts.status} end`;
+}
+
+export function closeReasonAt(scout: ScoutRow, now: string) {
+  return closeReason(statusAt(scout, now), scout.closedAt !== null);
+}
+
+export function isOpenAt(scout: ScoutRow, now: string): boolean {
+  return isOpen(statusAt(scout, now));
+}
+
+function selectScouts(db: Db) {
+  return db
+    .select({
+      ordinal: scouts.ordinal,
+      scout: scouts,
+      company: companySummaryColumns,
+      lastMessage: {
+        seq: messages.seq,
+        from: messages.from,
+        text: messages.text,
+        createdAt: messages.createdAt,
+      },
+      seeker: gatedColumns(companies.id, param('now')),
+    })
+    .from(scouts)
+    .innerJoin(companies, eq(companies.id, scouts.companyId))
+    .leftJoin(profiles, eq(profiles.userId, scouts.seekerId))
+    .leftJoin(
+      messages,
+      and(eq(messages.conversationId, scouts.conversationId), eq(messages.seq, scouts.lastSeq)),
+    );
+}
+
+const scoutById = prepared((db, side: Side) =>
+  selectScouts(db).where(and(eq(scouts.id, param('id')), eq(partyColumn[side], param('partyId')))),
+);
+
+const scoutPage = prepared((db, { side, filtered }: { side: Side; filtered: boolean }) =>
+  selectScouts(db)
+    .where(
+      and(
+        eq(partyColumn[side], param('partyId')),
+        lt(scouts.ordinal, param('before')),
+        filtered ? sql`${currentStatus(param('now'))} = any(${param('status')}::text[])` : undefined,
+      ),
+    )
+    .orderBy(desc(scouts.ordinal))
+    .limit(sql.placeholder('limit')),
+);
+
+type Row = Awaited<ReturnType<ReturnType<typeof scoutById>['execute']>>[number];
+
+function present(
+  { publicUrl }: Context,
+  side: Side,
+  now: string,
+  { scout, company, lastMessage, seeker }: Row,
+): Scout {
+  return {
+    ...scout,
+    status: statusAt(scout, now),
+    closeReason: closeReasonAt(scout, now),
+    unreadCount: scout[`${side}Unread`],
+    lastMessage,
+    company: withLogoUrl(publicUrl, company),
+    seeker: presentSeeker(publicUrl, seeker as GatedRow | null, company.verified),
+  };
+}
+
+export async function readScout(context: Context, actor: Actor, id: string): Promise<Scout> {
+  const { side, partyId } = partyOf(actor);
+  const now = context.now();
+  const [row] = await scoutById(context.db, side).execute({ id, partyId, now });
+  return present(context, side, now, found(row));
+}
+
+export function listScouts(context: Context, actor: Actor, query: ScoutQuery) {
+  const { side, partyId } = partyOf(actor);
+  const now = context.now();
+  const page = scoutPage(context.db, { side, filtered: query.status.length > 0 });
+  return newestFirst(
+    query,
+    (window) => page.execute({ ...window, partyId, now, status: query.status }),
+    (row) => present(context, side, now, row),
+  );
+}

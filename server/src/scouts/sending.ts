@@ -1,0 +1,54 @@
+import { tz } from '@date-fns/tz';
+import { LIMITS } from '@job-scouting/contract/limits';
+import type { ScoutInput, ScoutQuota } from '@job-scouting/contract/scouts';
+import { DAY, shift } from '@job-scouting/contract/time';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { and, eq, gte } from 'drizzle-orm';
+import { lockCompany } from '../db/companies';
+import { scouts } from '../db/scouts';
+import { lockSeeker } from '../disclosure/seekers';
+import type { Recruiter } from '../platform/actors';
+import type { Context, Work } from '../platform/context';
+import { notFound, only, refusal } from '../platform/errors';
+import { applyMove, lockScouts } from './moves';
+import { announceScout, tell } from './notices';
+import { isOpenAt, readScout, storedOpen } from './reading';
+
+export async function readQuota(context: Context, companyId: string): Promise<ScoutQuota> {
+  const month = startOfMonth(context.now(), { in: tz(context.settings.TIME_ZONE) });
+  const inUtc = (time: Date) => new Date(time.getTime()).toISOString();
+  const sent = await context.db.$count(
+    scouts,
+    and(eq(scouts.companyId, companyId), gte(scouts.createdAt, inUtc(month))),
+  );
+  const limit = LIMITS.scoutsPerMonth;
+  return { limit, left: Math.max(0, limit - sent), resetsAt: inUtc(addMonths(month, 1)) };
+}
+
+export async function sendScout(work: Work, actor: Recruiter, { publicCode, ...text }: ScoutInput) {
+  const { companyId } = actor;
+  if (!only(await lockCompany(work.db, companyId)).verified) throw refusal('COMPANY_UNVERIFIED');
+  const { seekerId, visible } = await lockSeeker(work, companyId, publicCode);
+  const now = work.now();
+
+  const [earlier] = await lockScouts(
+    work,
+    and(eq(scouts.companyId, companyId), eq(scouts.seekerId, seekerId), storedOpen),
+  );
+  if (earlier && isOpenAt(earlier, now)) throw refusal('SCOUT_OPEN');
+  if (!visible) throw notFound();
+  if ((await readQuota(work, companyId)).left === 0) throw refusal('SCOUT_QUOTA');
+  if (earlier) await applyMove(work, earlier, 'expire');
+
+  const times = { createdAt: now, expiresAt: shift(now, LIMITS.scoutDays * DAY) };
+  const scout = only(
+    await work.db
+      .insert(scouts)
+      .values({ ...text, ...times, companyId, seekerId, recruiterId: actor.userId })
+      .returning(),
+  );
+  announceScout(work, scout, null);
+  await tell(work, scout, 'seeker', (company) => `${company} sent you a scout`);
+  return readScout(work, actor, scout.id);
+}

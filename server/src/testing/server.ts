@@ -1,0 +1,72 @@
+import type { ProfileInput } from '@job-scouting/contract/profiles';
+import { setUpDemo } from '../demo/set-up';
+import { readSettings } from '../platform/settings';
+import { startServer } from '../server';
+import { clientFor, fetchSignInCode } from './client';
+import { openTestDatabase } from './database';
+
+export const PROFILE: ProfileInput = {
+  fullName: 'Test Seeker',
+  email: 'seeker@example.com',
+  phone: null,
+  gradYear: 2027,
+  schoolOrEmployer: 'Example University',
+  jobTypes: ['engineering'],
+  areas: ['tokyo'],
+  skills: ['TypeScript', 'SQL', 'Go'],
+  intro: 'I like building reliable things.',
+  visible: true,
+};
+
+/** The real server on a free port, with an empty database, a clock that moves, and jobs that run on request. */
+export async function startTestServer({ sampleData = false } = {}) {
+  let ahead = 0;
+  let accounts = 0;
+  const log: string[] = [];
+  const server = await startServer({
+    settings: readSettings({ PORT: '0' }),
+    setUp: setUpDemo({ sampleData }),
+    open: openTestDatabase,
+    now: () => new Date(Date.now() + ahead).toISOString(),
+    logStream: { write: (line) => log.push(line) },
+  });
+  const url = server.context.publicUrl;
+
+  async function account(loginHint = `account-${++accounts}`) {
+    const { token } = await clientFor(url).post('/auth/social', await fetchSignInCode(url, loginHint));
+    return { ...clientFor(url, token), loginHint };
+  }
+
+  async function seeker(profile: Partial<ProfileInput> = {}) {
+    const client = await account();
+    const { id } = await client.post('/me/role', { role: 'seeker' });
+    const { publicCode } = await client.put('/me/profile', { ...PROFILE, ...profile });
+    return { ...client, id, publicCode };
+  }
+
+  const operator = () => account('operator');
+
+  async function recruiter({ name = 'Example Company', verified = true } = {}) {
+    const client = await account();
+    const { id, companyId } = await client.post('/me/role', {
+      role: 'recruiter',
+      company: { name, industry: 'software', area: 'tokyo' },
+    });
+    if (verified) await (await operator()).post(`/operator/companies/${companyId}/verify`);
+    return { ...client, id, companyId };
+  }
+
+  return {
+    url,
+    log,
+    account,
+    seeker,
+    recruiter,
+    operator,
+    stranger: clientFor(url),
+    db: server.context.db,
+    clock: { advance: (milliseconds: number) => void (ahead += milliseconds) },
+    runJobs: server.jobs.run,
+    close: server.close,
+  };
+}
