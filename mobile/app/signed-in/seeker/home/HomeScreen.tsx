@@ -1,11 +1,54 @@
-import type { ScreenProps } from '@/app/navigation/routes';
-import { ListHeading } from '@/components/ui/Headings';
+import type { MyAreaTab, ScreenProps } from '@/app/navigation/routes';
+import { CompanyCard } from '@/components/companies/CompanyCard';
+import { QueryView } from '@/components/data/QueryView';
+import { EventCard } from '@/components/events/EventCard';
+import { SectionTitle } from '@/components/ui/Headings';
+import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { homeTexts as texts } from '@/constants/texts/home';
+import { useHomeQuery } from '@/store/api/home';
+import { HomeHero } from './HomeHero';
 
-export default function HomeScreen({ route }: ScreenProps<'Home'>) {
+export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const query = useHomeQuery();
+  const openMyArea = (tab: MyAreaTab) => () => navigation.navigate('MyArea', { tab });
   return (
-    <Screen>
-      <ListHeading title={route.name} />
+    <Screen onRefresh={query.refetch}>
+      <HomeHero />
+      <QueryView query={query}>
+        {({ newScouts, newFavorites, upcomingEvents, featuredCompanies }) => (
+          <>
+            <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
+              <StatTile
+                icon="paper-plane"
+                tone="info"
+                value={newScouts}
+                label={texts.newScouts}
+                onPress={openMyArea('scouts')}
+              />
+              <StatTile
+                icon="heart"
+                tone="danger"
+                value={newFavorites}
+                label={texts.newFavorites}
+                onPress={openMyArea('favorites')}
+              />
+            </Row>
+            <SectionTitle title={texts.events} onSeeAll={() => navigation.navigate('Events')} />
+            {upcomingEvents.length === 0 && <Text color="secondary">{texts.noEvents}</Text>}
+            {upcomingEvents.map((event) => (
+              <EventCard key={event.id} event={event} />
+            ))}
+            <SectionTitle title={texts.companies} onSeeAll={() => navigation.navigate('Companies')} />
+            {featuredCompanies.length === 0 && <Text color="secondary">{texts.noCompanies}</Text>}
+            {featuredCompanies.map((company) => (
+              <CompanyCard key={company.id} company={company} />
+            ))}
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

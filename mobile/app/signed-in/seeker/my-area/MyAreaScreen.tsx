@@ -1,11 +1,44 @@
-import type { ScreenProps } from '@/app/navigation/routes';
-import { ListHeading } from '@/components/ui/Headings';
-import { Screen } from '@/components/ui/Screen';
+import type { ScoutStatus } from '@job-scouting/contract/scout-states';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { MyAreaTab, ScreenProps } from '@/app/navigation/routes';
+import { ScoutList } from '@/components/scouts/ScoutList';
+import { pageStyles } from '@/components/ui/Screen';
+import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { myAreaTexts } from '@/constants/texts/myArea';
+import { useCountsQuery } from '@/store/api/account';
+import { BookingList } from './BookingList';
+import { FavoritedByList } from './FavoritedByList';
 
-export default function MyAreaScreen({ route }: ScreenProps<'MyArea'>) {
+const TABS: readonly MyAreaTab[] = ['favorites', 'bookings', 'scouts'];
+
+export default function MyAreaScreen({ route, navigation }: ScreenProps<'MyArea'>) {
+  // A link can name a tab that does not exist.
+  const tab = TABS.find((id) => id === route.params?.tab) ?? 'favorites';
+  const [status, setStatus] = useState<ScoutStatus>();
+  const counts = useCountsQuery().data;
+  const news = counts && {
+    favorites: counts.newFavorites,
+    bookings: 0,
+    scouts: counts.newScouts + counts.unreadMessages,
+  };
   return (
-    <Screen>
-      <ListHeading title={route.name} />
-    </Screen>
+    <View style={{ flex: 1 }}>
+      <View style={[pageStyles.page, { flexGrow: 0, paddingBottom: 0 }]}>
+        <SegmentedTabs
+          tabs={TABS.map((id) => ({
+            id,
+            label: myAreaTexts.tabs[id],
+            count: counts?.[id],
+            hasNews: !!news?.[id],
+          }))}
+          value={tab}
+          onChange={(id) => navigation.setParams({ tab: id })}
+        />
+      </View>
+      {tab === 'favorites' && <FavoritedByList />}
+      {tab === 'bookings' && <BookingList />}
+      {tab === 'scouts' && <ScoutList status={status} onStatusChange={setStatus} />}
+    </View>
   );
 }

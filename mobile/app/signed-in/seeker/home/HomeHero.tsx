@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/ui/Button';
+import { Hero } from '@/components/ui/Hero';
+import { IconText } from '@/components/ui/IconText';
+import { homeTexts as texts } from '@/constants/texts/home';
+import { useProfileQuery } from '@/store/api/profile';
+
+/** Says whether companies can find the seeker, and leads to the step that helps most. */
+export function HomeHero() {
+  const navigation = useNavigation();
+  const profile = useProfileQuery().data;
+  return (
+    <Hero title={texts.title} subtitle={texts.subtitle}>
+      {profile && (
+        <>
+          <IconText icon={profile.visible ? 'eye' : 'eye-off'} color="onBrand" iconColor="onBrand">
+            {profile.visible ? texts.visible : texts.hidden}
+          </IconText>
+          {profile.completeness < 100 ? (
+            <Button
+              compact
+              label={texts.finishProfile(profile.completeness)}
+              onPress={() => navigation.navigate('Profile')}
+            />
+          ) : (
+            <Button compact label={texts.ownCard} onPress={() => navigation.navigate('OwnCard')} />
+          )}
+        </>
+      )}
+    </Hero>
+  );
+}

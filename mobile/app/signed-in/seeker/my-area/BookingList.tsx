@@ -1,0 +1,25 @@
+import type { Booking } from '@job-scouting/contract/events';
+import { useNavigation } from '@react-navigation/native';
+import { byId, PagedList } from '@/components/data/PagedList';
+import { EventCard } from '@/components/events/EventCard';
+import { myAreaTexts as texts } from '@/constants/texts/myArea';
+import { useBookingsInfiniteQuery } from '@/store/api/events';
+
+const renderBooking = (booking: Booking) => <EventCard event={booking.event} />;
+
+export function BookingList() {
+  const navigation = useNavigation();
+  return (
+    <PagedList
+      query={useBookingsInfiniteQuery()}
+      renderItem={renderBooking}
+      keyOf={byId}
+      empty={{
+        icon: 'ticket-outline',
+        title: texts.noBookingsTitle,
+        text: texts.noBookings,
+        action: { label: texts.findEvents, onPress: () => navigation.navigate('Tabs', { screen: 'Events' }) },
+      }}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { Company } from '@job-scouting/contract/companies';
+import { useNavigation } from '@react-navigation/native';
+import { CompanyLogo } from '@/components/ui/Avatars';
+import { Card, CardLink } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { companyTexts } from '@/constants/texts/companies';
+import { CompanyFacts } from './CompanyFacts';
+
+export function CompanyCard({ company }: { company: Company }) {
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Company', { id: company.id })}>
+      <Row gap="md">
+        <CompanyLogo company={company} />
+        <Text variant="title" numberOfLines={2}>
+          {company.name}
+        </Text>
+      </Row>
+      <CompanyFacts company={company} />
+      {company.description ? (
+        <Text variant="small" numberOfLines={2}>
+          {company.description}
+        </Text>
+      ) : null}
+      <CardLink label={companyTexts.view} />
+    </Card>
+  );
+}
