@@ -7,7 +7,11 @@ import { now } from '@/utils/dates';
 import { seekerName } from './SeekerCard';
 
 /** Leads to the scout that is open or accepted, and otherwise to a new one. */
-export function ScoutButton({ seeker, scout, compact }: Omit<SeekerResult, 'favorite'> & { compact?: boolean }) {
+export function ScoutButton({
+  seeker,
+  scout,
+  compact,
+}: Omit<SeekerResult, 'favorite'> & { compact?: boolean }) {
   const navigation = useNavigation();
   const name = seekerName(seeker);
   if (scout && (scout.status === 'accepted' || isOpen(statusAt(scout, now())))) {

@@ -4,6 +4,9 @@ export const companyFavoriteTexts = {
   all: 'All',
   since: (date: string) => `Favorited ${date}`,
   search: 'Search talent',
-  none: { title: 'No favorites yet', text: 'Tap the heart on a seeker. They see that your company is interested.' },
+  none: {
+    title: 'No favorites yet',
+    text: 'Tap the heart on a seeker. They see that your company is interested.',
+  },
   noneLeft: { title: 'Nobody left to scout', text: 'Favorites that you have not scouted appear here.' },
 };

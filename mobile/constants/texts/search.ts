@@ -6,5 +6,8 @@ export const searchTexts = {
   filters: { jobType: 'Job type', area: 'Area', gradYear: 'Graduation year' },
   clear: 'Clear filters',
   noMatch: { title: 'Nobody matches', text: 'Remove a filter to see more people.' },
-  nobody: { title: 'No seekers yet', text: 'People appear here once their profile is visible. Check back soon.' },
+  nobody: {
+    title: 'No seekers yet',
+    text: 'People appear here once their profile is visible. Check back soon.',
+  },
 };

@@ -16,5 +16,6 @@ export const seekerTexts = {
   lastScout: 'Latest scout',
   favoriteNote: 'A seeker sees which companies favorite them.',
   unverifiedTitle: 'Your company is not verified yet',
-  unverified: 'Until an operator verifies it, cards have no photo, school or intro, and you cannot send scouts.',
+  unverified:
+    'Until an operator verifies it, cards have no photo, school or intro, and you cannot send scouts.',
 };

@@ -53,7 +53,13 @@ export function ColleagueRow({ member }: { member: Member }) {
         title={texts.title(name)}
         text={texts.text}
         onClose={() => setAsking(false)}
-        confirm={{ variant: 'danger', label: texts.confirm, busy: isLoading, needsConnection: true, onPress: () => void remove() }}
+        confirm={{
+          variant: 'danger',
+          label: texts.confirm,
+          busy: isLoading,
+          needsConnection: true,
+          onPress: () => void remove(),
+        }}
       />
     </Card>
   );

@@ -26,14 +26,22 @@ export default function ColleaguesScreen() {
         header={<ListHeading title={texts.title} subtitle={texts.subtitle} />}
       />
       <ActionBar>
-        <Button label={texts.invite} icon="person-add" busy={isLoading} needsConnection onPress={() => void createInvite()} />
+        <Button
+          label={texts.invite}
+          icon="person-add"
+          busy={isLoading}
+          needsConnection
+          onPress={() => void createInvite()}
+        />
       </ActionBar>
       {invite && (
         <Sheet
           visible
           title={texts.inviteTitle}
           onClose={reset}
-          footer={<Button label={texts.copy} icon="copy-outline" onPress={() => void copyText(invite.invite)} />}
+          footer={
+            <Button label={texts.copy} icon="copy-outline" onPress={() => void copyText(invite.invite)} />
+          }
         >
           <Text variant="figure" centered selectable testID="invite-code">
             {invite.invite}

@@ -44,7 +44,11 @@ export default function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>
           <ListHeading title={texts.title} subtitle={texts.subtitle} />
           <PillRow>
             <FilterPill label={texts.all} active={!unscoutedOnly} onPress={() => setUnscoutedOnly(false)} />
-            <FilterPill label={seekerTexts.notScouted} active={unscoutedOnly} onPress={() => setUnscoutedOnly(!unscoutedOnly)} />
+            <FilterPill
+              label={seekerTexts.notScouted}
+              active={unscoutedOnly}
+              onPress={() => setUnscoutedOnly(!unscoutedOnly)}
+            />
           </PillRow>
         </>
       }

@@ -58,7 +58,11 @@ export function SearchFilters({ filters, onChange }: Props) {
             placeholder={commonTexts.choose}
             onChange={(id) => id && add(kind, id)}
           >
-            <PillFace label={searchTexts.filters[kind]} active={filters[kind].length > 0} trailingIcon="chevron-down" />
+            <PillFace
+              label={searchTexts.filters[kind]}
+              active={filters[kind].length > 0}
+              trailingIcon="chevron-down"
+            />
           </Chooser>
         ))}
       </PillRow>

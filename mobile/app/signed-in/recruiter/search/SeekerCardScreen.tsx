@@ -47,8 +47,19 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
       <IconText icon="heart-outline" color="secondary">
         {seekerTexts.favoriteNote}
       </IconText>
-      <Button compact variant="secondary" icon="flag-outline" label={seekerTexts.report} onPress={() => setReporting(true)} />
-      <ReportSheet visible={reporting} target="seeker" targetId={seeker.publicCode} onClose={() => setReporting(false)} />
+      <Button
+        compact
+        variant="secondary"
+        icon="flag-outline"
+        label={seekerTexts.report}
+        onPress={() => setReporting(true)}
+      />
+      <ReportSheet
+        visible={reporting}
+        target="seeker"
+        targetId={seeker.publicCode}
+        onClose={() => setReporting(false)}
+      />
     </Screen>
   );
 }

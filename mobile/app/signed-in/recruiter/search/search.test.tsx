@@ -1,0 +1,68 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { page, refuse } from '@/testing/fakeServer';
+import { choose, renderApp, USERS } from '@/testing/render';
+import { ANONYMOUS_SEEKER, scoutOf } from '@/testing/scouts';
+
+const CODE = ANONYMOUS_SEEKER.publicCode;
+const result = (changes = {}) => ({ seeker: ANONYMOUS_SEEKER, favorite: false, scout: null, ...changes });
+const open = (link, replies) => renderApp({ user: USERS.recruiter, link, replies });
+const heart = () => screen.getByLabelText(`Favorite ${CODE}`);
+
+async function openSearch(replies = {}) {
+  const app = await open('search', { 'GET /seekers': page([result()]), ...replies });
+  await screen.findByText(CODE);
+  return app;
+}
+
+test('filters reach the server, and a chip removes its own', async () => {
+  const { server } = await openSearch({ 'GET /skills': { items: ['Golang'] } });
+  const asked = () => server.callsTo('GET /seekers').at(-1).params;
+  choose('Area', 'osaka');
+  choose('Graduation year', '2024');
+  fireEvent.changeText(screen.getByLabelText('Search by skill'), 'go');
+  fireEvent.press(await screen.findByLabelText('Add skill Golang'));
+  await waitFor(() =>
+    expect(asked()).toMatchObject({ area: ['osaka'], gradYear: [2024], skill: ['Golang'] }),
+  );
+  fireEvent.press(screen.getByLabelText('Remove Osaka'));
+  await waitFor(() => expect(asked()).toMatchObject({ area: [], gradYear: [2024], skill: ['Golang'] }));
+});
+
+test('a refused heart rolls back and says why', async () => {
+  await openSearch({ [`PUT /favorites/${CODE}`]: refuse(429, 'RATE_LIMITED', 'Too many favorites today') });
+  fireEvent.press(heart());
+  expect(heart()).toBeChecked();
+  await screen.findByText('Too many favorites today');
+  await waitFor(() => expect(heart()).not.toBeChecked());
+});
+
+test.each([2, 3, 4])('%i quick taps end in the state of the last', async (taps) => {
+  let favorite = false;
+  let answer;
+  const slow = new Promise((resolve) => (answer = resolve));
+  const { server, store } = await openSearch({
+    'GET /seekers': () => page([result({ favorite })]),
+    [`PUT /favorites/${CODE}`]: () => slow.then(() => void (favorite = true)),
+    [`DELETE /favorites/${CODE}`]: () => void (favorite = false),
+  });
+  for (let tap = 0; tap < taps; tap++) fireEvent.press(heart());
+  await act(async () => answer());
+  await waitFor(() => expect(store.getState().heartTaps).toEqual({}));
+  const wanted = taps % 2 === 1;
+  expect(favorite).toBe(wanted);
+  expect(heart().props.accessibilityState.checked).toBe(wanted);
+  expect(server.callsTo(`PUT /favorites/${CODE}`)).toHaveLength(1);
+});
+
+test('an open card gains the name and contacts on acceptance', async () => {
+  const route = `GET /seekers/${CODE}`;
+  const { server, transport } = await open(`seekers/${CODE}`, { [route]: result({ scout: scoutOf() }) });
+  await screen.findByText(CODE);
+  server.replies[route] = result({
+    seeker: { ...ANONYMOUS_SEEKER, fullName: 'Mio Example', email: 'mio@example.com', phone: null },
+    scout: scoutOf({ status: 'accepted' }),
+  });
+  await transport.emit('changed', { topics: ['scouts'] });
+  expect(await screen.findByText('Mio Example')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Write to mio@example.com')).toBeOnTheScreen();
+});
