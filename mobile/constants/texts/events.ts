@@ -31,6 +31,8 @@ export const eventTexts = {
   cancelBookingTitle: 'Give up your seat?',
   cancelBookingText: 'You can book again while seats are left.',
   keepBooking: 'Keep my seat',
+  giveUpSeat: 'Give up seat',
+  bookingClosed: 'Booking closed',
   bookingCancelled: 'Your booking is cancelled.',
 
   ownTitle: 'Your events',

@@ -8,6 +8,7 @@ import AttendeesScreen from './events/AttendeesScreen';
 import CompanyEventsScreen from './events/CompanyEventsScreen';
 import EventEditorScreen from './events/EventEditorScreen';
 import FavoritesScreen from './favorites/FavoritesScreen';
+import { COMPANY_MENU } from './menu';
 import ScoutFormScreen from './scouts/ScoutFormScreen';
 import ScoutsScreen from './scouts/ScoutsScreen';
 import SearchScreen from './search/SearchScreen';
@@ -35,11 +36,7 @@ const recruiterRoutes: RoleRoutes = {
     Attendees: AttendeesScreen,
     Colleagues: ColleaguesScreen,
   },
-  menu: [
-    { screen: 'CompanyEditor', icon: 'business-outline' },
-    { screen: 'CompanyEvents', icon: 'calendar-outline' },
-    { screen: 'Colleagues', icon: 'people-outline' },
-  ],
+  menu: [...COMPANY_MENU],
   useDisplayName: () => useOwnCompanyQuery().data?.name,
 };
 

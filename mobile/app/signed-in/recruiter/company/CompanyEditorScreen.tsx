@@ -1,11 +1,76 @@
-import type { ScreenProps } from '@/app/navigation/routes';
-import { ListHeading } from '@/components/ui/Headings';
+import { companyInput, type CompanyRecord } from '@job-scouting/contract/companies';
+import { LIMITS } from '@job-scouting/contract/limits';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { QueryView } from '@/components/data/QueryView';
+import { FormSection } from '@/components/form/Field';
+import { LeaveGuard } from '@/components/form/LeaveGuard';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
+import { IconText } from '@/components/ui/IconText';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useOwnCompanyQuery, useSaveCompanyMutation } from '@/store/api/ownCompany';
+import { showToast } from '@/utils/toast';
+import { LogoPicker } from './LogoPicker';
 
-export default function CompanyEditorScreen({ route }: ScreenProps<'CompanyEditor'>) {
+const PROSE = { multiline: true, limit: LIMITS.description };
+const ADDRESS = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export default function CompanyEditorScreen() {
+  return <QueryView query={useOwnCompanyQuery()}>{(company) => <CompanyForm company={company} />}</QueryView>;
+}
+
+function CompanyForm({ company }: { company: CompanyRecord }) {
+  const navigation = useNavigation();
+  const { industries, areas } = useCatalog();
+  const { control, formState, submit } = useSchemaForm(companyInput, company);
+  const { isDirty, isSubmitting } = formState;
+  const [saveCompany] = useSaveCompanyMutation();
+  const losesVerification = useWatch({ control, name: 'name' }).trim() !== company.name && company.verified;
+  const save = submit(async (input) => {
+    await saveCompany(input).unwrap();
+    showToast('success', texts.saved);
+    navigation.goBack();
+  });
   return (
-    <Screen>
-      <ListHeading title={route.name} />
+    <Screen
+      action={
+        <Button
+          label={losesVerification ? texts.saveRenamed : texts.save}
+          busy={isSubmitting}
+          needsConnection
+          onPress={save}
+        />
+      }
+    >
+      <FormSection title={texts.publicSection}>
+        <LogoPicker company={company} />
+        <TextField control={control} name="name" label={texts.name} />
+        {losesVerification && (
+          <Notice tone="warning" icon="warning" title={texts.renameTitle} text={texts.rename} />
+        )}
+        <SelectField control={control} name="industry" label={texts.industry} options={industries} />
+        <SelectField control={control} name="area" label={texts.area} options={areas} />
+        <TextField {...PROSE} control={control} name="description" label={texts.description} />
+        <TextField {...PROSE} control={control} name="culture" label={texts.culture} />
+      </FormSection>
+      <FormSection title={texts.checkSection}>
+        <IconText icon="lock-closed">{texts.checkNote}</IconText>
+        <TextField {...ADDRESS} control={control} name="website" label={texts.website} inputMode="url" />
+        <TextField
+          {...ADDRESS}
+          control={control}
+          name="workEmail"
+          label={texts.workEmail}
+          inputMode="email"
+        />
+      </FormSection>
+      <LeaveGuard when={isDirty && !isSubmitting} />
     </Screen>
   );
 }

@@ -1,11 +1,95 @@
+import { SCOUT_STATUSES, type ScoutStatus } from '@job-scouting/contract/scout-states';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { ListHeading } from '@/components/ui/Headings';
+import { QueryView } from '@/components/data/QueryView';
+import { EventCard } from '@/components/events/EventCard';
+import { SCOUT_LOOKS } from '@/components/scouts/ScoutStatusPill';
+import { CompanyLogo } from '@/components/ui/Avatars';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/Headings';
+import { Hero } from '@/components/ui/Hero';
+import { Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { eventTexts } from '@/constants/texts/events';
+import { navigationTexts } from '@/constants/texts/navigation';
+import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
+import { scoutTexts } from '@/constants/texts/scouts';
+import { useDashboardQuery } from '@/store/api/home';
+import { useOwnCompanyQuery } from '@/store/api/ownCompany';
+import { COMPANY_MENU } from '../menu';
 
-export default function DashboardScreen({ route }: ScreenProps<'Dashboard'>) {
+export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
+  const query = useDashboardQuery();
+  const { data: company, refetch: refetchCompany } = useOwnCompanyQuery();
+  const openScouts = (status?: ScoutStatus) => navigation.navigate('Scouts', { status });
   return (
-    <Screen>
-      <ListHeading title={route.name} />
-    </Screen>
+    <QueryView query={query}>
+      {({ scouts, unreadChats, upcomingEvents, quota }) => (
+        <Screen onRefresh={() => Promise.all([query.refetch(), refetchCompany()])}>
+          {company && (
+            <Hero
+              title={company.name}
+              subtitle={texts.quota(quota.left, quota.limit)}
+              leading={<CompanyLogo company={company} />}
+            />
+          )}
+          {company?.verified === false && (
+            <Notice tone="warning" icon="hourglass" title={texts.waitingTitle} text={texts.waiting}>
+              <Button
+                compact
+                variant="secondary"
+                label={texts.addDetails}
+                onPress={() => navigation.navigate('CompanyEditor')}
+              />
+            </Notice>
+          )}
+          <SettingsGroup>
+            <SettingsRow
+              icon="chatbubbles"
+              tone={unreadChats ? 'success' : 'neutral'}
+              title={texts.unreadChats}
+              subtitle={unreadChats ? texts.unreadCount(unreadChats) : texts.noUnread}
+              onPress={() => openScouts()}
+            />
+          </SettingsGroup>
+          <SectionTitle title={texts.scouts} onSeeAll={() => openScouts()} />
+          <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
+            {SCOUT_STATUSES.map((status) => (
+              <StatTile
+                key={status}
+                {...SCOUT_LOOKS[status]}
+                value={scouts[status]}
+                label={scoutTexts.statuses.company[status]}
+                onPress={() => openScouts(status)}
+              />
+            ))}
+          </Row>
+          <SectionTitle title={texts.upcoming} onSeeAll={() => navigation.navigate('CompanyEvents')} />
+          {upcomingEvents.map((event) => (
+            <EventCard key={event.id} event={event} />
+          ))}
+          {upcomingEvents.length === 0 && <Text color="secondary">{texts.noUpcoming}</Text>}
+          <Button
+            variant="secondary"
+            icon="add"
+            label={eventTexts.create}
+            onPress={() => navigation.navigate('EventEditor')}
+          />
+          <SettingsGroup title={texts.manage}>
+            {COMPANY_MENU.map(({ screen, icon }) => (
+              <SettingsRow
+                key={screen}
+                icon={icon}
+                title={navigationTexts.titles[screen]}
+                onPress={() => navigation.navigate(screen)}
+              />
+            ))}
+          </SettingsGroup>
+        </Screen>
+      )}
+    </QueryView>
   );
 }

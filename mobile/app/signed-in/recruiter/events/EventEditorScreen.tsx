@@ -1,11 +1,81 @@
+import { eventRefusal } from '@job-scouting/contract/event-rules';
+import { eventInput, type CompanyEvent } from '@job-scouting/contract/events';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { ListHeading } from '@/components/ui/Headings';
+import { QueryView } from '@/components/data/QueryView';
+import { LeaveGuard } from '@/components/form/LeaveGuard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useEventQuery, usePublishEventMutation, useSaveEventMutation } from '@/store/api/events';
+import { now } from '@/utils/dates';
+import { showToast } from '@/utils/toast';
+import { CancelEventButton } from './CancelEventButton';
+import { draftOf } from './eventDraft';
+import { EventFields } from './EventFields';
 
 export default function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
+  const id = route.params?.id;
+  const query = useEventQuery(id ?? skipToken);
+  if (!id) return <EventForm />;
+  return <QueryView query={query}>{(event) => <EventForm key={id} event={event} />}</QueryView>;
+}
+
+function EventForm({ event }: { event?: CompanyEvent }) {
+  const navigation = useNavigation();
+  const form = useSchemaForm(eventInput, draftOf(event));
+  const { isDirty, isSubmitting } = form.formState;
+  const [saveEvent] = useSaveEventMutation();
+  const [publishEvent] = usePublishEventMutation();
+  // If publishing is refused, the next try must not create a second draft.
+  const [id, setId] = useState(event?.id);
+  const [finished, setFinished] = useState(false);
+  useEffect(() => {
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
+
+  const save = (publish: boolean) =>
+    form.submit(async (input) => {
+      const saved = await saveEvent({ id, input }).unwrap();
+      setId(saved.id);
+      if (publish) await publishEvent(saved.id).unwrap();
+      showToast('success', publish ? texts.published : texts.saved);
+      setFinished(true);
+    });
+
+  if (event && eventRefusal(event, now())) {
+    return <EmptyState icon="calendar-outline" title={texts.lockedTitle} text={texts.locked} />;
+  }
+  const isDraft = event?.status !== 'published';
   return (
-    <Screen>
-      <ListHeading title={route.name} />
+    <Screen
+      action={
+        <Button
+          label={isDraft ? texts.publish : texts.save}
+          busy={isSubmitting}
+          needsConnection
+          onPress={save(isDraft)}
+        />
+      }
+    >
+      {event?.bookedCount ? <Notice icon="notifications" text={texts.guestsAreTold} /> : null}
+      <EventFields control={form.control} />
+      {isDraft && (
+        <Button
+          label={texts.saveDraft}
+          variant="secondary"
+          disabled={isSubmitting}
+          needsConnection
+          onPress={save(false)}
+        />
+      )}
+      {event && <CancelEventButton id={event.id} onCancelled={() => setFinished(true)} />}
+      <LeaveGuard when={isDirty && !finished} />
     </Screen>
   );
 }

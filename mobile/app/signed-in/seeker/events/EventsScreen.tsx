@@ -1,11 +1,56 @@
-import type { ScreenProps } from '@/app/navigation/routes';
+import { EVENT_MODES, type CompanyEvent } from '@job-scouting/contract/events';
+import { useState } from 'react';
+import { byId, PagedList } from '@/components/data/PagedList';
+import { EventCard } from '@/components/events/EventCard';
+import { FilterSelect } from '@/components/form/FilterSelect';
 import { ListHeading } from '@/components/ui/Headings';
-import { Screen } from '@/components/ui/Screen';
+import { FilterPill, PillRow } from '@/components/ui/Pills';
+import { eventTexts as texts } from '@/constants/texts/events';
+import { useEventsInfiniteQuery } from '@/store/api/events';
+import { boundsOf, PERIODS } from './periods';
 
-export default function EventsScreen({ route }: ScreenProps<'Events'>) {
+const PERIOD_OPTIONS = PERIODS.map(({ id }) => ({ id, label: texts.periods[id] }));
+const renderEvent = (event: CompanyEvent) => <EventCard event={event} />;
+
+export default function EventsScreen() {
+  const [mode, setMode] = useState<CompanyEvent['mode']>();
+  const [period, setPeriod] = useState<string>();
+  const query = useEventsInfiniteQuery({ mode, ...boundsOf(period) });
+  const clear = () => {
+    setMode(undefined);
+    setPeriod(undefined);
+  };
   return (
-    <Screen>
-      <ListHeading title={route.name} />
-    </Screen>
+    <PagedList
+      query={query}
+      renderItem={renderEvent}
+      keyOf={byId}
+      empty={
+        mode || period
+          ? {
+              icon: 'search-outline',
+              title: texts.noMatchTitle,
+              text: texts.noMatch,
+              action: { label: texts.clearFilters, onPress: clear },
+            }
+          : { icon: 'calendar-outline', title: texts.emptyTitle, text: texts.empty }
+      }
+      header={
+        <>
+          <ListHeading title={texts.listTitle} subtitle={texts.listSubtitle} />
+          <PillRow>
+            {EVENT_MODES.map((id) => (
+              <FilterPill
+                key={id}
+                label={texts.modes[id]}
+                active={mode === id}
+                onPress={() => setMode(mode === id ? undefined : id)}
+              />
+            ))}
+            <FilterSelect label={texts.date} options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+          </PillRow>
+        </>
+      }
+    />
   );
 }

@@ -1,0 +1,30 @@
+import type { CompanyEvent, EventInput } from '@job-scouting/contract/events';
+import { HOUR, shift } from '@job-scouting/contract/time';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfHour } from 'date-fns/startOfHour';
+
+export const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** What the editor opens with. A new event lasts an hour, a week from now. */
+export function draftOf(event: CompanyEvent | undefined): EventInput {
+  if (event)
+    return {
+      ...event,
+      place: event.place ?? '',
+      onlineUrl: event.onlineUrl ?? '',
+      capacity: String(event.capacity),
+    };
+  const startsAt = startOfHour(addWeeks(Date.now(), 1)).toISOString();
+  return {
+    title: '',
+    kind: 'session',
+    mode: 'inPerson',
+    startsAt,
+    endsAt: shift(startsAt, HOUR),
+    place: '',
+    onlineUrl: '',
+    capacity: '',
+    description: '',
+    timeZone: deviceZone(),
+  };
+}
