@@ -23,7 +23,7 @@ export const colleagueTexts = {
   leave: {
     label: 'Leave',
     title: () => 'Leave this company?',
-    text: 'You are signed out and lose every list, chat and name at once. Coming back takes a new invite.',
+    text: 'You are signed out and lose every list, chat and name at once. Only a colleague who stays can invite you back.',
     confirm: 'Leave company',
     done: 'You left the company',
   },

@@ -1,5 +1,5 @@
 export const seekerTexts = {
-  nameWithheld: 'Name private until a scout is accepted',
+  nameWithheld: 'Name kept private',
   code: (publicCode: string) => `Code ${publicCode}`,
   gradYear: (year: number) => `Class of ${year}`,
   moreSkills: (count: number) => `+${count}`,
@@ -14,6 +14,7 @@ export const seekerTexts = {
   report: 'Report this profile',
   contacts: 'Contacts',
   lastScout: 'Latest scout',
+  revealNote: 'Name and contacts appear once they accept your scout.',
   favoriteNote: 'A seeker sees which companies favorite them.',
   unverifiedTitle: 'Your company is not verified yet',
   unverified:

@@ -11,6 +11,7 @@ import { UnverifiedNote } from '@/components/seekers/UnverifiedNote';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { seekerTexts } from '@/constants/texts/seekers';
@@ -27,7 +28,9 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
     <Screen onRefresh={query.refetch} action={<ScoutButton seeker={seeker} scout={scout} />}>
       <UnverifiedNote />
       <SeekerCard seeker={seeker} corner={<FavoriteHeart seeker={seeker} saved={favorite} />} />
-      {seeker.fullName !== undefined && (
+      {seeker.fullName === undefined ? (
+        <Notice text={seekerTexts.revealNote} />
+      ) : (
         <Card edge="action">
           <Text variant="title" role="heading">
             {seekerTexts.contacts}
