@@ -1,0 +1,15 @@
+export const qrTexts = {
+  aim: 'Point the camera at a registration QR code.',
+  foreign: 'This is not a Job Scouting code. Try another one.',
+  cameraTitle: 'Allow the camera to scan',
+  camera: 'The camera only reads the QR code. No picture is kept.',
+  allowCamera: 'Allow camera',
+  openSettings: 'Open settings',
+  useOwnCamera: "Point your phone's own camera at the QR code and open its link, or enter the code here.",
+  code: 'Code or link',
+  submit: 'Continue',
+  invalid: 'It may have expired or been withdrawn. Ask for a new one where you found it.',
+  tryAnother: 'Try another code',
+  delivered: 'The link is in your Inbox.',
+  saved: 'Code accepted. Its link is saved to your account.',
+};
