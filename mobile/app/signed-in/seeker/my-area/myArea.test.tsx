@@ -1,0 +1,78 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { page } from '@/testing/fakeServer';
+import { COUNTS, renderApp, USERS } from '@/testing/render';
+import { scoutOf } from '@/testing/scouts';
+
+const { company } = scoutOf();
+const favoriteOf = (changes = {}) => ({
+  company,
+  createdAt: new Date().toISOString(),
+  isNew: true,
+  scout: null,
+  nextEvent: null,
+  ...changes,
+});
+
+async function openMyArea(favorites, link = 'my-area') {
+  AppState.currentState = 'active';
+  const held = { favorites };
+  const app = await renderApp({
+    user: USERS.seeker,
+    link,
+    replies: {
+      'GET /scouts': page([]),
+      'GET /me/favorited-by': () => page(held.favorites),
+      'GET /me/counts': () => ({
+        ...COUNTS,
+        favorites: held.favorites.length,
+        newFavorites: held.favorites.filter(({ isNew }) => isNew).length,
+      }),
+      'POST /me/favorited-by/seen': () => {
+        held.favorites = held.favorites.map((favorite) => ({ ...favorite, isNew: false }));
+      },
+      'PUT /me/blocks/company-1': () => {
+        held.favorites = [];
+      },
+    },
+  });
+  const change = (next) => {
+    held.favorites = next;
+    return app.transport.emit('changed', { topics: ['favorites'] });
+  };
+  return { ...app, change };
+}
+
+test('a favorite appears and disappears while the tab is open', async () => {
+  const { change } = await openMyArea([]);
+  await screen.findByText('No favorites yet');
+  await change([favoriteOf()]);
+  expect(await screen.findByText('Example Works')).toBeOnTheScreen();
+  await change([]);
+  expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
+});
+
+test('seeing the tab clears the badge, and the New mark stays until the seeker leaves', async () => {
+  const { server } = await openMyArea([favoriteOf()], 'my-area?tab=scouts');
+  await screen.findByLabelText('My area, 1 new');
+  expect(server.callsTo('POST /me/favorited-by/seen')).toHaveLength(0);
+
+  fireEvent.press(screen.getByText('Favorited me'));
+  await screen.findByLabelText('My area');
+  await waitFor(() => expect(server.callsTo('GET /me/favorited-by')).toHaveLength(2));
+  expect(screen.getByText('New')).toBeOnTheScreen();
+  expect(server.callsTo('POST /me/favorited-by/seen')).toHaveLength(1);
+
+  fireEvent.press(screen.getByText('Booked events'));
+  await screen.findByText('No booked events');
+  fireEvent.press(screen.getByText('Favorited me'));
+  await screen.findByText('Example Works');
+  expect(screen.queryByText('New')).toBeNull();
+});
+
+test('a company is blocked from its card', async () => {
+  await openMyArea([favoriteOf({ isNew: false })]);
+  fireEvent.press(await screen.findByLabelText('Block Example Works'));
+  fireEvent.press(screen.getByLabelText('Block'));
+  expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
+});
