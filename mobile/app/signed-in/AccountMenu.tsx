@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { initialsOf } from '@/components/ui/Avatars';
 import { Icon } from '@/components/ui/Icon';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
@@ -30,15 +31,19 @@ export function AccountMenu({ name, entries = [] }: { name?: string; entries?: M
   };
   return (
     <>
-      <Touchable aria-label={texts.accountMenu} onPress={() => setOpen(true)} style={styles.avatar}>
+      <View>
+        <Touchable aria-label={texts.accountMenu} onPress={() => setOpen(true)} style={styles.avatar}>
+          {name ? null : <Icon name="person" color="onBrand" />}
+        </Touchable>
+        {/* A picture over the button, not its text: voice control would take initials for its name. */}
         {name ? (
-          <Text variant="strong" color="onBrand" allowFontScaling={false}>
-            {initialsOf(name)}
-          </Text>
-        ) : (
-          <Icon name="person" color="onBrand" />
-        )}
-      </Touchable>
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.initials]}>
+            <Text variant="strong" color="onBrand" allowFontScaling={false}>
+              {initialsOf(name)}
+            </Text>
+          </View>
+        ) : null}
+      </View>
       <Sheet visible={open} title={name || texts.account} onClose={() => setOpen(false)}>
         <SettingsGroup>
           {[...entries, ...FOR_EVERYONE].map((entry) => (
@@ -62,6 +67,7 @@ export function AccountMenu({ name, entries = [] }: { name?: string; entries?: M
 }
 
 const useStyles = makeStyles((colors) => ({
+  initials: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   avatar: {
     alignItems: 'center',
     borderRadius: RADIUS.round,
