@@ -139,3 +139,9 @@ export function renderPart(element, { user = USERS.seeker, ...options } = {}) {
   );
   return mount(part, { user, ...options });
 }
+
+// A frame that is still pending when Jest tears down fails the run.
+afterAll(() => {
+  jest.useRealTimers();
+  return new Promise((resolve) => requestAnimationFrame(resolve));
+});

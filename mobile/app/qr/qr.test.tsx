@@ -7,9 +7,6 @@ import { renderApp, USERS } from '@/testing/render';
 
 const link = 'qr/FAIR27';
 
-// A frame that is still pending when Jest tears down fails the run.
-afterAll(() => new Promise((resolve) => requestAnimationFrame(resolve)));
-
 test('a valid code leads a visitor to Welcome', async () => {
   await renderApp({ link, replies: { 'GET /qr/FAIR27': { code: 'FAIR27', source: 'Fair' } } });
   expect(await screen.findByText(welcomeTexts.qrPending)).toBeOnTheScreen();
