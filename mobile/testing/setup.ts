@@ -49,3 +49,9 @@ const printError = console.error;
 console.error = (message, ...rest) => {
   if (!String(message).includes('not wrapped in act')) printError(message, ...rest);
 };
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
