@@ -1,15 +1,19 @@
+import type { startTestServer } from '../../server/src/testing/server';
+
+type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
 export const HANA = { fullName: 'Hana Mori', email: 'hana.mori@example.com', phone: '090-1234-5678' };
 export const OFFER = { position: 'Backend engineer', message: 'We liked your work on queues.' };
 export const COMPANY = 'Example Works';
 
-export async function pair(server, profile = {}) {
+export async function pair(server: TestServer, profile = {}) {
   const seeker = await server.seeker({ ...HANA, ...profile });
   const recruiter = await server.recruiter({ name: COMPANY });
   return { seeker, recruiter };
 }
 
 /** A seeker with a scout from a verified company, and the paths of its two screens. */
-export async function scouted(server, profile = {}) {
+export async function scouted(server: TestServer, profile = {}) {
   const { seeker, recruiter } = await pair(server, profile);
   const scout = await recruiter.post('/scouts', { publicCode: seeker.publicCode, ...OFFER });
   return {
