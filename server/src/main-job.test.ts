@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { DAY } from '@job-scouting/contract/time';
 import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -234,4 +236,10 @@ test('the purge job leaves nothing of a seeker in any table', async () => {
   await server.runJobs();
   expect(traces.test(await everything())).toBe(false);
   expect(server.log.filter((line) => line.includes('failed'))).toEqual([]);
+});
+
+test('a page opened at localhost moves to the address where sign-in works', async () => {
+  const request = get(`${server.url}/app/inbox`, { headers: { host: 'localhost' } });
+  const [response] = await once(request, 'response');
+  expect(response.resume().headers.location).toBe(`${server.url}/app/inbox`);
 });
