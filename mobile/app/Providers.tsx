@@ -5,19 +5,19 @@ import { Provider } from 'react-redux';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useChosenPalette } from '@/hooks/useChosenPalette';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
-import { ThemeContext } from '@/hooks/useTheme';
+import { PaletteContext } from '@/hooks/useTheme';
 import type { AppStore } from '@/store';
 
 function Themed({ children }: { children: ReactNode }) {
   const colors = useChosenPalette();
   useConnectionWatch();
   return (
-    <ThemeContext value={colors}>
+    <PaletteContext value={colors}>
       <View style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.page }}>
         {children}
         <ToastHost />
       </View>
-    </ThemeContext>
+    </PaletteContext>
   );
 }
 

@@ -2,10 +2,10 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { PALETTES, type Palette } from '@/constants/theme';
 
-export const ThemeContext = createContext(PALETTES.light);
+export const PaletteContext = createContext(PALETTES.light);
 
 export function useTheme(): Palette {
-  return useContext(ThemeContext);
+  return useContext(PaletteContext);
 }
 
 /** Makes a hook that gives the current theme's styles. */
