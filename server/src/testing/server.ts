@@ -1,6 +1,6 @@
 import type { ProfileInput } from '@job-scouting/contract/profiles';
 import { setUpDemo } from '../demo/set-up';
-import { readSettings } from '../platform/settings';
+import { readSettings, type Environment } from '../platform/settings';
 import { startServer } from '../server';
 import { clientFor, fetchSignInCode } from './client';
 import { openTestDatabase } from './database';
@@ -18,13 +18,19 @@ export const PROFILE: ProfileInput = {
   visible: true,
 };
 
+interface TestServerOptions {
+  sampleData?: boolean;
+  /** Extra settings, such as TIME_ZONE. */
+  environment?: Environment;
+}
+
 /** The real server on a free port, with an empty database, a clock that moves, and jobs that run on request. */
-export async function startTestServer({ sampleData = false } = {}) {
+export async function startTestServer({ sampleData = false, environment }: TestServerOptions = {}) {
   let ahead = 0;
   let accounts = 0;
   const log: string[] = [];
   const server = await startServer({
-    settings: readSettings({ PORT: '0' }),
+    settings: readSettings({ PORT: '0', ...environment }),
     setUp: setUpDemo({ sampleData }),
     open: openTestDatabase,
     now: () => new Date(Date.now() + ahead).toISOString(),
