@@ -18,8 +18,11 @@ export type CompanySummary = z.output<typeof companySummary>;
 export const company = companySummary.extend({ description: z.string(), culture: z.string() });
 export type Company = z.output<typeof company>;
 
-/** `GET /companies/:id`. Both marks are about the calling seeker, and false for anyone else. */
-export const companyDetail = company.extend({ blocked: z.boolean(), favoritedMe: z.boolean() });
+/** `blocked` and `favoritedMe` are about the calling seeker, and false for anyone else. */
+export const listedCompany = company.extend({ blocked: z.boolean() });
+export type ListedCompany = z.output<typeof listedCompany>;
+
+export const companyDetail = listedCompany.extend({ favoritedMe: z.boolean() });
 export type CompanyDetail = z.output<typeof companyDetail>;
 
 /** For its own recruiters and for operators. */

@@ -9,6 +9,7 @@ import {
   pageQuery,
   requiredText,
   text,
+  typedCode,
   wholeNumber,
 } from './fields';
 import { LIMITS } from './limits';
@@ -25,6 +26,10 @@ export type EventSummary = z.output<typeof eventSummary>;
 /** All that a company sees of a booking. */
 export const ticket = z.object({ id, ticketCode: z.string(), status: z.enum(BOOKING_STATUSES) });
 export type Ticket = z.output<typeof ticket>;
+
+/** `q` is any part of a ticket code. */
+export const ticketQuery = pageQuery.extend({ q: typedCode.optional() });
+export type TicketQuery = z.output<typeof ticketQuery>;
 
 export const event = eventSummary.extend({
   companyId: id,

@@ -1,6 +1,6 @@
 import type { CompanyInput } from '@job-scouting/contract/companies';
 import { matchKey } from '@job-scouting/contract/text';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { companies, lockCompany } from '../db/companies';
 import { withLogoUrl } from '../disclosure/companies';
 import { changed, rooms } from '../platform/announcements';
@@ -32,8 +32,4 @@ export async function editCompany(work: Work, id: string, input: CompanyInput) {
   // The operator vouched for the old name only.
   const verified = before.verified && input.name === before.name;
   return updateCompany(work, id, { ...input, nameKey: matchKey(input.name), verified });
-}
-
-export function nameContains(text: string | undefined) {
-  return text ? sql`strpos(${companies.nameKey}, ${matchKey(text)}) > 0` : undefined;
 }

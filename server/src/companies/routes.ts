@@ -1,13 +1,12 @@
 import {
-  company,
   companyDetail,
   companyInput,
   companyQuery,
   companyRecord,
+  listedCompany,
 } from '@job-scouting/contract/companies';
 import { idParams, pageOf } from '@job-scouting/contract/fields';
 import { and, eq, sql } from 'drizzle-orm';
-import * as z from 'zod';
 import { companies, lockCompany } from '../db/companies';
 import { favorites } from '../db/favorites';
 import { images } from '../db/images';
@@ -16,39 +15,15 @@ import { hasBlocked } from '../disclosure/gate';
 import { transact } from '../platform/context';
 import { found, only } from '../platform/errors';
 import { cleanImage, replaceImage } from '../platform/images';
-import { ordinalKey, readCursor, rowsToFetch, toPage } from '../platform/paging';
 import { imageBody, route } from '../platform/routes';
-import { editCompany, nameContains, updateCompany } from './company';
-
-const nameOrder = z.tuple([z.string().refine((key) => !key.includes('\0')), ordinalKey]);
+import { editCompany, updateCompany } from './company';
+import { listCompanies } from './listing';
 
 export const companyRoutes = [
   route(
     'GET /companies',
-    { summary: 'Companies by name', access: 'party', query: companyQuery, reply: pageOf(company) },
-    async ({ context, query }) => {
-      const after = readCursor(query.cursor, nameOrder);
-      const rows = await context.db
-        .select()
-        .from(companies)
-        .where(
-          and(
-            eq(companies.listed, true),
-            nameContains(query.q),
-            query.industry ? eq(companies.industry, query.industry) : undefined,
-            query.area ? eq(companies.area, query.area) : undefined,
-            after && sql`(${companies.nameKey}, ${companies.ordinal}) > (${after[0]}, ${after[1]})`,
-          ),
-        )
-        .orderBy(companies.nameKey, companies.ordinal)
-        .limit(rowsToFetch(query));
-      return toPage(
-        rows,
-        query,
-        (row) => [row.nameKey, row.ordinal],
-        (row) => withLogoUrl(context.publicUrl, row),
-      );
-    },
+    { summary: 'Companies by name', access: 'party', query: companyQuery, reply: pageOf(listedCompany) },
+    ({ context, actor, query }) => listCompanies(context, actor, query, 'nameKey'),
   ),
   route(
     'GET /companies/:id',

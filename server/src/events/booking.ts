@@ -1,13 +1,10 @@
-import { bookingRefusal, REMINDER_LEAD } from '@job-scouting/contract/event-rules';
-import { shift } from '@job-scouting/contract/time';
-import { and, eq, gt, inArray, lte, not } from 'drizzle-orm';
+import { bookingRefusal } from '@job-scouting/contract/event-rules';
+import { and, eq, gt } from 'drizzle-orm';
 import { bookings, events, type EventRow } from '../db/events';
 import { lockOwnProfile } from '../disclosure/seekers';
-import { notify } from '../inbox/notify';
 import { changed, rooms } from '../platform/announcements';
 import type { Work } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
-import { inBatches, type Job } from '../platform/jobs';
 import { readableCode } from '../platform/secrets';
 import { lockEvents, requireChangeable } from './hosting';
 import { holdsSeat } from './reading';
@@ -47,15 +44,11 @@ export async function book(work: Work, seekerId: string, eventId: string) {
 
 export async function cancelBooking(work: Work, seekerId: string, eventId: string) {
   const { event, seat } = await lockSeat(work, seekerId, eventId);
-  if (found(seat).status === 'cancelled') return found(seat);
+  if (!seat || seat.status === 'cancelled') return found(seat);
   requireChangeable(work, event);
   await countSeat(work, event, seekerId, -1);
   return only(
-    await work.db
-      .update(bookings)
-      .set({ status: 'cancelled' })
-      .where(eq(bookings.id, found(seat).id))
-      .returning(),
+    await work.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.id, seat.id)).returning(),
   );
 }
 
@@ -69,47 +62,4 @@ export async function freeFutureSeats(work: Work, seekerId: string): Promise<voi
   for (const { eventId } of seats) await cancelBooking(work, seekerId, eventId);
 }
 
-/** Takes whatever is due, so a reminder still goes out after the server was down at its minute. */
-export const remindGuests: Job = (context) =>
-  inBatches(context, async (work, size) => {
-    const now = work.now();
-    const due = await work.db
-      .select({ id: bookings.id, seekerId: bookings.seekerId, eventId: events.id, title: events.title })
-      .from(bookings)
-      .innerJoin(events, eq(events.id, bookings.eventId))
-      .where(
-        and(
-          eq(events.status, 'published'),
-          eq(bookings.status, 'booked'),
-          not(bookings.reminded),
-          gt(events.startsAt, now),
-          lte(events.startsAt, shift(now, REMINDER_LEAD)),
-        ),
-      )
-      .limit(size)
-      .for('no key update', { of: bookings, skipLocked: true });
-    await work.db
-      .update(bookings)
-      .set({ reminded: true })
-      .where(
-        inArray(
-          bookings.id,
-          due.map(({ id }) => id),
-        ),
-      );
-    for (const { seekerId, eventId, title } of due) {
-      if (!seekerId) continue;
-      await notify(
-        work,
-        { userIds: [seekerId] },
-        {
-          kind: 'eventReminder',
-          title: `Within 24 hours: ${title}`,
-          target: 'event',
-          targetId: eventId,
-          toggle: 'events',
-        },
-      );
-    }
-    return due.length;
-  });
+export { remindGuests } from './reminders';

@@ -9,6 +9,8 @@ import { found, invalid, only, refusal } from '../platform/errors';
 import type { Job } from '../platform/jobs';
 import { holdsSeat } from './reading';
 
+const TIME_AND_PLACE = ['startsAt', 'endsAt', 'mode', 'place', 'onlineUrl'] as const;
+
 export function lockEvents(work: Work, which: SQL | undefined) {
   return work.db.select().from(events).where(which).orderBy(events.id).for('no key update');
 }
@@ -26,23 +28,24 @@ function requireFutureStart(work: Work, { startsAt }: { startsAt: string }): voi
   if (startsAt <= work.now()) throw invalid({ startsAt: 'Choose a time in the future' });
 }
 
-async function update(work: Work, event: EventRow, values: Partial<EventRow>): Promise<void> {
-  await work.db.update(events).set(values).where(eq(events.id, event.id));
-  work.announce(changed(rooms.company(event.companyId), 'events'));
-}
-
-async function tellGuests(work: Work, event: EventRow, title: string): Promise<void> {
+async function guestsOf(work: Work, event: EventRow): Promise<string[]> {
   const guests = await work.db
     .select({ id: bookings.seekerId })
     .from(bookings)
     .where(and(eq(bookings.eventId, event.id), holdsSeat));
-  const userIds = guests.flatMap(({ id }) => id ?? []);
-  await notify(
-    work,
-    { userIds },
-    { kind: 'system', title, target: 'event', targetId: event.id, toggle: 'events' },
-  );
-  work.announce(changed(userIds.map(rooms.user), 'events'));
+  return guests.flatMap(({ id }) => id ?? []);
+}
+
+/** Every change reaches the guests' screens, and one with `news` also their Inbox. */
+async function update(work: Work, event: EventRow, values: Partial<EventRow>, news?: string): Promise<void> {
+  await work.db.update(events).set(values).where(eq(events.id, event.id));
+  const userIds = await guestsOf(work, event);
+  if (news) await notify(work, { userIds }, { ...aboutEvent(event.id), kind: 'system', title: news });
+  work.announce(changed([rooms.company(event.companyId), ...userIds.map(rooms.user)], 'events'));
+}
+
+export function aboutEvent(eventId: string) {
+  return { target: 'event', targetId: eventId, toggle: 'events' } as const;
 }
 
 export async function createEvent(work: Work, companyId: string, input: EventValues): Promise<string> {
@@ -62,13 +65,10 @@ export async function editEvent(work: Work, event: EventRow, input: EventValues)
   requireFutureStart(work, input);
   if (input.capacity < event.bookedCount)
     throw invalid({ capacity: `${event.bookedCount} seats are already booked` });
-  await update(work, event, input);
+  const moved = TIME_AND_PLACE.some((field) => input[field] !== event[field]);
+  await update(work, event, input, moved ? `The time or place has changed: ${input.title}` : undefined);
   if (input.startsAt !== event.startsAt)
     await work.db.update(bookings).set({ reminded: false }).where(eq(bookings.eventId, event.id));
-  const moved = (['startsAt', 'endsAt', 'mode', 'place', 'onlineUrl'] as const).some(
-    (field) => input[field] !== event[field],
-  );
-  if (moved) await tellGuests(work, event, `The time or place has changed: ${input.title}`);
 }
 
 export async function publishEvent(work: Work, event: EventRow): Promise<void> {
@@ -80,9 +80,8 @@ export async function publishEvent(work: Work, event: EventRow): Promise<void> {
 export async function cancelEvent(work: Work, event: EventRow): Promise<void> {
   if (event.status === 'cancelled') return;
   requireChangeable(work, event);
-  await tellGuests(work, event, `Cancelled: ${event.title}`);
+  await update(work, event, { status: 'cancelled', bookedCount: 0 }, `Cancelled: ${event.title}`);
   await work.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.eventId, event.id));
-  await update(work, event, { status: 'cancelled', bookedCount: 0 });
 }
 
 export async function cancelFutureEvents(work: Work, companyId: string): Promise<void> {

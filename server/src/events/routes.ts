@@ -1,16 +1,13 @@
-import { booking, event, eventInput, eventQuery, ticket } from '@job-scouting/contract/events';
+import { booking, event, eventInput, eventQuery, ticket, ticketQuery } from '@job-scouting/contract/events';
 import { idParams, pageOf, pageQuery } from '@job-scouting/contract/fields';
-import { and, desc, eq, lt } from 'drizzle-orm';
-import { bookings, events, type EventRow } from '../db/events';
+import type { EventRow } from '../db/events';
 import type { Recruiter } from '../platform/actors';
-import { changed, rooms } from '../platform/announcements';
 import { transact, type Context, type Work } from '../platform/context';
-import { found, notFound, refusal } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
 import { route } from '../platform/routes';
+import { listTickets, markAttendance } from './attendance';
 import { book, cancelBooking } from './booking';
 import { cancelEvent, createEvent, editEvent, lockOwnEvent, publishEvent } from './hosting';
-import { holdsSeat, listBookings, listEvents, listOwnEvents, readEvent } from './reading';
+import { listBookings, listEvents, listOwnEvents, readEvent } from './reading';
 
 function changeEvent(
   context: Context,
@@ -33,6 +30,14 @@ function seatRoute(method: 'POST' | 'DELETE', summary: string, change: typeof bo
         ...(await change(work, actor.userId, params.id)),
         event: await readEvent(work, actor, params.id),
       })),
+  );
+}
+
+function attendanceRoute(method: 'POST' | 'DELETE', summary: string, status: 'attended' | 'booked') {
+  return route(
+    `${method} /bookings/:id/attend`,
+    { summary, access: 'recruiter', params: idParams, reply: ticket },
+    ({ context, actor, params }) => markAttendance(context, actor, params.id, status),
   );
 }
 
@@ -89,41 +94,11 @@ export const eventRoutes = [
       summary: 'Attendees, as ticket codes',
       access: 'recruiter',
       params: idParams,
-      query: pageQuery,
+      query: ticketQuery,
       reply: pageOf(ticket),
     },
-    async ({ context, actor, params, query }) => {
-      if ((await readEvent(context, actor, params.id)).companyId !== actor.companyId) throw notFound();
-      return newestFirst(
-        query,
-        ({ before, limit }) =>
-          context.db
-            .select()
-            .from(bookings)
-            .where(and(eq(bookings.eventId, params.id), lt(bookings.ordinal, before)))
-            .orderBy(desc(bookings.ordinal))
-            .limit(limit),
-        (row) => row,
-      );
-    },
+    ({ context, actor, params, query }) => listTickets(context, actor, params.id, query),
   ),
-  route(
-    'POST /bookings/:id/attend',
-    { summary: 'Mark a ticket as attended', access: 'recruiter', params: idParams, reply: ticket },
-    async ({ context, actor, params }) => {
-      const [hosted] = await context.db
-        .select({ id: bookings.id })
-        .from(bookings)
-        .innerJoin(events, eq(events.id, bookings.eventId))
-        .where(and(eq(bookings.id, params.id), eq(events.companyId, actor.companyId)));
-      const [row] = await context.db
-        .update(bookings)
-        .set({ status: 'attended' })
-        .where(and(eq(bookings.id, found(hosted).id), holdsSeat))
-        .returning();
-      if (!row) throw refusal('BOOKING_CANCELLED');
-      context.announce(changed(rooms.company(actor.companyId), 'events'));
-      return row;
-    },
-  ),
+  attendanceRoute('POST', 'Mark a ticket as attended', 'attended'),
+  attendanceRoute('DELETE', 'Take back a mark of attendance', 'booked'),
 ];

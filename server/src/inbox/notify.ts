@@ -5,7 +5,7 @@ import {
   type NotificationToggles,
 } from '@job-scouting/contract/inbox';
 import { shift } from '@job-scouting/contract/time';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { NEXT_ORDINAL } from '../db/columns';
 import { inboxMessages } from '../db/inbox';
@@ -28,13 +28,16 @@ export interface Notice {
 
 const ROWS_PER_INSERT = 1000;
 
+/** One array parameter, since a statement takes fewer parameters than an event takes guests. */
+const isAmong = (userIds: string[]) => sql`${users.id} = any(${sql.param(userIds)}::uuid[])`;
+
 export async function notify(work: Work, to: { userIds: string[] } | { companyId: string }, notice: Notice) {
   const { toggle, quietFor = 0, ...content } = notice;
   const now = work.now();
   const receivers = await work.db
     .select({ id: users.id, toggles: users.notifications })
     .from(users)
-    .where('companyId' in to ? eq(users.companyId, to.companyId) : inArray(users.id, to.userIds))
+    .where('companyId' in to ? eq(users.companyId, to.companyId) : isAmong(to.userIds))
     .orderBy(users.id);
   const muted = new Set(receivers.filter(({ toggles }) => toggle && !toggles[toggle]).map(({ id }) => id));
   const pushDue = sql`${inboxMessages.pushedAt} <= ${shift(now, -quietFor)}`;
@@ -51,10 +54,14 @@ export async function notify(work: Work, to: { userIds: string[] } | { companyId
       })
       .returning();
     for (const row of stored) {
-      const room = rooms.user(row.userId);
       if (row.pushDue && !muted.has(row.userId))
-        work.announce(emit(room, 'inbox:new', inboxMessage.parse(row)));
-      work.announce(changed(room, 'inbox'));
+        work.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(row)));
     }
+    work.announce(
+      changed(
+        stored.map(({ userId }) => rooms.user(userId)),
+        'inbox',
+      ),
+    );
   }
 }

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startTestServer } from '../testing/server';
+
+let server, seeker, operator;
+beforeAll(async () => {
+  server = await startTestServer();
+  seeker = await server.seeker();
+  operator = await server.operator();
+});
+afterAll(() => server.close());
+
+const search = async (query, viewer = seeker, path = '/companies') =>
+  viewer.get(`${path}?${new URLSearchParams(query)}`);
+const namesIn = ({ items }) => items.map(({ name }) => name);
+const edit = async (recruiter, changes) =>
+  recruiter.call('PUT', '/company', { ...(await recruiter.get('/company')), ...changes });
+const picture = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: 'navy' } })
+    .png()
+    .toBuffer();
+
+test('search ignores case, width, accents and spacing, and takes its text literally', async () => {
+  for (const name of ['Café Nord', 'ＡＣＭＥ Works', 'サクラ電機', '100% Juice'])
+    await server.recruiter({ name, verified: false });
+  const expected = {
+    ' CAFE  nord ': ['Café Nord'],
+    acmew: ['ＡＣＭＥ Works'],
+    ｎｏｒｄ: ['Café Nord'],
+    ｻｸﾗ: ['サクラ電機'],
+    '%': ['100% Juice'],
+    _: [],
+  };
+  for (const [q, names] of Object.entries(expected)) expect(namesIn(await search({ q })), q).toEqual(names);
+});
+
+test('the list is by name, paged, and filtered by industry and area', async () => {
+  const companies = [
+    ['Lot c', 'food', 'osaka'],
+    ['lot B', 'food', 'kyoto'],
+    ['Lot a', 'media', 'osaka'],
+    ['Lot b', 'media', 'kyoto'],
+  ];
+  for (const [name, industry, area] of companies)
+    await edit(await server.recruiter({ name, verified: false }), { industry, area });
+  const first = await search({ q: 'lot', limit: 2 });
+  const second = await search({ q: 'lot', limit: 2, cursor: first.nextCursor });
+  expect([...namesIn(first), ...namesIn(second)]).toEqual(['Lot a', 'lot B', 'Lot b', 'Lot c']);
+  expect(second.nextCursor).toBeNull();
+  expect(namesIn(await search({ industry: 'food' }))).toEqual(['lot B', 'Lot c']);
+  expect(namesIn(await search({ industry: 'food', area: 'osaka' }))).toEqual(['Lot c']);
+});
+
+test('a company whose last recruiter left is no longer listed', async () => {
+  const recruiter = await server.recruiter({ name: 'Gone' });
+  await recruiter.delete(`/company/members/${recruiter.id}`);
+  expect(namesIn(await search({ q: 'gone' }))).toEqual([]);
+});
+
+test('only the seeker who blocked a company, or whom it favorited, sees that mark', async () => {
+  const blocked = await server.recruiter({ name: 'Marked employer' });
+  const admirer = await server.recruiter({ name: 'Marked fan' });
+  await seeker.put(`/me/blocks/${blocked.companyId}`);
+  await admirer.put(`/favorites/${seeker.publicCode}`);
+  for (const viewer of [seeker, await server.seeker(), blocked]) {
+    const mine = viewer === seeker;
+    expect((await search({ q: 'marked' }, viewer)).items).toMatchObject([
+      { blocked: mine },
+      { blocked: false },
+    ]);
+    expect(await viewer.get(`/companies/${blocked.companyId}`)).toMatchObject({
+      blocked: mine,
+      favoritedMe: false,
+    });
+    expect(await viewer.get(`/companies/${admirer.companyId}`)).toMatchObject({
+      blocked: false,
+      favoritedMe: mine,
+    });
+  }
+  expect((await seeker.call('GET', `/companies/${randomUUID()}`)).status).toBe(404);
+});
+
+test('an edit shows on the page, without what is meant for the operator; only a rename clears verified', async () => {
+  const recruiter = await server.recruiter({ name: 'Before' });
+  const page = { description: 'We make pumps.', culture: 'Quiet.', industry: 'energy', area: 'kobe' };
+  const proof = { website: 'https://before.example.com', workEmail: 'hr@before.example.com' };
+  expect((await edit(recruiter, { ...page, ...proof, name: ' Before ' })).body).toMatchObject({
+    ...proof,
+    verified: true,
+  });
+  const shown = await seeker.get(`/companies/${recruiter.companyId}`);
+  expect(shown).toMatchObject(page);
+  expect(JSON.stringify([shown, await search({ q: 'before' })])).not.toContain('before.example.com');
+  expect((await edit(recruiter, { industry: 'alchemy' })).body.fields).toHaveProperty('industry');
+
+  const renamed = await recruiter.put('/company', {
+    name: 'After',
+    industry: 'energy',
+    area: 'kobe',
+    verified: true,
+  });
+  expect(renamed).toMatchObject({ ...page, ...proof, verified: false });
+  expect(namesIn(await search({ q: 'after' }))).toEqual(['After']);
+  const scout = { publicCode: seeker.publicCode, position: 'Fitter', message: 'Hello' };
+  expect((await recruiter.call('POST', '/scouts', scout)).body.code).toBe('COMPANY_UNVERIFIED');
+});
+
+test('operators see the unverified first, and verify only the name that they looked at', async () => {
+  await server.recruiter({ name: 'Queue a' });
+  const waiting = await server.recruiter({ name: 'Queue b', verified: false });
+  const queue = (query) => search({ q: 'queue', ...query }, operator, '/operator/companies');
+  const first = await queue({ limit: 1 });
+  expect(namesIn(first)).toEqual(['Queue b']);
+  expect(namesIn(await queue({ cursor: first.nextCursor }))).toEqual(['Queue a']);
+  expect(namesIn(await queue({ verified: false }))).toEqual(['Queue b']);
+
+  const verify = (name) => operator.call('POST', `/operator/companies/${waiting.companyId}/verify`, { name });
+  expect((await verify('Queue c')).status).toBe(400);
+  expect((await verify('Queue b')).body.verified).toBe(true);
+  await verify('Queue b');
+  expect((await waiting.get('/inbox')).items).toMatchObject([
+    { title: expect.stringContaining('is verified') },
+  ]);
+});
+
+test('a logo is shrunk, served without a token, and replaced; a bad file keeps the old one', async () => {
+  const recruiter = await server.recruiter();
+  const first = await recruiter.put('/company/logo', await picture(1000, 500));
+  expect(first.verified).toBe(true);
+  const served = await sharp(await (await fetch(first.logoUrl)).arrayBuffer()).metadata();
+  expect(served).toMatchObject({ format: 'webp', width: 256, height: 128 });
+
+  const refused = await recruiter.call('PUT', '/company/logo', Buffer.from('not a picture'));
+  expect(refused.body.fields).toHaveProperty('image');
+  expect((await seeker.get(`/companies/${recruiter.companyId}`)).logoUrl).toBe(first.logoUrl);
+
+  const second = await recruiter.put('/company/logo', await picture(64, 64));
+  expect([(await fetch(first.logoUrl)).status, (await fetch(second.logoUrl)).status]).toEqual([404, 200]);
+});

@@ -1,0 +1,45 @@
+import { REMINDER_LEAD } from '@job-scouting/contract/event-rules';
+import { shift } from '@job-scouting/contract/time';
+import { and, eq, gt, inArray, lte, not } from 'drizzle-orm';
+import { bookings, events } from '../db/events';
+import { notify } from '../inbox/notify';
+import type { Work } from '../platform/context';
+import { inBatches, type Job } from '../platform/jobs';
+import { aboutEvent } from './hosting';
+import { holdsSeat } from './reading';
+
+/** The event is locked too, so one that is being moved is not reminded of at its old time. */
+function claimDueSeats({ db, now }: Work, size: number) {
+  return db
+    .select({ id: bookings.id, seekerId: bookings.seekerId, eventId: events.id, title: events.title })
+    .from(bookings)
+    .innerJoin(events, eq(events.id, bookings.eventId))
+    .where(
+      and(
+        eq(events.status, 'published'),
+        holdsSeat,
+        not(bookings.reminded),
+        gt(events.startsAt, now()),
+        lte(events.startsAt, shift(now(), REMINDER_LEAD)),
+      ),
+    )
+    .limit(size)
+    .for('no key update', { skipLocked: true });
+}
+
+/** Takes whatever is due, so a reminder still goes out after the server was down at its minute. */
+export const remindGuests: Job = (context) =>
+  inBatches(context, async (work, size) => {
+    const due = await claimDueSeats(work, size);
+    const bookingIds = due.map(({ id }) => id);
+    await work.db.update(bookings).set({ reminded: true }).where(inArray(bookings.id, bookingIds));
+    for (const [eventId, title] of new Map(due.map((seat) => [seat.eventId, seat.title]))) {
+      const userIds = due.flatMap((seat) => (seat.eventId === eventId && seat.seekerId) || []);
+      await notify(
+        work,
+        { userIds },
+        { ...aboutEvent(eventId), kind: 'eventReminder', title: `Within 24 hours: ${title}` },
+      );
+    }
+    return due.length;
+  });

@@ -1,0 +1,35 @@
+import type { EventInput } from '@job-scouting/contract/events';
+import { DAY, HOUR, shift } from '@job-scouting/contract/time';
+import type { clientFor } from './client';
+import { startTestServer } from './server';
+
+/** A two-hour session that starts `startsIn` milliseconds after `now`. */
+export function eventAt(now: string, startsIn = 3 * DAY): EventInput {
+  return {
+    title: 'Open office',
+    kind: 'session',
+    mode: 'inPerson',
+    startsAt: shift(now, startsIn),
+    endsAt: shift(now, startsIn + 2 * HOUR),
+    place: 'Shibuya, 5th floor',
+    onlineUrl: null,
+    capacity: 10,
+    description: 'Meet the team.',
+  };
+}
+
+export async function publishEvent(host: ReturnType<typeof clientFor>, input: EventInput) {
+  const { id } = await host.post('/events', input);
+  return host.post(`/events/${id}/publish`);
+}
+
+/** A test server that also tells the time on its clock. */
+export async function startEventServer(...options: Parameters<typeof startTestServer>) {
+  const server = await startTestServer(...options);
+  let ahead = 0;
+  const advance = (milliseconds: number) => {
+    ahead += milliseconds;
+    server.clock.advance(milliseconds);
+  };
+  return { ...server, clock: { advance }, now: () => new Date(Date.now() + ahead).toISOString() };
+}
