@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { companySummary } from './companies';
 import { eventSummary } from './events';
-import { flag, instant, pageQuery } from './fields';
+import { flag, instant, instantInput, pageQuery } from './fields';
 import { seeker } from './profiles';
 import { scoutSummary } from './scouts';
 
@@ -22,3 +22,6 @@ export const favoritedBy = z.object({
   nextEvent: eventSummary.nullable(),
 });
 export type FavoritedBy = z.output<typeof favoritedBy>;
+
+/** With `until`, a favorite made after that time stays new, since the device has not shown it yet. */
+export const seenInput = z.object({ until: instantInput.optional() }).nullish();

@@ -1,12 +1,12 @@
 import { DAY } from '@job-scouting/contract/time';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, lte, not, type SQL } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { favorites } from '../db/favorites';
 import { lockSeeker } from '../disclosure/seekers';
 import { notify } from '../inbox/notify';
 import type { Recruiter } from '../platform/actors';
 import { changed, rooms } from '../platform/announcements';
-import type { Work } from '../platform/context';
+import type { Context, Work } from '../platform/context';
 import { notFound, only } from '../platform/errors';
 import { spend } from '../platform/rate-limits';
 
@@ -51,4 +51,14 @@ export async function addFavorite(
 export async function removeFavorites(work: Work, which: SQL | undefined): Promise<void> {
   for (const removed of await work.db.delete(favorites).where(which).returning())
     announceFavorite(work, removed);
+}
+
+export async function markSeen(context: Context, seekerId: string, until: string | undefined): Promise<void> {
+  const shown = until ? lte(favorites.createdAt, until) : undefined;
+  const marked = await context.db
+    .update(favorites)
+    .set({ seen: true })
+    .where(and(eq(favorites.seekerId, seekerId), not(favorites.seen), shown))
+    .returning({ seen: favorites.seen });
+  if (marked.length > 0) context.announce(changed(rooms.user(seekerId), 'favorites'));
 }

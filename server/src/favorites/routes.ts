@@ -1,7 +1,7 @@
-import { favorite, favoritedBy, favoriteQuery } from '@job-scouting/contract/favorites';
+import { favorite, favoritedBy, favoriteQuery, seenInput } from '@job-scouting/contract/favorites';
 import { pageOf, pageQuery } from '@job-scouting/contract/fields';
 import { publicCodeParams } from '@job-scouting/contract/profiles';
-import { and, desc, eq, gt, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { events } from '../db/events';
 import { favorites } from '../db/favorites';
@@ -10,13 +10,12 @@ import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
 import { canOpenCard, gatedColumns, presentSeeker } from '../disclosure/gate';
 import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
 import { lockSeeker } from '../disclosure/seekers';
-import { changed, rooms } from '../platform/announcements';
 import { transact } from '../platform/context';
 import { param, prepared } from '../platform/database';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/paging';
 import { route } from '../platform/routes';
-import { addFavorite, favoriteOf, removeFavorites } from './favorites';
+import { addFavorite, favoriteOf, markSeen, removeFavorites } from './favorites';
 
 const companyPage = prepared((db, scouted: boolean | undefined) => {
   const scout = latestScout(db, favorites.companyId, favorites.seekerId);
@@ -136,15 +135,13 @@ export const favoriteRoutes = [
   ),
   route(
     'POST /me/favorited-by/seen',
-    { summary: 'Clear the "New" marks', access: 'seeker', reply: 'nothing', whileDeleting: true },
-    async ({ context, actor }) => {
-      const unseen = and(eq(favorites.seekerId, actor.userId), not(favorites.seen));
-      const marked = await context.db
-        .update(favorites)
-        .set({ seen: true })
-        .where(unseen)
-        .returning({ seen: favorites.seen });
-      if (marked.length > 0) context.announce(changed(rooms.user(actor.userId), 'favorites'));
+    {
+      summary: 'Clear the "New" marks',
+      access: 'seeker',
+      body: seenInput,
+      reply: 'nothing',
+      whileDeleting: true,
     },
+    ({ context, actor, body }) => markSeen(context, actor.userId, body?.until),
   ),
 ];
