@@ -9,18 +9,27 @@ import { inboxMessages } from '../db/inbox';
 import { cancelFutureEvents } from '../events/hosting';
 import type { Recruiter } from '../platform/actors';
 import { changed, rooms } from '../platform/announcements';
-import type { Context, Work } from '../platform/context';
+import type { Work } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
 import { readableCode, sha256 } from '../platform/secrets';
-import { revokeSessions } from '../platform/sessions';
+import { revokeSessions, unauthenticated } from '../platform/sessions';
 import { withdrawOpenScouts } from '../scouts/moves';
 
-export async function createInvite(context: Context, { companyId, userId }: Recruiter) {
+const memberOf = (companyId: string, userId: string) =>
+  and(eq(users.id, userId), eq(users.companyId, companyId));
+
+/** Refuses a recruiter who was removed while their request was on its way. */
+async function lockAsMember(work: Work, { companyId, userId }: Recruiter): Promise<void> {
+  await lockCompany(work.db, companyId);
+  if (!(await work.db.$count(users, memberOf(companyId, userId)))) throw unauthenticated();
+}
+
+export async function createInvite(work: Work, actor: Recruiter) {
+  const { companyId, userId } = actor;
+  await lockAsMember(work, actor);
   const invite = readableCode(12);
-  const expiresAt = shift(context.now(), LIMITS.inviteDays * DAY);
-  await context.db
-    .insert(invites)
-    .values({ codeHash: sha256(invite), companyId, createdBy: userId, expiresAt });
+  const expiresAt = shift(work.now(), LIMITS.inviteDays * DAY);
+  await work.db.insert(invites).values({ codeHash: sha256(invite), companyId, createdBy: userId, expiresAt });
   return { invite, expiresAt };
 }
 
@@ -53,12 +62,13 @@ export async function afterDeparture(work: Work, companyId: string, userId: stri
   await updateCompany(work, companyId, { listed: false });
 }
 
-export async function removeMember(work: Work, companyId: string, userId: string): Promise<void> {
-  await lockCompany(work.db, companyId);
+export async function removeMember(work: Work, actor: Recruiter, userId: string): Promise<void> {
+  const { companyId } = actor;
+  await lockAsMember(work, actor);
   const [removed] = await work.db
     .update(users)
     .set({ companyId: null })
-    .where(and(eq(users.id, userId), eq(users.companyId, companyId)))
+    .where(memberOf(companyId, userId))
     .returning();
   // Signing them out also clears what their devices have cached.
   await revokeSessions(work, eq(sessions.userId, found(removed).id));

@@ -11,7 +11,7 @@ export const colleagueRoutes = [
   route(
     'POST /company/invites',
     { summary: 'A single-use invite for a colleague', access: 'recruiter', reply: invite },
-    ({ context, actor }) => createInvite(context, actor),
+    ({ context, actor }) => transact(context, (work) => createInvite(work, actor)),
   ),
   route(
     'GET /company/members',
@@ -37,7 +37,6 @@ export const colleagueRoutes = [
   route(
     'DELETE /company/members/:id',
     { summary: 'Remove a recruiter, or leave', access: 'recruiter', params: idParams, reply: 'nothing' },
-    ({ context, actor, params }) =>
-      transact(context, (work) => removeMember(work, actor.companyId, params.id)),
+    ({ context, actor, params }) => transact(context, (work) => removeMember(work, actor, params.id)),
   ),
 ];
