@@ -1,0 +1,67 @@
+import { DAY, HOUR } from '@job-scouting/contract/time';
+import { sql } from 'drizzle-orm';
+import type { startTestServer } from './server';
+
+type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+type Recruiter = Awaited<ReturnType<TestServer['recruiter']>>;
+
+export async function createInvite(recruiter: Recruiter): Promise<string> {
+  const reply: Record<string, string> = await recruiter.post('/company/invites');
+  return String(reply.invite);
+}
+
+/** Another recruiter of the same company, who joined by an invite. */
+export async function addColleague(server: TestServer, recruiter: Recruiter, name = 'Ren') {
+  const client = await server.account();
+  const invite = await createInvite(recruiter);
+  const { id, companyId } = await client.post('/me/role', { role: 'recruiter', name, invite });
+  return { ...client, id, companyId };
+}
+
+export function sendScout(recruiter: Recruiter, { publicCode }: { publicCode: string }) {
+  return recruiter.post('/scouts', { publicCode, position: 'Backend engineer', message: 'Hello' });
+}
+
+/** An hour's event, `inDays` from the real time. */
+export async function hostEvent(
+  recruiter: Recruiter,
+  { title = 'Open day', inDays = 7, publish = true } = {},
+) {
+  const start = Date.now() + inDays * DAY;
+  const event = await recruiter.post('/events', {
+    title,
+    kind: 'event',
+    mode: 'inPerson',
+    place: 'Hall 1',
+    capacity: 10,
+    description: '',
+    startsAt: new Date(start).toISOString(),
+    endsAt: new Date(start + HOUR).toISOString(),
+  });
+  return publish ? recruiter.post(`/events/${event.id}/publish`) : event;
+}
+
+/** Companies named "Admirer 1" and up, which favorite the seeker in that order. */
+export async function seedAdmirers({ db }: TestServer, seekerId: string, count: number) {
+  await db.execute(sql`
+    with made as (
+      insert into companies (name, name_key, industry, area, verified, created_at)
+      select 'Admirer ' || n, 'admirer' || n, 'software', 'tokyo', true, now() from generate_series(1, ${count}::int) n
+      returning id, ordinal)
+    insert into favorites (company_id, seeker_id, created_at)
+    select id, ${seekerId}::uuid, now() from made order by ordinal`);
+}
+
+/** Visible seekers, all of them the company's favorites. */
+export async function seedFavorites({ db }: TestServer, companyId: string, count: number) {
+  await db.execute(sql`
+    with made as (
+      insert into users (auth_id, role, created_at)
+      select 'seed:' || gen_random_uuid(), 'seeker', now() from generate_series(1, ${count}::int)
+      returning id, ordinal),
+    shown as (
+      insert into profiles (user_id, public_code, visible, updated_at)
+      select id, lpad(ordinal::text, 8, '0'), true, now() from made)
+    insert into favorites (company_id, seeker_id, created_at)
+    select ${companyId}::uuid, id, now() from made order by ordinal`);
+}
