@@ -15,7 +15,7 @@ import type { Context, Work } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
 import { rowsToFetch } from '../platform/paging';
 import { lockScouts } from '../scouts/moves';
-import { partyRooms } from '../scouts/notices';
+import { partyRooms, settleNotices } from '../scouts/notices';
 import { closeReasonAt, isPartyTo } from '../scouts/reading';
 
 const threadOf = (actor: Actor, conversationId: string) =>
@@ -114,6 +114,7 @@ export async function markRead(
     .update(scouts)
     .set({ [`${by}ReadSeq`]: seq, [`${by}Unread`]: unread, [`${by}Notified`]: false })
     .where(eq(scouts.id, scout.id));
+  if (scout[`${by}Notified`]) await settleNotices(work, scout, by, 'chat');
   work.announce(
     emit(threadRooms(scout), 'message:read', { conversationId, by, seq }),
     changed(partyRooms(scout), 'scouts'),

@@ -15,7 +15,7 @@ import type { Actor } from '../platform/actors';
 import type { Work } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
 import { inBatches, type Job } from '../platform/jobs';
-import { announceScout, tell, tellOfMove } from './notices';
+import { announceScout, settleNotices, tell, tellOfMove } from './notices';
 import { closeReasonAt, isOpenAt, isPartyTo, readScout, storedOpen } from './reading';
 
 export function lockScouts(work: Work, which: SQL | undefined) {
@@ -43,6 +43,7 @@ export async function moveScout(work: Work, actor: Actor, id: string, move: Part
     if (company && !company.verified) throw refusal('COMPANY_UNVERIFIED');
     if (company) await reveal(work, actor.userId, companyId);
     await applyMove(work, scout, move);
+    if (move !== 'withdraw') await settleNotices(work, scout, 'seeker', 'scout');
   }
   return readScout(work, actor, id);
 }

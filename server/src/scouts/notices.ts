@@ -5,14 +5,16 @@ import {
   type ScoutMove,
   type Side,
 } from '@job-scouting/contract/scout-states';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
+import { users } from '../db/accounts';
 import { companies } from '../db/companies';
+import { inboxMessages } from '../db/inbox';
 import { profiles } from '../db/profiles';
 import type { ScoutRow } from '../db/scouts';
 import { notify, type Notice } from '../inbox/notify';
 import { changed, emit, rooms } from '../platform/announcements';
 import type { Work } from '../platform/context';
-import { only } from '../platform/errors';
+import { found, only } from '../platform/errors';
 
 type Parties = Pick<ScoutRow, 'id' | 'companyId' | 'seekerId' | 'conversationId'>;
 
@@ -48,6 +50,27 @@ export async function tell(
     toggle: 'scouts',
     ...extra,
   });
+}
+
+/** What a side has now seen for itself stops counting as news in its Inbox, for every colleague. */
+export async function settleNotices(work: Work, scout: Parties, side: Side, target: 'scout' | 'chat') {
+  const members = work.db
+    .select({ id: users.id })
+    .from(users)
+    .where(side === 'seeker' ? eq(users.id, found(scout.seekerId)) : eq(users.companyId, scout.companyId));
+  const settled = await work.db
+    .update(inboxMessages)
+    .set({ read: true })
+    .where(
+      and(
+        inArray(inboxMessages.userId, members),
+        not(inboxMessages.read),
+        eq(inboxMessages.target, target),
+        eq(inboxMessages.targetId, scout.id),
+      ),
+    )
+    .returning({ userId: inboxMessages.userId });
+  work.announce(...settled.map(({ userId }) => changed(rooms.user(userId), 'inbox')));
 }
 
 const TITLES: Record<ScoutMove, (other: string) => string> = {

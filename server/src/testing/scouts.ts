@@ -1,0 +1,47 @@
+import type { InboxMessage } from '@job-scouting/contract/inbox';
+import type { Scout } from '@job-scouting/contract/scouts';
+import type { clientFor } from './client';
+import type { startTestServer } from './server';
+import { openSocket } from './socket';
+
+type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+type Client = ReturnType<typeof clientFor>;
+
+export const OFFER = { position: 'Backend engineer', message: 'We liked your work on queues.' };
+
+export async function sendScout(recruiter: Client, { publicCode }: { publicCode: string }) {
+  return (await recruiter.post('/scouts', { publicCode, ...OFFER })) as unknown as Scout;
+}
+
+/** A new seeker with an unopened scout from a new, verified company. */
+export async function scoutedPair(server: TestServer) {
+  const [seeker, recruiter] = [await server.seeker(), await server.recruiter()];
+  const scout = await sendScout(recruiter, seeker);
+  return { seeker, recruiter, scout, path: `/scouts/${scout.id}` };
+}
+
+/** The same with the scout opened, and a socket for each side that has not joined the thread yet. */
+export async function openedChat(server: TestServer) {
+  const pair = await scoutedPair(server);
+  await pair.seeker.post(`${pair.path}/read`);
+  const { conversationId } = pair.scout;
+  return {
+    ...pair,
+    thread: { conversationId },
+    history: `/conversations/${conversationId}/messages`,
+    seekerSocket: await openSocket(server.url, pair.seeker),
+    companySocket: await openSocket(server.url, pair.recruiter),
+  };
+}
+
+export async function colleagueOf(server: TestServer, recruiter: Client) {
+  const { invite } = (await recruiter.post('/company/invites')) as unknown as { invite: string };
+  const colleague = await server.account();
+  const { id } = await colleague.post('/me/role', { role: 'recruiter', invite });
+  return { ...colleague, id };
+}
+
+/** An Inbox, oldest first. */
+export async function noticesOf(client: Client) {
+  return ((await client.get('/inbox?limit=50')) as unknown as { items: InboxMessage[] }).items.reverse();
+}
