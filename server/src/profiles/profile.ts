@@ -5,8 +5,10 @@ import type { Profile, ProfileValues } from '@job-scouting/contract/profiles';
 import { matchKey } from '@job-scouting/contract/text';
 import { eq } from 'drizzle-orm';
 import { NEXT_ORDINAL } from '../db/columns';
+import { favorites } from '../db/favorites';
 import { identities, identityColumns } from '../db/identity';
 import { profiles } from '../db/profiles';
+import { scouts } from '../db/scouts';
 import { publicFields } from '../disclosure/gate';
 import { lockOwnProfile } from '../disclosure/seekers';
 import { changed, rooms } from '../platform/announcements';
@@ -62,6 +64,17 @@ export async function updateProfile(
   work.announce(changed(rooms.user(userId), 'profile'));
 }
 
+/** A company that has this seeker in a list drops or regains the card at once. */
+async function announceVisibility(work: Work, userId: string): Promise<void> {
+  const interested = await work.db
+    .select({ id: favorites.companyId })
+    .from(favorites)
+    .where(eq(favorites.seekerId, userId))
+    .union(work.db.select({ id: scouts.companyId }).from(scouts).where(eq(scouts.seekerId, userId)));
+  const companyRooms = interested.map(({ id }) => rooms.company(id));
+  work.announce(changed(companyRooms, 'favorites', 'seekers', 'scouts'));
+}
+
 export async function saveProfile(work: Work, userId: string, input: ProfileValues): Promise<Profile> {
   await lockOwnProfile(work, userId);
   const before = await readProfile(work, userId);
@@ -78,6 +91,7 @@ export async function saveProfile(work: Work, userId: string, input: ProfileValu
   await work.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
   const isPublicChange = differs('gradYear', 'schoolOrEmployer', 'jobTypes', 'areas', 'skills', 'intro');
   await updateProfile(work, userId, { ...shown, skillKeys: shown.skills.map(matchKey) }, isPublicChange);
+  if (differs('visible')) await announceVisibility(work, userId);
   return readProfile(work, userId);
 }
 
