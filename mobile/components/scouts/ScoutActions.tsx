@@ -4,13 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
 import { scoutTexts } from '@/constants/texts/scouts';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
 import { useMoveScoutMutation } from '@/store/api/scouts';
-import { showToast } from '@/utils/toast';
 import { AcceptSheet } from './AcceptSheet';
 
 /** The chat, and the moves that this side can still make. */
@@ -52,38 +51,10 @@ function AcceptButton({ scout }: { scout: Scout }) {
 }
 
 function EndButton({ id, move }: { id: string; move: 'decline' | 'withdraw' }) {
-  const [asking, setAsking] = useState(false);
-  const [moveScout, { isLoading }] = useMoveScoutMutation();
-  const texts = scoutTexts[move];
-
-  async function confirm() {
-    const { error } = await moveScout({ id, move });
-    if (!error) showToast('success', texts.done);
-    setAsking(false);
-  }
+  const [moveScout] = useMoveScoutMutation();
+  const { label, ...texts } = scoutTexts[move];
   return (
-    <>
-      <Button
-        label={texts.label}
-        variant="dangerOutline"
-        needsConnection
-        style={styles.share}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        visible={asking}
-        title={texts.title}
-        text={texts.text}
-        confirm={{
-          label: texts.confirm,
-          variant: 'danger',
-          busy: isLoading,
-          needsConnection: true,
-          onPress: confirm,
-        }}
-        onClose={() => setAsking(false)}
-      />
-    </>
+    <ConfirmButton label={label} texts={texts} style={styles.share} act={() => moveScout({ id, move })} />
   );
 }
 
