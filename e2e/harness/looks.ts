@@ -1,8 +1,12 @@
 import { join } from 'node:path';
+import { APP_PATH } from '@job-scouting/contract/addresses';
 import { expect, type Page, test } from '@playwright/test';
 import axe from 'axe-core';
 
-/** Fails on whatever axe-core finds serious or critical on the page as it is, in light and in dark. */
+/**
+ * Fails on whatever axe-core finds serious or critical on the page as it is, in light and in dark. In the phone
+ * app it also fails on a control under 44 points, and on anything that sticks out sideways.
+ */
 export async function expectAccessible(page: Page) {
   await page.evaluate(axe.source);
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -10,6 +14,36 @@ export async function expectAccessible(page: Page) {
     // Polled, because a change of theme or a fading sheet passes through colours of low contrast.
     await expect.poll(() => seriousViolations(page), { message: `axe-core, ${colorScheme}` }).toEqual([]);
   }
+  if (!new URL(page.url()).pathname.startsWith(APP_PATH)) return;
+  await expect.poll(() => page.evaluate(smallTargets), { message: 'targets under 44 points' }).toEqual([]);
+  await expect.poll(() => page.evaluate(sidewaysOverflow), { message: 'sideways overflow' }).toEqual([]);
+}
+
+/** A link within a sentence is exempt, as in WCAG. */
+function smallTargets() {
+  const roles = ['button', 'link', 'tab', 'switch', 'checkbox', 'radio'].map((role) => `[role=${role}]`);
+  return [...document.querySelectorAll(`button, a[href], input, select, textarea, ${roles.join()}`)]
+    .filter((control) => control.checkVisibility() && getComputedStyle(control).display !== 'inline')
+    .flatMap((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      const name = control.ariaLabel ?? control.textContent;
+      return Math.round(Math.min(width, height)) < 44 ? `${name}: ${width}×${height}` : [];
+    });
+}
+
+/** A row that scrolls sideways, and a line that ends in an ellipsis, hold more than they show by design. */
+function sidewaysOverflow() {
+  function stickingOut(element: Element): string[] {
+    if (!element.checkVisibility()) return [];
+    const { left, right } = element.getBoundingClientRect();
+    if (left < -1 || right > innerWidth + 1) {
+      return [`${element.textContent.slice(0, 60) || element.tagName}: from ${left} to ${right}`];
+    }
+    const { overflowX, overflowY, textOverflow } = getComputedStyle(element);
+    if ((overflowX === 'auto' && overflowY === 'hidden') || textOverflow === 'ellipsis') return [];
+    return [...element.children].flatMap(stickingOut);
+  }
+  return stickingOut(document.body);
 }
 
 function seriousViolations(page: Page) {
