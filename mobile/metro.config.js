@@ -4,6 +4,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The web scanner's decoder ships as a file of the build.
+config.resolver.assetExts.push('wasm');
+
 // Every checkout on a machine shares Metro's cache, whose keys leave out the settings that Expo inlines.
 config.cacheVersion = JSON.stringify([
   __dirname,

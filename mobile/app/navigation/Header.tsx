@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/data/OfflineBanner';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,9 +15,12 @@ interface Props {
   right?: ReactNode;
 }
 
+const NARROW = 360;
+
 export function Header({ title, onBack, right }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const narrow = useWindowDimensions().width < NARROW;
   const focused = useIsFocused();
   return (
     <View>
@@ -28,11 +31,11 @@ export function Header({ title, onBack, right }: Props) {
           )}
         </View>
         <Text
-          variant="section"
+          variant={narrow ? 'title' : 'section'}
           color="onBrand"
           role="heading"
           centered
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
@@ -55,5 +58,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.header,
   },
   side: { minWidth: TARGET, minHeight: TARGET, justifyContent: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, lineHeight: TARGET / 2 },
 }));

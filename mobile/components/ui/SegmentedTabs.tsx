@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
 import { shortCount } from './Badges';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Id> {
-  /** `hasNews` adds a dot. */
+  /** `hasNews` adds a dot beside the count. */
   tabs: readonly { id: Id; label: string; count?: number; hasNews?: boolean }[];
   value: Id;
   onChange: (id: Id) => void;
@@ -26,15 +27,17 @@ export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Prop
             onPress={() => onChange(id)}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Text variant="label" color={selected ? 'onAction' : 'body'} centered>
+            <Text variant="label" color={selected ? 'onAction' : 'body'} centered maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
-            {count !== undefined && (
-              <Text variant="badge" color={selected ? 'onAction' : 'secondary'}>
-                {shortCount(count)}
-              </Text>
-            )}
-            {hasNews && !selected && <View style={styles.dot} />}
+            <Row gap="xs">
+              {count !== undefined && (
+                <Text variant="badge" color={selected ? 'onAction' : 'secondary'}>
+                  {shortCount(count)}
+                </Text>
+              )}
+              {hasNews && !selected && <View style={styles.dot} />}
+            </Row>
           </Touchable>
         );
       })}
@@ -53,13 +56,5 @@ const useStyles = makeStyles((colors) => ({
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', padding: SPACE.xs, borderRadius: RADIUS.sm },
   selected: { backgroundColor: colors.action },
-  dot: {
-    position: 'absolute',
-    top: 3,
-    right: 3,
-    width: 8,
-    height: 8,
-    borderRadius: 4,
-    backgroundColor: colors.action,
-  },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.action },
 }));

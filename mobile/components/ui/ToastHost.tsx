@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { CONTENT_WIDTH, RADIUS, SPACE, TARGET, type Tone } from '@/constants/theme';
+import { CONTENT_WIDTH, LARGE_TEXT, RADIUS, SPACE, TARGET, type Tone } from '@/constants/theme';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { handOverToast, hideToast } from '@/utils/toast';
 import { Icon, type IconName } from './Icon';
@@ -16,24 +16,32 @@ const ICONS: Record<Tone, IconName> = {
   danger: 'alert-circle',
 };
 
+/** The room that a button takes at each end of the header. */
+const HEADER_BUTTON = TARGET + SPACE.lg;
+
 type Params = ToastConfigParams<{ tone: Tone; onPress?: () => void }>;
 
 function ToastBody({ text1, isVisible, props: { tone, onPress } }: Params) {
   const styles = useStyles();
   const { tones } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   if (!isVisible) return null;
+  const margin = fontScale < LARGE_TEXT ? HEADER_BUTTON : SPACE.sm;
   return (
     <Pressable
       role="alert"
       aria-live="polite"
-      style={[styles.toast, { backgroundColor: tones[tone].fill, borderColor: tones[tone].ink }]}
+      style={[
+        styles.toast,
+        { width: width - 2 * margin, backgroundColor: tones[tone].fill, borderColor: tones[tone].ink },
+      ]}
       onPress={() => {
         hideToast();
         onPress?.();
       }}
     >
-      <Icon name={ICONS[tone]} tone={tone} size={24} />
-      <Text variant="label" tone={tone}>
+      <Icon name={ICONS[tone]} tone={tone} />
+      <Text variant="label" tone={tone} style={styles.text}>
         {text1}
       </Text>
     </Pressable>
@@ -49,21 +57,22 @@ export function ToastHost() {
     const since = Date.now();
     return () => handOverToast(since);
   }, []);
-  // Below the header, whose buttons stay within reach.
-  return <Toast config={config} topOffset={top + 68} />;
+  // Over the header's title, the one place where it hides no control.
+  return <Toast config={config} topOffset={top + 6} />;
 }
 
 const useStyles = makeStyles((colors) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.md,
-    width: '92%',
+    gap: SPACE.sm,
     maxWidth: CONTENT_WIDTH,
-    minHeight: TARGET,
-    padding: SPACE.lg,
-    borderRadius: RADIUS.lg,
+    minHeight: TARGET + SPACE.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: RADIUS.md,
     borderWidth: 1,
     boxShadow: colors.raisedShadow,
   },
+  text: { lineHeight: 18 },
 }));
