@@ -1,38 +1,50 @@
 #!/usr/bin/env node
-import { APP_PATH, OFFICE_PATH } from '@job-scouting/contract/addresses';
 import { Command } from 'commander';
+import manifest from '../../package.json';
 import { StartupError } from './platform/errors';
-import { readSettings } from './platform/settings';
 
-async function runDemo(): Promise<void> {
-  const settings = readSettings({ LOG_LEVEL: 'warn', ...process.env });
-  const [{ startServer }, { setUpDemo }] = await Promise.all([import('./server'), import('./demo/set-up')]);
-  const server = await startServer({ settings, setUp: setUpDemo({ sampleData: true }) });
-  server.jobs.start();
+const SETTINGS_HELP = `
+Settings are environment variables. The package's docs/server.md lists them all.
+  HOST, PORT                    where to listen (127.0.0.1, 4000)
+  DATA_DIR                      the demo's embedded database (./data)
+serve needs:
+  DATABASE_URL                  PostgreSQL
+  PUBLIC_URL                    the https address that people use
+  TLS_CERT_FILE, TLS_KEY_FILE   a certificate, or else
+  TRUSTED_PROXIES               the addresses of the proxies where https ends
+  GOOGLE_*, APPLE_*, LINE_* or LINKEDIN_*, as in docs/deployment.md`;
 
-  // npm passes a signal on to a process group that has already had it.
-  let closing: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (closing ??= server.close().then(() => process.exit(0))));
-  }
+/** Loads the server only once a command runs, so that help and usage errors come at once. */
+const run = (name: keyof typeof import('./commands')) => async (argument: string) =>
+  (await import('./commands'))[name](argument);
 
-  const { publicUrl } = server.context;
-  console.log(`Job Scouting demo is ready. Its people and companies are fictional.
-  App          ${publicUrl}${APP_PATH}
-  Back office  ${publicUrl}${OFFICE_PATH}
-  API          ${publicUrl}/openapi.json`);
-  if (!['127.0.0.1', 'localhost', '::1'].includes(settings.HOST)) {
-    console.log(`Anyone who can reach ${settings.HOST} can sign in as any demo account, the operator too.`);
-  }
-}
-
-const program = new Command('job-scouting').description(
-  'The Job Scouting server. Settings are environment variables.',
-);
+const program = new Command('job-scouting')
+  .description('The Job Scouting server, with the web app and the back office.')
+  .version(manifest.version)
+  .showHelpAfterError('Add --help to see the usage.')
+  .addHelpText('after', SETTINGS_HELP);
 program
   .command('demo')
-  .description('run with a local sign-in provider and fictional sample data')
-  .action(runDemo);
+  .description('try it, with password-free accounts and fictional data')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(run('demo'));
+program
+  .command('serve')
+  .description('run in production')
+  .addHelpText('after', SETTINGS_HELP)
+  .action(run('serve'));
+program
+  .command('migrate')
+  .description("bring the database's tables up to date, and exit")
+  .action(run('migrate'));
+
+const operator = program.command('operator').description('say who may use the back office');
+operator
+  .command('grant <user-id>')
+  .description('make an operator of the account whose id the back office shows')
+  .action(run('grant'));
+operator.command('revoke <user-id>').description('take the role away, and sign out').action(run('revoke'));
+operator.command('list').description('show the operators').action(run('list'));
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);

@@ -1,13 +1,16 @@
 import { APP_PATH, OFFICE_PATH } from '@job-scouting/contract/addresses';
 import type { FastifyInstance } from 'fastify';
+import { revokeGrants } from './accounts/grants';
 import type { SignInProvider } from './accounts/provider';
-import { clearSignIns, signInRoutes } from './accounts/sign-in';
+import { providerTripRoutes } from './accounts/provider-trip';
+import { clearSignIns } from './accounts/sign-in';
 import { chatCalls } from './chat/calls';
 import { featureJobs, featureRoutes } from './features';
 import { PACKAGE_FILES } from './package-files';
 import { readCatalog } from './platform/catalog';
 import type { Context } from './platform/context';
 import type { Database } from './platform/database';
+import { createGuards } from './platform/guards';
 import { createApp, type LogStream } from './platform/http';
 import { createScheduler } from './platform/jobs';
 import { listen } from './platform/listener';
@@ -18,18 +21,16 @@ import type { Settings } from './platform/settings';
 import { dropRevokedSockets, serveSocketCalls } from './platform/socket-calls';
 import { serveWebSurface } from './platform/web-surfaces';
 
-const CLOSING_GRACE = 3000;
-
 export interface ServerOptions {
   settings: Settings;
   /** Runs before the first request, and returns the ways to sign in. */
-  setUp: (app: FastifyInstance, context: Context, localUrl: string) => Promise<SignInProvider[]>;
+  setUp: (app: FastifyInstance, context: Context) => Promise<SignInProvider[]>;
   open?: (settings: Settings) => Promise<Database>;
   now?: Context['now'];
   logStream?: LogStream;
 }
 
-async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
   return DATABASE_URL
     ? (await import('./platform/postgres')).openPostgres(DATABASE_URL, PACKAGE_FILES.migrations)
     : (await import('./platform/embedded')).openEmbedded(DATA_DIR, PACKAGE_FILES.migrations);
@@ -57,14 +58,16 @@ export async function startServer({
     announce: realtime.announce,
   };
 
+  const guards = createGuards(settings, context.publicUrl);
+  realtime.io.engine.use(guards.socket);
   serveSocketCalls(context, realtime, chatCalls);
-  const providers = await setUp(app, context, listener.localUrl);
-  for (const register of [...signInRoutes(providers), ...featureRoutes]) register(app, context);
+  const providers = await setUp(app, context);
+  for (const register of [...providerTripRoutes(providers), ...featureRoutes]) register(app, context);
   serveWebSurface(app, APP_PATH, PACKAGE_FILES.app);
   serveWebSurface(app, OFFICE_PATH, PACKAGE_FILES.office);
   app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect(context.publicUrl + APP_PATH));
   await app.ready();
-  listener.open((request, response) => app.routing(request, response));
+  listener.open((request, response) => guards.http(request, response, () => app.routing(request, response)));
 
   const jobs = createScheduler(context, {
     ...featureJobs,
@@ -72,16 +75,14 @@ export async function startServer({
     clearRateWindows,
     revokeIdleSessions,
     dropRevokedSockets: () => dropRevokedSockets(context, realtime),
+    revokeGrants: () => revokeGrants(context, providers),
   });
 
   async function close(): Promise<void> {
-    await jobs.stop();
-    // Requests in flight get a moment to finish; a browser's spare connections would wait for ever.
-    const deadline = setTimeout(() => listener.server.closeAllConnections(), CLOSING_GRACE);
-    await realtime.io.close();
-    clearTimeout(deadline);
+    listener.drain();
+    await Promise.all([jobs.stop(), realtime.io.close()]);
     await database.close();
   }
 
-  return { context, jobs, close };
+  return { context, localUrl: listener.localUrl, jobs, close };
 }

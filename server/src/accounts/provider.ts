@@ -1,5 +1,7 @@
 import * as openid from 'openid-client';
 
+export const PROVIDER_TIMEOUT_SECONDS = 10;
+
 export interface Attempt {
   state: string;
   nonce: string;
@@ -10,17 +12,29 @@ export interface SignInProvider {
   id: string;
   name: string;
   pageFor: (attempt: Attempt, loginHint: string | undefined) => Promise<string>;
-  /** Completes the exchange, and returns the provider's id for the person. */
-  subjectOf: (attempt: Attempt, callbackQuery: string) => Promise<string>;
+  /** Completes the exchange. Of all that the provider says about the person, only its id for them is kept. */
+  identify: (
+    attempt: Attempt,
+    answer: URLSearchParams,
+  ) => Promise<{ subject: string; refreshToken?: string }>;
+  /** Only where the provider demands it of a deleted account. */
+  revoke?: (refreshToken: string) => Promise<void>;
 }
 
-interface OpenIdSettings {
+/** How one provider speaks OpenID Connect. */
+export interface Dialect {
   id: string;
   name: string;
   issuer: string;
   clientId: string;
-  clientSecret: string;
-  discovery?: openid.DiscoveryRequestOptions;
+  authentication: openid.ClientAuth;
+  /** For its sign-in page. */
+  parameters: Record<string, string>;
+  /** The checks that it cannot take part in. */
+  lacks?: ('pkce' | 'nonce')[];
+  metadata?: Partial<openid.ClientMetadata>;
+  execute?: openid.DiscoveryRequestOptions['execute'];
+  revoke?: (configuration: openid.Configuration, refreshToken: string) => Promise<void>;
 }
 
 export function callbackUrl(publicUrl: string, providerId: string): string {
@@ -29,40 +43,57 @@ export function callbackUrl(publicUrl: string, providerId: string): string {
 
 export function openIdProvider(
   publicUrl: string,
-  { id, name, issuer, clientId, clientSecret, discovery }: OpenIdSettings,
+  dialect: Dialect,
+  send: openid.CustomFetch,
 ): SignInProvider {
+  const { id, name, issuer, clientId, authentication, parameters, lacks, metadata, execute, revoke } =
+    dialect;
   const redirectUri = callbackUrl(publicUrl, id);
+  const [hasPkce, hasNonce] = [!lacks?.includes('pkce'), !lacks?.includes('nonce')];
   let known: openid.Configuration | undefined;
   // On first use, so a provider that is down does not stop the server from starting.
   const configuration = async () =>
-    (known ??= await openid.discovery(new URL(issuer), clientId, clientSecret, undefined, discovery));
+    (known ??= await openid.discovery(new URL(issuer), clientId, metadata, authentication, {
+      execute,
+      timeout: PROVIDER_TIMEOUT_SECONDS,
+      [openid.customFetch]: send,
+    }));
   return {
     id,
     name,
     pageFor: async ({ state, nonce, providerVerifier }, loginHint) =>
       openid.buildAuthorizationUrl(await configuration(), {
+        ...parameters,
         redirect_uri: redirectUri,
-        // No name or e-mail is asked for, since nothing is copied into a profile.
-        scope: 'openid',
         state,
-        nonce,
-        code_challenge: await openid.calculatePKCECodeChallenge(providerVerifier),
-        code_challenge_method: 'S256',
+        ...(hasNonce && { nonce }),
+        ...(hasPkce && {
+          code_challenge: await openid.calculatePKCECodeChallenge(providerVerifier),
+          code_challenge_method: 'S256',
+        }),
         ...(loginHint && { login_hint: loginHint }),
       }).href,
-    subjectOf: async ({ state, nonce, providerVerifier }, callbackQuery) => {
+    identify: async ({ state, nonce, providerVerifier }, answer) => {
       const tokens = await openid.authorizationCodeGrant(
         await configuration(),
-        new URL(`${redirectUri}?${callbackQuery}`),
+        new URL(`${redirectUri}?${answer}`),
         {
           expectedState: state,
-          expectedNonce: nonce,
-          pkceCodeVerifier: providerVerifier,
+          ...(hasNonce && { expectedNonce: nonce }),
+          ...(hasPkce && { pkceCodeVerifier: providerVerifier }),
         },
       );
       const subject = tokens.claims()?.sub;
       if (!subject) throw new Error('The provider sent no ID token');
-      return subject;
+      return { subject, refreshToken: revoke && tokens.refresh_token };
     },
+    revoke: revoke && (async (refreshToken) => revoke(await configuration(), refreshToken)),
   };
+}
+
+/** What a provider's error says, such as `invalid_client`, without the text that may quote a token. */
+export function providerAnswer(error: unknown): string | undefined {
+  const isAnswer =
+    error instanceof openid.ResponseBodyError || error instanceof openid.AuthorizationResponseError;
+  return isAnswer ? /^\w{1,40}$/.exec(error.error)?.[0] : undefined;
 }

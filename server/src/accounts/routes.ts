@@ -1,12 +1,18 @@
-import { roleChoice, user } from '@job-scouting/contract/accounts';
+import { roleChoice, signedIn, signInInput, user } from '@job-scouting/contract/accounts';
 import { eq } from 'drizzle-orm';
 import { sessions } from '../db/accounts';
 import { transact } from '../platform/context';
 import { route } from '../platform/routes';
 import { revokeSessions } from '../platform/sessions';
 import { chooseRole } from './roles';
+import { tradeCode } from './sign-in';
 
 export const accountRoutes = [
+  route(
+    'POST /auth/social',
+    { summary: 'Trade a sign-in code for a token', access: 'public', body: signInInput, reply: signedIn },
+    ({ context, body }) => tradeCode(context, body),
+  ),
   route('GET /me', { summary: 'Your account', access: 'account', reply: user }, ({ actor }) => ({
     ...actor,
     id: actor.userId,

@@ -1,7 +1,7 @@
 import { ROLES } from '@job-scouting/contract/accounts';
 import type { NotificationToggles } from '@job-scouting/contract/inbox';
 import { isNotNull, sql } from 'drizzle-orm';
-import { check, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf, ordinal, randomId } from './columns';
 import { companies, companyRef } from './companies';
 import { qrCodes } from './qr';
@@ -86,8 +86,30 @@ export const signInCodes = pgTable('sign_in_codes', {
   codeHash: text('code_hash').primaryKey(),
   authId: text('auth_id').notNull(),
   appChallenge: text('app_challenge').notNull(),
+  /** Moves to `provider_grants` once there is an account. */
+  sealedToken: text('sealed_token'),
   expiresAt: instant('expires_at').notNull(),
 });
+
+/** What it takes to revoke an account at its provider. A row with no user is waiting for that. */
+export const providerGrants = pgTable('provider_grants', {
+  id: randomId(),
+  userId: formerUserRef('user_id').unique(),
+  provider: text('provider').notNull(),
+  /** The provider's refresh token, encrypted. */
+  sealedToken: text('sealed_token').notNull(),
+  retryAt: instant('retry_at'),
+});
+
+/** One row, written by the first server to start, which keeps the demo and real accounts apart. */
+export const databasePurpose = pgTable(
+  'database_purpose',
+  {
+    onlyRow: boolean('only_row').primaryKey().default(true),
+    purpose: text('purpose', { enum: ['demo', 'production'] }).notNull(),
+  },
+  (table) => [check('database_purpose_only_row', sql`${table.onlyRow}`)],
+);
 
 export const invites = pgTable('invites', {
   codeHash: text('code_hash').primaryKey(),

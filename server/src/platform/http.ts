@@ -19,6 +19,7 @@ export async function createApp(
     serverFactory: adopt,
     logger: { level: settings.LOG_LEVEL, stream: logStream },
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     exposeHeadRoutes: false,
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: (_error, _request, reply: FastifyReply) =>

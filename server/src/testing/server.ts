@@ -1,7 +1,7 @@
 import type { ProfileInput } from '@job-scouting/contract/profiles';
 import { setUpDemo } from '../demo/set-up';
 import { readSettings, type Environment } from '../platform/settings';
-import { startServer } from '../server';
+import { startServer, type ServerOptions } from '../server';
 import { clientFor, fetchSignInCode } from './client';
 import { openTestDatabase } from './database';
 
@@ -22,21 +22,27 @@ interface TestServerOptions {
   sampleData?: boolean;
   /** Extra settings, such as TIME_ZONE. */
   environment?: Environment;
+  /** In place of the demo's, whose provider `account` and its like sign in with. */
+  setUp?: ServerOptions['setUp'];
 }
 
 /** The real server on a free port, with an empty database, a clock that moves, and jobs that run on request. */
-export async function startTestServer({ sampleData = false, environment }: TestServerOptions = {}) {
+export async function startTestServer({
+  sampleData = false,
+  environment,
+  setUp = setUpDemo({ sampleData }),
+}: TestServerOptions = {}) {
   let ahead = 0;
   let accounts = 0;
   const log: string[] = [];
   const server = await startServer({
     settings: readSettings({ PORT: '0', ...environment }),
-    setUp: setUpDemo({ sampleData }),
+    setUp,
     open: openTestDatabase,
     now: () => new Date(Date.now() + ahead).toISOString(),
     logStream: { write: (line) => log.push(line) },
   });
-  const url = server.context.publicUrl;
+  const url = server.localUrl;
 
   async function account(loginHint = `account-${++accounts}`) {
     const { token } = await clientFor(url).post('/auth/social', await fetchSignInCode(url, loginHint));
