@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ProfileInput } from '@job-scouting/contract/profiles';
 import { setUpDemo } from '../demo/set-up';
 import { readSettings, type Environment } from '../platform/settings';
@@ -18,33 +19,9 @@ export const PROFILE: ProfileInput = {
   visible: true,
 };
 
-interface TestServerOptions {
-  sampleData?: boolean;
-  /** Extra settings, such as TIME_ZONE. */
-  environment?: Environment;
-  /** In place of the demo's, whose provider `account` and its like sign in with. */
-  setUp?: ServerOptions['setUp'];
-}
-
-/** The real server on a free port, with an empty database, a clock that moves, and jobs that run on request. */
-export async function startTestServer({
-  sampleData = false,
-  environment,
-  setUp = setUpDemo({ sampleData }),
-}: TestServerOptions = {}) {
-  let ahead = 0;
-  let accounts = 0;
-  const log: string[] = [];
-  const server = await startServer({
-    settings: readSettings({ PORT: '0', ...environment }),
-    setUp,
-    open: openTestDatabase,
-    now: () => new Date(Date.now() + ahead).toISOString(),
-    logStream: { write: (line) => log.push(line) },
-  });
-  const url = server.localUrl;
-
-  async function account(loginHint = `account-${++accounts}`) {
+/** Makes accounts through the demo provider of the server at this address. */
+export function accountsAt(url: string) {
+  async function account(loginHint = `account-${randomUUID()}`) {
     const { token } = await clientFor(url).post('/auth/social', await fetchSignInCode(url, loginHint));
     return { ...clientFor(url, token), loginHint };
   }
@@ -68,14 +45,41 @@ export async function startTestServer({
     return { ...client, id, companyId };
   }
 
+  return { account, seeker, recruiter, operator, stranger: clientFor(url) };
+}
+
+interface TestServerOptions {
+  sampleData?: boolean;
+  /** Extra settings, such as TIME_ZONE. */
+  environment?: Environment;
+  /** In place of the demo's, whose provider `account` and its like sign in with. */
+  setUp?: ServerOptions['setUp'];
+  open?: ServerOptions['open'];
+}
+
+/** The real server on a free port, with an empty database, a clock that moves, and jobs that run on request. */
+export async function startTestServer({
+  sampleData = false,
+  environment,
+  open = openTestDatabase,
+  setUp = setUpDemo({ sampleData }),
+}: TestServerOptions = {}) {
+  let ahead = 0;
+  const log: string[] = [];
+  const server = await startServer({
+    settings: readSettings({ PORT: '0', ...environment }),
+    setUp,
+    open,
+    now: () => new Date(Date.now() + ahead).toISOString(),
+    logStream: { write: (line) => log.push(line) },
+  });
+  const url = server.localUrl;
+
   return {
     url,
     log,
-    account,
-    seeker,
-    recruiter,
-    operator,
-    stranger: clientFor(url),
+    ...accountsAt(url),
+    now: server.context.now,
     db: server.context.db,
     clock: { advance: (milliseconds: number) => void (ahead += milliseconds) },
     runJobs: server.jobs.run,
