@@ -6,7 +6,7 @@ import { operatorCompanyRoutes } from './companies/operator-routes';
 import { companyRoutes } from './companies/routes';
 import { purgeOverdue } from './deletion/deletion';
 import { deletionRoutes } from './deletion/routes';
-import { remindGuests } from './events/booking';
+import { remindGuests } from './events/reminders';
 import { endEvents } from './events/hosting';
 import { eventRoutes } from './events/routes';
 import { favoriteRoutes } from './favorites/routes';
