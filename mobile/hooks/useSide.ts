@@ -1,7 +1,4 @@
-import type { Side } from '@job-scouting/contract/scout-states';
-import { useUser } from './useUser';
+import { useAppSelector } from '@/store/hooks';
+import { selectSide } from '@/store/side';
 
-/** Which party to a scout the signed-in account is. */
-export function useSide(): Side {
-  return useUser()?.role === 'recruiter' ? 'company' : 'seeker';
-}
+export const useSide = () => useAppSelector(selectSide);

@@ -1,17 +1,42 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedOut } from './session';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Unsent } from '@/utils/chat/outbox';
+import { signedOut, type Session } from './session';
 
-/** Unsent text. It can hold a name, so it stays in memory and never reaches the disk. */
+interface Drafts {
+  /** What is being typed, by the field's key. */
+  texts: Record<string, string>;
+  /** Messages that the server has not acknowledged, by conversation. */
+  unsent: Record<string, Unsent[]>;
+}
+
+const NONE: Drafts = { texts: {}, unsent: {} };
+
+/** Text that has not reached the server. It can hold a name, so it reaches the disk only encrypted. */
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: {} as Record<string, string>,
+  initialState: NONE,
   reducers: {
-    draftChanged(drafts, { payload: { key, text } }: PayloadAction<{ key: string; text: string }>) {
-      if (text) drafts[key] = text;
-      else delete drafts[key];
+    draftChanged({ texts }, { payload: { key, text } }: PayloadAction<{ key: string; text: string }>) {
+      if (text) texts[key] = text;
+      else delete texts[key];
+    },
+    unsentChanged(
+      { unsent },
+      { payload }: PayloadAction<{ conversationId: string; messages: readonly Unsent[] }>,
+    ) {
+      if (payload.messages.length > 0) unsent[payload.conversationId] = [...payload.messages];
+      else delete unsent[payload.conversationId];
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => ({})),
+  extraReducers: (builder) => builder.addCase(signedOut, () => NONE),
 });
 
-export const { draftChanged } = draftsSlice.actions;
+export const { draftChanged, unsentChanged } = draftsSlice.actions;
+
+/** What to keep between runs, and whose it is. */
+export const selectDraftsToKeep = createSelector(
+  (state: { session: Session | null }) => state.session?.user.id,
+  (state: { drafts: Drafts }) => state.drafts,
+  (accountId, drafts) =>
+    Object.keys({ ...drafts.texts, ...drafts.unsent }).length > 0 ? { accountId, drafts } : null,
+);

@@ -3,7 +3,7 @@ import type { ErrorBody } from '@job-scouting/contract/errors';
 import type { Instant } from '@job-scouting/contract/time';
 import { NO_ANSWER, type Transport } from '../realtime/transport';
 
-interface Unsent {
+export interface Unsent {
   clientId: string;
   text: string;
   createdAt: Instant;
@@ -15,9 +15,16 @@ export interface OutboxState {
   readonly failure: ErrorBody | null;
 }
 
-interface Options {
+export interface OutboxOptions {
   conversationId: string;
   transport: Transport;
+  /** What an earlier run of the app did not get acknowledged. */
+  leftUnsent?: readonly Unsent[];
+  /** Hears every change to the unsent messages, before any of them is sent. */
+  keepUnsent?(messages: readonly Unsent[]): void;
+}
+
+interface Options extends OutboxOptions {
   onChange(state: OutboxState): void;
   /** The receiver takes the message out again with `remove`. */
   onStored(message: Message): void;
@@ -25,10 +32,12 @@ interface Options {
 
 /** Sends one side's messages one at a time. The server knows a repeat by its `clientId`. */
 export class Outbox {
-  state: OutboxState = { unsent: [], failure: null };
+  state: OutboxState;
   private sending = false;
 
   constructor(private readonly options: Options) {
+    const unsent = options.leftUnsent ?? [];
+    this.state = { unsent, failure: unsent.length > 0 ? NO_ANSWER : null };
     options.transport.on('connection', ({ connected }) => {
       if (connected && this.state.failure?.code === NO_ANSWER.code) this.flush();
     });
@@ -63,6 +72,7 @@ export class Outbox {
   }
 
   private set(unsent: readonly Unsent[], failure: ErrorBody | null) {
+    if (unsent !== this.state.unsent) this.options.keepUnsent?.(unsent);
     this.state = { unsent, failure };
     this.options.onChange(this.state);
   }

@@ -3,10 +3,10 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import type { CloseReason, Side } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
 import { Emitter } from '../realtime/emitter';
-import type { Transport, TransportEvents } from '../realtime/transport';
+import type { TransportEvents } from '../realtime/transport';
 import { onExpiry } from './expiry';
 import { startingAt, withMessages, withOlder, type History } from './history';
-import { Outbox, type OutboxState } from './outbox';
+import { Outbox, type OutboxOptions, type OutboxState } from './outbox';
 import { createStepper, type Step } from './stepper';
 
 export interface ThreadState {
@@ -20,10 +20,8 @@ export interface ThreadState {
   readonly older: 'idle' | 'loading' | 'failed';
 }
 
-export interface ThreadOptions {
-  conversationId: string;
+interface ThreadOptions extends OutboxOptions {
   side: Side;
-  transport: Transport;
   /** Null when the request failed. */
   fetchPage(query: MessageQuery): Promise<MessagePage | null>;
   newClientId(): string;

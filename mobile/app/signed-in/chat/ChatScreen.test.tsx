@@ -14,7 +14,6 @@ jest.mock('react-native-reanimated', () => ({
   useSharedValue: (value) => require('react').useState({ value })[0],
 }));
 require('react-native-gesture-handler/jestSetup');
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 // Every row formats its own time once as it draws, so these calls count the rows that were drawn.
 jest.mock('@/utils/dates', () => {
   const dates = jest.requireActual('@/utils/dates');
