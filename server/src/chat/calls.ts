@@ -8,20 +8,21 @@ import {
 import { idParams } from '@job-scouting/contract/fields';
 import { otherSide, type Side } from '@job-scouting/contract/scout-states';
 import { and, eq, gt, not } from 'drizzle-orm';
-import { scouts, type ScoutRow } from '../db/scouts';
+import { scouts } from '../db/scouts';
 import { partyOf } from '../platform/actors';
 import { rooms } from '../platform/announcements';
 import { transact } from '../platform/context';
 import { loggable } from '../platform/errors';
 import { route } from '../platform/routes';
 import { socketCall, type Caller } from '../platform/socket-calls';
-import { tell } from '../scouts/notices';
-import { findThread, markRead, readMessages, sendMessage } from './thread';
+import { tell, type Parties } from '../scouts/notices';
+import { sendMessage } from './sending';
+import { findThread, markRead, readMessages } from './thread';
 
 /** One notice for a burst, and none for a side that has the thread on screen. */
-async function noticeIfAway({ context, realtime }: Caller, scout: ScoutRow, side: Side): Promise<void> {
+async function noticeIfAway({ context, realtime }: Caller, scout: Parties, side: Side): Promise<void> {
   const notified = `${side}Notified` as const;
-  if (scout[notified] || (await realtime.isAnyoneIn(rooms.thread(scout.conversationId, side)))) return;
+  if (await realtime.isAnyoneIn(rooms.thread(scout.conversationId, side))) return;
   await transact(context, async (work) => {
     const stillDue = and(eq(scouts.id, scout.id), not(scouts[notified]), gt(scouts[`${side}Unread`], 0));
     const claimed = await work.db
@@ -30,7 +31,7 @@ async function noticeIfAway({ context, realtime }: Caller, scout: ScoutRow, side
       .where(stillDue)
       .returning({ id: scouts.id });
     if (claimed.length === 0) return;
-    await tell(work, scout, side, (other) => `New message from ${other}`, {
+    await tell(work, [scout], side, (other) => `New message from ${other}`, {
       target: 'chat',
       toggle: 'messages',
       subject: `chat:${scout.id}`,
@@ -49,11 +50,10 @@ export const chatCalls = [
     return {};
   }),
   socketCall('message:send', sendInput, async (caller, input) => {
-    const { scout, message } = await transact(caller.context, (work) =>
-      sendMessage(work, caller.actor, input),
-    );
+    const { message, unnoticed } = await sendMessage(caller.context, caller.actor, input);
+    if (!unnoticed) return { message };
     // Not awaited: the message is stored, so its acknowledgement must not depend on the notice.
-    noticeIfAway(caller, scout, otherSide(message.from)).catch((error: unknown) =>
+    noticeIfAway(caller, unnoticed, otherSide(message.from)).catch((error: unknown) =>
       caller.context.log.error({ error: loggable(error) }, 'message notice failed'),
     );
     return { message };

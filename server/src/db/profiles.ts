@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerRef } from './accounts';
 import { instant, ordinal } from './columns';
 import { companyRef } from './companies';
@@ -37,17 +37,6 @@ export const profiles = pgTable(
   (table) => [
     check('profiles_hidden_on_deletion', sql`not (${table.visible} and ${table.deletionRequested})`),
   ],
-);
-
-/** One narrow row for each visible profile: all that talent search filters and sorts by. */
-export const searchEntries = pgTable(
-  'search_entries',
-  {
-    seekerId: ownerRef('seeker_id').primaryKey(),
-    ordinal: bigint('ordinal', { mode: 'number' }).notNull().unique(),
-    tags: text('tags').array().notNull(),
-  },
-  (table) => [index().using('gin', table.tags)],
 );
 
 const pairColumns = () => ({ seekerId: ownerRef('seeker_id'), companyId: companyRef(), ordinal: ordinal() });

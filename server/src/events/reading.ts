@@ -1,13 +1,14 @@
-import type { CompanyEvent, EventQuery } from '@job-scouting/contract/events';
+import type { Booking, CompanyEvent, EventQuery } from '@job-scouting/contract/events';
 import { id, instantInput, type PageQuery } from '@job-scouting/contract/fields';
-import { and, asc, desc, eq, gt, gte, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, isNotNull, lte, ne, or, sql, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
 import { isOneOf } from '../db/columns';
 import { companies } from '../db/companies';
 import { bookings, events } from '../db/events';
 import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
-import type { Actor } from '../platform/actors';
+import type { Actor, Recruiter } from '../platform/actors';
 import type { Context } from '../platform/context';
+import { inlineLimit, param, prepared, type Db } from '../platform/database';
 import { found } from '../platform/errors';
 import { readCursor, rowsToFetch, toPage } from '../platform/paging';
 
@@ -15,92 +16,128 @@ const startOrder = z.tuple([instantInput, id]);
 
 export const holdsSeat = ne(bookings.status, 'cancelled');
 
-export function isUpcoming(now: string) {
-  return and(isOneOf(events.status, ['published']), gt(events.endsAt, now));
+export const isPublished = isOneOf(events.status, ['published']);
+
+export function isUpcoming(now: SQLWrapper | string) {
+  return and(isPublished, gt(events.endsAt, now));
 }
 
-function selectEvents({ db }: Context, actor: Actor) {
+function selectEvents(db: Db) {
+  const { id, ticketCode, status, eventId, createdAt } = bookings;
   return db
-    .select({ event: events, company: companySummaryColumns, ticket: bookings })
+    .select({
+      event: events,
+      company: companySummaryColumns,
+      ticket: { id, ticketCode, status, eventId, createdAt },
+    })
     .from(events)
     .innerJoin(companies, eq(companies.id, events.companyId))
-    .leftJoin(bookings, and(eq(bookings.eventId, events.id), eq(bookings.seekerId, actor.userId), holdsSeat));
+    .leftJoin(
+      bookings,
+      and(eq(bookings.eventId, events.id), eq(bookings.seekerId, param('userId')), holdsSeat),
+    );
 }
 
 type Row = Awaited<ReturnType<typeof selectEvents>>[number];
 
-function present(context: Context, actor: Actor, { event, company, ticket }: Row): CompanyEvent {
-  return {
-    ...event,
-    company: withLogoUrl(context.publicUrl, company),
-    status: event.status === 'published' && event.endsAt <= context.now() ? 'ended' : event.status,
+function present(
+  { publicUrl }: Context,
+  actor: Actor,
+  now: string,
+  { event, company, ticket }: Row,
+): CompanyEvent {
+  return Object.assign(event, {
+    company: withLogoUrl(publicUrl, company),
+    status: event.status === 'published' && event.endsAt <= now ? 'ended' : event.status,
     onlineUrl: ticket || actor.companyId === event.companyId ? event.onlineUrl : null,
     seatsLeft: event.capacity - event.bookedCount,
     myTicket: ticket,
-  };
+  });
 }
+
+const eventById = prepared((db) =>
+  selectEvents(db).where(
+    and(eq(events.id, param('eventId')), or(events.wasPublished, eq(events.companyId, param('companyId')))),
+  ),
+);
 
 export async function readEvent(context: Context, actor: Actor, eventId: string): Promise<CompanyEvent> {
-  const allowed = or(
-    eq(events.wasPublished, true),
-    actor.companyId ? eq(events.companyId, actor.companyId) : undefined,
-  );
-  const [row] = await selectEvents(context, actor).where(and(eq(events.id, eventId), allowed));
-  return present(context, actor, found(row));
+  const [row] = await eventById(context.db).execute({
+    eventId,
+    userId: actor.userId,
+    companyId: actor.companyId,
+  });
+  return present(context, actor, context.now(), found(row));
 }
 
-async function pageByStart(
+/** Each takes the parameter of its own name. */
+const FILTERS = {
+  upcomingAt: isUpcoming(param('upcomingAt')),
+  mode: eq(events.mode, param('mode')),
+  from: gte(events.startsAt, param('from')),
+  to: lte(events.startsAt, param('to')),
+  companyId: eq(events.companyId, param('companyId')),
+  booked: isNotNull(bookings.id),
+};
+type Filter = keyof typeof FILTERS;
+
+interface PageShape {
+  filters: Filter[];
+  latestFirst: boolean;
+  continued: boolean;
+  limit: number;
+}
+
+const eventPage = prepared((db, { filters, latestFirst, continued, limit }: PageShape) => {
+  const direction = latestFirst ? desc : asc;
+  const pastCursor = sql`(${events.startsAt}, ${events.id}) ${sql.raw(latestFirst ? '<' : '>')}
+    (${param('lastStart')}::timestamptz, ${param('lastId')}::uuid)`;
+  return selectEvents(db)
+    .where(and(...filters.map((name) => FILTERS[name]), continued ? pastCursor : undefined))
+    .orderBy(direction(events.startsAt), direction(events.id))
+    .limit(inlineLimit(limit));
+});
+
+async function pageByStart<Item>(
   context: Context,
   actor: Actor,
-  query: PageQuery,
-  which: SQL | undefined,
-  direction = asc,
+  query: PageQuery & Partial<Record<Filter, string | true>> & { latestFirst?: true },
+  toItem: (event: CompanyEvent, ticket: Row['ticket']) => Item,
 ) {
-  const after = readCursor(query.cursor, startOrder);
-  const beyond = sql.raw(direction === asc ? '>' : '<');
-  const rows = await selectEvents(context, actor)
-    .where(
-      and(
-        which,
-        after &&
-          sql`(${events.startsAt}, ${events.id}) ${beyond} (${after[0]}::timestamptz, ${after[1]}::uuid)`,
-      ),
-    )
-    .orderBy(direction(events.startsAt), direction(events.id))
-    .limit(rowsToFetch(query));
+  const [lastStart, lastId] = readCursor(query.cursor, startOrder) ?? [];
+  const rows = await eventPage(context.db, {
+    filters: (Object.keys(FILTERS) as Filter[]).filter((name) => query[name]),
+    latestFirst: query.latestFirst ?? false,
+    continued: lastId !== undefined,
+    limit: rowsToFetch(query),
+  }).execute({ userId: actor.userId, lastStart, lastId, ...query });
+  const now = context.now();
   return toPage(
     rows,
     query,
     ({ event }) => [event.startsAt, event.id],
-    (row) => ({ ...present(context, actor, row), booking: row.ticket }),
+    (row) => toItem(present(context, actor, now, row), row.ticket),
   );
 }
 
 export function listEvents(context: Context, actor: Actor, query: EventQuery) {
+  return pageByStart(context, actor, { upcomingAt: context.now(), ...query }, (event) => event);
+}
+
+export function listOwnEvents(context: Context, actor: Recruiter, query: PageQuery) {
   return pageByStart(
     context,
     actor,
-    query,
-    and(
-      isUpcoming(context.now()),
-      query.mode && eq(events.mode, query.mode),
-      query.from ? gte(events.startsAt, query.from) : undefined,
-      query.to ? lte(events.startsAt, query.to) : undefined,
-      query.companyId ? eq(events.companyId, query.companyId) : undefined,
-    ),
+    { ...query, companyId: actor.companyId, latestFirst: true },
+    (event) => event,
   );
 }
 
-export function listOwnEvents(context: Context, actor: Actor & { companyId: string }, query: PageQuery) {
-  return pageByStart(context, actor, query, eq(events.companyId, actor.companyId), desc);
-}
-
-export async function listBookings(context: Context, actor: Actor, query: PageQuery) {
-  const page = await pageByStart(
+export function listBookings(context: Context, actor: Actor, query: PageQuery) {
+  return pageByStart(
     context,
     actor,
-    query,
-    and(isUpcoming(context.now()), isNotNull(bookings.id)),
+    { ...query, upcomingAt: context.now(), booked: true },
+    (event, ticket): Booking => ({ ...found(ticket), event }),
   );
-  return { ...page, items: page.items.map((event) => ({ ...found(event.booking), event })) };
 }

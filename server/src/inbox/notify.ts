@@ -5,9 +5,8 @@ import {
   type NotificationToggles,
 } from '@job-scouting/contract/inbox';
 import { shift } from '@job-scouting/contract/time';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
-import { NEXT_ORDINAL } from '../db/columns';
 import { inboxMessages } from '../db/inbox';
 import { changed, emit, rooms } from '../platform/announcements';
 import type { Work } from '../platform/context';
@@ -26,42 +25,47 @@ export interface Notice {
   quietFor?: number;
 }
 
-const ROWS_PER_INSERT = 1000;
+/** Who gets a notice, one person or all of a company's recruiters, and what is particular to their copy. */
+export type Delivery = ({ userId: string } | { companyId: string }) &
+  Pick<Notice, 'title' | 'targetId' | 'subject'>;
 
-/** One array parameter, since a statement takes fewer parameters than an event takes guests. */
-const isAmong = (userIds: string[]) => sql`${users.id} = any(${sql.param(userIds)}::uuid[])`;
-
-export async function notify(work: Work, to: { userIds: string[] } | { companyId: string }, notice: Notice) {
-  const { toggle, quietFor = 0, ...content } = notice;
+/** Stores any number of notices of one sort in one statement. */
+export async function notifyEach(
+  work: Work,
+  deliveries: Delivery[],
+  { kind, url, target, toggle, quietFor = 0 }: Omit<Notice, 'title'>,
+): Promise<void> {
+  if (deliveries.length === 0) return;
   const now = work.now();
-  const receivers = await work.db
-    .select({ id: users.id, toggles: users.notifications })
-    .from(users)
-    .where('companyId' in to ? eq(users.companyId, to.companyId) : isAmong(to.userIds))
-    .orderBy(users.id);
-  const muted = new Set(receivers.filter(({ toggles }) => toggle && !toggles[toggle]).map(({ id }) => id));
   const pushDue = sql`${inboxMessages.pushedAt} <= ${shift(now, -quietFor)}`;
-  const pushedAt = sql`case when ${pushDue} then excluded.pushed_at else ${inboxMessages.pushedAt} end`;
+  const stored = work.db.$with('stored', getTableColumns(inboxMessages)).as(sql`
+    insert into ${inboxMessages} (user_id, title, target_id, subject, kind, url, target, created_at, pushed_at)
+    select receiver.id, title, "targetId", subject, ${kind}, ${url ?? null}, ${target ?? null}, ${now}, ${now}
+    from json_to_recordset(${JSON.stringify(deliveries)}::text::json)
+        as delivery ("userId" uuid, "companyId" uuid, title text, "targetId" uuid, subject text),
+      lateral (select id from ${users} where id = "userId" union all select id from ${users} where company_id = "companyId" offset 0) as receiver
+    order by receiver.id
+    on conflict (user_id, subject) do update set title = excluded.title, ordinal = default, read = false, created_at = excluded.created_at,
+      push_due = ${pushDue}, pushed_at = case when ${pushDue} then excluded.pushed_at else ${inboxMessages.pushedAt} end
+    returning *`);
+  const toggles = sql`select ${users.notifications} from ${users} where ${eq(users.id, stored.userId)}`;
+  const isMuted = toggle ? sql<boolean>`(${toggles})->>${toggle}::text = 'false'` : sql<boolean>`false`;
+  const rows = await work.db
+    .with(stored)
+    .select({ ...stored._.selectedFields, isMuted })
+    .from(stored);
 
-  for (let start = 0; start < receivers.length; start += ROWS_PER_INSERT) {
-    const batch = receivers.slice(start, start + ROWS_PER_INSERT);
-    const stored = await work.db
-      .insert(inboxMessages)
-      .values(batch.map(({ id }) => ({ ...content, userId: id, createdAt: now, pushedAt: now })))
-      .onConflictDoUpdate({
-        target: [inboxMessages.userId, inboxMessages.subject],
-        set: { title: content.title, ordinal: NEXT_ORDINAL, read: false, createdAt: now, pushDue, pushedAt },
-      })
-      .returning();
-    for (const row of stored) {
-      if (row.pushDue && !muted.has(row.userId))
-        work.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(row)));
-    }
-    work.announce(
-      changed(
-        stored.map(({ userId }) => rooms.user(userId)),
-        'inbox',
-      ),
-    );
-  }
+  const pushed = rows.filter((row) => row.pushDue && !row.isMuted);
+  for (const row of pushed) work.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(row)));
+  work.announce(changed([...new Set(rows.map(({ userId }) => rooms.user(userId)))], 'inbox'));
+}
+
+export function notify(work: Work, to: { userIds: string[] } | { companyId: string }, notice: Notice) {
+  const { title, targetId, subject } = notice;
+  const receivers = 'userIds' in to ? [...new Set(to.userIds)].map((userId) => ({ userId })) : [to];
+  return notifyEach(
+    work,
+    receivers.map((receiver) => ({ ...receiver, title, targetId, subject })),
+    notice,
+  );
 }

@@ -4,18 +4,18 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { pushTokens, users } from '../db/accounts';
 import { inboxMessages } from '../db/inbox';
 import { changed, rooms } from '../platform/announcements';
-import { param, prepared } from '../platform/database';
+import { inlineLimit, param, prepared } from '../platform/database';
 import { found, only } from '../platform/errors';
 import { newestFirst } from '../platform/paging';
 import { route } from '../platform/routes';
 
-const inboxPage = prepared((db) =>
+const inboxPage = prepared((db, limit: number) =>
   db
     .select()
     .from(inboxMessages)
     .where(and(eq(inboxMessages.userId, param('userId')), lt(inboxMessages.ordinal, param('before'))))
     .orderBy(desc(inboxMessages.ordinal))
-    .limit(sql.placeholder('limit')),
+    .limit(inlineLimit(limit)),
 );
 
 export const inboxRoutes = [
@@ -25,7 +25,7 @@ export const inboxRoutes = [
     ({ context, actor, query }) =>
       newestFirst(
         query,
-        (window) => inboxPage(context.db).execute({ ...window, userId: actor.userId }),
+        ({ before, limit }) => inboxPage(context.db, limit).execute({ before, userId: actor.userId }),
         (row) => row,
       ),
   ),

@@ -1,6 +1,7 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
+import { compileRowReader } from './row-reader';
 
 export type Db = PgDatabase<PgQueryResultHKT>;
 
@@ -22,13 +23,21 @@ export function param(name: string): SQL {
   return sql`${sql.placeholder(name)}`;
 }
 
+/**
+ * A page's limit as part of the statement's text. As a parameter it would hide from the planner how few
+ * rows are wanted, and PostgreSQL would plan the statement again on every run.
+ */
+export function inlineLimit(limit: number): Placeholder {
+  return sql.raw(String(limit)) as unknown as Placeholder;
+}
+
 let statementCount = 0;
 
 /**
  * Builds a query once for each database and shape. A shape is what changes the SQL text, such as which
  * filters are present, so it must come from a small set.
  */
-export function prepared<Query, Shape = void>(
+export function prepared<Query extends object, Shape = void>(
   build: (db: Db, shape: Shape) => { prepare: (name: string) => Query },
 ) {
   const names = new Map<string, string>();
@@ -39,6 +48,7 @@ export function prepared<Query, Shape = void>(
     if (known) return known;
     const name = names.get(key) ?? `s${++statementCount}`;
     const query = build(db, shape).prepare(name);
+    compileRowReader(query);
     names.set(key, name);
     queries.set(db, (queries.get(db) ?? new Map<string, Query>()).set(key, query));
     return query;

@@ -5,51 +5,62 @@ import {
   type ScoutMove,
   type Side,
 } from '@job-scouting/contract/scout-states';
-import { and, eq, inArray, not } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { companies } from '../db/companies';
 import { inboxMessages } from '../db/inbox';
 import { profiles } from '../db/profiles';
-import type { ScoutRow } from '../db/scouts';
-import { notify, type Notice } from '../inbox/notify';
+import { scouts, type ScoutRow } from '../db/scouts';
+import { notifyEach, type Notice } from '../inbox/notify';
 import { changed, emit, rooms } from '../platform/announcements';
 import type { Work } from '../platform/context';
-import { found, only } from '../platform/errors';
+import { found } from '../platform/errors';
 
-type Parties = Pick<ScoutRow, 'id' | 'companyId' | 'seekerId' | 'conversationId'>;
+export type Parties = Pick<ScoutRow, 'id' | 'companyId' | 'seekerId' | 'conversationId'>;
+
+export function isAmong(some: Parties[]) {
+  return sql`${scouts.id} = any(${sql.param(some.map(({ id }) => id))}::uuid[])`;
+}
 
 export function partyRooms({ companyId, seekerId }: Parties): string[] {
   return [rooms.company(companyId), ...(seekerId ? [rooms.user(seekerId)] : [])];
 }
 
-export function announceScout(work: Work, scout: Parties, closed: CloseReason | null): void {
-  const { conversationId } = scout;
-  if (closed)
-    work.announce(emit(partyRooms(scout), 'conversation:closed', { conversationId, reason: closed }));
-  work.announce(changed(partyRooms(scout), 'scouts', 'favorites', 'seekers'));
+export function announceScouts(work: Work, changedScouts: Parties[], closed: CloseReason | null): void {
+  for (const scout of changedScouts) {
+    const { conversationId } = scout;
+    if (closed)
+      work.announce(emit(partyRooms(scout), 'conversation:closed', { conversationId, reason: closed }));
+  }
+  work.announce(changed([...new Set(changedScouts.flatMap(partyRooms))], 'scouts', 'favorites', 'seekers'));
 }
 
-/** Tells one side about the other, whom a company's notices name by public code alone. */
+/** Tells one side of each scout about the other, whom a company's notices name by public code alone. */
 export async function tell(
   work: Work,
-  scout: Parties,
+  told: Parties[],
   side: Side,
   title: (other: string) => string,
-  extra?: Partial<Notice>,
+  { subject, ...extra }: Partial<Notice> = {},
 ) {
-  const { seekerId, companyId } = scout;
-  if (!seekerId) return;
-  const other = await (side === 'seeker'
-    ? work.db.select({ name: companies.name }).from(companies).where(eq(companies.id, companyId))
-    : work.db.select({ name: profiles.publicCode }).from(profiles).where(eq(profiles.userId, seekerId)));
-  await notify(work, side === 'seeker' ? { userIds: [seekerId] } : { companyId }, {
-    kind: 'scout',
-    title: title(only(other).name),
-    target: 'scout',
-    targetId: scout.id,
-    toggle: 'scouts',
-    ...extra,
-  });
+  const rows = await work.db
+    .select({
+      id: scouts.id,
+      userId: profiles.userId,
+      companyId: companies.id,
+      other: side === 'seeker' ? companies.name : profiles.publicCode,
+    })
+    .from(scouts)
+    .innerJoin(companies, eq(companies.id, scouts.companyId))
+    .innerJoin(profiles, eq(profiles.userId, scouts.seekerId))
+    .where(isAmong(told));
+  const deliveries = rows.map(({ id, userId, companyId, other }) => ({
+    ...(side === 'seeker' ? { userId } : { companyId }),
+    title: title(other),
+    targetId: id,
+    subject,
+  }));
+  await notifyEach(work, deliveries, { kind: 'scout', target: 'scout', toggle: 'scouts', ...extra });
 }
 
 /** What a side has now seen for itself stops counting as news in its Inbox, for every colleague. */
@@ -81,7 +92,7 @@ const TITLES: Record<ScoutMove, (other: string) => string> = {
   expire: (code) => `Your scout to ${code} expired`,
 };
 
-export function tellOfMove(work: Work, scout: Parties, move: ScoutMove): Promise<void> {
+export function tellOfMove(work: Work, moved: Parties[], move: ScoutMove): Promise<void> {
   const { by } = SCOUT_MOVES[move];
-  return tell(work, scout, by === 'clock' ? 'company' : otherSide(by), TITLES[move]);
+  return tell(work, moved, by === 'clock' ? 'company' : otherSide(by), TITLES[move]);
 }

@@ -9,7 +9,7 @@ import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
 import { gatedColumns, presentSeeker, type GatedRow } from '../disclosure/gate';
 import { partyOf, type Actor } from '../platform/actors';
 import type { Context } from '../platform/context';
-import { param, prepared, type Db } from '../platform/database';
+import { inlineLimit, param, prepared, type Db } from '../platform/database';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/paging';
 
@@ -29,7 +29,7 @@ export function currentStatus(now: SQLWrapper | string) {
   >`case when ${storedOpen} and ${scouts.expiresAt} <= ${now} then 'expired' else ${scouts.status} end`;
 }
 
-export function closeReasonAt(scout: ScoutRow, now: string) {
+export function closeReasonAt(scout: Pick<ScoutRow, 'status' | 'expiresAt' | 'closedAt'>, now: string) {
   return closeReason(statusAt(scout, now), scout.closedAt !== null);
 }
 
@@ -37,11 +37,22 @@ export function isOpenAt(scout: ScoutRow, now: string): boolean {
   return isOpen(statusAt(scout, now));
 }
 
-function selectScouts(db: Db) {
+function selectScouts(db: Db, side: Side) {
   return db
     .select({
       ordinal: scouts.ordinal,
-      scout: scouts,
+      scout: {
+        id: scouts.id,
+        status: scouts.status,
+        position: scouts.position,
+        message: scouts.message,
+        conversationId: scouts.conversationId,
+        createdAt: scouts.createdAt,
+        expiresAt: scouts.expiresAt,
+        respondedAt: scouts.respondedAt,
+        closedAt: scouts.closedAt,
+        unreadCount: scouts[`${side}Unread`],
+      },
       company: companySummaryColumns,
       lastMessage: {
         seq: messages.seq,
@@ -61,55 +72,55 @@ function selectScouts(db: Db) {
 }
 
 const scoutById = prepared((db, side: Side) =>
-  selectScouts(db).where(and(eq(scouts.id, param('id')), eq(partyColumn[side], param('partyId')))),
+  selectScouts(db, side).where(and(eq(scouts.id, param('id')), eq(partyColumn[side], param('partyId')))),
 );
 
-const scoutPage = prepared((db, { side, filtered }: { side: Side; filtered: boolean }) =>
-  selectScouts(db)
-    .where(
-      and(
-        eq(partyColumn[side], param('partyId')),
-        lt(scouts.ordinal, param('before')),
-        filtered ? sql`${currentStatus(param('now'))} = any(${param('status')}::text[])` : undefined,
-      ),
-    )
-    .orderBy(desc(scouts.ordinal))
-    .limit(sql.placeholder('limit')),
+const scoutPage = prepared(
+  (db, { side, filtered, limit }: { side: Side; filtered: boolean; limit: number }) =>
+    selectScouts(db, side)
+      .where(
+        and(
+          eq(partyColumn[side], param('partyId')),
+          lt(scouts.ordinal, param('before')),
+          filtered ? sql`${currentStatus(param('now'))} = any(${param('status')}::text[])` : undefined,
+        ),
+      )
+      .orderBy(desc(scouts.ordinal))
+      .limit(inlineLimit(limit)),
 );
 
 type Row = Awaited<ReturnType<ReturnType<typeof scoutById>['execute']>>[number];
 
-function present(
-  { publicUrl }: Context,
-  side: Side,
-  now: string,
-  { scout, company, lastMessage, seeker }: Row,
-): Scout {
-  return {
-    ...scout,
+function present({ publicUrl }: Context, now: string, { scout, company, lastMessage, seeker }: Row): Scout {
+  return Object.assign(scout, {
     status: statusAt(scout, now),
     closeReason: closeReasonAt(scout, now),
-    unreadCount: scout[`${side}Unread`],
     lastMessage,
     company: withLogoUrl(publicUrl, company),
     seeker: presentSeeker(publicUrl, seeker as GatedRow | null, company.verified),
-  };
+  });
 }
 
 export async function readScout(context: Context, actor: Actor, id: string): Promise<Scout> {
   const { side, partyId } = partyOf(actor);
   const now = context.now();
   const [row] = await scoutById(context.db, side).execute({ id, partyId, now });
-  return present(context, side, now, found(row));
+  return present(context, now, found(row));
 }
 
 export function listScouts(context: Context, actor: Actor, query: ScoutQuery) {
   const { side, partyId } = partyOf(actor);
   const now = context.now();
-  const page = scoutPage(context.db, { side, filtered: query.status.length > 0 });
+  const { status } = query;
   return newestFirst(
     query,
-    (window) => page.execute({ ...window, partyId, now, status: query.status }),
-    (row) => present(context, side, now, row),
+    ({ before, limit }) =>
+      scoutPage(context.db, { side, filtered: status.length > 0, limit }).execute({
+        before,
+        partyId,
+        now,
+        status,
+      }),
+    (row) => present(context, now, row),
   );
 }

@@ -12,7 +12,7 @@ import type { Recruiter } from '../platform/actors';
 import type { Context, Work } from '../platform/context';
 import { notFound, only, refusal } from '../platform/errors';
 import { applyMove, lockScouts } from './moves';
-import { announceScout, tell } from './notices';
+import { announceScouts, tell } from './notices';
 import { isOpenAt, readScout, storedOpen } from './reading';
 
 export async function readQuota(context: Context, companyId: string): Promise<ScoutQuota> {
@@ -39,7 +39,7 @@ export async function sendScout(work: Work, actor: Recruiter, { publicCode, ...t
   if (earlier && isOpenAt(earlier, now)) throw refusal('SCOUT_OPEN');
   if (!visible) throw notFound();
   if ((await readQuota(work, companyId)).left === 0) throw refusal('SCOUT_QUOTA');
-  if (earlier) await applyMove(work, earlier, 'expire');
+  if (earlier) await applyMove(work, [earlier], 'expire');
 
   const times = { createdAt: now, expiresAt: shift(now, LIMITS.scoutDays * DAY) };
   const scout = only(
@@ -48,7 +48,7 @@ export async function sendScout(work: Work, actor: Recruiter, { publicCode, ...t
       .values({ ...text, ...times, companyId, seekerId, recruiterId: actor.userId })
       .returning(),
   );
-  announceScout(work, scout, null);
-  await tell(work, scout, 'seeker', (company) => `${company} sent you a scout`);
+  announceScouts(work, [scout], null);
+  await tell(work, [scout], 'seeker', (company) => `${company} sent you a scout`);
   return readScout(work, actor, scout.id);
 }

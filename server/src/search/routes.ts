@@ -2,7 +2,8 @@ import { pageOf } from '@job-scouting/contract/fields';
 import { publicCodeParams } from '@job-scouting/contract/profiles';
 import { seekerQuery, seekerResult, skillQuery, skillSuggestions } from '@job-scouting/contract/search';
 import { route } from '../platform/routes';
-import { readSeeker, searchSeekers, suggestSkills } from './search';
+import { readSeeker, searchSeekers } from './search';
+import { suggestSkills } from './skills';
 
 export const searchRoutes = [
   route(

@@ -1,0 +1,60 @@
+import type { Counts, Dashboard } from '@job-scouting/contract/home';
+import { SCOUT_STATUSES, type Side } from '@job-scouting/contract/scout-states';
+import { and, eq, exists, not, sql } from 'drizzle-orm';
+import { bookings, events } from '../db/events';
+import { favorites } from '../db/favorites';
+import { inboxMessages } from '../db/inbox';
+import { scouts } from '../db/scouts';
+import { holdsSeat, isUpcoming } from '../events/reading';
+import { partyOf, type Actor } from '../platform/actors';
+import type { Context } from '../platform/context';
+import { param, prepared } from '../platform/database';
+import { only } from '../platform/errors';
+import { currentStatus, partyColumn } from '../scouts/reading';
+
+const status = currentStatus(param('now'));
+const unreadMessages = (side: Side) => sql<number>`coalesce(sum(${scouts[`${side}Unread`]}), 0)::int`;
+
+const badgeCounts = prepared((db, side: Side) => {
+  const userId = param('userId');
+  const mine = eq(scouts.seekerId, userId);
+  const upcoming = db
+    .select({ id: events.id })
+    .from(events)
+    .where(and(eq(events.id, bookings.eventId), isUpcoming(param('now'))));
+  return db
+    .select({
+      unreadMessages: unreadMessages(side),
+      unreadInbox: db.$count(inboxMessages, and(eq(inboxMessages.userId, userId), not(inboxMessages.read))),
+      newScouts: db.$count(scouts, and(mine, eq(status, 'sent'))),
+      scouts: db.$count(scouts, mine),
+      newFavorites: db.$count(favorites, and(eq(favorites.seekerId, userId), not(favorites.seen))),
+      favorites: db.$count(favorites, eq(favorites.seekerId, userId)),
+      bookings: db.$count(bookings, and(eq(bookings.seekerId, userId), holdsSeat, exists(upcoming))),
+    })
+    .from(scouts)
+    .where(eq(partyColumn[side], param('partyId')));
+});
+
+export async function readCounts({ db, now }: Context, actor: Actor): Promise<Counts> {
+  const { side, partyId } = partyOf(actor);
+  return only(await badgeCounts(db, side).execute({ userId: actor.userId, partyId, now: now() }));
+}
+
+const scoutTotals = prepared((db) =>
+  db
+    .select({
+      scouts: Object.fromEntries(
+        SCOUT_STATUSES.map((name) => [name, sql<number>`count(*) filter (where ${status} = ${name})::int`]),
+      ),
+      unreadChats: sql<number>`count(*) filter (where ${scouts.companyUnread} > 0)::int`,
+      unreadMessages: unreadMessages('company'),
+    })
+    .from(scouts)
+    .where(eq(scouts.companyId, param('companyId'))),
+);
+
+export async function readScoutTotals({ db, now }: Context, companyId: string) {
+  const totals = only(await scoutTotals(db).execute({ companyId, now: now() }));
+  return { ...totals, scouts: totals.scouts as Dashboard['scouts'] };
+}

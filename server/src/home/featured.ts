@@ -1,0 +1,50 @@
+import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { companies } from '../db/companies';
+import { events } from '../db/events';
+import { companyColumns, withLogoUrl } from '../disclosure/companies';
+import { hasBlocked } from '../disclosure/gate';
+import { isPublished } from '../events/reading';
+import type { Context } from '../platform/context';
+import { inlineLimit, param, prepared, type Db } from '../platform/database';
+
+const canBeFeatured = and(
+  companies.verified,
+  companies.listed,
+  not(hasBlocked(param('seekerId'), companies.id)),
+);
+const isAhead = and(isPublished, gt(events.startsAt, param('now')));
+
+const nextEventId = (db: Db) =>
+  db
+    .select({ id: events.id })
+    .from(events)
+    .where(and(eq(events.companyId, companies.id), isAhead))
+    .orderBy(events.startsAt, events.id)
+    .limit(1);
+
+/** Walks the events from the soonest, and so stops early however many companies there are. */
+const withSoonestEvents = prepared((db, limit: number) =>
+  db
+    .select(companyColumns)
+    .from(events)
+    .innerJoin(companies, eq(companies.id, events.companyId))
+    .where(and(isAhead, canBeFeatured, sql`${events.id} = ${nextEventId(db)}`))
+    .orderBy(events.startsAt, events.id)
+    .limit(inlineLimit(limit)),
+);
+
+const withoutEvents = prepared((db, limit: number) =>
+  db
+    .select(companyColumns)
+    .from(companies)
+    .where(and(canBeFeatured, sql`${nextEventId(db)} is null`))
+    .orderBy(companies.ordinal)
+    .limit(inlineLimit(limit)),
+);
+
+export async function featuredCompanies({ db, now, publicUrl }: Context, seekerId: string, count: number) {
+  const values = { seekerId, now: now() };
+  const rows = await withSoonestEvents(db, count).execute(values);
+  if (rows.length < count) rows.push(...(await withoutEvents(db, count - rows.length).execute(values)));
+  return rows.map((row) => withLogoUrl(publicUrl, row));
+}
