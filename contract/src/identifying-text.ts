@@ -26,9 +26,11 @@ export function findIdentifyingText(text: string, fullName: string): Finding[] {
     ['name', findName(folded, fullName, (span) => text.slice(toOriginal(span).start, toOriginal(span).end))],
   ];
   const findings: Finding[] = [];
+  const taken = new Uint8Array(text.length);
   for (const [kind, spans] of spansByKind) {
     for (const { start, end } of spans.map(toOriginal)) {
-      if (findings.some((earlier) => earlier.start < end && start < earlier.end)) continue;
+      if (taken.subarray(start, end).includes(1)) continue;
+      taken.fill(1, start, end);
       findings.push({ kind, start, end, text: text.slice(start, end) });
     }
   }

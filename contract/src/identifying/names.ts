@@ -33,7 +33,7 @@ export function findName(folded: string, fullName: string, asWritten: (span: Spa
 
   const orders =
     parts.length > 1 ? [parts, [last, ...parts.slice(0, -1)], [first, last], [last, first]] : [parts];
-  const singleParts = parts
+  const singleParts = [...new Set(parts)]
     .filter((part) => part.length >= (UNSPACED.test(part) ? 2 : 3) && !COMMON_WORDS.has(part))
     .flatMap((part) => find([part]))
     .filter((span) => !/^\p{Ll}/u.test(asWritten(span)));

@@ -5,13 +5,20 @@ export interface Span {
   end: number;
 }
 
-/** Arabic-Indic, Persian, Devanagari, Bengali and Thai digits, which NFKD leaves alone. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const DIGIT = /\p{Nd}/u;
+/** What turns a digit into its emoji. */
+const KEYCAP = /\ufe0f|\u20e3/;
+
+/** Unicode encodes every script's digits in order, from zero. */
+function digitValue(point: number): number {
+  let before = 0;
+  while (DIGIT.test(String.fromCodePoint(point - before - 1))) before++;
+  return before % 10;
+}
 
 function foldCharacter(character: string): string {
-  const point = character.charCodeAt(0);
-  const zero = ZEROS.find((start) => point >= start && point <= start + 9);
-  if (zero !== undefined) return String(point - zero);
+  if (DIGIT.test(character)) return String(digitValue(character.codePointAt(0) ?? 0));
+  if (KEYCAP.test(character)) return '';
   // Katakana to hiragana: a name is the same in both.
   return fold(character).replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
 }
