@@ -4,27 +4,30 @@ import { Worker } from 'node:worker_threads';
 import { LIMITS } from '@job-scouting/contract/limits';
 import { eq } from 'drizzle-orm';
 import type decodeHeic from 'heic-decode';
-import sharp, { type ResizeOptions } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 import { images } from '../db/images';
 import type { Work } from './context';
 import { fault, invalid, only } from './errors';
 
 const SHARP_FORMATS = ['jpeg', 'png', 'webp'];
 
-// The decoder is WebAssembly that would hold up every other request for seconds.
+// The decoder is WebAssembly that would hold up every other request for seconds. A file can hold several
+// pictures, and only the main one's size has been checked.
 const HEIC_WORKER = `
   const { parentPort, workerData } = require('node:worker_threads');
-  require(workerData.decoder)({ buffer: workerData.bytes })
+  const { decoder, bytes, width, height } = workerData;
+  require(decoder).all({ buffer: bytes })
+    .then((all) => all.find((image) => image.width * image.height === width * height).decode())
     .then((image) => parentPort.postMessage(image, [image.data.buffer]));
 `;
 
-async function readHeic(bytes: Buffer) {
+async function readHeic(bytes: Buffer, size: Pick<Metadata, 'width' | 'height'>) {
   const decoder = createRequire(import.meta.url).resolve('heic-decode');
   const worker = new Worker(HEIC_WORKER, {
     eval: true,
     execArgv: [],
     stdout: true,
-    workerData: { decoder, bytes },
+    workerData: { decoder, bytes, ...size },
   });
   try {
     const [{ data, width, height }] = (await once(worker, 'message')) as [
@@ -40,20 +43,22 @@ function unreadable(): never {
   throw invalid({ image: 'Use an undamaged JPEG, PNG, WebP or HEIC picture' });
 }
 
-/** Upright, small and encoded anew, so that no metadata survives. Only the bytes say what it is. */
+/** Upright, small, opaque and encoded anew, so that no metadata survives. Only the bytes say what it is. */
 export async function cleanImage(bytes: Buffer, resize: ResizeOptions): Promise<Buffer> {
   if (bytes.length === 0) unreadable();
   const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
   const isHeic = header.compression === 'hevc';
   if (!isHeic && !SHARP_FORMATS.includes(header.format)) unreadable();
-  if (header.width * header.height > LIMITS.imagePixels) {
+  const { width, height } = header;
+  if (width * height > LIMITS.imagePixels) {
     throw fault('TOO_LARGE', `This picture is over the limit of ${LIMITS.imagePixels / 1e6} megapixels.`);
   }
   const image = isHeic
-    ? await readHeic(bytes).catch(unreadable)
+    ? await readHeic(bytes, { width, height }).catch(unreadable)
     : sharp(bytes, { failOn: 'error' }).autoOrient();
   return image
     .resize({ withoutEnlargement: true, ...resize })
+    .flatten({ background: 'white' })
     .webp()
     .toBuffer()
     .catch(unreadable);
