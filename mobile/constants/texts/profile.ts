@@ -7,6 +7,7 @@ import {
 export const profileTexts = {
   completeness: 'Profile completeness',
   complete: 'Everything is filled in.',
+  percentComplete: (score: number) => `${score}% complete`,
   missing: 'Still missing',
   parts: {
     photo: 'Photo',
@@ -38,9 +39,10 @@ export const profileTexts = {
   photoGuidance:
     'An everyday photo works best: a hobby, a trip, you as you are. Companies see it before you accept, so avoid one that you use at work or on social media.',
   photoNote: 'A photo is saved at once, without its location or file name.',
+  photosDenied: "Photos are off for this app in your phone's settings. Your profile works without one.",
   addPhoto: 'Add photo',
   changePhoto: 'Change photo',
-  removePhoto: 'Remove',
+  removePhoto: 'Remove photo',
   photoSaved: 'Photo saved',
   photoRemoved: 'Photo removed',
 
@@ -68,5 +70,6 @@ export const profileTexts = {
   saved: 'Profile saved',
   warningTitle: 'This could identify you',
   warning: 'Companies can read this text before you accept a scout.',
+  couldIdentify: (parts: string[]) => `This could identify you: ${[...new Set(parts)].join(', ')}`,
   saveAnyway: 'Save anyway',
 };

@@ -1,4 +1,4 @@
-import type { Company } from '@job-scouting/contract/companies';
+import type { ListedCompany } from '@job-scouting/contract/companies';
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { Block } from '@job-scouting/contract/profiles';
 import { useState } from 'react';
@@ -10,16 +10,11 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { privacyTexts } from '@/constants/texts/privacy';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useCompaniesInfiniteQuery, useCompanyQuery } from '@/store/api/companies';
+import { useCompaniesInfiniteQuery } from '@/store/api/companies';
 import { useBlocksInfiniteQuery } from '@/store/api/privacy';
 import { BlockRow } from './BlockRow';
 
-/** A company's detail says whether it is blocked. The list of blocks is paged, so it might not. */
-function Match({ company }: { company: Company }) {
-  return <BlockRow company={company} blocked={useCompanyQuery(company.id).data?.blocked ?? false} />;
-}
-
-const renderMatch = (company: Company) => <Match company={company} />;
+const renderMatch = (company: ListedCompany) => <BlockRow company={company} blocked={company.blocked} />;
 const renderBlock = ({ company }: Block) => <BlockRow company={company} blocked />;
 const byCompany = ({ company }: Block) => company.id;
 

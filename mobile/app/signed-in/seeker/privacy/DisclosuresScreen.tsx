@@ -1,13 +1,13 @@
 import type { Disclosure } from '@job-scouting/contract/profiles';
+import { useNavigation } from '@react-navigation/native';
 import { PagedList } from '@/components/data/PagedList';
+import { Card } from '@/components/ui/Card';
 import { ListHeading } from '@/components/ui/Headings';
 import { IconText } from '@/components/ui/IconText';
 import { privacyTexts } from '@/constants/texts/privacy';
 import { useDisclosuresInfiniteQuery } from '@/store/api/privacy';
 import { formatDate } from '@/utils/dates';
 import { CompanyLine } from './CompanyLine';
-import { Card } from '@/components/ui/Card';
-import { useNavigation } from '@react-navigation/native';
 
 function DisclosureCard({ company, revealedAt, revokedAt }: Disclosure) {
   const navigation = useNavigation();

@@ -9,8 +9,7 @@ test('a company found by name is blocked, then unblocked', async () => {
   let blocked = false;
   const replies = {
     'GET /me/blocks': () => page(blocked ? [{ company }] : []),
-    'GET /companies': ({ params }) => page(params.q === 'acme' ? [company] : []),
-    'GET /companies/acme': () => ({ ...company, blocked }),
+    'GET /companies': ({ params }) => page(params.q === 'acme' ? [{ ...company, blocked }] : []),
     'PUT /me/blocks/acme': () => void (blocked = true),
     'DELETE /me/blocks/acme': () => void (blocked = false),
   };

@@ -1,3 +1,4 @@
+import { PermissionStatus, useMediaLibraryPermissions } from 'expo-image-picker';
 import { FormSection } from '@/components/form/Field';
 import { SeekerPhoto } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +12,7 @@ import { showToast } from '@/utils/toast';
 export function PhotoSection({ photoUrl }: { photoUrl: string | null }) {
   const [uploadPhoto, upload] = useUploadPhotoMutation();
   const [removePhoto, removal] = useRemovePhotoMutation();
+  const [permission] = useMediaLibraryPermissions();
 
   async function choose() {
     const uri = await pickImage();
@@ -26,14 +28,18 @@ export function PhotoSection({ photoUrl }: { photoUrl: string | null }) {
       <Row gap="lg">
         <SeekerPhoto photoUrl={photoUrl} size={88} />
         <Column gap="xs" grow>
-          <Button
-            compact
-            variant="secondary"
-            label={photoUrl ? profileTexts.changePhoto : profileTexts.addPhoto}
-            busy={upload.isLoading}
-            needsConnection
-            onPress={choose}
-          />
+          {permission?.status === PermissionStatus.DENIED ? (
+            <Text variant="small">{profileTexts.photosDenied}</Text>
+          ) : (
+            <Button
+              compact
+              variant="secondary"
+              label={photoUrl ? profileTexts.changePhoto : profileTexts.addPhoto}
+              busy={upload.isLoading}
+              needsConnection
+              onPress={choose}
+            />
+          )}
           {photoUrl ? (
             <Button
               compact

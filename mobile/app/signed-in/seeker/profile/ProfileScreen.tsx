@@ -1,4 +1,4 @@
-import { findInProfile, type ProfileFinding } from '@job-scouting/contract/identifying-text';
+import type { ProfileFinding } from '@job-scouting/contract/identifying-text';
 import type { Profile } from '@job-scouting/contract/profiles';
 import { useEffect, useState } from 'react';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
@@ -8,8 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 import { profileTexts } from '@/constants/texts/profile';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useProfileQuery, useSaveProfileMutation } from '@/store/api/profile';
+import { isApiError } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
-import { CompletenessCard } from './CompletenessCard';
+import { CompletenessCard, CompletenessStrip } from './Completeness';
 import { FindingsSheet } from './FindingsSheet';
 import { PhotoSection } from './PhotoSection';
 import { ProfileFields } from './ProfileFields';
@@ -24,7 +25,7 @@ export default function ProfileScreen() {
 function ProfileEditor({ profile }: { profile: Profile }) {
   const [saveProfile] = useSaveProfileMutation();
   const [findings, setFindings] = useState<ProfileFinding[]>([]);
-  const { control, submit, reset, formState } = useSchemaForm(profileForm, draftOf(profile));
+  const { control, submit, reset, setError, formState } = useSchemaForm(profileForm, draftOf(profile));
   const { dirtyFields, isSubmitting } = formState;
 
   // A save replaces everything, so untouched fields follow the server: a stale switch could undo hiding.
@@ -32,22 +33,40 @@ function ProfileEditor({ profile }: { profile: Profile }) {
 
   const save = (acknowledged: boolean) =>
     submit(async (values) => {
-      const found = acknowledged ? [] : findInProfile(values);
-      setFindings(found);
-      if (found.length > 0) return;
-      reset(draftOf(await saveProfile({ ...values, acknowledged }).unwrap()));
+      setFindings([]);
+      const saving = saveProfile({ ...values, acknowledged });
+      const { error } = await saving;
+      if (isApiError(error) && error.findings) return setFindings(error.findings);
+      reset(draftOf(await saving.unwrap()));
       showToast('success', profileTexts.saved);
     });
 
+  function editFindings() {
+    setFindings([]);
+    // Once the sheet has let go of the focus. Backwards, so that the first field keeps it.
+    requestAnimationFrame(() => {
+      for (const { field } of [...findings].reverse()) {
+        const parts = findings.filter((finding) => finding.field === field).map(({ text }) => text);
+        setError(field, { message: profileTexts.couldIdentify(parts) }, { shouldFocus: true });
+      }
+    });
+  }
+
+  const scored = { control, hasPhoto: profile.photoUrl !== null };
   return (
     <Screen
-      action={<Button label={profileTexts.save} busy={isSubmitting} needsConnection onPress={save(false)} />}
+      action={
+        <>
+          <CompletenessStrip {...scored} />
+          <Button label={profileTexts.save} busy={isSubmitting} needsConnection onPress={save(false)} />
+        </>
+      }
     >
-      <CompletenessCard control={control} hasPhoto={profile.photoUrl !== null} />
+      <CompletenessCard {...scored} />
       <VisibilitySection control={control} saved={profile.visible} />
       <PhotoSection photoUrl={profile.photoUrl} />
       <ProfileFields control={control} />
-      <FindingsSheet findings={findings} onEdit={() => setFindings([])} onSave={save(true)} />
+      <FindingsSheet findings={findings} onEdit={editFindings} onSave={save(true)} />
       <LeaveGuard when={Object.values(dirtyFields).flat().some(Boolean) && !isSubmitting} />
     </Screen>
   );

@@ -8,7 +8,10 @@ import { profileTexts } from '@/constants/texts/profile';
 import { allSkills, type ProfileControl } from './profileForm';
 
 export function SkillsField({ control }: { control: ProfileControl }) {
-  const { field: tags, fieldState } = useController({ control, name: 'skills' });
+  const {
+    field: { ref, ...tags },
+    fieldState,
+  } = useController({ control, name: 'skills' });
   const { field: typed } = useController({ control, name: 'newSkill', rules: { deps: 'skills' } });
 
   function setTags(skills: string[]) {
@@ -26,6 +29,7 @@ export function SkillsField({ control }: { control: ProfileControl }) {
     <Field label={profileTexts.skills} hint={profileTexts.skillsHint} error={messageOf(fieldState.error)}>
       <Row>
         <Input
+          ref={ref}
           aria-label={profileTexts.skills}
           value={typed.value}
           invalid={fieldState.invalid}

@@ -31,6 +31,11 @@ export function VisibilitySection({ control, saved }: { control: ProfileControl;
           onPress={() => navigation.navigate('OwnCard')}
         />
         <SettingsRow
+          icon="lock-open-outline"
+          title={privacyTexts.disclosures}
+          onPress={() => navigation.navigate('Disclosures')}
+        />
+        <SettingsRow
           icon="ban-outline"
           title={profileTexts.blockFirst}
           onPress={() => navigation.navigate('Blocks')}
