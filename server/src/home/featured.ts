@@ -22,13 +22,13 @@ const nextEventId = (db: Db) =>
     .orderBy(events.startsAt, events.id)
     .limit(1);
 
-/** Walks the events from the soonest, and so stops early however many companies there are. */
+/** Walks the events from the soonest and stops early. `is true` keeps the planner from walking the companies. */
 const withSoonestEvents = prepared((db, limit: number) =>
   db
     .select(companyColumns)
     .from(events)
     .innerJoin(companies, eq(companies.id, events.companyId))
-    .where(and(isAhead, canBeFeatured, sql`${events.id} = ${nextEventId(db)}`))
+    .where(and(isAhead, canBeFeatured, sql`(${events.id} = ${nextEventId(db)}) is true`))
     .orderBy(events.startsAt, events.id)
     .limit(inlineLimit(limit)),
 );
