@@ -9,8 +9,18 @@ function keyOf({ kind, text }: Pick<Finding, 'kind' | 'text'>): string {
   return kind === 'phone' ? fold(text).replace(/\D/g, '').slice(-7) : matchKey(text);
 }
 
-/** Takes the person's name and contacts out of what others wrote, and leaves the writer's own. */
-export function strikerFor({ fullName, email, phone }: Identity, ownTexts: string[]) {
+/** The scan passes over a lone name in lower case, and a purge must not. Every position stays as it was. */
+function capitals(text: string): string {
+  return text.replace(/\p{Ll}/gu, (letter) =>
+    letter.toUpperCase().length === letter.length ? letter.toUpperCase() : letter,
+  );
+}
+
+/** Takes the person's name, contacts and code out of what others wrote, and leaves the writer's own. */
+export function strikerFor(
+  { fullName, email, phone, publicCode }: Identity & { publicCode: string },
+  ownTexts: string[],
+) {
   const theirs = new Set([
     keyOf({ kind: 'email', text: email }),
     keyOf({ kind: 'phone', text: phone ?? '' }),
@@ -26,11 +36,11 @@ export function strikerFor({ fullName, email, phone }: Identity, ownTexts: strin
     nameParts.some((part) => keyOf(finding).includes(part));
 
   return (text: string): string => {
-    const plain = [email, phone].reduce<string>(
+    const plain = [email, phone, publicCode].reduce<string>(
       (rest, contact) => (contact ? rest.replaceAll(contact, STRUCK) : rest),
       text,
     );
-    return findIdentifyingText(plain, fullName)
+    return findIdentifyingText(capitals(plain), fullName)
       .filter(isTheirs)
       .reduceRight((rest, { start, end }) => rest.slice(0, start) + STRUCK + rest.slice(end), plain);
   };

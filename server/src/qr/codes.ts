@@ -13,17 +13,18 @@ export async function findValidCode({ db, now }: Context, code: string) {
   return row;
 }
 
-/** One message for a code, however often it is scanned. */
+/** One message and one push for a code. Another scan brings that message back to the top of the Inbox. */
 export async function deliverLink(
   work: Work,
   userId: string,
-  { code, source, url }: typeof qrCodes.$inferSelect,
+  { code, source, url, createdAt, expiresAt }: typeof qrCodes.$inferSelect,
 ) {
   const subject = `qr:${code}`;
+  const quietFor = Date.parse(expiresAt) - Date.parse(createdAt);
   await notify(
     work,
     { userIds: [userId] },
-    { kind: 'qrLink', title: `Your link from ${source}`, url, subject },
+    { kind: 'qrLink', title: `Your link from ${source}`, url, subject, quietFor },
   );
   return only(
     await work.db

@@ -6,7 +6,7 @@ import { desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { qrCodes } from '../db/qr';
 import { transact, type Context } from '../platform/context';
-import { found, only, refusal } from '../platform/errors';
+import { found, invalid, only, refusal } from '../platform/errors';
 import { newestFirst } from '../platform/paging';
 import { route } from '../platform/routes';
 import { readableCode } from '../platform/secrets';
@@ -63,16 +63,15 @@ export const qrRoutes = [
   route(
     'POST /operator/qr-codes',
     { summary: 'Create a registration code', access: 'operator', body: qrCodeInput, reply: qrCode },
-    async ({ context, body }) =>
-      withLink(
-        context,
-        only(
-          await context.db
-            .insert(qrCodes)
-            .values({ ...body, code: readableCode(10), createdAt: context.now() })
-            .returning(columns),
-        ),
-      ),
+    async ({ context, body }) => {
+      const createdAt = context.now();
+      if (body.expiresAt <= createdAt) throw invalid({ expiresAt: 'Choose a time in the future' });
+      const created = await context.db
+        .insert(qrCodes)
+        .values({ ...body, code: readableCode(10), createdAt })
+        .returning(columns);
+      return withLink(context, only(created));
+    },
   ),
   route(
     'POST /operator/qr-codes/:code/deactivate',

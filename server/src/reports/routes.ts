@@ -1,6 +1,6 @@
 import { id, idParams, pageOf, typedCode } from '@job-scouting/contract/fields';
 import { report, reportInput, reportQuery, type ReportInput } from '@job-scouting/contract/reports';
-import { and, desc, eq, exists, isNotNull, isNull, lt, not, or } from 'drizzle-orm';
+import { and, desc, eq, exists, isNotNull, isNull, lt, not, or, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { companies } from '../db/companies';
 import { profiles } from '../db/profiles';
@@ -122,7 +122,7 @@ export const reportRoutes = [
         (
           await context.db
             .update(reports)
-            .set({ resolvedAt: context.now() })
+            .set({ resolvedAt: sql`coalesce(${reports.resolvedAt}, ${context.now()})` })
             .where(eq(reports.id, params.id))
             .returning()
         )[0],

@@ -1,0 +1,267 @@
+import { DAY } from '@job-scouting/contract/time';
+import { sql } from 'drizzle-orm';
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { images } from '../db/images';
+import { PROFILE, startTestServer } from '../testing/server';
+import { openSocket } from '../testing/socket';
+
+let server, operator;
+beforeAll(async () => {
+  server = await startTestServer();
+  operator = await server.operator();
+});
+afterAll(() => server.close());
+
+const statusOf = async (account, method, path, body?) => (await account.call(method, path, body)).status;
+const purge = ({ id }) => statusOf(operator, 'POST', `/operator/deletions/${id}/purge`);
+const pending = async () => (await operator.get('/operator/deletions')).items;
+const scout = (recruiter, { publicCode }, message = 'Hello') =>
+  recruiter.post('/scouts', { publicCode, position: 'Engineer', message });
+
+async function say(account, { conversationId }, text) {
+  return (await openSocket(server.url, account)).call('message:send', { conversationId, text });
+}
+
+async function addPhoto(seeker) {
+  const picture = sharp({ create: { width: 300, height: 300, channels: 3, background: 'teal' } });
+  await seeker.put('/me/photo', await picture.jpeg().toBuffer());
+}
+
+async function bookedEvent(recruiter, seeker) {
+  const inDays = (days) => new Date(Date.now() + days * DAY).toISOString();
+  const { id } = await recruiter.post('/events', {
+    ...{ title: 'Tour', kind: 'event', mode: 'inPerson', place: 'Hall', description: '' },
+    ...{ startsAt: inDays(100), endsAt: inDays(101), capacity: 1 },
+  });
+  await recruiter.post(`/events/${id}/publish`);
+  await seeker.post(`/events/${id}/book`);
+  return `/events/${id}`;
+}
+
+async function colleagueOf(recruiter, name) {
+  const { invite } = await recruiter.post('/company/invites');
+  const account = await server.account();
+  const { id } = await account.post('/me/role', { role: 'recruiter', name, invite });
+  return { ...account, id };
+}
+
+/** The tables that hold `pattern`, in any column. */
+async function tablesWith(pattern) {
+  const { rows } = await server.db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+  const holding = [];
+  for (const { tablename } of rows) {
+    const hits = await server.db.execute(
+      sql`select 1 from ${sql.identifier(tablename)} as entry where entry::text ~* ${pattern}`,
+    );
+    if (hits.rows.length > 0) holding.push(tablename);
+  }
+  return holding.sort();
+}
+
+test('a seeker’s request at once hides them, declines open scouts, closes threads and frees seats', async () => {
+  const seeker = await server.seeker();
+  const [known, waiting] = [await server.recruiter(), await server.recruiter()];
+  await addPhoto(seeker);
+  const [accepted, open] = [await scout(known, seeker), await scout(waiting, seeker)];
+  await seeker.post(`/scouts/${accepted.id}/accept`);
+  await known.put(`/favorites/${seeker.publicCode}`);
+  const event = await bookedEvent(known, seeker);
+  const card = `/seekers/${seeker.publicCode}`;
+  expect(await statusOf(known, 'GET', `${card}/photo`)).toBe(200);
+  const socket = await openSocket(server.url, known);
+
+  await seeker.post('/me/deletion');
+
+  for (const recruiter of [known, waiting]) {
+    expect(await statusOf(recruiter, 'GET', card)).toBe(404);
+    expect(await statusOf(recruiter, 'GET', `${card}/photo`)).toBe(404);
+    for (const list of ['/seekers', '/favorites', '/scouts'])
+      expect((await recruiter.call('GET', list)).text).not.toContain(seeker.publicCode);
+  }
+  expect(await known.get(`/scouts/${accepted.id}`)).toMatchObject({ status: 'accepted', seeker: null });
+  expect(await waiting.get(`/scouts/${open.id}`)).toMatchObject({ status: 'declined', seeker: null });
+  expect(await socket.heard('conversation:closed')).toMatchObject([
+    { conversationId: accepted.conversationId },
+  ]);
+  expect(await say(known, accepted, 'Still there?')).toMatchObject({ code: 'CONVERSATION_CLOSED' });
+  expect((await known.get(event)).seatsLeft).toBe(1);
+});
+
+test('a pending account reads and signs out, changes nothing, and keeps its first date', async () => {
+  const seeker = await server.seeker();
+  const { companyId } = await server.recruiter();
+  const { deletionRequestedAt } = await seeker.post('/me/deletion');
+
+  for (const [method, path, body] of [
+    ['PUT', '/me/profile', PROFILE],
+    ['DELETE', '/me/photo'],
+    ['PUT', `/me/blocks/${companyId}`],
+    ['POST', '/reports', { target: 'company', targetId: companyId, reason: 'Spam' }],
+  ]) {
+    expect((await seeker.call(method, path, body)).body.code).toBe('DELETION_PENDING');
+  }
+  expect(await seeker.get('/me/profile')).toMatchObject({ fullName: PROFILE.fullName, visible: false });
+  expect(await seeker.post('/me/deletion')).toMatchObject({ deletionRequestedAt });
+  await seeker.post('/auth/sign-out');
+  expect(await (await server.account(seeker.loginHint)).get('/me')).toMatchObject({ deletionRequestedAt });
+  expect((await pending()).at(-1)).toEqual({
+    userId: seeker.id,
+    role: 'seeker',
+    requestedAt: deletionRequestedAt,
+    dueAt: new Date(Date.parse(deletionRequestedAt) + 30 * DAY).toISOString(),
+  });
+});
+
+test('a purge leaves nothing of a seeker in any table, and signing in again starts empty', async () => {
+  const seeker = await server.seeker({
+    fullName: 'Orrin Vexley',
+    email: 'ov77@example.com',
+    phone: '090-8642-9753',
+    schoolOrEmployer: 'Unicycle College',
+    skills: ['Unicycling'],
+    intro: 'Unicycle-polo captain',
+  });
+  const recruiter = await server.recruiter();
+  const photos = await server.db.$count(images);
+  await addPhoto(seeker);
+  await seeker.post('/push-tokens', { token: 'unicycle-phone', platform: 'ios' });
+  await recruiter.put(`/favorites/${seeker.publicCode}`);
+  await bookedEvent(recruiter, seeker);
+  const first = await scout(recruiter, seeker, `Hello ${seeker.publicCode}`);
+  await seeker.post(`/scouts/${first.id}/accept`);
+  const { message } = await say(seeker, first, 'About my unicycle');
+  await say(
+    recruiter,
+    first,
+    'hi orrin, is OV77@example.com right, and +81 90 8642 9753? Ours is hr@kumo.example',
+  );
+  await scout(recruiter, seeker, 'Dear Mr Vexley, another post');
+  await recruiter.post('/reports', { target: 'message', targetId: message.id, reason: 'Orrin was rude' });
+  await recruiter.post('/reports', { target: 'seeker', targetId: seeker.publicCode, reason: 'Vexley lies' });
+  await seeker.post('/reports', { target: 'company', targetId: recruiter.companyId, reason: 'No unicycles' });
+  await seeker.post('/me/deletion');
+  const socket = await openSocket(server.url, seeker);
+
+  const traces = `orrin|vexley|ov77|8642[ -]9753|unicycl|${seeker.publicCode}|demo:${seeker.loginHint}\\M`;
+  expect(await tablesWith(traces)).toEqual(
+    expect.arrayContaining([
+      'identities',
+      'inbox_messages',
+      'messages',
+      'profiles',
+      'reports',
+      'scouts',
+      'users',
+    ]),
+  );
+  expect(await purge(seeker)).toBe(204);
+  expect(await tablesWith(traces)).toEqual([]);
+  expect(await server.db.$count(images)).toBe(photos);
+  expect(server.log.join()).not.toMatch(/orrin|vexley|ov77|unicycl/i);
+
+  expect((await recruiter.get(`/conversations/${first.conversationId}/messages`)).items).toMatchObject([
+    { from: 'seeker', text: '' },
+    { from: 'company', text: 'hi [deleted], is [deleted] right, and [deleted]? Ours is hr@kumo.example' },
+  ]);
+  expect((await recruiter.call('GET', '/inbox')).text).toContain('Deleted user accepted your scout');
+  expect((await operator.get('/operator/reports')).items).toMatchObject([
+    { subject: null, content: '', reason: '[deleted] lies' },
+    { subject: null, content: '', reason: '[deleted] was rude' },
+  ]);
+
+  await socket.dropped;
+  expect(await statusOf(seeker, 'GET', '/me')).toBe(401);
+  const again = await server.account(seeker.loginHint);
+  expect(await again.get('/me')).toMatchObject({ role: null, deletionRequestedAt: null });
+  expect((await again.post('/me/role', { role: 'seeker' })).id).not.toBe(seeker.id);
+  expect(await again.get('/me/profile')).toMatchObject({ fullName: '', completeness: 0 });
+  expect((await again.get('/scouts')).items).toEqual([]);
+});
+
+test('a deleted recruiter’s scouts, messages and favorites stay with the company', async () => {
+  const [seeker, staying] = [await server.seeker(), await server.recruiter()];
+  const leaving = await colleagueOf(staying, 'Ilse Quarnby');
+  const sent = await scout(leaving, seeker);
+  await say(leaving, sent, 'We can talk on Monday');
+  await leaving.put(`/favorites/${seeker.publicCode}`);
+  const { invite } = await leaving.post('/company/invites');
+
+  await leaving.post('/me/deletion');
+  expect(await say(leaving, sent, 'Goodbye')).toMatchObject({ code: 'DELETION_PENDING' });
+  const invited = await (await server.account()).call('POST', '/me/role', { role: 'recruiter', invite });
+  expect(invited.body.code).toBe('INVITE_INVALID');
+  expect(await tablesWith('quarnby')).toEqual(['users']);
+  await purge(leaving);
+
+  expect(await tablesWith('quarnby')).toEqual([]);
+  expect(await staying.get(`/scouts/${sent.id}`)).toMatchObject({ status: 'sent' });
+  expect((await staying.get('/favorites')).items).toHaveLength(1);
+  expect((await seeker.get(`/conversations/${sent.conversationId}/messages`)).items).toMatchObject([
+    { text: 'We can talk on Monday' },
+  ]);
+});
+
+test('the last recruiter’s request winds the company up, and the purge takes their work e-mail', async () => {
+  const [seeker, recruiter] = [await server.seeker(), await server.recruiter({ name: 'Solo Works' })];
+  const company = { name: 'Solo Works', industry: 'software', area: 'tokyo', workEmail: 'ilse@solo.example' };
+  await recruiter.put('/company', company);
+  const sent = await scout(recruiter, seeker);
+  const event = await bookedEvent(recruiter, seeker);
+
+  await recruiter.post('/me/deletion');
+  expect((await seeker.get(`/scouts/${sent.id}`)).status).toBe('withdrawn');
+  expect((await recruiter.get(event)).status).toBe('cancelled');
+  expect((await seeker.call('GET', '/companies')).text).not.toContain('Solo Works');
+  expect(await tablesWith('ilse@')).toEqual(['companies']);
+  await purge(recruiter);
+  expect(await tablesWith('ilse@')).toEqual([]);
+});
+
+test('only an operator purges, only on request, and only once', async () => {
+  const seeker = await server.seeker();
+  expect(await purge(seeker)).toBe(404);
+  await seeker.post('/me/deletion');
+  expect(await statusOf(seeker, 'POST', `/operator/deletions/${seeker.id}/purge`)).toBe(403);
+  expect(await statusOf(seeker, 'GET', '/operator/deletions')).toBe(403);
+  expect((await Promise.all([purge(seeker), purge(seeker), purge(seeker)])).sort()).toEqual([204, 404, 404]);
+});
+
+test('a scout, a favorite and a booking that race a request do not outlast it', async () => {
+  const recruiter = await server.recruiter();
+  const other = await server.seeker();
+  const event = await bookedEvent(recruiter, other);
+  await other.delete(`${event}/book`);
+  for (let round = 0; round < 5; round++) {
+    const { publicCode, ...seeker } = await server.seeker();
+    const replies = await Promise.all([
+      recruiter.call('POST', '/scouts', { publicCode, position: 'Engineer', message: 'Hello' }),
+      seeker.call('POST', '/me/deletion'),
+      recruiter.call('PUT', `/favorites/${publicCode}`),
+      seeker.call('POST', `${event}/book`),
+    ]);
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect((await seeker.get('/scouts')).items.filter(({ status }) => status !== 'declined')).toEqual([]);
+    expect((await seeker.get('/me/favorited-by')).items).toEqual([]);
+    expect((await recruiter.get(event)).seatsLeft).toBe(1);
+  }
+});
+
+test('the job purges on day 28, whatever the role, and nobody who did not ask', async () => {
+  const [seeker, staying, roleless] = [await server.seeker(), await server.seeker(), await server.account()];
+  await seeker.post('/me/deletion');
+  const { id } = await roleless.post('/me/deletion');
+  const first = await operator.get('/operator/deletions?limit=1');
+  const rest = await operator.get(`/operator/deletions?cursor=${first.nextCursor}`);
+  expect([...first.items, ...rest.items]).toEqual(await pending());
+
+  server.clock.advance(27 * DAY);
+  await server.runJobs();
+  expect((await pending()).map(({ userId }) => userId)).toEqual(expect.arrayContaining([seeker.id, id]));
+  server.clock.advance(DAY);
+  await server.runJobs();
+  expect(await pending()).toEqual([]);
+  expect(await tablesWith(`${seeker.id}|${id}`)).toEqual([]);
+  expect((await staying.get('/me/profile')).fullName).toBe(PROFILE.fullName);
+  expect(server.log.filter((line) => line.includes('failed'))).toEqual([]);
+});
