@@ -37,6 +37,15 @@ export async function startSignIn(providerId: string, qrCode?: string): Promise<
   await Linking.openURL(`${SERVER_URL}/auth/${encodeURIComponent(providerId)}/start?${query}`);
 }
 
+async function readPending() {
+  return JSON.parse((await secureStorage.getItem(PENDING)) ?? 'null') as Pending | null;
+}
+
+/** The code that went with a sign-in which never came back. */
+export async function unfinishedQrCode(): Promise<string | undefined> {
+  return (await readPending())?.qrCode;
+}
+
 export interface SignInReply {
   code?: string;
   state?: string;
@@ -49,7 +58,7 @@ export async function takeSignIn({
   state,
   error,
 }: SignInReply): Promise<SignInInput | { failure: SignInFailure; qrCode?: string }> {
-  const pending = JSON.parse((await secureStorage.getItem(PENDING)) ?? 'null') as Pending | null;
+  const pending = await readPending();
   if (!pending || pending.state !== state) return { failure: 'failed', qrCode: pending?.qrCode };
   await secureStorage.removeItem(PENDING);
   const { verifier, qrCode } = pending;

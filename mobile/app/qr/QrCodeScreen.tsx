@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { qrTexts as texts } from '@/constants/texts/qr';
 import { useUser } from '@/hooks/useUser';
-import { useQrCodeQuery, useRedeemQrCodeMutation } from '@/store/api/qr';
+import { BAD_CODE, useQrCodeQuery, useRedeemQrCodeMutation } from '@/store/api/qr';
 import { isApiError } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
 
@@ -49,7 +49,7 @@ function Redeem({ route, navigation }: Props) {
 function Progress({ query, navigation }: { query: QueryState<unknown> } & Pick<Props, 'navigation'>) {
   return (
     <Screen>
-      {isApiError(query.error) && query.error.code === 'QR_INVALID' ? (
+      {isApiError(query.error) && BAD_CODE.includes(query.error.code) ? (
         <EmptyState
           icon="qr-code-outline"
           title={REFUSALS.QR_INVALID}

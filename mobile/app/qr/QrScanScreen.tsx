@@ -1,64 +1,50 @@
 import { qrCodeIn } from '@job-scouting/contract/addresses';
-import { CameraView, useCameraPermissions, type BarcodeScanningResult } from 'expo-camera';
-import { useEffect, useRef, useState } from 'react';
-import { AppState, Linking, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { EmptyState, Loading } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
+import { Field } from '@/components/form/Field';
+import { Input } from '@/components/form/Input';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { qrTexts as texts } from '@/constants/texts/qr';
-import { RADIUS } from '@/constants/theme';
+import { Viewfinder } from './Viewfinder';
 
+function codeTyped(text: string): string | null {
+  const plain = text.normalize('NFKC').replace(/[\s-]/g, '');
+  return /^[0-9a-z]+$/i.test(plain) ? plain : qrCodeIn(plain);
+}
+
+/** Takes a code from the camera, or typed. */
 export default function QrScanScreen({ navigation }: ScreenProps<'QrScan'>) {
-  const [permission, askPermission, readPermission] = useCameraPermissions();
-  const [foreign, setForeign] = useState(false);
-  // The camera reports a code on every frame that shows it.
-  const taken = useRef(false);
+  // The camera must not keep running under the next screen.
+  const focused = useIsFocused();
+  const [typed, setTyped] = useState('');
+  const [refused, setRefused] = useState(false);
+  const open = (code: string) => navigation.navigate('QrCode', { code });
 
-  // The person may come back from settings with the camera allowed.
-  useEffect(() => {
-    const watch = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void readPermission();
-    });
-    return () => watch.remove();
-  }, [readPermission]);
-
-  function take({ data }: BarcodeScanningResult) {
-    if (taken.current) return;
-    const code = qrCodeIn(data);
-    setForeign(!code);
-    if (!code) return;
-    taken.current = true;
-    navigation.replace('QrCode', { code });
+  function submit() {
+    const code = codeTyped(typed);
+    setRefused(!code);
+    if (code) open(code);
   }
 
-  if (!permission) return <Loading />;
-  if (!permission.granted) {
-    const action = permission.canAskAgain
-      ? { label: texts.allowCamera, onPress: askPermission }
-      : { label: texts.openSettings, onPress: () => Linking.openSettings() };
-    return (
-      <Screen>
-        <EmptyState icon="camera-outline" title={texts.cameraTitle} text={texts.camera} action={action} />
-      </Screen>
-    );
-  }
   return (
-    <Screen>
-      <View style={styles.finder}>
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-          onBarcodeScanned={take}
+    <Screen
+      action={<Button label={texts.submit} onPress={submit} disabled={!typed.trim()} needsConnection />}
+    >
+      {focused && <Viewfinder onCode={open} />}
+      <Field label={texts.code} hint={texts.codeHint} error={refused ? texts.notACode : undefined}>
+        <Input
+          aria-label={texts.code}
+          value={typed}
+          invalid={refused}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="go"
+          onChangeText={setTyped}
+          onSubmitEditing={submit}
         />
-      </View>
-      <Text centered>{texts.aim}</Text>
-      {foreign ? <Notice tone="warning" icon="alert-circle" text={texts.foreign} /> : null}
+      </Field>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  finder: { aspectRatio: 1, borderRadius: RADIUS.lg, overflow: 'hidden' },
-});

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { Image } from 'expo-image';
-import { ScrollView, View } from 'react-native';
+import { useEffect } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '@/app/navigation/routes';
 import logo from '@/assets/favicon.png';
@@ -13,6 +14,7 @@ import { commonTexts } from '@/constants/texts/common';
 import { welcomeTexts as texts } from '@/constants/texts/welcome';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
+import { unfinishedQrCode } from '@/utils/signIn';
 import { LegalLinks } from './LegalLinks';
 import { ProviderButtons } from './ProviderButtons';
 
@@ -22,11 +24,25 @@ const PROMISES: [IconName, string][] = [
   ['gift', texts.promises.free],
 ];
 
+/** Below this height, the list of promises would push the ways in off the screen. */
+const ROOMY_HEIGHT = 700;
+
 /** The promise of the product, and the ways in. */
 export default function WelcomeScreen({ route: { params }, navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const failure = params?.failure && texts.failures[params.failure];
+  const qrCode = params?.qrCode;
+
+  // Someone who closed the app at the provider starts again here, and need not find the poster again.
+  useEffect(() => {
+    if (qrCode) return;
+    let wanted = true;
+    void unfinishedQrCode().then((kept) => wanted && kept && navigation.setParams({ qrCode: kept }));
+    return () => void (wanted = false);
+  }, [qrCode, navigation]);
+
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <ScrollView bounces={false} contentContainerStyle={styles.page}>
@@ -46,27 +62,29 @@ export default function WelcomeScreen({ route: { params }, navigation }: ScreenP
               </Text>
               <Text color="onBrandMuted">{texts.lead}</Text>
             </Column>
-            <Column>
-              {PROMISES.map(([icon, promise]) => (
-                <Row key={icon} gap="md">
-                  <View style={styles.disc}>
-                    <Icon name={icon} size={16} color="onBrand" />
-                  </View>
-                  <Text variant="label" color="onBrand">
-                    {promise}
-                  </Text>
-                </Row>
-              ))}
-            </Column>
+            {roomy && (
+              <Column>
+                {PROMISES.map(([icon, promise]) => (
+                  <Row key={icon} gap="md">
+                    <View style={styles.disc}>
+                      <Icon name={icon} size={16} color="onBrand" />
+                    </View>
+                    <Text variant="label" color="onBrand">
+                      {promise}
+                    </Text>
+                  </Row>
+                ))}
+              </Column>
+            )}
           </Column>
         </LinearGradient>
         <View style={[styles.panel, { paddingBottom: bottom + SPACE.xxl }]}>
           <Column gap="md" style={styles.column}>
             {failure ? <Notice tone="warning" icon="alert-circle" text={failure} /> : null}
-            {params?.qrCode ? <Notice tone="success" icon="qr-code" text={texts.qrPending} /> : null}
-            <ProviderButtons qrCode={params?.qrCode} />
+            {qrCode ? <Notice tone="success" icon="qr-code" text={texts.qrPending} /> : null}
+            <ProviderButtons qrCode={qrCode} />
             <Button
-              variant="secondary"
+              variant="link"
               icon="qr-code-outline"
               label={texts.scanQr}
               onPress={() => navigation.navigate('QrScan')}
