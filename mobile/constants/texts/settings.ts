@@ -14,7 +14,7 @@ export const settingsTexts = {
   about: 'About',
   terms: 'Terms',
   privacy: 'Privacy policy',
-  contact: 'Contact us',
+  contact: (address: string) => `Contact ${address}`,
   noApp: (address: string) => `No app on this device opens ${address}`,
   account: 'Account',
   deletion: {
@@ -28,7 +28,8 @@ export const settingsTexts = {
       later: 'Your account, profile, photo and messages are erased. Companies see “Deleted user”.',
     },
     recruiter: {
-      atOnce: 'You can no longer change anything or send messages.',
+      atOnce:
+        'You can no longer change anything or send messages. If no colleague remains, open scouts are withdrawn, events are cancelled and the company is unlisted.',
       later: 'Your account is erased. The scouts and messages that you sent stay with the company.',
     },
     other: { atOnce: 'You can no longer change anything.', later: 'Your account is erased.' },

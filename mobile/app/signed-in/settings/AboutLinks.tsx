@@ -22,8 +22,7 @@ export function AboutLinks() {
       {contactEmail ? (
         <SettingsRow
           icon="mail-outline"
-          title={texts.contact}
-          subtitle={contactEmail}
+          title={texts.contact(contactEmail)}
           onPress={() => openOutside(`mailto:${contactEmail}`)}
         />
       ) : null}

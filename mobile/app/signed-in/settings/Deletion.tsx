@@ -24,12 +24,10 @@ export function DeletionStatus({ requestedAt }: { requestedAt: string }) {
   );
 }
 
-/** The request with its confirmation, and then its pending status. */
-export function Deletion({ user: { role, deletionRequestedAt } }: { user: User }) {
+/** The request, behind a confirmation that says what goes and when. */
+export function DeletionRequest({ role }: Pick<User, 'role'>) {
   const [requestDeletion, { isLoading }] = useRequestDeletionMutation();
   const [asking, setAsking] = useState(false);
-  if (deletionRequestedAt) return <DeletionStatus requestedAt={deletionRequestedAt} />;
-
   const effects = role === 'seeker' || role === 'recruiter' ? texts[role] : texts.other;
   return (
     <>

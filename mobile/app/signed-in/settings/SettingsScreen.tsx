@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { THEME_CHOICES, themeChosen } from '@/store/preferences';
 import { signOut } from '@/store/signOut';
 import { AboutLinks } from './AboutLinks';
-import { Deletion } from './Deletion';
+import { DeletionRequest, DeletionStatus } from './Deletion';
 import { NotificationSettings } from './NotificationSettings';
 
 const THEMES = THEME_CHOICES.map((id) => ({ id, label: texts.themes[id] }));
@@ -20,9 +20,15 @@ export default function SettingsScreen() {
   const theme = useAppSelector((state) => state.preferences.theme);
   const user = useUser();
   if (!user) return null;
+  const { role, deletionRequestedAt } = user;
   return (
-    <Screen>
-      {(user.role === 'seeker' || user.role === 'recruiter') && <NotificationSettings role={user.role} />}
+    // The key returns to the top after a request, where its status is.
+    <Screen key={deletionRequestedAt}>
+      {deletionRequestedAt ? (
+        <DeletionStatus requestedAt={deletionRequestedAt} />
+      ) : (
+        (role === 'seeker' || role === 'recruiter') && <NotificationSettings role={role} />
+      )}
       <Column>
         <GroupTitle title={texts.theme} />
         <SegmentedTabs tabs={THEMES} value={theme} onChange={(choice) => dispatch(themeChosen(choice))} />
@@ -36,7 +42,7 @@ export default function SettingsScreen() {
           onPress={() => dispatch(signOut())}
         />
       </SettingsGroup>
-      <Deletion user={user} />
+      {deletionRequestedAt ? null : <DeletionRequest role={role} />}
     </Screen>
   );
 }
