@@ -53,7 +53,9 @@ export function PagedTable<Item>({ list, columns, keyOf, empty }: Props<Item>) {
               {items.map((item) => (
                 <tr key={keyOf(item)}>
                   {Object.entries(columns).map(([heading, cell]) => (
-                    <td key={heading}>{cell(item)}</td>
+                    <td key={heading} data-heading={heading}>
+                      {cell(item)}
+                    </td>
                   ))}
                 </tr>
               ))}

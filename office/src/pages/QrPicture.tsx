@@ -39,6 +39,9 @@ export function QrPicture({ code, onClose }: { code: QrCode; onClose: () => void
         <canvas ref={canvas} role="img" aria-label={`QR code for ${code.source}`} />
         <figcaption>
           <strong>Scan to join Job Scouting</strong>
+          <p>
+            or type <code>{code.code}</code> under Scan QR
+          </p>
           <small>{code.link}</small>
           <small>
             Valid until <Time at={code.expiresAt} />

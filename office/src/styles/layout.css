@@ -135,14 +135,22 @@
 
   .side-bar {
     position: static;
+    flex-flow: row wrap;
+    justify-content: space-between;
+    gap: 12px 0;
     height: auto;
     padding: 16px;
+
+    nav {
+      display: grid;
+      flex-basis: 100%;
+      grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
+      order: 1;
+    }
   }
 
-  .side-bar,
-  .side-bar nav {
-    flex-flow: row wrap;
-    gap: 8px 16px;
+  dialog .actions {
+    flex-wrap: wrap;
   }
 }
 

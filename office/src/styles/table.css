@@ -13,7 +13,6 @@
 
 table {
   width: 100%;
-  min-width: 44rem;
   border-collapse: collapse;
   font-size: 0.875rem;
 }
@@ -50,6 +49,10 @@ td {
   }
 }
 
+tr:has(.written) {
+  vertical-align: top;
+}
+
 .evidence {
   display: grid;
   justify-items: start;
@@ -79,5 +82,43 @@ blockquote {
   .icon {
     font-size: 3rem;
     opacity: 0.5;
+  }
+}
+
+/* Too narrow for columns: each row becomes a block, with its headings inside. */
+@media (max-width: 48rem) {
+  thead,
+  td:empty {
+    display: none;
+  }
+
+  tr {
+    display: grid;
+    gap: 12px;
+    padding: 16px;
+
+    & + & {
+      border-top: 1px solid var(--border);
+    }
+  }
+
+  tr td:nth-child(n) {
+    width: auto;
+    max-width: none;
+    padding: 0;
+    border: 0;
+    text-align: start;
+  }
+
+  td:not(:first-child, :last-child)::before {
+    content: attr(data-heading);
+    display: block;
+    color: var(--secondary);
+    font-size: 0.75rem;
+    font-weight: 700;
+  }
+
+  td > .actions {
+    justify-content: start;
   }
 }
