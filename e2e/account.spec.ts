@@ -1,6 +1,56 @@
 import { expect, expectAccessible, test } from './harness';
+import { button } from './harness/controls';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+const LINKS = {
+  TERMS_URL: 'https://service.example/terms',
+  PRIVACY_URL: 'https://service.example/privacy',
+  CONTACT_EMAIL: 'help@service.example',
+};
+test.use({ environment: LINKS });
+
+async function expectOpens(page, label, url) {
+  await page.context().route(url, (route) => route.fulfill({ body: label }));
+  const [tab] = await Promise.all([page.context().waitForEvent('page'), button(page, label).click()]);
+  await expect(tab).toHaveURL(url);
+  await tab.close();
+}
+
+test('Welcome offers each provider and the terms, on a small phone too', async ({ phone }) => {
+  const names = ['Google', 'Apple', 'LINE', 'LinkedIn'];
+  const items = names.map((name) => ({ id: name.toLowerCase(), name }));
+  const page = await phone(undefined, { viewport: { width: 320, height: 568 } });
+  await page.route('**/auth/providers', (route) => route.fulfill({ json: { items, nextCursor: null } }));
+  await page.reload();
+  await expect(button(page, /^Continue with/)).toHaveText(names.map((name) => new RegExp(name)));
+  await expect(button(page, 'Continue with LinkedIn')).toBeInViewport();
+  await expectAccessible(page);
+  await expectOpens(page, 'Terms', LINKS.TERMS_URL);
+  const [start] = await Promise.all([
+    page.waitForRequest('**/start?*'),
+    button(page, 'Continue with LINE').click(),
+  ]);
+  expect(new URL(start.url()).pathname).toBe('/auth/line/start');
+});
+
+test('Settings keeps its toggles and theme, and opens the operator’s links', async ({ server, phone }) => {
+  const seeker = await server.seeker();
+  const page = await phone(seeker, { path: 'settings' });
+  const favorites = page.getByRole('switch', { name: 'Favorites' });
+  await favorites.click();
+  await expect.poll(() => seeker.get('/me/notifications')).toMatchObject({ favorites: false, scouts: true });
+  await expectAccessible(page);
+
+  const ink = () => page.getByText('Privacy policy').evaluate((text) => getComputedStyle(text).color);
+  const lightInk = await ink();
+  await page.getByRole('tab', { name: 'Dark' }).click();
+  await expect.poll(ink).not.toBe(lightInk);
+  await page.reload();
+  await expect(favorites).not.toBeChecked();
+  expect(await ink()).not.toBe(lightInk);
+
+  await expectOpens(page, 'Privacy policy', LINKS.PRIVACY_URL);
+  await expect(button(page, `Contact ${LINKS.CONTACT_EMAIL}`)).toBeVisible();
+});
 
 test('a new recruiter creates a company, and stays signed in until signing out', async ({ phone }) => {
   const page = await phone('new-recruiter');
@@ -23,19 +73,27 @@ test('a new recruiter creates a company, and stays signed in until signing out',
   await expectAccessible(page);
 });
 
-test('a seeker who requests deletion no longer appears in search', async ({ server, phone }) => {
-  const account = await server.seeker();
-  const staying = await server.seeker();
-  const recruiter = await phone(await server.recruiter(), { path: 'search' });
-  await expect(recruiter.getByText(account.publicCode)).toBeVisible();
+test(
+  'a seeker who requests deletion no longer appears in search',
+  { tag: '@check-12' },
+  async ({ server, phone }) => {
+    const account = await server.seeker();
+    const staying = await server.seeker();
+    const recruiter = await phone(await server.recruiter(), { path: 'search' });
+    await expect(recruiter.getByText(account.publicCode)).toBeVisible();
 
-  const seeker = await phone(account, { path: 'settings' });
-  await button(seeker, 'Request data deletion').click();
-  await expectAccessible(seeker);
-  await button(seeker, 'Delete my data').click();
-  await expect(seeker.getByText('Deletion pending')).toBeVisible();
+    const seeker = await phone(account, { path: 'settings' });
+    await button(seeker, 'Request data deletion').click();
+    await expectAccessible(seeker);
+    await button(seeker, 'Delete my data').click();
+    await expect(seeker.getByText('Deletion pending')).toBeInViewport();
+    await seeker.reload();
+    await expect(seeker.getByText(/Your data will be erased by/)).toBeVisible();
+    await expect(seeker.getByRole('switch')).toHaveCount(0);
+    await expectAccessible(seeker);
 
-  await recruiter.reload();
-  await expect(recruiter.getByText(staying.publicCode)).toBeVisible();
-  await expect(recruiter.getByText(account.publicCode)).toBeHidden();
-});
+    await recruiter.reload();
+    await expect(recruiter.getByText(staying.publicCode)).toBeVisible();
+    await expect(recruiter.getByText(account.publicCode)).toBeHidden();
+  },
+);

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import type { Environment } from '../../server/src/platform/settings';
 import { startTestServer } from '../../server/src/testing/server';
 import { Windows } from './windows';
 
@@ -7,14 +8,16 @@ export { expectAccessible, screenshot } from './looks';
 export { signIn } from './windows';
 
 interface Fixtures extends Pick<Windows, 'phone' | 'office'> {
+  /** The server's extra settings, for `test.use`. */
+  environment: Environment;
   server: Awaited<ReturnType<typeof startTestServer>>;
   windows: Windows;
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, use) {
-    const server = await startTestServer();
+  environment: [{}, { option: true }],
+  async server({ environment }, use) {
+    const server = await startTestServer({ environment });
     await use(server);
     await server.close();
   },

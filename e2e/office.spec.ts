@@ -1,0 +1,235 @@
+import { DAY } from '@job-scouting/contract/time';
+import { openSocket } from '../server/src/testing/socket';
+import { expect, expectAccessible, test } from './harness';
+import { button } from './harness/controls';
+import { createQrCode, FAIR } from './harness/qr-codes';
+import { COMPANY, HANA, scouted } from './harness/scouted';
+
+const rows = (page) => page.locator('tbody tr');
+
+async function chatted(server) {
+  const parties = await scouted(server);
+  await parties.seeker.post(`/scouts/${parties.scout.id}/accept`);
+  const { conversationId } = parties.scout;
+  async function say(account, text) {
+    const socket = await openSocket(server.url, account);
+    return (await socket.succeed('message:send', { conversationId, text })).message;
+  }
+  return { ...parties, say };
+}
+
+test('an operator searches, verifies and unverifies companies, waiting ones first', async ({
+  server,
+  office,
+}) => {
+  await server.recruiter({ name: 'Aoba Foods' });
+  const waiting = await server.recruiter({ name: 'Café Kumo', verified: false });
+  const company = { name: 'Café Kumo', industry: 'software', area: 'tokyo' };
+  await waiting.put('/company', {
+    ...company,
+    website: 'https://kumo.example',
+    workEmail: 'hr@kumo.example',
+  });
+  const page = await office('operator');
+  await expect(rows(page)).toHaveText([
+    /Café Kumo.*https:..kumo.example.*hr@kumo.example.*Waiting/,
+    /Aoba.*Verified/,
+  ]);
+  await expectAccessible(page);
+
+  await page.getByLabel('Search by name').fill(' ＣＡＦＥ ');
+  await expect(rows(page)).toHaveCount(1);
+  await button(page, 'Verify Café Kumo').click();
+  await expectAccessible(page);
+  await waiting.put('/company', { ...company, name: 'Café Famous' });
+  await button(page, 'Verify').click();
+  await expect(page.getByRole('alert')).toContainText('has been renamed');
+  await button(page, 'Cancel').click();
+  await button(page, 'Verify Café Famous').click();
+  await button(page, 'Verify').click();
+  await expect(page.getByRole('status')).toHaveText('Café Famous is verified.');
+  expect((await waiting.get('/company')).verified).toBe(true);
+
+  await page.getByLabel('Search by name').clear();
+  await button(page, 'Waiting').click();
+  await expect(page.getByRole('heading', { name: 'No companies' })).toBeVisible();
+  await button(page, 'Verified').click();
+  await button(page, 'Unverify Aoba Foods').click();
+  await button(page, 'Unverify').click();
+  await expect(rows(page)).toHaveText([/Café Famous/]);
+});
+
+test('a QR code’s form keeps its input through faults, and its picture prints alone', async ({
+  server,
+  office,
+}) => {
+  for (let made = 0; made < 20; made++) await createQrCode(server, { source: `Poster ${made}` });
+  const page = await office('operator', { path: '#qr-codes' });
+  await button(page, 'New QR code').click();
+  await page.getByLabel('Link').fill('http://fair.example');
+  await page.getByLabel('Last day').fill('2020-01-01');
+  await button(page, 'Create').click();
+  for (const fault of ['This is required', 'starts with https://', 'Choose today or a later day'])
+    await expect(page.getByText(fault)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByLabel('Source').fill(FAIR.source);
+  await page.getByLabel('Link').fill(FAIR.url);
+  await page.getByLabel('Last day').fill('2099-04-30');
+  await page.route('**/operator/qr-codes', (route) => route.abort(), { times: 1 });
+  await button(page, 'Create').click();
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
+  await button(page, 'Create').click();
+  const picture = page.getByRole('img', { name: 'QR code for Spring fair' });
+  await expect(picture).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('Valid until 30 Apr 2099, 23:59');
+  await expectAccessible(page);
+
+  await page.evaluate(() => addEventListener('beforeprint', () => (document.title = 'Printing')));
+  await button(page, 'Print').click();
+  await expect(page).toHaveTitle('Printing');
+  await page.emulateMedia({ media: 'print' });
+  await expect(picture).toBeVisible();
+  await expect(page.locator('nav, table, button').filter({ visible: true })).toHaveCount(0);
+  await page.emulateMedia({ media: 'screen' });
+
+  await button(page, 'Close').click();
+  await button(page, 'Show more').click();
+  await expect(rows(page)).toHaveCount(21);
+  await page.clock.setFixedTime(Date.now() + 8 * DAY);
+  await page.reload();
+  await expect(rows(page).first()).toContainText('Active');
+  await expect(rows(page).last()).toContainText('Expired');
+});
+
+test('a purge asks first, and the company’s chat then shows a deleted user', async ({
+  server,
+  office,
+  phone,
+}) => {
+  const { seeker, recruiter, chat, say } = await chatted(server);
+  await say(seeker, 'I work at a bakery now');
+  await say(recruiter, 'Thank you, Hana Mori');
+  const { deletionRequestedAt } = await seeker.post('/me/deletion');
+  const company = await phone(recruiter, chat);
+  await expect(company.getByText('I work at a bakery now')).toBeVisible();
+
+  const page = await office('operator', { path: '#deletions' });
+  await expect(rows(page)).toHaveText([/Job seeker.*30 days left/]);
+  const due = new Date(Date.parse(deletionRequestedAt) + 30 * DAY).toISOString();
+  await expect(page.locator('time').last()).toHaveAttribute('datetime', due);
+  await button(page, /^Purge account/).click();
+  await expectAccessible(page);
+  await button(page, 'Cancel').click();
+  expect((await seeker.get('/me/profile')).fullName).toBe(HANA.fullName);
+  await button(page, /^Purge account/).click();
+  await button(page, 'Purge').click();
+  await expect(page.getByRole('heading', { name: 'No deletion requests' })).toBeVisible();
+
+  await company.reload();
+  await expect(company.getByText('Thank you, [deleted]')).toBeVisible();
+  await expect(company.getByText('Deleted user').filter({ visible: true }).first()).toBeVisible();
+  await expect(company.getByText(/Hana|bakery/)).toHaveCount(0);
+  const returning = await phone(seeker);
+  await expect(returning.getByText('How will you use the app?')).toBeVisible();
+});
+
+test('reports from the app show the reported item alone, and are resolved', async ({
+  server,
+  office,
+  phone,
+}) => {
+  const { seeker, recruiter, say } = await chatted(server);
+  await say(seeker, 'A private question');
+  const { id } = await say(recruiter, 'Send us a <b>fee</b>');
+  await seeker.post('/reports', { target: 'message', targetId: id, reason: 'Asks for money' });
+  const app = await phone(seeker, { path: `companies/${recruiter.companyId}` });
+  await button(app, /^Report/).click();
+  await app.getByLabel('What is wrong?').fill('Not a real company');
+  await expectAccessible(app);
+  await button(app, 'Send report').click();
+  await expect(app.getByText('Report sent')).toBeVisible();
+
+  const page = await office('operator', { path: '#reports' });
+  await expect(rows(page)).toHaveText([/Company page.*Not a real company/, /<b>fee<.b>.*Asks for money/]);
+  await expect(page.getByText(/private question|Hana/)).toHaveCount(0);
+  await expectAccessible(page);
+  await button(rows(page).last(), `Resolve the report on ${COMPANY}`).click();
+  await button(page, 'Resolve').click();
+  await expect(rows(page)).toHaveText([/Not a real company/]);
+  await button(page, 'Resolved').click();
+  await expect(rows(page)).toHaveText([/Asks for money.*Resolved/]);
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expectAccessible(page);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+});
+
+test('every page works by keyboard alone, from sign-in to sign-out', async ({ server, office }) => {
+  const { companyId } = await server.recruiter({ name: COMPANY, verified: false });
+  await (await server.seeker()).post('/reports', { target: 'company', targetId: companyId, reason: 'Spam' });
+  await (await server.seeker()).post('/me/deletion');
+  const page = await office();
+  const link = (name) => page.getByRole('link', { name });
+  async function press(control) {
+    await control.waitFor();
+    for (let tabs = 0; tabs < 30; tabs++) {
+      if (await control.evaluate((element) => element === document.activeElement)) break;
+      await page.keyboard.press('Tab');
+    }
+    await expect(control).toBeFocused();
+    await expect(control).not.toHaveCSS('outline-style', 'none');
+    await page.keyboard.press('Enter');
+  }
+  async function confirm(verb, result) {
+    await press(button(page, new RegExp(`^${verb} `)));
+    await expect(button(page, 'Cancel')).toBeFocused();
+    await press(button(page, verb));
+    await expect(page.getByRole('status')).toContainText(result);
+  }
+
+  await press(button(page, /^Continue with/));
+  await press(link('Operator'));
+  await press(button(page, `Verify ${COMPANY}`));
+  await page.keyboard.press('Escape');
+  await expect(button(page, `Verify ${COMPANY}`)).toBeFocused();
+  await confirm('Verify', 'is verified');
+
+  await press(link('QR codes'));
+  await press(button(page, 'New QR code'));
+  await expect(page.getByLabel('Source')).toBeFocused();
+  await page.keyboard.type(FAIR.source);
+  await page.keyboard.press('Tab');
+  await page.keyboard.type(`${FAIR.url}\n`);
+  await press(button(page, 'Close'));
+  await confirm('Deactivate', 'is deactivated');
+
+  await press(link('Deletions'));
+  await confirm('Purge', 'is purged');
+  await press(link('Reports'));
+  await confirm('Resolve', 'is resolved');
+  await press(button(page, 'Sign out'));
+  await expect(page.getByText('Sign in with your operator account')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a non-operator is turned away, and an operator in the app is pointed here', async ({
+  server,
+  office,
+  phone,
+}) => {
+  const seeker = await server.seeker();
+  const outsider = await office(seeker);
+  await expect(outsider.getByRole('heading', { name: 'This account is not an operator' })).toBeVisible();
+  await expect(outsider.getByText(seeker.id)).toBeVisible();
+  await expect(outsider.getByRole('navigation')).toHaveCount(0);
+  await expectAccessible(outsider);
+
+  const app = await phone('operator');
+  await expectAccessible(app);
+  const [desk] = await Promise.all([
+    app.context().waitForEvent('page'),
+    button(app, 'Open the back office').click(),
+  ]);
+  await expect(desk.getByRole('heading', { name: 'Back office' })).toBeVisible();
+});
