@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { compressFiles } from './compress.js';
 import { appSettings, expoExport } from './expo.js';
 import { fingerprint } from './fingerprint.js';
 import { ensureInstalled } from './install.js';
@@ -24,17 +25,19 @@ async function bundleServer() {
   }).catch(() => fail('Failed: bundling the server'));
 }
 
-/** @type {Record<string, { title: string, workspace: string, settings?: () => string, make: () => Promise<void> }>} */
+/** @type {Record<string, { title: string, workspace: string, web?: boolean, settings?: () => string, make: () => Promise<void> }>} */
 const BUILDS = {
   server: { title: 'the server', workspace: 'server', make: bundleServer },
   office: {
     title: 'the back office',
     workspace: 'office',
+    web: true,
     make: () => tool('vite', ['build'], { cwd: join(ROOT, 'office'), env: { NODE_ENV: 'production' } }),
   },
   app: {
     title: "the phone app's web build, which takes a minute or two the first time",
     workspace: 'mobile',
+    web: true,
     settings: appSettings,
     make: () => expoExport(['--platform', 'web', '--output-dir', 'dist']),
   },
@@ -53,6 +56,7 @@ export async function ensureBuilt(names = []) {
     announce(`Building ${build.title}`);
     rmSync(output, { recursive: true, force: true });
     await build.make();
+    if (build.web) await compressFiles(output);
     writeFileSync(stamp, input);
   }
 }

@@ -21,6 +21,8 @@ export function serveWebSurface(app: FastifyInstance, prefix: string, folder: st
       scope.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, (request, reply) => {
         const path = `/${request.params['*']}`;
         if (path.includes('\0')) throw notFound();
+        // Without it, a shared cache could hand Brotli to a client that cannot read it.
+        void reply.header('vary', 'accept-encoding');
         if (HASHED_FILE.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
         return reply.sendFile(extname(path) ? path : 'index.html');
       });
