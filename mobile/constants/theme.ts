@@ -97,8 +97,6 @@ export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 20, round: 999 } as const;
 export const TARGET = 44;
 /** On tablets and in wide windows, content stays this wide. */
 export const CONTENT_WIDTH = 640;
-/** From this scale of the system's text on, what stood side by side is stacked. */
-export const LARGE_TEXT = 1.3;
 
 export const TYPE = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800' },

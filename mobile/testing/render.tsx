@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { ScreenStack } from '@/app/navigation/ScreenStack';
 import { Providers } from '@/app/Providers';
@@ -111,6 +111,15 @@ export async function openLink(path) {
   const [, listener] = Linking.addEventListener.mock.calls.findLast(([type]) => type === 'url');
   await act(async () => listener({ url: `app.jobscouting://${path}` }));
 }
+
+const backListeners = [];
+BackHandler.addEventListener = (_, listener) => {
+  backListeners.unshift(listener);
+  return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+};
+
+/** False when nothing in the app takes the press, so that Android would leave the app. */
+export const pressAndroidBack = () => act(async () => backListeners.some((listener) => listener()));
 
 /** Picks an option of a select: from a wheel in a sheet on iOS, and from a menu on Android. */
 export function choose(label, id) {

@@ -15,6 +15,13 @@ jest.mock('expo-image', () => ({
     clearMemoryCache: jest.fn(),
   }),
 }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
+require('react-native-gesture-handler/jestSetup');
+// Gesture Handler works without it. The chat's tests bring a fuller stand-in.
+jest.mock('react-native-reanimated', () => ({}));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');

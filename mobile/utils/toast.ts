@@ -1,6 +1,7 @@
 import { SECOND } from '@job-scouting/contract/time';
 import Toast from 'react-native-toast-message';
 import type { Tone } from '@/constants/theme';
+import { signalResult } from './signalResult';
 
 const DURATION = 4 * SECOND;
 
@@ -11,6 +12,7 @@ export function showToast(tone: Tone, text: string, onPress?: () => void): void 
     Toast.show({ type: 'app', text1: text, props: { tone, onPress }, visibilityTime: DURATION });
   latest = { show, until: Date.now() + DURATION };
   show();
+  signalResult(tone, text);
 }
 
 export function hideToast(): void {

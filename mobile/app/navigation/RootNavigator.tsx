@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { lazy, useMemo } from 'react';
+import { lazy, useMemo, useState } from 'react';
 import { commonTexts } from '@/constants/texts/common';
 import type { Palette } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -12,7 +12,7 @@ import { useUser } from '@/hooks/useUser';
 import { useAppSelector } from '@/store/hooks';
 import { signedOutScreens } from '../signed-out/routes';
 import { audienceOf } from './audience';
-import { linkingFor } from './linking';
+import { createLaunchLink, linkingFor } from './linking';
 import type { StackParams } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import { ScreenStack } from './ScreenStack';
@@ -37,11 +37,12 @@ export function RootNavigator() {
   const audience = audienceOf(useUser());
   const isNew = useAppSelector((state) => state.session?.isNew);
   const container = useNavigationContainerRef<StackParams>();
+  const [takeLaunchLink] = useState(createLaunchLink);
   return (
     <NavigationContainer
       key={audience}
       ref={container}
-      linking={useMemo(() => linkingFor(audience), [audience])}
+      linking={useMemo(() => linkingFor(audience, takeLaunchLink), [audience, takeLaunchLink])}
       theme={useMemo(() => navigationTheme(colors), [colors])}
       initialState={audience === 'seeker' && isNew ? NEW_SEEKER_START : undefined}
       documentTitle={DOCUMENT_TITLE}

@@ -57,16 +57,23 @@ const PATHS: Record<Audience, Paths> = {
 /** In a browser, the app's paths lie under this one. */
 const BASE = Platform.OS === 'web' ? APP_PATH.slice(0, -1) : '';
 
-let launchLinkTaken = false;
-
-/** A phone repeats the link that launched the app, which must not open again after a sign-in or sign-out. */
-async function takeLaunchLink() {
-  if (launchLinkTaken) return null;
-  launchLinkTaken = true;
-  return Linking.getInitialURL();
+/**
+ * A phone repeats the link that launched the app, which must not open again after a sign-in or sign-out.
+ * Make one for each mount of the app: Android can launch it again, with a new link, in the same JavaScript.
+ */
+export function createLaunchLink() {
+  let taken = false;
+  return async () => {
+    if (taken) return null;
+    taken = true;
+    return Linking.getInitialURL();
+  };
 }
 
-export function linkingFor(audience: Audience): LinkingOptions<StackParams> {
+export function linkingFor(
+  audience: Audience,
+  takeLaunchLink: ReturnType<typeof createLaunchLink>,
+): LinkingOptions<StackParams> {
   const screens = PATHS[audience];
   return {
     prefixes: [`${APP_SCHEME}://`, `${SERVER_URL}${APP_PATH}`],

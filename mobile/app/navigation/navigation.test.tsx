@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import { signedIn, signedOut } from '@/store/session';
 import { refuse } from '@/testing/fakeServer';
-import { COUNTS, renderApp, USERS } from '@/testing/render';
+import { COUNTS, openLink, pressAndroidBack, renderApp, USERS } from '@/testing/render';
 
 test.each([
   ['seeker', ['Home', 'Companies', 'Events', 'My area', 'Inbox'], 'Search'],
@@ -35,4 +37,46 @@ test('a refused token ends the session and its socket', async () => {
   expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
   expect(store.getState().session).toBeNull();
   expect(transport.close).toHaveBeenCalled();
+});
+
+test('a launch link opens once, and a later launch opens its own', async () => {
+  Linking.getInitialURL.mockResolvedValue('app.jobscouting://settings');
+  const { store } = await renderApp({ user: USERS.seeker });
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  await act(async () => store.dispatch(signedOut()));
+  await act(async () => store.dispatch(signedIn({ token: 'token', user: USERS.seeker })));
+  expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+
+  screen.unmount();
+  Linking.getInitialURL.mockResolvedValue('app.jobscouting://profile/blocks');
+  await renderApp({ user: USERS.seeker });
+  expect(await screen.findByRole('heading', { name: 'Blocked companies' })).toBeOnTheScreen();
+  Linking.getInitialURL.mockResolvedValue(null);
+});
+
+test("Android's back button leaves a screen, then a tab, then the app", async () => {
+  await renderApp({ user: USERS.seeker, link: 'inbox' });
+  await openLink('settings');
+  expect(await pressAndroidBack()).toBe(true);
+  expect(screen.getByLabelText('Inbox')).toBeSelected();
+  expect(await pressAndroidBack()).toBe(true);
+  expect(screen.getByLabelText('Home')).toBeSelected();
+  expect(await pressAndroidBack()).toBe(false);
+});
+
+test('a sheet does not stay over the screen that a link opens', async () => {
+  await renderApp({ user: USERS.seeker });
+  fireEvent.press(screen.getByLabelText('Account menu'));
+  expect(screen.getByLabelText('Sign out')).toBeOnTheScreen();
+  await openLink('profile/blocks');
+  expect(screen.queryByLabelText('Sign out', { includeHiddenElements: true })).toBeNull();
+});
+
+test('coming back to the app reconnects and catches up', async () => {
+  const { server, transport } = await renderApp({ user: USERS.seeker });
+  transport.reconnectNow.mockClear();
+  server.replies['GET /me/counts'] = { ...COUNTS, unreadInbox: 3 };
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(await screen.findByLabelText('Inbox, 3 new')).toBeOnTheScreen();
+  expect(transport.reconnectNow).toHaveBeenCalled();
 });

@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { commonTexts } from '@/constants/texts/common';
 import { SPACE } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useOnline } from '@/hooks/useOnline';
 import { makeStyles } from '@/hooks/useTheme';
 import { useAppDispatch } from '@/store/hooks';
@@ -12,6 +13,7 @@ import { probeServer } from '@/store/refresh';
 export function OfflineBanner() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const largeText = useLargeText();
   if (useOnline()) return null;
   return (
     <Row aria-live="polite" style={styles.banner}>
@@ -20,7 +22,7 @@ export function OfflineBanner() {
         {commonTexts.offline}
       </Text>
       <Text variant="caption" tone="warning" style={styles.detail}>
-        {commonTexts.offlineDetail}
+        {largeText ? null : commonTexts.offlineDetail}
       </Text>
       <Touchable onPress={() => dispatch(probeServer())}>
         <Text variant="label" tone="warning" centered style={styles.retry}>

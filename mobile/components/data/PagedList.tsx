@@ -1,6 +1,6 @@
 import type { Page } from '@job-scouting/contract/fields';
 import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { pageStyles } from '@/components/ui/Screen';
@@ -55,6 +55,8 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pro
       keyExtractor={keyOf}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
+      // A browser would also dismiss it when new results move the list.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       automaticallyAdjustKeyboardInsets
       refreshControl={usePullToRefresh(query.refetch)}
       onEndReachedThreshold={1.5}

@@ -6,7 +6,7 @@ import { Providers } from '@/app/Providers';
 import { Button } from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { createStore } from '@/store';
-import { choose } from '@/testing/render';
+import { choose, pressAndroidBack } from '@/testing/render';
 import { LeaveGuard } from './LeaveGuard';
 import { MultiSelectField } from './SelectField';
 import { TextField } from './TextField';
@@ -74,12 +74,12 @@ test("the server's complaint about one entry shows at its list", async () => {
   expect(screen.getByLabelText('Remove Tokyo')).toBeOnTheScreen();
 });
 
-test('leaving with changes asks first', async () => {
+test("leaving with changes asks first, also by Android's back button", async () => {
   typeIntro('Hello');
   press('Back');
   press('Keep editing');
   expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
-  press('Back');
+  await pressAndroidBack();
   press('Discard');
   await left();
 });

@@ -38,7 +38,7 @@ export function CountPill({ count, muted }: { count: number | undefined; muted?:
   if (!count) return null;
   return (
     <View style={[styles.count, muted && styles.muted]}>
-      <Text variant="badge" color={muted ? 'body' : 'onAction'}>
+      <Text variant="badge" color={muted ? 'body' : 'onAction'} maxFontSizeMultiplier={1.3}>
         {shortCount(count)}
       </Text>
     </View>

@@ -1,11 +1,12 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useOnline } from '@/hooks/useOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { makeStyles } from '@/hooks/useTheme';
+import { InputScroller } from './InputScroller';
 import { KeyboardSpace } from './KeyboardSpace';
 import { Text } from './Text';
 
@@ -15,22 +16,19 @@ interface Props {
   action?: ReactNode;
   /** Turns on pull to refresh: pass a query's `refetch`. */
   onRefresh?: () => unknown;
-  scrollRef?: Ref<ScrollView>;
 }
 
 /** The frame of a detail screen or form: it scrolls, and stays clear of the keyboard and the home bar. */
-export function Screen({ children, action, onRefresh, scrollRef }: Props) {
+export function Screen({ children, action, onRefresh }: Props) {
   const bottom = useBottomInset();
   return (
-    <KeyboardSpace>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
+    <KeyboardSpace spare={action ? bottom : 0}>
+      <InputScroller
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerStyle={[pageStyles.page, { paddingBottom: SPACE.xxl + (action ? 0 : bottom) }]}
       >
         {children}
-      </ScrollView>
+      </InputScroller>
       {action ? <ActionBar>{action}</ActionBar> : null}
     </KeyboardSpace>
   );

@@ -1,20 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '@/constants/texts/common';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
+import { InputScroller } from './InputScroller';
 import { Row } from './Layout';
+import { SheetGrip } from './SheetGrip';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -44,6 +38,9 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
     rise.start();
     return () => rise.stop();
   }, [translateY]);
+  // A link, a notification or the browser's Back can take its screen from under it.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Modal
@@ -53,20 +50,25 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SPACE.xxl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.scrim, { paddingTop: top + SPACE.xxl }]}
+      >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: bottom + SPACE.lg, transform: [{ translateY }] }]}
         >
-          <Row spread style={styles.heading}>
-            <Text variant="section" role="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" color="secondary" label={commonTexts.close} onPress={onClose} />
-          </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetGrip translateY={translateY} onClose={onClose}>
+            <Row spread style={styles.heading}>
+              <Text variant="section" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              <IconButton icon="close" color="secondary" label={commonTexts.close} onPress={onClose} />
+            </Row>
+          </SheetGrip>
+          <InputScroller contentContainerStyle={styles.content}>{children}</InputScroller>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

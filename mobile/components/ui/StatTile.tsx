@@ -1,4 +1,5 @@
 import type { Tone } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { Card } from './Card';
 import { IconDisc, type IconName } from './Icon';
 import { Row } from './Layout';
@@ -14,8 +15,9 @@ interface Props {
 
 /** Two fit on a line of `<Row wrap gap="md" style={{ alignItems: 'stretch' }}>`. */
 export function StatTile({ icon, value, label, tone, onPress }: Props) {
+  const flexBasis = useLargeText() ? '100%' : '40%';
   return (
-    <Card onPress={onPress} style={{ flexGrow: 1, flexBasis: '40%' }}>
+    <Card onPress={onPress} style={{ flexGrow: 1, flexBasis }}>
       <Row gap="md">
         <IconDisc name={icon} tone={tone} />
         <Text variant="figure">{value}</Text>

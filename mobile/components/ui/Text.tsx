@@ -25,6 +25,10 @@ const INKS: Record<Variant, Ink> = {
   caption: 'secondary',
 };
 
+/** The system's text size doubles running text. Headings start larger and grow less, so their words fit a line. */
+const MOST_SCALE = 2;
+const LARGEST_SIZE = 34;
+
 export function Text({ variant = 'body', color = INKS[variant], tone, centered, style, ...props }: Props) {
   const colors = useTheme();
   // The limits make a long word or address wrap where it would otherwise overflow.
@@ -33,5 +37,12 @@ export function Text({ variant = 'body', color = INKS[variant], tone, centered, 
     flexShrink: 1,
     maxWidth: '100%',
   } as const;
-  return <NativeText {...props} style={[TYPE[variant], ink, centered && { textAlign: 'center' }, style]} />;
+  const mostScale = Math.min(MOST_SCALE, LARGEST_SIZE / TYPE[variant].fontSize);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostScale}
+      {...props}
+      style={[TYPE[variant], ink, centered && { textAlign: 'center' }, style]}
+    />
+  );
 }

@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { Pressable, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { CONTENT_WIDTH, LARGE_TEXT, RADIUS, SPACE, TARGET, type Tone } from '@/constants/theme';
+import { CONTENT_WIDTH, RADIUS, SPACE, TARGET, type Tone } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { handOverToast, hideToast } from '@/utils/toast';
 import { Icon, type IconName } from './Icon';
@@ -24,9 +25,9 @@ type Params = ToastConfigParams<{ tone: Tone; onPress?: () => void }>;
 function ToastBody({ text1, isVisible, props: { tone, onPress } }: Params) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const margin = useLargeText() ? SPACE.sm : HEADER_BUTTON;
   if (!isVisible) return null;
-  const margin = fontScale < LARGE_TEXT ? HEADER_BUTTON : SPACE.sm;
   return (
     <Pressable
       role="alert"

@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { secureStorage } from './secureStorage';
+
+const { keychain } = jest.requireMock('expo-secure-store');
+
+test('a secret lies only in the keychain, and does not outlive a reinstall', async () => {
+  await secureStorage.setItem('session', 'secret');
+  expect(await secureStorage.getItem('session')).toBe('secret');
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(
+    'secret',
+  );
+
+  await AsyncStorage.clear();
+  expect(await secureStorage.getItem('session')).toBeNull();
+  expect(keychain.size).toBe(0);
+});
