@@ -84,7 +84,7 @@ test('no name, contact or message reaches the disk', async () => {
   expect(data.pages[0].items).toEqual([SCOUT]);
   await waitFor(async () => expect(await onDisk()).toContain('ABCD2345'));
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toMatch(
-    /aki|1234-5678/i,
+    /aki[ @]|Hello |1234-5678/i,
   );
 });
 

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reportCrash } from '@/utils/crashReports';
+import { sealedStorage } from '@/utils/sealedStorage';
 import { secureStorage } from '@/utils/secureStorage';
+import { selectDraftsToKeep } from './drafts';
 import { createStore, type AppStore, type RootState } from './index';
 
 type Storage = typeof secureStorage;
@@ -37,21 +39,26 @@ function kept<Value>(storage: Storage, key: string, select: (state: RootState) =
 const keptSession = kept(secureStorage, 'session', (state) => state.session);
 const keptPreferences = kept(AsyncStorage, 'preferences', (state) => state.preferences);
 const keptLists = kept(AsyncStorage, 'savedLists', (state) => state.savedLists);
+const keptDrafts = kept(sealedStorage, 'drafts', selectDraftsToKeep);
 
 /** The store as the last run left it. */
 export async function openStore(): Promise<AppStore> {
-  const [session, preferences, lists] = await Promise.all([
+  const [session, preferences, lists, typed] = await Promise.all([
     keptSession.read(),
     keptPreferences.read(),
     keptLists.read(),
+    keptDrafts.read(),
   ]);
   const ownLists = lists?.accountId === session?.user.id;
   if (!ownLists) void keptLists.forget();
+  const ownDrafts = typed?.accountId === session?.user.id;
+  if (!ownDrafts) void keptDrafts.forget();
   const store = createStore({
     session: session && { token: session.token, user: session.user },
     preferences,
     savedLists: ownLists ? lists : null,
+    drafts: ownDrafts ? typed?.drafts : undefined,
   });
-  for (const value of [keptSession, keptPreferences, keptLists]) value.follow(store);
+  for (const value of [keptSession, keptPreferences, keptLists, keptDrafts]) value.follow(store);
   return store;
 }

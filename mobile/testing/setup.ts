@@ -26,6 +26,7 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {}
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
   return {
+    ...require('./aes').aes,
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64' },
     randomUUID: crypto.randomUUID,

@@ -9,6 +9,7 @@ import { api } from '@/store/api/base';
 import { useCatalogQuery } from '@/store/api/reference';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { probeServer, refreshEverything } from '@/store/refresh';
+import { resumeSending } from '@/store/threads';
 import { createSocketTransport } from '@/utils/realtime/socketTransport';
 import type { Transport } from '@/utils/realtime/transport';
 
@@ -32,6 +33,7 @@ export function LiveSession({ children }: { children: ReactNode }) {
       // Asking for the user again meets the 401 that ends the session.
       link.on('unauthenticated', () => dispatch(api.util.invalidateTags(['me']))),
     ];
+    dispatch(resumeSending(link));
     const foreground = AppState.addEventListener(
       'change',
       (state) => state === 'active' && link.reconnectNow(),
