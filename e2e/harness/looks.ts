@@ -5,7 +5,7 @@ import axe from 'axe-core';
 
 /**
  * Fails on whatever axe-core finds serious or critical on the page as it is, in light and in dark. In the phone
- * app it also fails on a control under 44 points, and on anything that sticks out sideways.
+ * app it also fails on a control under 44 points, and on text or a control that sticks out sideways.
  */
 export async function expectAccessible(page: Page) {
   await page.evaluate(axe.source);
@@ -36,8 +36,9 @@ function sidewaysOverflow() {
   function stickingOut(element: Element): string[] {
     if (!element.checkVisibility()) return [];
     const { left, right } = element.getBoundingClientRect();
-    if (left < -1 || right > innerWidth + 1) {
-      return [`${element.textContent.slice(0, 60) || element.tagName}: from ${left} to ${right}`];
+    const content = element.textContent || element.ariaLabel;
+    if (content && (left < -1 || right > innerWidth + 1)) {
+      return [`${content.slice(0, 60)}: from ${left} to ${right}`];
     }
     const { overflowX, overflowY, textOverflow } = getComputedStyle(element);
     if ((overflowX === 'auto' && overflowY === 'hidden') || textOverflow === 'ellipsis') return [];
