@@ -11,7 +11,9 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
-const isGone = (error: unknown) => isApiError(error) && ['NOT_FOUND', 'FORBIDDEN'].includes(error.code);
+/** A link with a mistyped id leads nowhere too, and no retry would help. */
+const isGone = (error: unknown) =>
+  isApiError(error) && (['NOT_FOUND', 'FORBIDDEN'].includes(error.code) || !!error.fields?.id);
 
 /** What was loaded, unless the server has since said that it is no longer ours to see. */
 export function shownData<Data>(query: QueryState<Data>): Data | undefined {

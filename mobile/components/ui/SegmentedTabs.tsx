@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { makeStyles } from '@/hooks/useTheme';
 import { shortCount } from './Badges';
 import { Row } from './Layout';
@@ -15,6 +16,7 @@ interface Props<Id> {
 
 export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Props<Id>) {
   const styles = useStyles();
+  const largeText = useLargeText();
   return (
     <View role="tablist" style={styles.tray}>
       {tabs.map(({ id, label, count, hasNews }) => {
@@ -25,9 +27,9 @@ export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Prop
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(id)}
-            style={[styles.tab, selected && styles.selected]}
+            style={[styles.tab, largeText && styles.equal, selected && styles.selected]}
           >
-            <Text variant="label" color={selected ? 'onAction' : 'body'} centered maxFontSizeMultiplier={1.5}>
+            <Text variant="label" color={selected ? 'onAction' : 'body'} centered maxFontSizeMultiplier={1.4}>
               {label}
             </Text>
             <Row gap="xs">
@@ -55,6 +57,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', padding: SPACE.xs, borderRadius: RADIUS.sm },
+  equal: { flexBasis: 0 },
   selected: { backgroundColor: colors.action },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.action },
 }));

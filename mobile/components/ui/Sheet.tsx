@@ -62,7 +62,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
         >
           <SheetGrip translateY={translateY} onClose={onClose}>
             <Row spread style={styles.heading}>
-              <Text variant="section" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+              <Text variant="section" role="heading" numberOfLines={3}>
                 {title}
               </Text>
               <IconButton icon="close" color="secondary" label={commonTexts.close} onPress={onClose} />

@@ -34,7 +34,8 @@ export function Text({ variant = 'body', color = INKS[variant], tone, centered, 
   // The limits make a long word or address wrap where it would otherwise overflow.
   const ink = {
     color: tone ? colors.tones[tone].ink : colors[color],
-    flexShrink: 1,
+    flexShrink: variant === 'figure' ? 0 : 1,
+    minWidth: 0,
     maxWidth: '100%',
   } as const;
   const mostScale = Math.min(MOST_SCALE, LARGEST_SIZE / TYPE[variant].fontSize);
