@@ -37,9 +37,11 @@ export function SeekerCard({ seeker, brief, children, ...card }: Props) {
   return (
     <Card {...card} testID={`seeker-${seeker.publicCode}`}>
       <Row gap="md" style={card.corner ? { paddingRight: TARGET } : undefined}>
-        <SeekerPhoto photoUrl={seeker.photoUrl} size={brief ? 56 : 80} />
+        <SeekerPhoto photoUrl={seeker.photoUrl} size={brief ? 56 : 64} />
         <Column gap="xs" grow>
-          <Text variant={brief ? 'title' : 'section'}>{seekerName(seeker)}</Text>
+          <Text variant="title" numberOfLines={lines}>
+            {seekerName(seeker)}
+          </Text>
           <IconText icon={seeker.fullName === undefined ? 'lock-closed' : 'lock-open'} color="secondary">
             {seeker.fullName === undefined ? seekerTexts.nameWithheld : seekerTexts.code(seeker.publicCode)}
           </IconText>

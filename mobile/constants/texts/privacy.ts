@@ -1,6 +1,6 @@
 export const privacyTexts = {
   ownCard: 'What companies see',
-  ownCardLine: 'Your saved card, as a recruiter gets it before you accept a scout.',
+  ownCardLine: 'Your saved card, as a verified company gets it before you accept a scout.',
   withheld: 'Your name, e-mail and phone are not on it. A photo or a school can still give you away.',
   editProfile: 'Edit profile',
 

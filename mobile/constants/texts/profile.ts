@@ -25,7 +25,7 @@ export const profileTexts = {
   visibleSwitch: 'Visible to companies',
   visible: {
     title: 'Your profile is visible',
-    text: 'Verified companies can find and scout you. They see a code in place of your name.',
+    text: 'Companies find you by a code, not your name. Only verified ones see your photo, school and intro, or can scout you.',
   },
   hidden: {
     title: 'Your profile is hidden',

@@ -1,6 +1,7 @@
 import type { Company } from '@job-scouting/contract/companies';
 import { useState } from 'react';
 import { BlockCompanySheet } from '@/components/BlockCompanySheet';
+import { CompanyFacts } from '@/components/companies/CompanyFacts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -42,6 +43,7 @@ export function BlockRow({ company, blocked }: { company: Company; blocked: bool
           />
         )}
       </CompanyLine>
+      <CompanyFacts company={company} />
       <BlockCompanySheet company={asking === 'block' ? company : null} onClose={close} />
       <ConfirmSheet
         visible={asking === 'unblock'}

@@ -2,8 +2,8 @@ import type { Disclosure } from '@job-scouting/contract/profiles';
 import { useNavigation } from '@react-navigation/native';
 import { PagedList } from '@/components/data/PagedList';
 import { Card } from '@/components/ui/Card';
-import { ListHeading } from '@/components/ui/Headings';
 import { IconText } from '@/components/ui/IconText';
+import { Text } from '@/components/ui/Text';
 import { privacyTexts } from '@/constants/texts/privacy';
 import { useDisclosuresInfiniteQuery } from '@/store/api/privacy';
 import { formatDate } from '@/utils/dates';
@@ -31,7 +31,7 @@ export default function DisclosuresScreen() {
       query={useDisclosuresInfiniteQuery()}
       renderItem={renderDisclosure}
       keyOf={keyOf}
-      header={<ListHeading title={privacyTexts.disclosures} subtitle={privacyTexts.disclosuresLine} />}
+      header={<Text variant="small">{privacyTexts.disclosuresLine}</Text>}
       empty={{
         icon: 'lock-closed-outline',
         title: privacyTexts.noDisclosuresTitle,

@@ -55,6 +55,7 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
           hint={texts.introHint}
           limit={LIMITS.intro}
           multiline
+          style={{ minHeight: 200 }}
         />
       </FormSection>
     </>
