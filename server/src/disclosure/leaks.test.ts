@@ -130,7 +130,11 @@ function turnOf(line) {
 }
 
 /** These take a one-time code from a provider, so a made-up one is refused. */
-const NEED_A_PROVIDER = ['GET /auth/{provider}/callback', 'POST /auth/social'];
+const NEED_A_PROVIDER = [
+  'GET /auth/{provider}/callback',
+  'POST /auth/{provider}/callback',
+  'POST /auth/social',
+];
 
 /** Everything that a client gets, headers included. */
 async function fetchAs({ token }, url, request) {
