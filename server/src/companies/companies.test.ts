@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { plainPicture } from '../testing/pictures';
 import { startTestServer } from '../testing/server';
 
 let server, seeker, operator;
@@ -16,10 +17,7 @@ const search = async (query, viewer = seeker, path = '/companies') =>
 const namesIn = ({ items }) => items.map(({ name }) => name);
 const edit = async (recruiter, changes) =>
   recruiter.call('PUT', '/company', { ...(await recruiter.get('/company')), ...changes });
-const picture = (width, height) =>
-  sharp({ create: { width, height, channels: 3, background: 'navy' } })
-    .png()
-    .toBuffer();
+const picture = (width, height) => plainPicture(width, height).png().toBuffer();
 
 test('search ignores case, width, accents and spacing, and takes its text literally', async () => {
   for (const name of ['Café Nord', 'ＡＣＭＥ Works', 'サクラ電機', '100% Juice'])

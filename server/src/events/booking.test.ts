@@ -5,11 +5,12 @@ import { sessions, users } from '../db/accounts';
 import { profiles } from '../db/profiles';
 import { sha256 } from '../platform/secrets';
 import { clientFor } from '../testing/client';
-import { eventAt, publishEvent, startEventServer } from '../testing/events';
+import { eventAt, publishEvent } from '../testing/events';
+import { startTestServer } from '../testing/server';
 
 let server, host;
 beforeAll(async () => {
-  server = await startEventServer();
+  server = await startTestServer();
   host = await server.recruiter();
 });
 afterAll(() => server.close());

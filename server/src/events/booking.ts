@@ -61,5 +61,3 @@ export async function freeFutureSeats(work: Work, seekerId: string): Promise<voi
     .orderBy(events.id);
   for (const { eventId } of seats) await cancelBooking(work, seekerId, eventId);
 }
-
-export { remindGuests } from './reminders';

@@ -3,12 +3,13 @@ import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { events } from '../db/events';
 import { inboxMessages } from '../db/inbox';
-import { eventAt, publishEvent, startEventServer } from '../testing/events';
+import { eventAt, publishEvent } from '../testing/events';
+import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
 let server, host;
 beforeAll(async () => {
-  server = await startEventServer();
+  server = await startTestServer();
   host = await server.recruiter();
 });
 afterAll(() => server.close());

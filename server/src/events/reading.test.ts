@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { eventAt, publishEvent, startEventServer } from '../testing/events';
+import { eventAt, publishEvent } from '../testing/events';
+import { startTestServer } from '../testing/server';
 
 const ONLINE = { mode: 'online', place: null, onlineUrl: 'https://meet.example.com' };
 
@@ -11,7 +12,7 @@ const titles = async (query) =>
   (await seeker.get(`/events?${new URLSearchParams(query)}`)).items.map(({ title }) => title);
 
 beforeAll(async () => {
-  server = await startEventServer({ environment: { TIME_ZONE: 'Asia/Tokyo' } });
+  server = await startTestServer({ environment: { TIME_ZONE: 'Asia/Tokyo' } });
   host = await server.recruiter();
   other = await server.recruiter({ name: 'Other', verified: false });
   seeker = await server.seeker();

@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { pushTokens } from '../db/accounts';
-import { eventAt, publishEvent, startEventServer } from '../testing/events';
+import { eventAt, publishEvent } from '../testing/events';
+import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
 let server;
-beforeAll(async () => void (server = await startEventServer()));
+beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
 /** Causes one notice for each toggle, in the order of `TOGGLES`. */

@@ -1,7 +1,6 @@
 import type { EventInput } from '@job-scouting/contract/events';
 import { DAY, HOUR, shift } from '@job-scouting/contract/time';
 import type { clientFor } from './client';
-import { startTestServer } from './server';
 
 /** A two-hour session that starts `startsIn` milliseconds after `now`. */
 export function eventAt(now: string, startsIn = 3 * DAY): EventInput {
@@ -21,15 +20,4 @@ export function eventAt(now: string, startsIn = 3 * DAY): EventInput {
 export async function publishEvent(host: ReturnType<typeof clientFor>, input: EventInput) {
   const { id } = await host.post('/events', input);
   return host.post(`/events/${id}/publish`);
-}
-
-/** A test server that also tells the time on its clock. */
-export async function startEventServer(...options: Parameters<typeof startTestServer>) {
-  const server = await startTestServer(...options);
-  let ahead = 0;
-  const advance = (milliseconds: number) => {
-    ahead += milliseconds;
-    server.clock.advance(milliseconds);
-  };
-  return { ...server, clock: { advance }, now: () => new Date(Date.now() + ahead).toISOString() };
 }
