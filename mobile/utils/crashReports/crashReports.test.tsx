@@ -3,6 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { createStore } from '@/store';
 import { scoutsApi } from '@/store/api/scouts';
 import { searchApi } from '@/store/api/search';
 import { refuse } from '@/testing/fakeServer';
@@ -33,28 +34,45 @@ afterAll(async () => {
   sentry.close();
 });
 
+const TOKEN = 'secret-session-token';
+const PRIVATE = /Aki|aki[@.]|1234-5678|secret-session|welding|Dear|PUBL1C/;
+const REPORT_FIELDS =
+  'debug_meta environment event_id exception level logger message platform release sdk tags timestamp';
+
 test('reports start with a DSN, and hold nothing that was typed or shown', async () => {
   const replies = {
     'GET /seekers': refuse(500, 'INTERNAL', 'No row for Aki Mori'),
-    'POST /scouts': refuse(409, 'SCOUT_OPEN'),
+    'POST /scouts': ({ body }) =>
+      body.position ? refuse(500, 'INTERNAL', body.message) : refuse(409, 'SCOUT_OPEN'),
   };
-  const { store } = await renderPart(null, { user: USERS.recruiter, replies });
+  const store = createStore({ session: { token: TOKEN, user: USERS.recruiter } });
+  const { server } = await renderPart(null, { store, replies });
   reportCrash(new SyntaxError('Before any DSN'));
 
   startCrashReports(`http://key@127.0.0.1:${sentry.address().port}/1`);
   await act(async () => {
-    await store.dispatch(scoutsApi.endpoints.sendScout.initiate({ message: 'Dear Aki Mori' }));
+    const scout = { publicCode: 'PUBL1C', message: 'Dear Aki Mori' };
+    await store.dispatch(scoutsApi.endpoints.sendScout.initiate(scout));
     setUser({ email: 'aki@example.com' });
     addBreadcrumb({ message: 'Pressed Aki Mori' });
+    await store.dispatch(scoutsApi.endpoints.sendScout.initiate({ ...scout, position: 'Welder' }));
     await store.dispatch(searchApi.endpoints.seekers.initiate({ skill: ['welding'] }));
   });
-  ErrorUtils.getGlobalHandler()(new RangeError('Aki Mori, 090-1234-5678, Bearer token'), false);
+  const quoted = `Could not show:\nAki Mori, 090-1234-5678\nAki's CV is at https://aki.example/cv\nBearer ${TOKEN}`;
+  ErrorUtils.getGlobalHandler()(new RangeError(quoted), false);
+  reportCrash({ fullName: 'Aki Mori', headers: server.callsTo('GET /seekers')[0].headers });
 
-  await waitFor(() => expect(arrived).toHaveLength(2));
+  await waitFor(() => expect(arrived).toHaveLength(4));
   const events = arrived.map((envelope) => JSON.parse(envelope.split('\n')[2]));
-  expect(events).toContainEqual(expect.objectContaining({ message: 'seekers failed: INTERNAL' }));
-  const [crash] = events.find((event) => event.exception).exception.values;
-  expect(crash).toMatchObject({ type: 'RangeError', value: '[scrubbed]' });
+  expect(events.flatMap(({ message }) => message ?? []).sort()).toEqual([
+    'seekers failed: INTERNAL',
+    'sendScout failed: INTERNAL',
+  ]);
+  const crash = events
+    .flatMap((event) => event.exception?.values ?? [])
+    .find(({ type }) => type === 'RangeError');
+  expect(crash.value).toBe('[scrubbed]');
   expect(crash.stacktrace.frames.at(-1)).toMatchObject({ lineno: expect.any(Number) });
-  expect(arrived.join()).not.toMatch(/Aki Mori|aki@|1234-5678|Bearer|welding/);
+  expect(REPORT_FIELDS.split(' ')).toEqual(expect.arrayContaining(events.flatMap(Object.keys)));
+  expect(arrived.join()).not.toMatch(PRIVATE);
 });

@@ -1,9 +1,12 @@
-import { captureEvent, init, type ErrorEvent } from '@sentry/react-native';
+import { captureEvent, init, type ErrorEvent, type StackFrame } from '@sentry/react-native';
 import { Platform } from 'react-native';
 
 export { captureException } from '@sentry/react-native';
 
 const FAILED_CALL = 'api';
+
+/** A stack opens with the error's message, and Sentry takes a line of it that holds a link for a frame. */
+const isCode = ({ lineno, colno }: StackFrame) => lineno !== undefined && colno !== undefined;
 
 /**
  * Keeps only what is listed here. An error's message, an address or a breadcrumb can quote anything that
@@ -16,13 +19,15 @@ function scrub(event: ErrorEvent): ErrorEvent {
     value: '[scrubbed]',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
     stacktrace: stacktrace && {
-      frames: stacktrace.frames?.map(({ filename, function: name, lineno, colno, in_app }) => ({
-        filename: filename?.replace(/[?#].*/, ''),
-        function: name,
-        lineno,
-        colno,
-        in_app,
-      })),
+      frames: stacktrace.frames
+        ?.filter(isCode)
+        .map(({ filename, function: name, lineno, colno, in_app }) => ({
+          filename: filename?.replace(/[?#].*/, ''),
+          function: name,
+          lineno,
+          colno,
+          in_app,
+        })),
     },
   }));
   return {
