@@ -23,5 +23,5 @@ export const inboxTexts = {
   pageFailedTitle: 'This page did not load',
   pageFailed: 'Check your connection, or try the link later.',
   channel: 'Notices and reminders',
-  reminder: (title: string, time: string) => `Tomorrow at ${time}: ${title}`,
+  reminder: (title: string, time: string) => `${title} starts ${time}`,
 };

@@ -35,8 +35,18 @@ async function compose(
     id,
     body,
     data: { link: JSON.stringify(link) },
-    android: { channelId, pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      // Android draws only the icon's outline, and the default icon's is a square.
+      smallIcon: 'ic_launcher_monochrome',
+      onlyAlertOnce: link.target === 'event',
+      pressAction: { id: 'default' },
+    },
   };
+}
+
+async function isAllowed({ default: notifee, AuthorizationStatus }: Notifee): Promise<boolean> {
+  return (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
 function open(notification: Notification | undefined) {
@@ -60,8 +70,7 @@ const systemNotifier: Notifier = {
 
   show: (message) =>
     withNotifee(async (library) => {
-      const { authorizationStatus } = await library.default.getNotificationSettings();
-      if (authorizationStatus < library.AuthorizationStatus.AUTHORIZED) return toastNotifier.show(message);
+      if (!(await isAllowed(library))) return toastNotifier.show(message);
       const { id, kind, title, url, target, targetId } = message;
       const key = kind === 'eventReminder' && targetId ? reminderId(targetId) : id;
       return library.default.displayNotification(
@@ -74,11 +83,14 @@ const systemNotifier: Notifier = {
   setReminders: (reminders) =>
     withNotifee(async (library) => {
       await library.default.cancelTriggerNotifications();
-      for (const { eventId, title, at } of reminders.filter(({ at }) => at > Date.now())) {
+      if (!(await isAllowed(library))) return;
+      for (const { eventId, title, at } of reminders) {
         const notification = await compose(library, reminderId(eventId), title, {
           target: 'event',
           targetId: eventId,
         });
+        // Notifee throws on a time that has passed.
+        if (at <= Date.now()) continue;
         await library.default.createTriggerNotification(notification, {
           type: library.TriggerType.TIMESTAMP,
           timestamp: at,

@@ -7,10 +7,18 @@ import { inboxTexts as texts } from '@/constants/texts/inbox';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useTheme } from '@/hooks/useTheme';
 import { secureHost } from '@/utils/links';
+import { showToast } from '@/utils/toast';
 
 export interface WebPageProps {
   url: string;
   onNavigate: (url: string) => void;
+}
+
+/** iOS also asks about a page's inner frames, which start out as `about:blank`. Android leaves out `isTopFrame`. */
+function mayLoad({ url, isTopFrame = true }: { url: string; isTopFrame?: boolean }): boolean {
+  if (secureHost(url) || url.startsWith('about:')) return true;
+  if (isTopFrame) showToast('warning', texts.unsafe);
+  return false;
 }
 
 /** Another site's page. It gets no token, no cookies of ours, no files and no way to message the app. */
@@ -28,8 +36,9 @@ export function WebPage({ url, onNavigate }: WebPageProps) {
       setSupportMultipleWindows={false}
       // An address outside this list would go to another app unasked, so the handler decides on all of them.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={(request) => secureHost(request.url) !== null}
+      onShouldStartLoadWithRequest={mayLoad}
       onNavigationStateChange={(state) => onNavigate(state.url)}
+      onContentProcessDidTerminate={retry}
       startInLoadingState
       renderLoading={() => (
         <Cover>

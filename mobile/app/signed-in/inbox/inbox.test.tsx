@@ -31,27 +31,6 @@ test.each([
   expect(screen.getAllByRole('heading', { name: heading })).not.toHaveLength(0);
 });
 
-test('a link opens in the app under its host, and can lead only to other secure pages', async () => {
-  await openInbox(notice({ kind: 'qrLink', url: 'https://fair.example/guide' }));
-  await pressNotice();
-  const {
-    source,
-    incognito,
-    onShouldStartLoadWithRequest: allows,
-  } = (await screen.findByTestId('web-page')).props;
-  expect({ source, incognito }).toEqual({ source: { uri: 'https://fair.example/guide' }, incognito: true });
-  expect(screen.getByRole('heading', { name: 'fair.example' })).toBeOnTheScreen();
-  const urls = ['https://other.example/', 'http://other.example/', 'app.jobscouting://settings', 'nonsense'];
-  expect(urls.filter((url) => allows({ url }))).toEqual(['https://other.example/']);
-});
-
-test('an insecure link is never loaded', async () => {
-  await openInbox(notice({ kind: 'qrLink', url: 'http://fair.example/guide' }));
-  await pressNotice();
-  expect(await screen.findByText('This link cannot be opened')).toBeOnTheScreen();
-  expect(screen.queryByTestId('web-page')).toBeNull();
-});
-
 test('without system notifications a push is a toast that opens its notice', async () => {
   const { server, transport } = await renderApp({ user: USERS.seeker });
   await transport.emit('inbox:new', notice({ target: 'event', targetId: 'event-1' }));

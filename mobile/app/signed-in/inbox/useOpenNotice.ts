@@ -28,7 +28,8 @@ export function useOpenNotice() {
         void dispatch(inboxApi.endpoints.markInboxRead.initiate(notice.id, { track: false }));
       const destination = destinationOf(notice);
       if (!destination) return;
-      const { name, params } = navigation.getState()?.routes.at(-1) ?? {};
+      const stack = navigation.getParent() ?? navigation;
+      const { name, params } = stack.getState()?.routes.at(-1) ?? {};
       const alreadyOpen = JSON.stringify({ name, params }) === JSON.stringify(destination);
       // A push, since navigating would put another scout into a screen that is open on one already.
       if (!alreadyOpen) navigation.dispatch(StackActions.push(destination.name, destination.params));

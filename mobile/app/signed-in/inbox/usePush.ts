@@ -41,10 +41,11 @@ export function usePush() {
   useEffect(() => (mounted ? notifier.onPress(open) : undefined), [mounted, open]);
 
   const skip = role !== 'seeker';
-  const bookings = useBookingsInfiniteQuery(undefined, { skip }).data;
+  const { data: bookings, fulfilledTimeStamp: fetchedAt } = useBookingsInfiniteQuery(undefined, { skip });
   const wanted = useTogglesQuery(undefined, { skip }).data?.events;
+  // After every fetch, since notifications may have been allowed while the app was away.
   useEffect(() => {
     if (!bookings || wanted === undefined) return;
     void notifier.setReminders(wanted ? remindersFor(bookings.pages.flatMap((page) => page.items)) : []);
-  }, [bookings, wanted]);
+  }, [bookings, fetchedAt, wanted]);
 }
