@@ -53,6 +53,9 @@ export type CompanyEvent = z.output<typeof event>;
 export const booking = ticket.extend({ eventId: id, createdAt: instant, event });
 export type Booking = z.output<typeof booking>;
 
+/** Runs a check even when other fields are at fault, so that a form marks them all at once. */
+const isForm = ({ value }: { value: unknown }) => value instanceof Object;
+
 export const eventInput = z
   .object({
     title: requiredText(LIMITS.title),
@@ -67,10 +70,15 @@ export const eventInput = z
     timeZone: text(64).refine(isTimeZone, 'Expected a time zone such as Asia/Tokyo').optional(),
   })
   .refine((input) => input.endsAt > input.startsAt, { path: ['endsAt'], error: 'End after the start' })
-  .refine((input) => input.mode !== 'inPerson' || input.place, { path: ['place'], error: 'Say where it is' })
+  .refine((input) => input.mode !== 'inPerson' || input.place, {
+    path: ['place'],
+    error: 'Say where it is',
+    when: isForm,
+  })
   .refine((input) => input.mode !== 'online' || input.onlineUrl, {
     path: ['onlineUrl'],
     error: 'Add the link that guests will join',
+    when: isForm,
   });
 export type EventInput = z.input<typeof eventInput>;
 export type EventValues = z.output<typeof eventInput>;

@@ -5,7 +5,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { commonTexts } from '@/constants/texts/common';
 
-/** An instant is shown in the device's time zone, and a `TZDate` in its own. */
+/** Shown in the device's time zone. */
 type Moment = Instant | Date;
 
 export const now = (): Instant => new Date().toISOString();
@@ -18,6 +18,16 @@ export const formatTime = (moment: Moment) => format(moment, 'HH:mm');
 
 /** Wed 6 Jan 2027, 14:05 */
 export const formatDateTime = (moment: Moment) => format(moment, 'EEE d MMM yyyy, HH:mm');
+
+/** Wed 14:05, on the clocks of a zone or else of the device. Hermes cannot run date-fns's own zones. */
+export function formatClock(instant: Instant, timeZone?: string): string {
+  return new Date(instant).toLocaleString('en-GB', {
+    timeZone,
+    weekday: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+}
 
 /** Today, Yesterday or the date. */
 export function formatDay(moment: Moment): string {

@@ -2,7 +2,7 @@ import type { Company } from '@job-scouting/contract/companies';
 import { useNavigation } from '@react-navigation/native';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { Card, CardLink } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { companyTexts } from '@/constants/texts/companies';
 import { CompanyFacts } from './CompanyFacts';
@@ -13,9 +13,11 @@ export function CompanyCard({ company }: { company: Company }) {
     <Card onPress={() => navigation.navigate('Company', { id: company.id })}>
       <Row gap="md">
         <CompanyLogo company={company} />
-        <Text variant="title" numberOfLines={2}>
-          {company.name}
-        </Text>
+        <Column grow>
+          <Text variant="title" numberOfLines={2}>
+            {company.name}
+          </Text>
+        </Column>
       </Row>
       <CompanyFacts company={company} />
       {company.description ? (

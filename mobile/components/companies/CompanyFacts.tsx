@@ -14,8 +14,12 @@ export function CompanyFacts({ company }: { company: CompanySummary }) {
       {company.verified ? (
         <StatusPill icon="shield-checkmark" tone="success" label={companyTexts.verified} />
       ) : (
-        <StatusPill icon="alert-circle" tone="warning" label={companyTexts.unverified} />
+        <UnverifiedPill label={companyTexts.unverified} />
       )}
     </Row>
   );
+}
+
+export function UnverifiedPill({ label }: { label: string }) {
+  return <StatusPill icon="alert-circle" tone="warning" label={label} />;
 }

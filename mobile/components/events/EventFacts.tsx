@@ -1,6 +1,8 @@
 import { eventRefusal } from '@job-scouting/contract/event-rules';
 import type { CompanyEvent, Ticket } from '@job-scouting/contract/events';
 import { isSameDay } from 'date-fns/isSameDay';
+import type { ReactNode } from 'react';
+import { UnverifiedPill } from '@/components/companies/CompanyFacts';
 import { StatusPill, Tag } from '@/components/ui/Badges';
 import { IconText } from '@/components/ui/IconText';
 import { Column, Row } from '@/components/ui/Layout';
@@ -17,9 +19,10 @@ const LOOKS = {
   attended: { icon: 'checkmark-done', tone: 'info' },
 } as const;
 
-/** When, where, and whether there is a seat. */
-export function EventFacts({ event }: { event: CompanyEvent }) {
+/** When, where, and whether there is a seat. `children` are further lines, above the tags. */
+export function EventFacts({ event, children }: { event: CompanyEvent; children?: ReactNode }) {
   const { startsAt, endsAt, mode } = event;
+  const seats = useSeats(event);
   const end = isSameDay(startsAt, endsAt) ? formatTime(endsAt) : formatDateTime(endsAt);
   return (
     <Column>
@@ -27,10 +30,12 @@ export function EventFacts({ event }: { event: CompanyEvent }) {
       <IconText icon={mode === 'online' ? 'videocam-outline' : 'location-outline'}>
         {(mode === 'inPerson' && event.place) || texts.modes[mode]}
       </IconText>
+      {children}
       <Row wrap>
         <Tag label={texts.kinds[event.kind]} />
-        <Tag icon="people-outline" label={useSeats(event)} />
+        {event.status !== 'cancelled' && <Tag icon="people-outline" label={seats} />}
         <EventPill event={event} />
+        {!event.company.verified && <UnverifiedPill label={texts.unverifiedHost} />}
       </Row>
     </Column>
   );
@@ -50,6 +55,6 @@ function EventPill({ event }: { event: CompanyEvent }) {
   if (useSide() === 'company' || status !== 'published') {
     return <StatusPill label={texts.statuses[status]} {...LOOKS[status]} />;
   }
-  if (myTicket && myTicket.status !== 'cancelled') return <TicketPill status={myTicket.status} />;
+  if (myTicket) return <TicketPill status={myTicket.status} />;
   return eventRefusal(event, now()) && <StatusPill label={texts.started} icon="time" tone="neutral" />;
 }

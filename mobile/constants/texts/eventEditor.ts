@@ -22,10 +22,13 @@ export const eventEditorTexts = {
   save: 'Save changes',
   saved: 'The event is saved.',
   cancel: 'Cancel event',
-  cancelTitle: 'Cancel this event?',
-  cancelText: 'Every booking is cancelled and its guest is told. This cannot be undone.',
-  keep: 'Keep event',
-  cancelled: 'The event is cancelled.',
+  cancelling: {
+    title: 'Cancel this event?',
+    text: 'Every booking is cancelled and its guest is told. This cannot be undone.',
+    confirm: 'Cancel event',
+    keep: 'Keep event',
+    done: 'The event is cancelled.',
+  },
   lockedTitle: 'This event cannot be changed',
   locked: 'It has started or was cancelled. Post a new event instead.',
 };

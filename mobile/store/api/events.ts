@@ -1,6 +1,15 @@
-import type { Booking, CompanyEvent, EventInput, EventQuery, Ticket } from '@job-scouting/contract/events';
+import type {
+  Booking,
+  CompanyEvent,
+  EventInput,
+  EventQuery,
+  Ticket,
+  TicketQuery,
+} from '@job-scouting/contract/events';
 import type { Page } from '@job-scouting/contract/fields';
 import { api, paged, path, post, put, remove, type Cursor, type Filters } from './base';
+
+type TicketSearch = Filters<TicketQuery> & { eventId: string };
 
 const invalidatesTags = ['events'] as const;
 
@@ -38,11 +47,14 @@ export const eventsApi = api.injectEndpoints({
       query: (id) => post(path`/events/${id}/cancel`),
       invalidatesTags,
     }),
-    attendees: build.infiniteQuery<Page<Ticket>, { eventId: string }, Cursor>(
-      paged<{ eventId: string }>(({ eventId }) => path`/events/${eventId}/bookings`, ['events']),
+    attendees: build.infiniteQuery<Page<Ticket>, TicketSearch, Cursor>(
+      paged<TicketSearch>(
+        ({ eventId, q }) => path`/events/${eventId}/bookings` + (q ? path`?q=${q}` : ''),
+        ['events'],
+      ),
     ),
-    markAttended: build.mutation<Ticket, string>({
-      query: (bookingId) => post(path`/bookings/${bookingId}/attend`),
+    markAttended: build.mutation<Ticket, { id: string; attended: boolean }>({
+      query: ({ id, attended }) => (attended ? post : remove)(path`/bookings/${id}/attend`),
       invalidatesTags,
     }),
   }),

@@ -1,8 +1,7 @@
-import { bookingRefusal, eventRefusal } from '@job-scouting/contract/event-rules';
+import { bookingRefusal } from '@job-scouting/contract/event-rules';
 import type { CompanyEvent } from '@job-scouting/contract/events';
-import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { eventTexts as texts } from '@/constants/texts/events';
 import { useBookEventMutation, useCancelBookingMutation } from '@/store/api/events';
 import { now } from '@/utils/dates';
@@ -32,30 +31,6 @@ export function BookButton({ event }: { event: CompanyEvent }) {
 }
 
 export function CancelBookingButton({ event }: { event: CompanyEvent }) {
-  const [cancel, { isLoading }] = useCancelBookingMutation();
-  const [asking, setAsking] = useState(false);
-  const look = { label: texts.cancelBooking, needsConnection: true };
-  const confirm = async () => {
-    const { error } = await cancel(event.id);
-    setAsking(false);
-    if (!error) showToast('success', texts.bookingCancelled);
-  };
-  return (
-    <>
-      <Button
-        {...look}
-        variant="dangerOutline"
-        disabled={event.myTicket?.status !== 'booked' || !!eventRefusal(event, now())}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        visible={asking}
-        title={texts.cancelBookingTitle}
-        text={texts.cancelBookingText}
-        confirm={{ ...look, label: texts.giveUpSeat, variant: 'danger', busy: isLoading, onPress: confirm }}
-        cancelLabel={texts.keepBooking}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
+  const [cancel] = useCancelBookingMutation();
+  return <ConfirmButton label={texts.cancelBooking} texts={texts.cancelling} act={() => cancel(event.id)} />;
 }

@@ -1,7 +1,9 @@
-import { TZDate } from '@date-fns/tz';
+import { eventRefusal } from '@job-scouting/contract/event-rules';
 import type { CompanyEvent } from '@job-scouting/contract/events';
+import { isTimeZone } from '@job-scouting/contract/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { CompanyFacts } from '@/components/companies/CompanyFacts';
 import { QueryView } from '@/components/data/QueryView';
 import { EventFacts } from '@/components/events/EventFacts';
 import { HostActions } from '@/components/events/HostActions';
@@ -16,7 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { eventTexts as texts } from '@/constants/texts/events';
 import { useUser } from '@/hooks/useUser';
 import { useEventQuery } from '@/store/api/events';
-import { formatDateTime } from '@/utils/dates';
+import { formatClock, now } from '@/utils/dates';
 import { openOutside } from '@/utils/openOutside';
 import { BookButton, CancelBookingButton } from './BookingButton';
 
@@ -30,40 +32,45 @@ export default function EventScreen({ route }: ScreenProps<'Event'>) {
 function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () => unknown }) {
   const navigation = useNavigation();
   const user = useUser();
-  const { company, myTicket, onlineUrl, timeZone } = event;
+  const { company, myTicket, onlineUrl } = event;
   const isSeeker = user?.role === 'seeker';
-  const seat = myTicket?.status === 'cancelled' ? null : myTicket;
-  const Booking = seat ? CancelBookingButton : BookButton;
-  const hostActions = user?.companyId === event.companyId ? <HostActions event={event} /> : undefined;
-  const startOnSite = formatDateTime(new TZDate(event.startsAt, timeZone));
+  const isAhead = !eventRefusal(event, now());
+  const mayBook = isSeeker && !myTicket && isAhead;
+  const mayCancel = myTicket?.status === 'booked' && isAhead;
+  const seatAction = myTicket ? (
+    mayCancel && <CancelBookingButton event={event} />
+  ) : (
+    <BookButton event={event} />
+  );
+  const hostActions = user?.companyId === event.companyId && <HostActions event={event} />;
   return (
-    <Screen onRefresh={onRefresh} action={isSeeker ? <Booking event={event} /> : hostActions}>
+    <Screen onRefresh={onRefresh} action={isSeeker ? seatAction : hostActions}>
       <Hero title={event.title} subtitle={company.name} leading={<CompanyLogo company={company} />} />
-      {seat && (
+      {myTicket && (
         <Notice
           tone="success"
           icon="ticket"
-          title={texts.yourTicket(seat.ticketCode)}
+          title={texts.yourTicket(myTicket.ticketCode)}
           text={texts.anonymous}
         />
       )}
       <Card>
-        <EventFacts event={event} />
-        {startOnSite !== formatDateTime(event.startsAt) && (
-          <IconText icon="globe-outline">{texts.localTime(startOnSite, timeZone)}</IconText>
+        <EventFacts event={event}>
+          {isSeeker && <IconText icon="people-outline">{texts.capacity(event.capacity)}</IconText>}
+          <HostTime event={event} />
+        </EventFacts>
+        {event.mode === 'online' && onlineUrl && event.status !== 'cancelled' ? (
+          <Button
+            compact
+            variant="secondary"
+            icon="open-outline"
+            label={texts.join}
+            onPress={() => openOutside(onlineUrl)}
+          />
+        ) : null}
+        {event.mode === 'online' && mayBook && (
+          <IconText icon="link-outline">{texts.linkAfterBooking}</IconText>
         )}
-        {event.mode === 'online' &&
-          (onlineUrl ? (
-            <Button
-              compact
-              variant="secondary"
-              icon="open-outline"
-              label={texts.join}
-              onPress={() => openOutside(onlineUrl)}
-            />
-          ) : (
-            <IconText icon="link-outline">{texts.linkAfterBooking}</IconText>
-          ))}
       </Card>
       {event.description ? (
         <Card>
@@ -73,11 +80,19 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
           <Text selectable>{event.description}</Text>
         </Card>
       ) : null}
-      {isSeeker && !seat && <Notice text={texts.anonymous} />}
+      {mayBook && <Notice text={texts.anonymous} />}
       <Card onPress={() => navigation.navigate('Company', { id: company.id })}>
         <Text variant="strong">{company.name}</Text>
+        <CompanyFacts company={company} />
         <CardLink label={texts.viewCompany} />
       </Card>
     </Screen>
   );
+}
+
+/** The start on the host's clocks, where they differ from the device's. An old phone may not know the zone. */
+function HostTime({ event: { startsAt, timeZone } }: { event: CompanyEvent }) {
+  const there = isTimeZone(timeZone) && formatClock(startsAt, timeZone);
+  if (!there || there === formatClock(startsAt)) return null;
+  return <IconText icon="globe-outline">{texts.localTime(there, timeZone.replaceAll('_', ' '))}</IconText>;
 }

@@ -1,4 +1,5 @@
 import type { Ticket } from '@job-scouting/contract/events';
+import { useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { byId, PagedList } from '@/components/data/PagedList';
 import { TicketPill } from '@/components/events/EventFacts';
@@ -7,26 +8,41 @@ import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { eventTexts as texts } from '@/constants/texts/events';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useAttendeesInfiniteQuery, useEventQuery, useMarkAttendedMutation } from '@/store/api/events';
 
 const renderTicket = (ticket: Ticket) => <TicketRow ticket={ticket} />;
 
 export default function AttendeesScreen({ route: { params } }: ScreenProps<'Attendees'>) {
   const { currentData: event } = useEventQuery(params.id);
+  const [code, setCode] = useState('');
+  const q = useDebounced(code.trim()) || undefined;
   return (
     <PagedList
-      query={useAttendeesInfiniteQuery({ eventId: params.id })}
+      query={useAttendeesInfiniteQuery({ eventId: params.id, q })}
       renderItem={renderTicket}
       keyOf={byId}
-      empty={{ icon: 'ticket-outline', title: texts.noAttendeesTitle, text: texts.noAttendees }}
+      empty={
+        q
+          ? { icon: 'search-outline', title: texts.noTicketTitle, text: texts.noTicket }
+          : { icon: 'ticket-outline', title: texts.noAttendeesTitle, text: texts.noAttendees }
+      }
       header={
         <>
           {event && (
             <Hero title={event.title} subtitle={texts.seatsBooked(event.bookedCount, event.capacity)} />
           )}
           <Notice text={texts.attendeesNote} />
+          <SearchField
+            label={texts.findTicket}
+            value={code}
+            onChangeText={setCode}
+            autoCapitalize="characters"
+            maxLength={20}
+          />
         </>
       }
     />
@@ -35,6 +51,8 @@ export default function AttendeesScreen({ route: { params } }: ScreenProps<'Atte
 
 function TicketRow({ ticket: { id, ticketCode, status } }: { ticket: Ticket }) {
   const [markAttended, { isLoading }] = useMarkAttendedMutation();
+  const attended = status === 'attended';
+  const label = attended ? texts.undoAttended : texts.markAttended;
   return (
     <Card>
       <Row spread wrap>
@@ -44,15 +62,15 @@ function TicketRow({ ticket: { id, ticketCode, status } }: { ticket: Ticket }) {
             <TicketPill status={status} />
           </Row>
         </Column>
-        {status === 'booked' && (
+        {status !== 'cancelled' && (
           <Button
             compact
             needsConnection
-            variant="secondary"
-            label={texts.markAttended}
-            aria-label={texts.markTicket(ticketCode)}
+            variant={attended ? 'link' : 'secondary'}
+            label={label}
+            aria-label={`${label}: ${ticketCode}`}
             busy={isLoading}
-            onPress={() => markAttended(id)}
+            onPress={() => markAttended({ id, attended: !attended })}
           />
         )}
       </Row>

@@ -1,5 +1,5 @@
 import { eventRefusal } from '@job-scouting/contract/event-rules';
-import { eventInput, type CompanyEvent } from '@job-scouting/contract/events';
+import type { CompanyEvent } from '@job-scouting/contract/events';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
@@ -7,16 +7,21 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryView } from '@/components/data/QueryView';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useEventQuery, usePublishEventMutation, useSaveEventMutation } from '@/store/api/events';
+import {
+  useCancelEventMutation,
+  useEventQuery,
+  usePublishEventMutation,
+  useSaveEventMutation,
+} from '@/store/api/events';
 import { now } from '@/utils/dates';
 import { showToast } from '@/utils/toast';
-import { CancelEventButton } from './CancelEventButton';
-import { draftOf } from './eventDraft';
+import { draftOf, eventForm } from './eventDraft';
 import { EventFields } from './EventFields';
 
 export default function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
@@ -28,10 +33,11 @@ export default function EventEditorScreen({ route }: ScreenProps<'EventEditor'>)
 
 function EventForm({ event }: { event?: CompanyEvent }) {
   const navigation = useNavigation();
-  const form = useSchemaForm(eventInput, draftOf(event));
+  const form = useSchemaForm(eventForm, draftOf(event));
   const { isDirty, isSubmitting } = form.formState;
   const [saveEvent] = useSaveEventMutation();
   const [publishEvent] = usePublishEventMutation();
+  const [cancelEvent] = useCancelEventMutation();
   // If publishing is refused, the next try must not create a second draft.
   const [id, setId] = useState(event?.id);
   const [finished, setFinished] = useState(false);
@@ -74,7 +80,14 @@ function EventForm({ event }: { event?: CompanyEvent }) {
           onPress={save(false)}
         />
       )}
-      {event && <CancelEventButton id={event.id} onCancelled={() => setFinished(true)} />}
+      {event && (
+        <ConfirmButton
+          label={texts.cancel}
+          texts={texts.cancelling}
+          act={() => cancelEvent(event.id)}
+          onDone={() => setFinished(true)}
+        />
+      )}
       <LeaveGuard when={isDirty && !finished} />
     </Screen>
   );

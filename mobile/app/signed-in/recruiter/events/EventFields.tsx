@@ -2,12 +2,12 @@ import { EVENT_KINDS, EVENT_MODES, type EventInput, type EventValues } from '@jo
 import { LIMITS } from '@job-scouting/contract/limits';
 import { shift, type Instant } from '@job-scouting/contract/time';
 import { useController, type Control } from 'react-hook-form';
+import { DateTimeInput } from '@/components/events/DateTimeInput';
 import { Field, FormSection } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
 import { eventTexts } from '@/constants/texts/events';
-import { DateTimeInput } from './DateTimeInput';
 import { deviceZone } from './eventDraft';
 
 const KINDS = EVENT_KINDS.map((id) => ({ id, label: eventTexts.kinds[id] }));
@@ -20,12 +20,6 @@ interface Props {
 export function EventFields({ control }: Props) {
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: mode } = useController({ control, name: 'mode' });
-  const { field: link, fieldState: linkState } = useController({ control, name: 'onlineUrl' });
-  const changeMode = (id: EventInput['mode']) => {
-    // A refused link would block saving from a field that is no longer shown.
-    if (id === 'inPerson' && linkState.invalid) link.onChange('');
-    mode.onChange(id);
-  };
   return (
     <>
       <FormSection title={texts.what}>
@@ -44,7 +38,7 @@ export function EventFields({ control }: Props) {
       <TimeFields control={control} />
       <FormSection title={texts.where}>
         <Field label={texts.mode}>
-          <SegmentedTabs tabs={MODES} value={mode.value} onChange={changeMode} />
+          <SegmentedTabs tabs={MODES} value={mode.value} onChange={mode.onChange} />
         </Field>
         {mode.value === 'online' ? (
           <TextField

@@ -1,7 +1,16 @@
-import type { CompanyEvent, EventInput } from '@job-scouting/contract/events';
+import { eventInput, type CompanyEvent, type EventInput } from '@job-scouting/contract/events';
 import { HOUR, shift } from '@job-scouting/contract/time';
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfHour } from 'date-fns/startOfHour';
+import * as z from 'zod';
+
+/** The other mode's field keeps its text while it is hidden, but is neither checked nor sent. */
+export const eventForm = z
+  .transform((draft: EventInput): EventInput => ({
+    ...draft,
+    [draft.mode === 'online' ? 'place' : 'onlineUrl']: null,
+  }))
+  .pipe(eventInput);
 
 export const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 

@@ -2,20 +2,19 @@ import { EVENT_MODES, type CompanyEvent } from '@job-scouting/contract/events';
 import { useState } from 'react';
 import { byId, PagedList } from '@/components/data/PagedList';
 import { EventCard } from '@/components/events/EventCard';
-import { FilterSelect } from '@/components/form/FilterSelect';
 import { ListHeading } from '@/components/ui/Headings';
 import { FilterPill, PillRow } from '@/components/ui/Pills';
 import { eventTexts as texts } from '@/constants/texts/events';
 import { useEventsInfiniteQuery } from '@/store/api/events';
-import { boundsOf, PERIODS } from './periods';
+import { DateFilter } from './DateFilter';
+import { boundsOf, type Period } from './periods';
 
-const PERIOD_OPTIONS = PERIODS.map(({ id }) => ({ id, label: texts.periods[id] }));
 const renderEvent = (event: CompanyEvent) => <EventCard event={event} />;
 
 export default function EventsScreen() {
   const [mode, setMode] = useState<CompanyEvent['mode']>();
-  const [period, setPeriod] = useState<string>();
-  const query = useEventsInfiniteQuery({ mode, ...boundsOf(period) });
+  const [period, setPeriod] = useState<Period>();
+  const query = useEventsInfiniteQuery({ mode, ...(period && boundsOf(period)) });
   const clear = () => {
     setMode(undefined);
     setPeriod(undefined);
@@ -31,7 +30,7 @@ export default function EventsScreen() {
               icon: 'search-outline',
               title: texts.noMatchTitle,
               text: texts.noMatch,
-              action: { label: texts.clearFilters, onPress: clear },
+              action: { label: texts.clearFilters, variant: 'secondary', onPress: clear },
             }
           : { icon: 'calendar-outline', title: texts.emptyTitle, text: texts.empty }
       }
@@ -47,7 +46,7 @@ export default function EventsScreen() {
                 onPress={() => setMode(mode === id ? undefined : id)}
               />
             ))}
-            <FilterSelect label={texts.date} options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+            <DateFilter value={period} onChange={setPeriod} />
           </PillRow>
         </>
       }

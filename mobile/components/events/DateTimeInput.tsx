@@ -11,7 +11,9 @@ import { formatDate, formatTime } from '@/utils/dates';
 export interface DateTimeInputProps {
   label: string;
   value: Instant;
-  invalid: boolean;
+  invalid?: boolean;
+  /** Leaves out the time of day. */
+  dateOnly?: boolean;
   onChange: (value: Instant) => void;
 }
 
@@ -21,7 +23,7 @@ const PARTS = [
   { mode: 'time', icon: 'time-outline', name: texts.timeOf, show: formatTime },
 ] as const;
 
-export function DateTimeInput({ label, value, invalid, onChange }: DateTimeInputProps) {
+export function DateTimeInput({ label, value, invalid = false, dateOnly, onChange }: DateTimeInputProps) {
   const { dark } = useTheme();
   const picker = {
     value: new Date(value),
@@ -32,12 +34,12 @@ export function DateTimeInput({ label, value, invalid, onChange }: DateTimeInput
       {Platform.OS === 'ios' ? (
         <DateTimePicker
           {...picker}
-          mode="datetime"
+          mode={dateOnly ? 'date' : 'datetime'}
           accessibilityLabel={label}
           themeVariant={dark ? 'dark' : 'light'}
         />
       ) : (
-        PARTS.map(({ mode, icon, name, show }) => (
+        PARTS.slice(0, dateOnly ? 1 : 2).map(({ mode, icon, name, show }) => (
           <Touchable
             key={mode}
             aria-label={`${name(label)}, ${show(value)}`}
