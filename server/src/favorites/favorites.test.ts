@@ -1,9 +1,7 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, HOUR, MINUTE } from '@job-scouting/contract/time';
-import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { rateWindows } from '../db/shared-state';
-import { addColleague, sendScout } from '../testing/companies';
+import { addColleague, leaveFavorites, sendScout } from '../testing/companies';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -121,10 +119,7 @@ test("the daily limit is the company's, is stated, and stops only new favorites"
   const { seeker: first, company } = await favorited();
   const colleague = await addColleague(server, company);
   const [last, refused] = [await server.seeker(), await server.seeker()];
-  await server.db
-    .update(rateWindows)
-    .set({ used: LIMITS.favoritesPerDay - 1 })
-    .where(eq(rateWindows.key, `favorites:${company.companyId}`));
+  await leaveFavorites(server, company.companyId, 1);
 
   await company.put(heart(first));
   await company.put(heart(last));
@@ -144,7 +139,9 @@ test("the daily limit is the company's, is stated, and stops only new favorites"
 describe('a hidden seeker', () => {
   test('leaves the list, still sees the company, and is back when visible again', async () => {
     const { seeker, company } = await favorited();
+    const socket = await openSocket(server.url, company);
     await show(seeker, false);
+    expect(await refreshes(socket)).toBe(1);
     expect(await favoritesOf(company)).toEqual([]);
     expect(await admirersOf(seeker)).toEqual([company.companyId]);
     await show(seeker, true);

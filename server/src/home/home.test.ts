@@ -48,7 +48,7 @@ test("a seeker's counts follow their lists, and Home shows the same ones", async
   const events = await Promise.all([3, 4, 30].map((inDays) => hostEvent(first, { inDays })));
   for (const { id } of events) await seeker.post(`/events/${id}/book`);
   await seeker.delete(`/events/${events[1].id}/book`);
-  const [opened, ...unread] = (await seeker.get('/inbox')).items;
+  const [opened, ...unread] = (await seeker.get('/inbox')).items.filter(({ read }) => !read);
   await seeker.post(`/inbox/${opened.id}/read`);
   const some = {
     unreadInbox: unread.length,

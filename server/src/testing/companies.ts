@@ -1,5 +1,7 @@
+import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, HOUR } from '@job-scouting/contract/time';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { rateWindows } from '../db/shared-state';
 import type { startTestServer } from './server';
 
 type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -64,4 +66,12 @@ export async function seedFavorites({ db }: TestServer, companyId: string, count
       select id, lpad(ordinal::text, 8, '0'), true, now() from made)
     insert into favorites (company_id, seeker_id, created_at)
     select ${companyId}::uuid, id, now() from made order by ordinal`);
+}
+
+/** Brings a company that has made a favorite today this close to the daily limit. */
+export async function leaveFavorites({ db }: TestServer, companyId: string, left: number) {
+  await db
+    .update(rateWindows)
+    .set({ used: LIMITS.favoritesPerDay - left })
+    .where(eq(rateWindows.key, `favorites:${companyId}`));
 }
