@@ -21,8 +21,14 @@ export function App({ signInProblem }: { signInProblem?: string }) {
         <p>
           The back office is for staff. Job seekers and recruiters use <a href="/app/">the app</a>.
         </p>
-        <p>If you are staff, ask whoever runs the server to make this account an operator:</p>
-        <code>{me.data.id}</code>
+        {me.data.role ? (
+          <p>If you are staff, sign in with an account that has no role in the app.</p>
+        ) : (
+          <>
+            <p>If you are staff, ask whoever runs the server to run this, then load the page again:</p>
+            <code>job-scouting operator grant {me.data.id}</code>
+          </>
+        )}
         <SignOutButton />
       </Gate>
     );

@@ -14,7 +14,8 @@ export const settingsTexts = {
   about: 'About',
   terms: 'Terms',
   privacy: 'Privacy policy',
-  contact: (address: string) => `Contact ${address}`,
+  contact: 'Contact us',
+  writeTo: (address: string) => `Our address is ${address}`,
   noApp: (address: string) => `No app on this device opens ${address}`,
   account: 'Account',
   deletion: {

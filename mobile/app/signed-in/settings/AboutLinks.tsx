@@ -8,7 +8,7 @@ export function AboutLinks() {
   const { termsUrl, privacyUrl, contactEmail } = useAboutQuery().data ?? {};
   if (!termsUrl && !privacyUrl && !contactEmail) return null;
   return (
-    <SettingsGroup title={texts.about}>
+    <SettingsGroup title={texts.about} note={contactEmail ? texts.writeTo(contactEmail) : undefined}>
       {termsUrl ? (
         <SettingsRow icon="document-text-outline" title={texts.terms} onPress={() => openOutside(termsUrl)} />
       ) : null}
@@ -22,7 +22,7 @@ export function AboutLinks() {
       {contactEmail ? (
         <SettingsRow
           icon="mail-outline"
-          title={texts.contact(contactEmail)}
+          title={texts.contact}
           onPress={() => openOutside(`mailto:${contactEmail}`)}
         />
       ) : null}
