@@ -1,3 +1,6 @@
+import { DAY } from '@job-scouting/contract/time';
+import { colleagueOf } from '../server/src/testing/scouts';
+import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, test } from './harness';
 import { button, field, messages, say, text } from './harness/conversation';
 import { HANA, OFFER, scouted } from './harness/scouted';
@@ -10,6 +13,22 @@ async function bothInChat(server, phone) {
   return { seeker, recruiter };
 }
 
+/** Reloads the page behind a link that can refuse its messages, or hold them back. */
+async function unreliableLink(page) {
+  const link = { mode: 'pass' };
+  await page.routeWebSocket(/socket\.io/, (client) => {
+    const upstream = client.connectToServer();
+    client.onMessage((frame) => {
+      const [, callId] = /^42(\d+)\["message:send"/.exec(frame) ?? [];
+      if (!callId || link.mode === 'pass') return upstream.send(frame);
+      const refusal = { ok: false, code: 'RATE_LIMITED', message: 'Too many messages' };
+      if (link.mode === 'refuse') client.send(`43${callId}${JSON.stringify([refusal])}`);
+    });
+  });
+  await page.reload();
+  return link;
+}
+
 test('a message is read only once its thread is on screen, and the unread counts agree', async ({
   server,
   phone,
@@ -17,16 +36,25 @@ test('a message is read only once its thread is on screen, and the unread counts
   const { chat, ...accounts } = await scouted(server);
   const seeker = await phone(accounts.seeker, chat);
   const recruiter = await phone(accounts.recruiter, { path: 'scouts' });
+  const secondDevice = await phone(accounts.recruiter);
+  const colleague = await phone(await colleagueOf(server, accounts.recruiter));
   await expect(button(recruiter, /Read 14 days left/)).toBeVisible();
   await say(seeker, 'Is it remote?');
   await say(seeker, 'And the hours?');
 
   await expect(button(recruiter, /2 unread/)).toContainText('And the hours?');
-  await expect(recruiter.getByLabel('Scouts, 2 new')).toBeVisible();
+  for (const page of [recruiter, secondDevice, colleague])
+    await expect(page.getByLabel('Scouts, 2 new')).toBeVisible();
+  for (const dashboard of [secondDevice, colleague])
+    await expect(text(dashboard, '1 chat has unread messages')).toBeVisible();
   await expect(messages(seeker)).toContainText(['· Sent', '· Sent']);
 
   await button(recruiter, /2 unread/).click();
   await expect(messages(seeker)).toContainText(['· Read', '· Read']);
+  for (const dashboard of [secondDevice, colleague]) {
+    await expect(text(dashboard, 'You have read every message')).toBeVisible();
+    await expect(dashboard.getByLabel(/^Scouts, \d+ new/)).toHaveCount(0);
+  }
   await say(recruiter, 'Mostly remote.');
   await expect(messages(recruiter).first()).toContainText(/Mostly remote.*Read/);
   await expectAccessible(recruiter);
@@ -53,6 +81,94 @@ test('a dropped connection disables the input, then catches up in order', async 
   for (const page of [seeker, recruiter]) {
     await expect(messages(page)).toHaveText([/^Typed before the drop/, /^Second/, /^First/]);
   }
+});
+
+test('a message that fails says why, and can be deleted or sent again', async ({ server, phone }) => {
+  const { seeker, recruiter } = await bothInChat(server, phone);
+  const link = await unreliableLink(seeker);
+  link.mode = 'refuse';
+  for (const words of ['Keep this', 'Drop this']) await say(seeker, words);
+  await expect(messages(seeker)).toContainText(['· Not sent', '· Not sent']);
+  await expectAccessible(seeker);
+
+  await button(seeker, /^Drop this/).click();
+  await expect(seeker.getByRole('dialog')).toContainText('Too many messages');
+  await expectAccessible(seeker);
+  await button(seeker, 'Delete unsent message').click();
+  link.mode = 'pass';
+  await button(seeker, 'Retry sending').click();
+  await expect(messages(seeker)).toHaveText([/^Keep this.*Read/]);
+  await expect(messages(recruiter)).toHaveText([/^Keep this/]);
+});
+
+test('an unsent message and a draft outlive the app, and are not stored as plain text', async ({
+  server,
+  phone,
+}) => {
+  const { seeker, recruiter } = await bothInChat(server, phone);
+  const link = await unreliableLink(recruiter);
+  const storedLength = () => recruiter.evaluate(() => localStorage.getItem('drafts')?.length ?? 0);
+  link.mode = 'hold';
+  await say(recruiter, 'Dear Hana, on its way');
+  await expect(messages(recruiter)).toContainText([/Sending|Not sent/]);
+  const draft = 'Hana さん、'.repeat(100);
+  await field(recruiter, 'Message').fill(draft);
+  await expect.poll(storedLength).toBeGreaterThan(draft.length);
+  expect(await recruiter.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Hana[, ]/);
+
+  const context = recruiter.context();
+  await recruiter.close();
+  await expect(messages(seeker)).toHaveCount(0);
+  const restarted = await context.newPage();
+  await restarted.goto('/app/scouts');
+  await expect(messages(seeker)).toHaveText([/^Dear Hana, on its way/]);
+  await text(restarted, OFFER.position).click();
+  await expect(messages(restarted)).toHaveText([/^Dear Hana, on its way.*Read/]);
+  await expect(field(restarted, 'Message')).toHaveValue(draft);
+});
+
+test('scrolling back loads older messages under their days, down to the scout', async ({ server, phone }) => {
+  server.clock.advance(-3 * DAY);
+  const { chat, scout, ...accounts } = await scouted(server);
+  const company = await openSocket(server.url, accounts.recruiter);
+  let written = 0;
+  async function write(count) {
+    for (const last = written + count; written < last;)
+      await company.succeed('message:send', {
+        conversationId: scout.conversationId,
+        text: `Note ${++written}.`,
+      });
+  }
+  for (const days of [2, 1]) {
+    await write(55);
+    server.clock.advance(days * DAY);
+  }
+  await write(3);
+  // A zone where it is noon now, so that no midnight falls within the test.
+  const hours = new Date().getUTCHours() - 12;
+  const page = await phone(accounts.seeker, {
+    ...chat,
+    timezoneId: `Etc/GMT${hours < 0 ? '' : '+'}${hours}`,
+  });
+  await expect(messages(page).first()).toHaveText(/^Note 113\.1[12]:\d\d/);
+  await expect(text(page, 'Today')).toBeInViewport();
+  await expect(text(page, 'Note 1.')).toHaveCount(0);
+
+  await messages(page).first().hover();
+  async function scrollBackTo(target) {
+    await expect(async () => {
+      await page.mouse.wheel(0, -350);
+      await expect(target).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [50] });
+  }
+  await scrollBackTo(text(page, 'Yesterday'));
+  await scrollBackTo(text(page, /^\d+ \w{3} \d{4}$/));
+  await scrollBackTo(text(page, OFFER.message));
+  await expect(text(page, 'Note 1.')).toBeInViewport();
+
+  await write(1);
+  await button(page, 'Go to the latest message').click();
+  await expect(text(page, 'Note 114.')).toBeInViewport();
 });
 
 test('a draft survives leaving the screen', async ({ server, phone }) => {
@@ -120,6 +236,7 @@ test('a message and the other party can be reported', async ({ server, phone }) 
   await messages(seeker).getByRole('button').click();
   await button(seeker, 'Report message').click();
   await button(recruiter, 'Chat options').click();
+  await expectAccessible(recruiter);
   await button(recruiter, 'Report seeker').click();
   for (const page of [seeker, recruiter]) {
     await field(page, 'What is wrong?').fill('This looks wrong');

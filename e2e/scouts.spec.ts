@@ -15,56 +15,63 @@ async function expectClosed(page, reason) {
   await expect(button(page, 'Send')).toBeDisabled();
 }
 
-test('a scout arrives as a push and an Inbox item, and opening it makes it read', async ({
-  server,
-  phone,
-}) => {
-  const accounts = await pair(server);
-  const seeker = await phone(accounts.seeker, { path: 'inbox' });
-  const recruiter = await phone(accounts.recruiter, { path: `seekers/${accounts.seeker.publicCode}/scout` });
-  await expect(text(recruiter, '50 of 50 scouts left this month')).toBeVisible();
-  await expectAccessible(recruiter);
+test(
+  'a scout arrives as a push and an Inbox item, and opening it makes it read',
+  { tag: '@check-5' },
+  async ({ server, phone }) => {
+    const accounts = await pair(server);
+    const seeker = await phone(accounts.seeker, { path: 'inbox' });
+    const recruiter = await phone(accounts.recruiter, {
+      path: `seekers/${accounts.seeker.publicCode}/scout`,
+    });
+    await expect(text(recruiter, '50 of 50 scouts left this month')).toBeVisible();
+    await expectAccessible(recruiter);
 
-  await Promise.all([expect(seeker.getByRole('alert')).toContainText(COMPANY), sendScout(recruiter, OFFER)]);
-  await expect(recruiter.getByTestId('pinned-scout')).toContainText('Sent');
+    await Promise.all([
+      expect(seeker.getByRole('alert')).toContainText(COMPANY),
+      sendScout(recruiter, OFFER),
+    ]);
+    await expect(recruiter.getByTestId('pinned-scout')).toContainText('Sent');
 
-  await button(seeker, new RegExp(COMPANY)).click();
-  await expect(heading(seeker, OFFER.position)).toBeVisible();
-  await expect(text(seeker, OFFER.message)).toBeVisible();
-  await expect(text(seeker, '14 days left')).toBeVisible();
-  await expect(recruiter.getByTestId('pinned-scout')).toContainText('Read');
-  await expectAccessible(seeker);
-});
+    await button(seeker, new RegExp(COMPANY)).click();
+    await expect(heading(seeker, OFFER.position)).toBeVisible();
+    await expect(text(seeker, OFFER.message)).toBeVisible();
+    await expect(text(seeker, '14 days left')).toBeVisible();
+    await expect(recruiter.getByTestId('pinned-scout')).toContainText('Read');
+    await expectAccessible(seeker);
+  },
+);
 
-test('accepting shows what will be shared, then names the seeker in the list, detail and chat', async ({
-  server,
-  phone,
-}) => {
-  const { detail, chat, ...accounts } = await scouted(server);
-  const seeker = await phone(accounts.seeker, detail);
-  const list = await phone(accounts.recruiter, { path: 'scouts' });
-  const scoutView = await phone(accounts.recruiter, detail);
-  const chatView = await phone(accounts.recruiter, chat);
-  for (const page of [list, scoutView, chatView]) {
-    await expect(text(page, accounts.seeker.publicCode)).toBeVisible();
-    await expect(page.locator('body')).not.toContainText(/Hana|hana\.mori|1234/);
-  }
+test(
+  'accepting shows what will be shared, then names the seeker in the list, detail and chat',
+  { tag: '@check-6' },
+  async ({ server, phone }) => {
+    const { detail, chat, ...accounts } = await scouted(server);
+    const seeker = await phone(accounts.seeker, detail);
+    const list = await phone(accounts.recruiter, { path: 'scouts' });
+    const scoutView = await phone(accounts.recruiter, detail);
+    const chatView = await phone(accounts.recruiter, chat);
+    for (const page of [list, scoutView, chatView]) {
+      await expect(text(page, accounts.seeker.publicCode)).toBeVisible();
+      await expect(page.locator('body')).not.toContainText(/Hana|hana\.mori|1234/);
+    }
 
-  await button(seeker, 'Accept').click();
-  for (const shared of [COMPANY, ...Object.values(HANA)])
-    await expect(seeker.getByRole('dialog')).toContainText(shared);
-  await expectAccessible(seeker);
-  await button(seeker, 'Accept and reveal').click();
+    await button(seeker, 'Accept').click();
+    for (const shared of [COMPANY, ...Object.values(HANA)])
+      await expect(seeker.getByRole('dialog')).toContainText(shared);
+    await expectAccessible(seeker);
+    await button(seeker, 'Accept and reveal').click();
 
-  await expect(text(seeker, `${COMPANY} can see your name and contacts.`)).toBeVisible();
-  await expect(text(list, HANA.fullName)).toBeVisible();
-  await expect(text(scoutView, HANA.fullName)).toBeVisible();
-  await expect(heading(chatView, HANA.fullName)).toBeVisible();
-  for (const page of [scoutView, chatView]) {
-    await expect(text(page, HANA.email)).toBeVisible();
-    await expect(text(page, HANA.phone)).toBeVisible();
-  }
-});
+    await expect(text(seeker, `${COMPANY} can see your name and contacts.`)).toBeVisible();
+    await expect(text(list, HANA.fullName)).toBeVisible();
+    await expect(text(scoutView, HANA.fullName)).toBeVisible();
+    await expect(heading(chatView, HANA.fullName)).toBeVisible();
+    for (const page of [scoutView, chatView]) {
+      await expect(text(page, HANA.email)).toBeVisible();
+      await expect(text(page, HANA.phone)).toBeVisible();
+    }
+  },
+);
 
 test('accepting asks for a missing name and e-mail', async ({ server, phone }) => {
   const { detail, ...accounts } = await scouted(server, { fullName: '', email: '', phone: null });
@@ -81,22 +88,27 @@ test('accepting asks for a missing name and e-mail', async ({ server, phone }) =
   await expect(text(recruiter, 'ren@example.com')).toBeVisible();
 });
 
-test('declining closes the conversation for both, and the history stays', async ({ server, phone }) => {
-  const { chat, ...accounts } = await scouted(server);
-  const seeker = await phone(accounts.seeker, chat);
-  const recruiter = await phone(accounts.recruiter, chat);
-  await say(recruiter, 'Any questions?');
-  await button(seeker, /Respond/).click();
-  await button(seeker, 'Decline').click();
-  await button(seeker, 'Decline scout').click();
-  await button(seeker, /^Chat/).click();
+test(
+  'declining closes the conversation for both, and the history stays',
+  { tag: '@check-7' },
+  async ({ server, phone }) => {
+    const { chat, ...accounts } = await scouted(server);
+    const seeker = await phone(accounts.seeker, chat);
+    const recruiter = await phone(accounts.recruiter, chat);
+    await say(recruiter, 'Any questions?');
+    await button(seeker, /Respond/).click();
+    await button(seeker, 'Decline').click();
+    await expectAccessible(seeker);
+    await button(seeker, 'Decline scout').click();
+    await button(seeker, /^Chat/).click();
 
-  for (const page of [seeker, recruiter]) {
-    await expectClosed(page, 'The scout was declined.');
-    await expect(messages(page)).toContainText(['Any questions?']);
-  }
-  await expectAccessible(seeker);
-});
+    for (const page of [seeker, recruiter]) {
+      await expectClosed(page, 'The scout was declined.');
+      await expect(messages(page)).toContainText(['Any questions?']);
+    }
+    await expectAccessible(seeker);
+  },
+);
 
 test('withdrawing closes both open chats at once, and keeps what was being typed', async ({
   server,
@@ -107,6 +119,7 @@ test('withdrawing closes both open chats at once, and keeps what was being typed
   const recruiter = await phone(accounts.recruiter, chat);
   const otherDevice = await phone(accounts.recruiter, detail);
   await field(seeker, 'Message').fill('I was about to ask');
+  await expectAccessible(otherDevice);
   await button(otherDevice, 'Withdraw').click();
   await button(otherDevice, 'Withdraw scout').click();
 
@@ -114,40 +127,76 @@ test('withdrawing closes both open chats at once, and keeps what was being typed
   await expect(field(seeker, 'Conversation closed')).toHaveValue('I was about to ask');
 });
 
-test('a second scout is refused while one is open, and its text is kept', async ({ server, phone }) => {
-  const accounts = await scouted(server);
-  const seeker = await phone(accounts.seeker, { path: 'inbox' });
-  const recruiter = await phone(accounts.recruiter, { path: `seekers/${accounts.seeker.publicCode}/scout` });
-  const second = { position: 'Team lead', message: 'One more idea.' };
-  await sendScout(recruiter, second);
+test(
+  'a second scout is refused while one is open, and its text is kept',
+  { tag: '@check-9' },
+  async ({ server, phone }) => {
+    const accounts = await scouted(server);
+    const seeker = await phone(accounts.seeker, { path: 'inbox' });
+    const recruiter = await phone(accounts.recruiter, {
+      path: `seekers/${accounts.seeker.publicCode}/scout`,
+    });
+    const second = { position: 'Team lead', message: 'One more idea.' };
+    await sendScout(recruiter, second);
 
-  await expect(text(recruiter, 'A scout is already open')).toBeVisible();
-  await expect(field(recruiter, 'Message')).toHaveValue(second.message);
-  await expect(text(recruiter, '49 of 50 scouts left this month')).toBeVisible();
-  await expect(button(seeker, new RegExp(COMPANY))).toHaveCount(1);
-});
+    await expect(text(recruiter, 'A scout is already open')).toBeVisible();
+    await expect(field(recruiter, 'Message')).toHaveValue(second.message);
+    await expect(text(recruiter, '49 of 50 scouts left this month')).toBeVisible();
+    await expect(button(seeker, new RegExp(COMPANY))).toHaveCount(1);
+  },
+);
 
-test('after 14 days the expiry job ends the scout, and its chat is read-only', async ({ server, phone }) => {
-  const { chat, ...accounts } = await scouted(server);
-  const seeker = await phone(accounts.seeker, chat);
-  const recruiter = await phone(accounts.recruiter, chat);
-  await expect(recruiter.getByTestId('pinned-scout')).toContainText('Read');
+test(
+  'after 14 days the expiry job ends the scout, and its chat is read-only',
+  { tag: '@check-10' },
+  async ({ server, phone }) => {
+    const { chat, ...accounts } = await scouted(server);
+    const seeker = await phone(accounts.seeker, chat);
+    const recruiter = await phone(accounts.recruiter, chat);
+    await expect(recruiter.getByTestId('pinned-scout')).toContainText('Read');
 
-  server.clock.advance(14 * DAY);
-  await server.runJobs();
-  for (const page of [seeker, recruiter]) {
-    await expectClosed(page, 'The scout expired without an answer.');
-    await expect(page.getByTestId('pinned-scout')).toContainText('Expired');
-  }
-});
+    server.clock.advance(14 * DAY);
+    await server.runJobs();
+    for (const page of [seeker, recruiter]) {
+      await expectClosed(page, 'The scout expired without an answer.');
+      await expect(page.getByTestId('pinned-scout')).toContainText('Expired');
+    }
+  },
+);
 
-test('the scouts list filters by state', async ({ server, phone }) => {
-  const accounts = await scouted(server);
-  const page = await phone(accounts.recruiter, { path: 'scouts' });
-  await expect(text(page, OFFER.position)).toBeVisible();
+test('with the quota used up, the form says until when and cannot send', async ({ server, phone }) => {
+  const { seeker, recruiter } = await pair(server);
+  const other = await server.seeker();
+  const spendOne = async () => {
+    const { id } = await recruiter.post('/scouts', { publicCode: other.publicCode, ...OFFER });
+    await recruiter.post(`/scouts/${id}/withdraw`);
+  };
+  for (let spent = 0; spent < 49; spent++) await spendOne();
+  const page = await phone(recruiter, { path: `seekers/${seeker.publicCode}/scout` });
+  await expect(text(page, '1 of 50 scouts left this month')).toBeVisible();
+  await field(page, 'Message').fill(OFFER.message);
+
+  await spendOne();
+  await expect(text(page, '0 of 50 scouts left this month')).toBeVisible();
+  await expect(text(page, /used up\. You can send more from 1 \w{3} \d{4}/)).toBeVisible();
+  await expect(button(page, 'Send scout')).toBeDisabled();
+  await expect(field(page, 'Message')).toHaveValue(OFFER.message);
   await expectAccessible(page);
-  await page.getByRole('checkbox', { name: 'Accepted' }).click();
-  await expect(text(page, 'No scout is in this state.')).toBeVisible();
-  await page.getByRole('checkbox', { name: 'Sent' }).click();
-  await expect(text(page, OFFER.position)).toBeVisible();
+});
+
+test('both scouts lists filter by state', async ({ server, phone }) => {
+  const { seeker, recruiter } = await scouted(server);
+  const myArea = await phone(seeker, { path: 'my-area' });
+  await myArea.getByRole('tab', { name: /^Scouts/ }).click();
+  for (const [page, unopened] of [
+    [myArea, 'New'],
+    [await phone(recruiter, { path: 'scouts' }), 'Sent'],
+  ]) {
+    await expect(text(page, OFFER.position)).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('checkbox', { name: 'Accepted' }).click();
+    await expect(text(page, 'No scout is in this state.')).toBeVisible();
+    await page.getByRole('checkbox', { name: unopened }).click();
+    await expect(text(page, OFFER.position)).toBeVisible();
+  }
 });

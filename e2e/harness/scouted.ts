@@ -1,9 +1,10 @@
+import { OFFER, sendScout } from '../../server/src/testing/scouts';
 import type { startTestServer } from '../../server/src/testing/server';
 
 type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 export const HANA = { fullName: 'Hana Mori', email: 'hana.mori@example.com', phone: '090-1234-5678' };
-export const OFFER = { position: 'Backend engineer', message: 'We liked your work on queues.' };
+export { OFFER };
 export const COMPANY = 'Example Works';
 
 export async function pair(server: TestServer, profile = {}) {
@@ -15,7 +16,7 @@ export async function pair(server: TestServer, profile = {}) {
 /** A seeker with a scout from a verified company, and the paths of its two screens. */
 export async function scouted(server: TestServer, profile = {}) {
   const { seeker, recruiter } = await pair(server, profile);
-  const scout = await recruiter.post('/scouts', { publicCode: seeker.publicCode, ...OFFER });
+  const scout = await sendScout(recruiter, seeker);
   return {
     seeker,
     recruiter,

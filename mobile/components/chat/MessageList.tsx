@@ -79,7 +79,8 @@ export function MessageList({ scout, thread }: { scout: Scout; thread: Thread })
         isScrollToBottomEnabled
         scrollToBottomContentStyle={styles.toLatest}
         scrollToBottomComponent={() => (
-          <View accessible role="button" aria-label={chatTexts.toLatest}>
+          // It names the button that Gifted Chat puts around it.
+          <View accessible role="img" aria-label={chatTexts.toLatest}>
             <Icon name="chevron-down" size={24} color="heading" />
           </View>
         )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ReportSheet } from '@/components/ReportSheet';
+import { Notice } from '@/components/ui/Notice';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -41,6 +42,9 @@ export function MessageSheet({ row: { id, text, delivery }, failure, onDiscard, 
       <Text color="secondary" numberOfLines={3}>
         {text || chatTexts.removed}
       </Text>
+      {delivery === 'failed' && failure ? (
+        <Notice tone="danger" icon="alert-circle" title={chatTexts.deliveries.failed} text={failure} />
+      ) : null}
       <SettingsGroup>
         {[...new Set(text.match(LINKS))].map((url) => (
           <SettingsRow
@@ -61,13 +65,7 @@ export function MessageSheet({ row: { id, text, delivery }, failure, onDiscard, 
           />
         )}
         {delivery === 'failed' && (
-          <SettingsRow
-            icon="trash-outline"
-            tone="danger"
-            title={chatTexts.discard}
-            subtitle={failure}
-            onPress={onDiscard}
-          />
+          <SettingsRow icon="trash-outline" tone="danger" title={chatTexts.discard} onPress={onDiscard} />
         )}
       </SettingsGroup>
     </Sheet>
