@@ -27,7 +27,7 @@ export async function suggestSkills({ db }: Context, actor: Recruiter, typed: st
       ),
     )
     .groupBy(sql`skill.key`)
-    .orderBy(sql`count(*) desc, skill.key`)
+    .orderBy(sql`starts_with(skill.key, ${matchKey(typed)}) desc, count(*) desc, skill.key`)
     .limit(SUGGESTIONS);
   return rows.map(({ label }) => label);
 }
