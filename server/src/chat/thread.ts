@@ -93,5 +93,3 @@ export async function markRead(
   );
   return { seq };
 }
-
-export { sendMessage } from './sending';

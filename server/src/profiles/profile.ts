@@ -17,7 +17,7 @@ import type { Context, Work } from '../platform/context';
 import { only, refusal } from '../platform/errors';
 import { replaceImage } from '../platform/images';
 import { readableCode } from '../platform/secrets';
-import { syncSearchEntry } from './search-entry';
+import { syncSearchEntries } from './search-entry';
 
 export async function createProfile(work: Work, userId: string): Promise<void> {
   const taken = await work.db
@@ -55,12 +55,11 @@ export async function updateProfile(
   values: Partial<typeof profiles.$inferInsert>,
   isPublicChange: boolean,
 ) {
-  const rows = await work.db
+  await work.db
     .update(profiles)
     .set({ ...values, updatedAt: work.now(), ...(isPublicChange && { ordinal: NEXT_ORDINAL }) })
-    .where(eq(profiles.userId, userId))
-    .returning();
-  await syncSearchEntry(work, only(rows));
+    .where(eq(profiles.userId, userId));
+  await syncSearchEntries(work.db, eq(profiles.userId, userId));
   work.announce(changed(rooms.user(userId), 'profile'));
 }
 

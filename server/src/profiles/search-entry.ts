@@ -64,6 +64,3 @@ export async function syncSearchEntries(db: Db, which: SQL): Promise<void> {
       where ${and(which, profiles.visible.getSQL())} on conflict (seeker_id) do nothing`,
   );
 }
-
-export const syncSearchEntry = (work: { db: Db }, { userId }: { userId: string }) =>
-  syncSearchEntries(work.db, eq(profiles.userId, userId));
