@@ -16,6 +16,7 @@ export const companyColumns = {
   culture: companies.culture,
 };
 
+/** Adds to the row itself, since copying each row of a list is slow. */
 export function withLogoUrl<Row extends { logoId: string | null }>(publicUrl: string, row: Row) {
-  return { ...row, logoUrl: row.logoId && `${publicUrl}/logos/${row.logoId}` };
+  return Object.assign(row, { logoUrl: row.logoId && `${publicUrl}/logos/${row.logoId}` });
 }

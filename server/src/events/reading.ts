@@ -8,7 +8,7 @@ import { bookings, events } from '../db/events';
 import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
 import type { Actor, Recruiter } from '../platform/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, param, prepared, type Db } from '../platform/database';
+import { inlineLimit, opaqueParam, param, prepared, type Db } from '../platform/database';
 import { found } from '../platform/errors';
 import { readCursor, rowsToFetch, toPage } from '../platform/paging';
 
@@ -72,7 +72,7 @@ export async function readEvent(context: Context, actor: Actor, eventId: string)
 
 /** Each takes the parameter of its own name. */
 const FILTERS = {
-  upcomingAt: isUpcoming(param('upcomingAt')),
+  upcomingAt: isUpcoming(opaqueParam('upcomingAt', 'timestamptz')),
   mode: eq(events.mode, param('mode')),
   from: gte(events.startsAt, param('from')),
   to: lte(events.startsAt, param('to')),

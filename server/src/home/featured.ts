@@ -5,14 +5,14 @@ import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { hasBlocked } from '../disclosure/gate';
 import { isPublished } from '../events/reading';
 import type { Context } from '../platform/context';
-import { inlineLimit, param, prepared, type Db } from '../platform/database';
+import { inlineLimit, opaqueParam, param, prepared, type Db } from '../platform/database';
 
 const canBeFeatured = and(
   companies.verified,
   companies.listed,
   not(hasBlocked(param('seekerId'), companies.id)),
 );
-const isAhead = and(isPublished, gt(events.startsAt, param('now')));
+const isAhead = and(isPublished, gt(events.startsAt, opaqueParam('now', 'timestamptz')));
 
 const nextEventId = (db: Db) =>
   db

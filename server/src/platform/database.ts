@@ -23,6 +23,11 @@ export function param(name: string): SQL {
   return sql`${sql.placeholder(name)}`;
 }
 
+/** Hidden from the planner by a subquery, for a value that would tempt it to plan every run anew. */
+export function opaqueParam(name: string, type: 'text[]' | 'int[]' | 'timestamptz'): SQL {
+  return sql`(select ${param(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
 /**
  * A page's limit as part of the statement's text. As a parameter it would hide from the planner how few
  * rows are wanted, and PostgreSQL would plan the statement again on every run.

@@ -1,11 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
 import { DAY, HOUR, shift } from '@job-scouting/contract/time';
-import { eq, lte, type SQL } from 'drizzle-orm';
+import { eq, lte, sql, type SQL } from 'drizzle-orm';
 import { sessions, users } from '../db/accounts';
 import { companies } from '../db/companies';
 import type { Actor } from './actors';
 import { disconnect, rooms } from './announcements';
 import type { Context } from './context';
-import { param, prepared } from './database';
+import { opaqueParam, prepared, type Db } from './database';
 import { fault } from './errors';
 import { randomToken, sha256 } from './secrets';
 
@@ -13,10 +14,11 @@ const IDLE_LIFETIME = 90 * DAY;
 /** Use is recorded this coarsely so that reading stays a read. */
 const USE_PRECISION = HOUR;
 
-const sessionByHash = prepared((db) =>
+const sessionsByHash = prepared((db) =>
   db
     .select({
       sessionId: sessions.id,
+      tokenHash: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
       userId: users.id,
       role: users.role,
@@ -27,8 +29,27 @@ const sessionByHash = prepared((db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(eq(sessions.tokenHash, param('hash'))),
+    .where(sql`${sessions.tokenHash} = any(${opaqueParam('hashes', 'text[]')})`),
 );
+
+type Session = Actor & { lastUsedAt: string };
+const gathering = new WeakMap<Db, { hashes: string[]; found: Promise<Map<string, Session>> }>();
+
+/** Calls that arrive together share one query. It starts after they all came, so none misses a revocation. */
+async function findSession(db: Db, hash: string): Promise<Session | undefined> {
+  let batch = gathering.get(db);
+  if (!batch) {
+    const hashes: string[] = [];
+    const found = setImmediate().then(async () => {
+      gathering.delete(db);
+      const rows = await sessionsByHash(db).execute({ hashes });
+      return new Map(rows.map((row) => [row.tokenHash, row]));
+    });
+    gathering.set(db, (batch = { hashes, found }));
+  }
+  batch.hashes.push(hash);
+  return (await batch.found).get(hash);
+}
 
 export function bearerToken(header: string | undefined): string | undefined {
   return header?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -40,7 +61,7 @@ export function unauthenticated() {
 
 export async function findActor(context: Context, token: string | undefined): Promise<Actor | undefined> {
   if (!token) return undefined;
-  const [session] = await sessionByHash(context.db).execute({ hash: sha256(token) });
+  const session = await findSession(context.db, sha256(token));
   if (!session) return undefined;
   const now = context.now();
   const idle = Date.parse(now) - Date.parse(session.lastUsedAt);

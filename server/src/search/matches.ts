@@ -2,7 +2,7 @@ import type { SeekerFilters } from '@job-scouting/contract/search';
 import { matchKey } from '@job-scouting/contract/text';
 import { sql } from 'drizzle-orm';
 import { searchBlocks } from '../db/search';
-import { param } from '../platform/database';
+import { opaqueParam, param } from '../platform/database';
 import { ANYONE, blockSize, TAG_PREFIX, tagKey } from '../profiles/search-entry';
 
 /** An entry matches when it has a tag of every group. */
@@ -31,7 +31,7 @@ const blocksDownwards = sql`generate_series(
 const matchingBits = sql`lateral (
   select bit_and(any_of) as bits from (
     select bit_or(found.bits) as any_of
-    from unnest(${param('tags')}::text[], ${param('groupOfTag')}::int[]) as wanted (tag, tag_group),
+    from unnest(${opaqueParam('tags', 'text[]')}, ${opaqueParam('groupOfTag', 'int[]')}) as wanted (tag, tag_group),
       lateral (select bits from ${searchBlocks} where tag_key = ${tagKey(sql`wanted.tag`)} and block = walk.block offset 0) as found
     group by tag_group) as each_group
   having count(*) = ${param('groups')} and bit_count(bit_and(any_of)) > 0) as matching`;
