@@ -14,17 +14,36 @@ async function migratedSnapshot(): Promise<Blob> {
   return client.dumpDataDir('none').finally(database.close);
 }
 
+/** One statement, on a connection of its own. */
+export async function queryAt(url: string, statement: string, values?: unknown[]) {
+  const client = new pg.Client(url);
+  await client.connect();
+  return (await client.query(statement, values).finally(() => client.end())).rows;
+}
+
+/** The address of a new database with no tables. */
+export async function createDatabase(adminUrl: string): Promise<string> {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await queryAt(adminUrl, `create database ${name}`);
+  return Object.assign(new URL(adminUrl), { pathname: name }).href;
+}
+
 /** An empty database: on PostgreSQL when TEST_DATABASE_URL is set, and otherwise in memory. */
 export async function openTestDatabase(): Promise<Database> {
   const adminUrl = process.env.TEST_DATABASE_URL;
-  if (!adminUrl)
-    return openPglite(
-      new PGlite({ loadDataDir: await (snapshot ??= migratedSnapshot()) }),
-      PACKAGE_FILES.migrations,
-    );
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(adminUrl);
-  await admin.connect();
-  await admin.query(`create database ${name}`).finally(() => admin.end());
-  return openPostgres(Object.assign(new URL(adminUrl), { pathname: name }).href, PACKAGE_FILES.migrations);
+  if (adminUrl) return openPostgres(await createDatabase(adminUrl), PACKAGE_FILES.migrations);
+  const client = new PGlite({ loadDataDir: await (snapshot ??= migratedSnapshot()) });
+  return openPglite(client, PACKAGE_FILES.migrations);
+}
+
+type Query = (statement: string) => Promise<Record<string, unknown>[]>;
+
+/** Every row of every table, as JSON, in an order that depends only on the rows. */
+export async function readTables(query: Query): Promise<Record<string, unknown[]>> {
+  const tables: Record<string, unknown[]> = {};
+  for (const { tablename } of await query(`select tablename from pg_tables where schemaname = 'public'`)) {
+    const rows = await query(`select to_jsonb(t) as row from "${String(tablename)}" t order by 1`);
+    tables[String(tablename)] = rows.map(({ row }) => row);
+  }
+  return tables;
 }

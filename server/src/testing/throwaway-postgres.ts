@@ -23,7 +23,7 @@ export function findPostgres(): string | undefined {
   return [
     ...(process.env.PATH ?? '').split(delimiter),
     ...debian.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
-  ].find((folder) => existsSync(join(folder, 'initdb')));
+  ].find((folder) => ['initdb', 'pg_dump'].every((program) => existsSync(join(folder, program))));
 }
 
 export async function freePort(): Promise<number> {
