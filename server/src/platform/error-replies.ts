@@ -2,17 +2,16 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
 import { sqlState } from './database';
-import { ApiError, fault, invalid, loggable, notFound } from './errors';
-
-/** A lost or refused connection, or a database that is shutting down or starting. */
-const DATABASE_DOWN = /^(ECONN|EPIPE|08|57P|53300)/;
+import { ApiError, fault, invalid, isDatabaseDown, loggable, notFound } from './errors';
 
 export function toApiError(context: Pick<Context, 'log'>, error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isDatabaseDown(error)) {
+    context.log.warn({ code: sqlState(error) }, 'database unavailable');
+    return fault('UNAVAILABLE', 'The service is not available right now. Try again in a moment.', 2);
+  }
   context.log.error({ error: loggable(error) }, 'call failed');
-  return DATABASE_DOWN.test(sqlState(error) ?? '')
-    ? fault('UNAVAILABLE', 'The service is restarting. Try again in a moment.', 2)
-    : fault('INTERNAL', 'Something went wrong on our side. Try again.');
+  return fault('INTERNAL', 'Something went wrong on our side. Try again.');
 }
 
 /** What Fastify itself refuses, before a route sees the request. */

@@ -49,8 +49,22 @@ export function only<Row>([row]: Row[]): Row {
 }
 
 const MOST_FIELDS = 30;
+const DEEPEST_NESTING = 10;
+const LONGEST_LIST = 1000;
+
+/** Far beyond any real input, and checked first, since a schema looks at every item before the length. */
+function refuseOutsized(value: unknown, field = 'body', depth = 1): void {
+  if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return;
+  if (depth > DEEPEST_NESTING) throw invalid({ [field]: `Nest at most ${DEEPEST_NESTING} levels` });
+  if (Array.isArray(value) && value.length > LONGEST_LIST) {
+    throw invalid({ [field]: `A list holds at most ${LONGEST_LIST.toLocaleString('en')} items` });
+  }
+  for (const [name, part] of Object.entries(value))
+    refuseOutsized(part, depth === 1 ? name : field, depth + 1);
+}
 
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  refuseOutsized(input);
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const fields: Record<string, string> = {};
@@ -60,6 +74,19 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
     fields[name || 'body'] ??= issue.message;
   }
   throw invalid(fields);
+}
+
+/** The network, or a database that is stopping, starting, out of resources or no longer the primary. */
+const DOWN_CODES = /^(E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|53|57|25006|25P03)/;
+/** The driver gives these no code. */
+const DOWN_MESSAGES =
+  /^(Connection terminated|Client .* not queryable|timeout exceeded|Query read timeout|Cannot use a pool)/;
+
+export function isDatabaseDown(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return (
+    DOWN_CODES.test(sqlState(error) ?? '') || DOWN_MESSAGES.test(error.message) || isDatabaseDown(error.cause)
+  );
 }
 
 /** Messages are left out, because the database's quote the values in a query. */

@@ -1,11 +1,10 @@
 import type { Server as HttpServer } from 'node:http';
 import { LIMITS } from '@job-scouting/contract/limits';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 import type { Announcement } from './announcements';
-import { loggable } from './errors';
+import { linkPeers } from './peers';
 
 /** Above the stated limit, so that an oversized event gets an error rather than a dropped connection. */
 const LARGEST_FRAME = 8 * LIMITS.bodyBytes;
@@ -24,30 +23,30 @@ export function createRealtime(httpServer: HttpServer, pool: Pool | undefined, l
     }
   }
 
-  if (pool) {
-    const errorHandler = (error: Error) => log.warn({ error: loggable(error) }, 'socket adapter failed');
-    io.adapter(createAdapter(pool, { payloadThreshold: 7000, errorHandler }));
-    io.on('announce', deliver);
+  /** Looks like a lost link, so every client reconnects, shows its token again and fetches what it missed. */
+  function dropClients() {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close(true);
   }
+
+  const peers = pool && linkPeers(io, pool, log, { deliver, resync: dropClients });
 
   return {
     io,
-    /** Local sockets hear at once and in order; other processes get the whole batch in one NOTIFY. */
+    /** Local sockets hear at once, and other processes a moment later. */
     announce: (...announcements: Announcement[]) => {
       if (announcements.length === 0) return;
       deliver(announcements);
-      if (pool) io.serverSideEmit('announce', announcements);
+      peers?.announce(announcements);
     },
-    /** A process that does not answer counts as having nobody there. */
     isAnyoneIn: async (room: string) =>
-      io.sockets.adapter.rooms.has(room) ||
-      io
-        .in(room)
-        .fetchSockets()
-        .then(
-          (sockets) => sockets.length > 0,
-          () => false,
-        ),
+      io.sockets.adapter.rooms.has(room) || ((await peers?.isAnyoneIn(room)) ?? false),
+    /** Closes the HTTP server too. The other processes still hear of whatever commits meanwhile. */
+    close: async (finishWork: () => Promise<void>) => {
+      io.engine.close();
+      await new Promise((resolve) => httpServer.close(resolve));
+      await finishWork();
+      await peers?.leave();
+    },
   };
 }
 
