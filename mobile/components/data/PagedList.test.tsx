@@ -34,6 +34,20 @@ test('the next page follows the cursor, and repeats no row', async () => {
   expect(screen.getAllByText(/^Row/).map((text) => text.props.children)).toEqual(['Row a', 'Row b', 'Row c']);
 });
 
+test('an end that is reached during a refresh still brings the next page', async () => {
+  const reply = ({ params }) => (params.cursor ? page([row('b')]) : page([row('a')], 'next'));
+  const { server, store } = await renderList(reply);
+  await screen.findByText('Row a');
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  server.replies['GET /inbox'] = (call) => answered.then(() => reply(call));
+  await refresh(store);
+  await act(() => new Promise(requestAnimationFrame));
+  fireEvent(screen.getByText('Row a'), 'endReached');
+  answer();
+  expect(await screen.findByText('Row b')).toBeOnTheScreen();
+});
+
 test('a refresh draws only the row that changed', async () => {
   const { server, store } = await renderList(page([row('a'), row('b')]));
   await screen.findByText('Row b');

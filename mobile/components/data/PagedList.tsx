@@ -1,5 +1,5 @@
 import type { Page } from '@job-scouting/contract/fields';
-import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading, type EmptyStateProps } from '@/components/ui/EmptyState';
@@ -34,10 +34,22 @@ const Row = memo(PlainRow) as typeof PlainRow;
 
 export const byId = (item: { id: string }) => item.id;
 
+/** A list reports its end only once, so an end that is reached during a refresh waits for its turn. */
+function useNextPage({ currentData, isFetching, error, fetchNextPage }: PagedQuery<unknown>) {
+  const cursor = currentData?.pages.at(-1)?.nextCursor;
+  const [wanted, setWanted] = useState<typeof cursor>();
+  const due = !!cursor && cursor === wanted && !isFetching && !error;
+  useEffect(() => {
+    if (due) fetchNextPage();
+  }, [due, fetchNextPage]);
+  return () => setWanted(cursor);
+}
+
 /** Every list: loading, empty, failed and offline states, pull to refresh and endless paging. */
 export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Props<Item>) {
   const bottom = useBottomInset();
   const pages = shownData(query)?.pages;
+  const onEndReached = useNextPage(query);
   // A row that moved between two fetches can arrive on two pages.
   const items = useMemo(
     () => [...new Map(pages?.flatMap((page) => page.items).map((item) => [keyOf(item), item])).values()],
@@ -60,7 +72,7 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pro
       automaticallyAdjustKeyboardInsets
       refreshControl={usePullToRefresh(query.refetch)}
       onEndReachedThreshold={1.5}
-      onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
+      onEndReached={onEndReached}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={pages ? <EmptyState {...empty} /> : <Missing query={query} />}
       ListFooterComponent={<ListEnd query={query} />}
@@ -69,7 +81,7 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pro
   );
 }
 
-/** The button covers a page that failed, and an end that was reached during a refresh. */
+/** The button covers a page that failed, and serves people who do not scroll by touch. */
 function ListEnd({ query }: { query: PagedQuery<unknown> }) {
   if (query.isFetchingNextPage) return <Loading />;
   if (!query.hasNextPage || !shownData(query)) return null;

@@ -1,6 +1,6 @@
 import type { CompanySummary } from '@job-scouting/contract/companies';
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { SERVER_URL } from '@/constants/server';
@@ -37,6 +37,8 @@ export function CompanyLogo({
   size?: number;
 }) {
   const styles = useStyles();
+  const { logoUrl } = company;
+  const [loadedUrl, setLoadedUrl] = useState<string>();
   return (
     <View aria-hidden style={[styles.logo, { width: size, height: size }]}>
       <Text
@@ -47,7 +49,14 @@ export function CompanyLogo({
       >
         {initialsOf(company.name)}
       </Text>
-      {company.logoUrl ? <Picture url={company.logoUrl} /> : null}
+      {logoUrl ? (
+        <Picture
+          url={logoUrl}
+          contentFit="contain"
+          onLoad={() => setLoadedUrl(logoUrl)}
+          style={[StyleSheet.absoluteFill, loadedUrl === logoUrl && styles.paper]}
+        />
+      ) : null}
     </View>
   );
 }
@@ -72,5 +81,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.tones.info.fill,
   },
+  /** Hides the initials around a wide logo. Logos are drawn for white, in either theme. */
+  paper: { backgroundColor: colors.onBrand },
   photo: { overflow: 'hidden', borderRadius: RADIUS.round },
 }));

@@ -38,8 +38,9 @@ export function SettingsRow({ icon, title, subtitle, tone = 'info', onPress, che
     <Touchable
       role={isSwitch ? 'switch' : 'button'}
       aria-checked={checked}
-      aria-label={title}
-      accessibilityHint={subtitle}
+      // A browser has no hints, so a row with a subtitle is named by all of its text.
+      aria-label={subtitle && !isSwitch ? undefined : title}
+      accessibilityHint={isSwitch ? subtitle : undefined}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

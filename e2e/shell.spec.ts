@@ -1,0 +1,85 @@
+import { expect, expectAccessible, test } from './harness';
+import { button, heading, text } from './harness/conversation';
+import { HANA, scouted } from './harness/scouted';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+
+test('on a small phone, the menu, titles, offline banner and toasts hide nothing', async ({
+  server,
+  phone,
+}) => {
+  const page = await phone(await server.seeker(), { viewport: SMALL_PHONE, path: 'no/such/screen' });
+  await expect(heading(page, 'Home')).toBeVisible();
+  await expect(page).toHaveURL('/app/');
+
+  await button(page, 'Account menu').click();
+  await expectAccessible(page);
+  await button(page, 'Who knows my name').click();
+  const title = heading(page, 'Who knows my name').first();
+  await expect(title).toBeVisible();
+  expect(
+    await title.evaluate((line) => [
+      line.scrollWidth - line.clientWidth,
+      line.scrollHeight - line.clientHeight,
+    ]),
+  ).toEqual([0, 0]);
+
+  await page.goto('/app/companies/mistyped');
+  await expect(heading(page, 'No longer available')).toBeVisible();
+
+  await page.goto('/app/profile');
+  await button(page, /^Save/).click();
+  const toast = page.getByRole('alert');
+  await expect(toast).toBeInViewport({ ratio: 1 });
+  const [back, shown] = await Promise.all([button(page, 'Back').boundingBox(), toast.boundingBox()]);
+  expect(shown.x).toBeGreaterThanOrEqual(back.x + back.width);
+
+  await page.context().setOffline(true);
+  await expect(text(page, 'Offline')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a screen whose code cannot be fetched says so, and Retry opens it', async ({ server, phone }) => {
+  const { recruiter, detail } = await scouted(server);
+  const page = await phone(recruiter, detail);
+  await page.route('**/ChatScreen-*.js', (route) => route.abort(), { times: 1 });
+  await button(page, /^Chat/).click();
+  await expect(heading(page, 'This screen stopped')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+});
+
+test('the saved lists hold no revealed name, and go at sign-out', async ({ server, phone }) => {
+  const { seeker, recruiter, scout } = await scouted(server);
+  await seeker.post(`/scouts/${scout.id}/accept`);
+  const page = await phone(recruiter);
+  for (const tab of [/^Search/, /^Scouts/]) {
+    await page.getByRole('tab', { name: tab }).click();
+    await expect(text(page, HANA.fullName)).toBeVisible();
+  }
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain(seeker.publicCode);
+  for (const secret of Object.values(HANA)) expect(await stored()).not.toContain(secret);
+
+  await button(page, 'Account menu').click();
+  await button(page, 'Sign out').click();
+  await expect.poll(stored).not.toContain(seeker.publicCode);
+});
+
+test('scripts come compressed and are cached for good, and pages are not', async ({ server, request }) => {
+  for (const surface of ['/app/', '/office/']) {
+    const page = await request.get(server.url + surface);
+    expect(page.headers()['cache-control']).toContain('max-age=0');
+    const [, script] = /<script[^>]* src="([^"]+)"/.exec(await page.text());
+    for (const encoding of ['br', 'gzip']) {
+      const reply = await request.get(server.url + script, { headers: { 'accept-encoding': encoding } });
+      expect(reply.headers()).toMatchObject({
+        'content-encoding': encoding,
+        'content-type': expect.stringContaining('javascript'),
+        'cache-control': 'public, max-age=31536000, immutable',
+        vary: expect.stringMatching(/accept-encoding/i),
+      });
+    }
+  }
+});
