@@ -9,7 +9,7 @@ export const myAreaTexts = {
   noFavoritesTitle: 'No favorites yet',
   noFavorites:
     'Companies that like your anonymous card appear here. A full, visible profile helps them find it.',
-  editProfile: 'Edit my profile',
+  editProfile: 'Edit profile',
   noBookingsTitle: 'No booked events',
   noBookings: 'Book an event to meet a company. It sees a ticket code, not your name.',
   findEvents: 'Find events',

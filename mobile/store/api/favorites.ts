@@ -1,5 +1,6 @@
 import type { Favorite, FavoritedBy, FavoriteQuery } from '@job-scouting/contract/favorites';
 import type { Page } from '@job-scouting/contract/fields';
+import type { Instant } from '@job-scouting/contract/time';
 import { api, paged, path, post, put, remove, type Cursor, type Filters } from './base';
 
 export const favoritesApi = api.injectEndpoints({
@@ -14,17 +15,13 @@ export const favoritesApi = api.injectEndpoints({
     favoritedBy: build.infiniteQuery<Page<FavoritedBy>, void, Cursor>(
       paged('/me/favorited-by', ['favorites', 'scouts', 'events']),
     ),
-    markFavoritesSeen: build.mutation<void, void>({
-      query: () => post('/me/favorited-by/seen'),
+    markFavoritesSeen: build.mutation<void, Instant>({
+      query: (until) => post('/me/favorited-by/seen', { until }),
       extraOptions: { quiet: true },
       invalidatesTags: ['favorites'],
     }),
   }),
 });
 
-export const {
-  useFavoritesInfiniteQuery,
-  useSetFavoriteMutation,
-  useFavoritedByInfiniteQuery,
-  useMarkFavoritesSeenMutation,
-} = favoritesApi;
+export const { useFavoritesInfiniteQuery, useFavoritedByInfiniteQuery, useMarkFavoritesSeenMutation } =
+  favoritesApi;

@@ -7,13 +7,14 @@ import { CompanyFacts } from '@/components/companies/CompanyFacts';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { StatusPill } from '@/components/ui/Badges';
-import { Card } from '@/components/ui/Card';
+import { Card, CardLink } from '@/components/ui/Card';
 import { Icon, IconDisc, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconText } from '@/components/ui/IconText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { companyTexts } from '@/constants/texts/companies';
 import { myAreaTexts as texts } from '@/constants/texts/myArea';
 import { SPACE, TARGET } from '@/constants/theme';
 import { formatAgo, formatDateTime } from '@/utils/dates';
@@ -65,9 +66,12 @@ export function FavoritedByCard({ favorite, isNew, onBlock }: Props) {
     >
       <Row gap="md" style={styles.besideCorner}>
         <CompanyLogo company={company} />
-        <Text variant="title" numberOfLines={2}>
-          {company.name}
-        </Text>
+        <Column gap="xs" grow>
+          <Text variant="title" numberOfLines={2}>
+            {company.name}
+          </Text>
+          <CardLink label={companyTexts.view} />
+        </Column>
       </Row>
       <CompanyFacts company={company} />
       <Row spread>

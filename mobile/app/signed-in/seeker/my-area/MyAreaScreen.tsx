@@ -1,11 +1,12 @@
 import type { ScoutStatus } from '@job-scouting/contract/scout-states';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MyAreaTab, ScreenProps } from '@/app/navigation/routes';
 import { ScoutList } from '@/components/scouts/ScoutList';
 import { pageStyles } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { myAreaTexts } from '@/constants/texts/myArea';
+import { SPACE } from '@/constants/theme';
 import { useCountsQuery } from '@/store/api/account';
 import { BookingList } from './BookingList';
 import { FavoritedByList } from './FavoritedByList';
@@ -23,8 +24,8 @@ export default function MyAreaScreen({ route, navigation }: ScreenProps<'MyArea'
     scouts: counts.newScouts + counts.unreadMessages,
   };
   return (
-    <View style={{ flex: 1 }}>
-      <View style={[pageStyles.page, { flexGrow: 0, paddingBottom: 0 }]}>
+    <View style={styles.screen}>
+      <View style={[pageStyles.page, styles.tabs]}>
         <SegmentedTabs
           tabs={TABS.map((id) => ({
             id,
@@ -42,3 +43,5 @@ export default function MyAreaScreen({ route, navigation }: ScreenProps<'MyArea'
     </View>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, tabs: { flexGrow: 0, paddingBottom: SPACE.xs } });

@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, RefreshControl } from 'react-native';
 import { page } from '@/testing/fakeServer';
 import { COUNTS, renderApp, USERS } from '@/testing/render';
 import { scoutOf } from '@/testing/scouts';
@@ -22,6 +22,7 @@ async function openMyArea(favorites, link = 'my-area') {
     link,
     replies: {
       'GET /scouts': page([]),
+      'GET /me/bookings': page([]),
       'GET /me/favorited-by': () => page(held.favorites),
       'GET /me/counts': () => ({
         ...COUNTS,
@@ -53,7 +54,8 @@ test('a favorite appears and disappears while the tab is open', async () => {
 });
 
 test('seeing the tab clears the badge, and the New mark stays until the seeker leaves', async () => {
-  const { server } = await openMyArea([favoriteOf()], 'my-area?tab=scouts');
+  const favorite = favoriteOf();
+  const { server } = await openMyArea([favorite], 'my-area?tab=scouts');
   await screen.findByLabelText('My area, 1 new');
   expect(server.callsTo('POST /me/favorited-by/seen')).toHaveLength(0);
 
@@ -61,7 +63,9 @@ test('seeing the tab clears the badge, and the New mark stays until the seeker l
   await screen.findByLabelText('My area');
   await waitFor(() => expect(server.callsTo('GET /me/favorited-by')).toHaveLength(2));
   expect(screen.getByText('New')).toBeOnTheScreen();
-  expect(server.callsTo('POST /me/favorited-by/seen')).toHaveLength(1);
+  expect(server.callsTo('POST /me/favorited-by/seen')).toMatchObject([
+    { body: { until: favorite.createdAt } },
+  ]);
 
   fireEvent.press(screen.getByText('Booked events'));
   await screen.findByText('No booked events');
@@ -75,4 +79,16 @@ test('a company is blocked from its card', async () => {
   fireEvent.press(await screen.findByLabelText('Block Example Works'));
   fireEvent.press(screen.getByLabelText('Block'));
   expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['favorites', 'No favorites yet', 'GET /me/favorited-by'],
+  ['bookings', 'No booked events', 'GET /me/bookings'],
+  ['scouts', 'No scouts yet', 'GET /scouts'],
+])('a pull fetches the %s again', async (tab, empty, route) => {
+  const { server } = await openMyArea([], `my-area?tab=${tab}`);
+  await screen.findByText(empty);
+  const before = server.callsTo(route).length;
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(server.callsTo(route)).toHaveLength(before + 1);
 });

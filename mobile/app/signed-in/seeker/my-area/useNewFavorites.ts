@@ -13,17 +13,17 @@ export function useNewFavorites(favorites: readonly FavoritedBy[]): readonly str
   const online = useOnline();
   const [markSeen] = useMarkFavoritesSeenMutation();
   const [marked, setMarked] = useState<readonly string[]>([]);
-  const unseen = favorites.filter(({ isNew }) => isNew).map(({ company }) => company.id);
+  const unseen = favorites.filter(({ isNew }) => isNew);
 
-  const arrived = unseen.filter((id) => !marked.includes(id));
+  const arrived = unseen.map(({ company }) => company.id).filter((id) => !marked.includes(id));
   if (watching && arrived.length > 0) setMarked([...marked, ...arrived]);
   if (!watching && marked.length > 0) setMarked([]);
 
-  // Compared by value, so that a refetch after a failed call does not call again without end.
-  const unseenKey = unseen.join();
+  // The list may be a saved copy, so whatever came after its newest favorite stays new.
+  const newest = unseen[0]?.createdAt;
   useEffect(() => {
-    if (watching && online && unseenKey) void markSeen();
-  }, [watching, online, unseenKey, markSeen]);
+    if (watching && online && newest) void markSeen(newest);
+  }, [watching, online, newest, markSeen]);
 
   return marked;
 }
