@@ -6,9 +6,9 @@ import { SectionTitle } from '@/components/ui/Headings';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { StatTile } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
 import { homeTexts as texts } from '@/constants/texts/home';
 import { useHomeQuery } from '@/store/api/home';
+import { Carousel } from './Carousel';
 import { HomeHero } from './HomeHero';
 
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -37,15 +37,13 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               />
             </Row>
             <SectionTitle title={texts.events} onSeeAll={() => navigation.navigate('Events')} />
-            {upcomingEvents.length === 0 && <Text color="secondary">{texts.noEvents}</Text>}
-            {upcomingEvents.map((event) => (
-              <EventCard key={event.id} event={event} />
-            ))}
+            <Carousel items={upcomingEvents} empty={texts.noEvents}>
+              {(event) => <EventCard event={event} />}
+            </Carousel>
             <SectionTitle title={texts.companies} onSeeAll={() => navigation.navigate('Companies')} />
-            {featuredCompanies.length === 0 && <Text color="secondary">{texts.noCompanies}</Text>}
-            {featuredCompanies.map((company) => (
-              <CompanyCard key={company.id} company={company} />
-            ))}
+            <Carousel items={featuredCompanies} empty={texts.noCompanies}>
+              {(company) => <CompanyCard company={company} />}
+            </Carousel>
           </>
         )}
       </QueryView>
