@@ -1,9 +1,12 @@
 import type { Seeker } from '@job-scouting/contract/profiles';
+import { useRoute } from '@react-navigation/native';
 import { IconButton } from '@/components/ui/IconButton';
+import { companyFavoriteTexts } from '@/constants/texts/companyFavorites';
 import { seekerTexts } from '@/constants/texts/seekers';
 import { useOnline } from '@/hooks/useOnline';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { tapHeart } from '@/store/tapHeart';
+import { showToast } from '@/utils/toast';
 import { seekerName } from './SeekerCard';
 
 /** `saved` is what the server last said, which a refused tap falls back to. */
@@ -11,6 +14,14 @@ export function FavoriteHeart({ seeker, saved }: { seeker: Seeker; saved: boolea
   const dispatch = useAppDispatch();
   const online = useOnline();
   const favorite = useAppSelector((state) => state.heartTaps[seeker.publicCode]) ?? saved;
+  const inFavoritesList = useRoute().name === 'Favorites';
+  const tap = (wanted: boolean) => void dispatch(tapHeart(seeker.publicCode, wanted));
+  const toggle = () => {
+    tap(!favorite);
+    // There the row goes, heart and all, and an anonymous card is hard to find again.
+    if (favorite && inFavoritesList)
+      showToast('neutral', companyFavoriteTexts.removed(seekerName(seeker)), () => tap(true));
+  };
   return (
     <IconButton
       role="checkbox"
@@ -20,7 +31,7 @@ export function FavoriteHeart({ seeker, saved }: { seeker: Seeker; saved: boolea
       color={favorite ? 'heart' : 'secondary'}
       fill="subtle"
       disabled={!online}
-      onPress={() => void dispatch(tapHeart(seeker.publicCode, !favorite))}
+      onPress={toggle}
     />
   );
 }

@@ -1,8 +1,9 @@
 export const companyFavoriteTexts = {
-  title: 'Favorites',
+  title: 'Your shortlist',
   subtitle: 'Shared with your colleagues',
   all: 'All',
   since: (date: string) => `Favorited ${date}`,
+  removed: (name: string) => `Removed ${name}. Tap to undo.`,
   search: 'Search talent',
   none: {
     title: 'No favorites yet',
