@@ -20,6 +20,8 @@ export const colleagueTexts = {
     confirm: 'Remove colleague',
     done: 'Colleague removed',
   },
+  lastToLeave:
+    'If you are the last recruiter, the company closes for good: its open scouts are withdrawn, its events are cancelled and its page is unlisted.',
   leave: {
     label: 'Leave',
     title: () => 'Leave this company?',

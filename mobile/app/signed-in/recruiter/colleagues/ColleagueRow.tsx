@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconDisc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { colleagueTexts } from '@/constants/texts/colleagues';
 import { useRemoveMemberMutation } from '@/store/api/ownCompany';
@@ -34,7 +35,9 @@ export function ColleagueRow({ member }: { member: Member }) {
         <IconDisc name="person" size={44} />
         <Column gap="xs" grow>
           <Row wrap>
-            <Text variant="strong">{name}</Text>
+            <Text variant="strong" numberOfLines={2}>
+              {name}
+            </Text>
             {member.isMe && <Tag label={colleagueTexts.you} />}
           </Row>
           <Text variant="caption">{colleagueTexts.joined(formatDate(member.joinedAt))}</Text>
@@ -60,7 +63,9 @@ export function ColleagueRow({ member }: { member: Member }) {
           needsConnection: true,
           onPress: () => void remove(),
         }}
-      />
+      >
+        {member.isMe && <Notice tone="warning" icon="warning" text={colleagueTexts.lastToLeave} />}
+      </ConfirmSheet>
     </Card>
   );
 }

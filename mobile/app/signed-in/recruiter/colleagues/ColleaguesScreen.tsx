@@ -14,6 +14,9 @@ import { ColleagueRow } from './ColleagueRow';
 
 const renderMember = (member: Member) => <ColleagueRow member={member} />;
 
+/** Easier to read out. The server ignores the hyphens. */
+const inFours = (code: string) => code.replace(/.{4}(?=.)/g, '$&-');
+
 export default function ColleaguesScreen() {
   const [createInvite, { data: invite, isLoading, reset }] = useCreateInviteMutation();
   return (
@@ -44,7 +47,7 @@ export default function ColleaguesScreen() {
           }
         >
           <Text variant="figure" centered selectable testID="invite-code">
-            {invite.invite}
+            {inFours(invite.invite)}
           </Text>
           <Text>{texts.inviteHow}</Text>
           <Notice text={texts.inviteWarning(formatDateTime(invite.expiresAt))} />

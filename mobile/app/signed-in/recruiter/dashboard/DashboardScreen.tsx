@@ -20,6 +20,7 @@ import { scoutTexts } from '@/constants/texts/scouts';
 import { useDashboardQuery } from '@/store/api/home';
 import { useOwnCompanyQuery } from '@/store/api/ownCompany';
 import { COMPANY_MENU } from '../menu';
+import { UnreadChats } from './UnreadChats';
 
 export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
   const query = useDashboardQuery();
@@ -46,15 +47,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
               />
             </Notice>
           )}
-          <SettingsGroup>
-            <SettingsRow
-              icon="chatbubbles"
-              tone={unreadChats ? 'success' : 'neutral'}
-              title={texts.unreadChats}
-              subtitle={unreadChats ? texts.unreadCount(unreadChats) : texts.noUnread}
-              onPress={() => openScouts()}
-            />
-          </SettingsGroup>
+          <UnreadChats count={unreadChats} onPress={() => openScouts()} />
           <SectionTitle title={texts.scouts} onSeeAll={() => openScouts()} />
           <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
             {SCOUT_STATUSES.map((status) => (
