@@ -1,0 +1,94 @@
+import { hostEvent, sendScout } from '../server/src/testing/companies';
+import { openSocket } from '../server/src/testing/socket';
+import { expect, expectAccessible, signIn, test } from './harness';
+import { button, field, heading, text } from './harness/conversation';
+import { COMPANY, HANA, scouted } from './harness/scouted';
+
+test('a colleague joins by an invite, and loses every list and name the moment they are removed', async ({
+  server,
+  phone,
+}) => {
+  const { seeker, recruiter, scout } = await scouted(server);
+  await recruiter.put(`/favorites/${seeker.publicCode}`);
+  await seeker.post(`/scouts/${scout.id}/accept`);
+  const host = await phone(recruiter, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await button(host, 'Colleagues').click();
+  await button(host, 'Invite a colleague').click();
+  await expect(text(host, /It works once, for 7 days/)).toBeVisible();
+  await expectAccessible(host);
+  const invite = await host.getByTestId('invite-code').innerText();
+  await button(host, 'Copy code').click();
+  await expect
+    .poll(() => host.evaluate(() => navigator.clipboard.readText()))
+    .toBe(invite.replaceAll('-', ''));
+  await button(host, 'Close').click();
+
+  const guest = await phone('guest');
+  async function join() {
+    await guest.getByRole('tab', { name: 'I have an invite' }).click();
+    await field(guest, 'Your name').fill('Ren Sato');
+    await field(guest, 'Invite code').fill(invite);
+    await button(guest, 'Continue').click();
+  }
+  await guest.getByRole('radio', { name: 'Recruiter' }).click();
+  await join();
+  await button(guest, 'Confirm').click();
+  await expect(heading(guest, COMPANY)).toBeVisible();
+  await guest.getByRole('tab', { name: 'Favorites' }).click();
+  await expect(text(guest, HANA.fullName)).toBeVisible();
+
+  await expect(text(host, 'Ren Sato')).toBeVisible();
+  await expectAccessible(host);
+  await button(host, 'Remove Ren Sato').click();
+  await expectAccessible(host);
+  await button(host, 'Remove colleague').click();
+  await expect(text(host, 'Ren Sato')).toBeHidden();
+  await expect(button(guest, 'Scan QR')).toBeVisible();
+  const kept = () => guest.evaluate(() => document.body.innerHTML + JSON.stringify({ ...localStorage }));
+  await expect.poll(kept).not.toMatch(new RegExp(`${HANA.fullName}|${seeker.publicCode}`));
+
+  await signIn(guest, 'guest');
+  await expect(heading(guest, 'Choose your company')).toBeVisible();
+  await join();
+  await expect(text(guest, /This invite is used or has expired/).first()).toBeVisible();
+});
+
+test('the last recruiter is warned before leaving', async ({ server, phone }) => {
+  const { seeker, recruiter, scout } = await scouted(server);
+  const page = await phone(recruiter, { path: 'company/colleagues' });
+  await button(page, 'Leave').click();
+  await expect(text(page, /the company closes for good/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Leave company').click();
+  await expect(page.getByRole('alert')).toContainText('You left the company');
+  await expect(button(page, 'Scan QR')).toBeVisible();
+  expect((await seeker.get(`/scouts/${scout.id}`)).status).toBe('withdrawn');
+});
+
+test('the dashboard follows verification, scouts, chats and events while it is open', async ({
+  server,
+  phone,
+}) => {
+  const seeker = await server.seeker();
+  const recruiter = await server.recruiter({ verified: false });
+  const page = await phone(recruiter);
+  await expect(text(page, 'Waiting for verification')).toBeVisible();
+  await expectAccessible(page);
+  await (await server.operator()).post(`/operator/companies/${recruiter.companyId}/verify`);
+  await expect(text(page, 'Waiting for verification')).toBeHidden();
+
+  await sendScout(recruiter, await server.seeker());
+  const { id, conversationId } = await sendScout(recruiter, seeker);
+  await expect(button(page, /2 Sent$/)).toBeVisible();
+  await expect(text(page, '48 of 50 scouts left this month')).toBeVisible();
+  await seeker.post(`/scouts/${id}/accept`);
+  await (await openSocket(server.url, seeker)).succeed('message:send', { conversationId, text: 'Thank you' });
+  await hostEvent(recruiter);
+  await expect(button(page, /1 Sent$/)).toBeVisible();
+  await expect(text(page, '1 chat has unread messages')).toBeVisible();
+  await expect(button(page, /Open day/)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, /1 Accepted$/).click();
+  await expect(button(page, /Backend engineer/)).toHaveText([/Thank you/]);
+});
