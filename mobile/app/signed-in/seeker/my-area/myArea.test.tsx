@@ -89,6 +89,7 @@ test.each([
   const { server } = await openMyArea([], `my-area?tab=${tab}`);
   await screen.findByText(empty);
   const before = server.callsTo(route).length;
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  // Home lies underneath, with a control of its own.
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
   expect(server.callsTo(route)).toHaveLength(before + 1);
 });
