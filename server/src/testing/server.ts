@@ -79,6 +79,7 @@ export async function startTestServer({
     url,
     log,
     ...accountsAt(url),
+    context: server.context,
     now: server.context.now,
     db: server.context.db,
     clock: { advance: (milliseconds: number) => void (ahead += milliseconds) },
