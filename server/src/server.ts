@@ -80,8 +80,8 @@ export async function startServer({
 
   async function close(): Promise<void> {
     listener.drain();
-    await Promise.all([jobs.stop(), realtime.io.close()]);
-    await database.close();
+    const jobsStopped = jobs.stop();
+    await realtime.close(() => jobsStopped.then(database.close));
   }
 
   return { context, localUrl: listener.localUrl, jobs, close };

@@ -31,11 +31,11 @@ export function clientFor(url: string, token?: string) {
 }
 
 /** Follows the redirects through the demo provider as a browser would, up to the app's own address. */
-export async function fetchSignInCode(url: string, loginHint: string) {
+export async function fetchSignInCode(url: string, loginHint: string, startAt = url) {
   const verifier = randomToken();
   const redirectUri = `${url}/app/signed-in`;
   const cookies = new Map<string, string>();
-  let next = `${url}/auth/demo/start?${new URLSearchParams({ challenge: sha256(verifier), redirectUri, state: 'test', loginHint })}`;
+  let next = `${startAt}/auth/demo/start?${new URLSearchParams({ challenge: sha256(verifier), redirectUri, state: 'test', loginHint })}`;
   while (!next.startsWith(redirectUri)) {
     const response = await fetch(next, {
       redirect: 'manual',
