@@ -58,9 +58,12 @@ describe('behind a proxy', () => {
   });
 
   test('rates count by the address that the proxies saw, not one that the client claims', async () => {
-    await call('/catalog', { ...SECURE, 'x-forwarded-for': '198.51.100.1, 203.0.113.7, 10.1.1.1' });
-    const keys = async () => (await server.db.select().from(rateWindows)).map(({ key }) => key);
-    await expect.poll(keys).toContain('anonymous:203.0.113.7');
+    // Enough calls for the process to share its count.
+    for (let claimed = 0; claimed < 100; claimed++) {
+      const chain = `198.51.100.${claimed}, 203.0.113.7, 10.1.1.1`;
+      await call('/catalog', { ...SECURE, 'x-forwarded-for': chain });
+    }
+    expect(await server.db.select().from(rateWindows)).toMatchObject([{ key: 'anonymous:203.0.113.7' }]);
   });
 });
 
