@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sessions } from '../db/accounts';
 import { colleagueOf, noticesOf, openedChat, scoutedPair } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
@@ -127,4 +129,16 @@ test('empty, oversized and malformed events get an error, and the connection sta
   const text = '👩‍💻'.repeat(2000);
   await seekerSocket.succeed('message:send', { ...thread, text });
   expect((await seeker.get(history)).items).toMatchObject([{ seq: 1, text }]);
+});
+
+test('a socket that missed its revocation, or whose account is being deleted, sends nothing', async () => {
+  const { seeker, recruiter, thread, seekerSocket, companySocket } = await openedChat(server);
+  const colleague = await colleagueOf(server, recruiter);
+  const send = (socket) => socket.call('message:send', { ...thread, text: 'Hello' });
+
+  await server.db.delete(sessions).where(eq(sessions.userId, seeker.id));
+  expect(await send(seekerSocket)).toMatchObject({ ok: false, code: 'UNAUTHENTICATED' });
+  await recruiter.post('/me/deletion');
+  expect(await send(companySocket)).toMatchObject({ ok: false, code: 'DELETION_PENDING' });
+  expect((await colleague.get(`/conversations/${thread.conversationId}/messages`)).items).toEqual([]);
 });

@@ -16,7 +16,7 @@ import { loggable } from '../platform/errors';
 import { route } from '../platform/routes';
 import { socketCall, type Caller } from '../platform/socket-calls';
 import { tell, type Parties } from '../scouts/notices';
-import { sendMessage } from './sending';
+import { appendMessage, sendMessage, type Sent } from './sending';
 import { findThread, markRead, readMessages } from './thread';
 
 /** One notice for a burst, and none for a side that has the thread on screen. */
@@ -39,6 +39,15 @@ async function noticeIfAway({ context, realtime }: Caller, scout: Parties, side:
   });
 }
 
+function acknowledge(caller: Caller, { message, unnoticed }: Sent) {
+  if (!unnoticed) return { message };
+  // Not awaited: the message is stored, so its acknowledgement must not depend on the notice.
+  noticeIfAway(caller, unnoticed, otherSide(message.from)).catch((error: unknown) =>
+    caller.context.log.error({ error: loggable(error) }, 'message notice failed'),
+  );
+  return { message };
+}
+
 export const chatCalls = [
   socketCall('conversation:join', conversationRef, async ({ context, actor, socket }, { conversationId }) => {
     await findThread(context, actor, conversationId);
@@ -49,15 +58,15 @@ export const chatCalls = [
     await socket.leave(rooms.thread(conversationId, partyOf(actor).side));
     return {};
   }),
-  socketCall('message:send', sendInput, async (caller, input) => {
-    const { message, unnoticed } = await sendMessage(caller.context, caller.actor, input);
-    if (!unnoticed) return { message };
-    // Not awaited: the message is stored, so its acknowledgement must not depend on the notice.
-    noticeIfAway(caller, unnoticed, otherSide(message.from)).catch((error: unknown) =>
-      caller.context.log.error({ error: loggable(error) }, 'message notice failed'),
-    );
-    return { message };
-  }),
+  socketCall(
+    'message:send',
+    sendInput,
+    async (caller, input) => acknowledge(caller, await sendMessage(caller.context, caller.actor, input)),
+    async (caller, input) => {
+      const sent = await appendMessage(caller.context, caller.actor, input, { checkSession: true });
+      return sent && acknowledge(caller, sent);
+    },
+  ),
   socketCall('message:read', readInput, ({ context, actor }, input) =>
     transact(context, (work) => markRead(work, actor, input)),
   ),

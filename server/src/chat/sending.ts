@@ -1,13 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Message, SendInput } from '@job-scouting/contract/chat';
-import {
-  closeReason,
-  otherSide,
-  SCOUT_STATUSES,
-  statusAt,
-  type ScoutStatus,
-  type Side,
-} from '@job-scouting/contract/scout-states';
+import { closeReason, otherSide, SCOUT_STATUSES, type Side } from '@job-scouting/contract/scout-states';
 import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
 import { isOneOf, NEXT_ORDINAL } from '../db/columns';
 import { messages, scouts } from '../db/scouts';
@@ -16,16 +9,12 @@ import { changed, emit } from '../platform/announcements';
 import type { Context } from '../platform/context';
 import { param, prepared, sqlState, type Db } from '../platform/database';
 import { refusal } from '../platform/errors';
+import { sessionMayWrite } from '../platform/sessions';
 import { partyRooms, type Parties } from '../scouts/notices';
-import { currentStatus } from '../scouts/reading';
+import { closeReasonAt, currentStatus } from '../scouts/reading';
 import { findThread, isOwnThread, threadRooms } from './thread';
 
 const UNIQUE_VIOLATION = '23505';
-
-function obstacle(from: Side, status: ScoutStatus, ended: boolean) {
-  if (closeReason(status, ended)) return 'CONVERSATION_CLOSED';
-  return from === 'seeker' && status === 'sent' ? 'SCOUT_NOT_OPENED' : undefined;
-}
 
 const selectEarlierCopy = (db: Db) =>
   db
@@ -42,9 +31,11 @@ const selectEarlierCopy = (db: Db) =>
 const earlierCopy = prepared(selectEarlierCopy);
 
 /** One statement, whose lock on the scout's row gives out `seq` and orders the message against a close. */
-const append = prepared((db, from: Side) => {
+const append = prepared((db, { from, checkSession }: { from: Side; checkSession: boolean }) => {
   const unread = `${otherSide(from)}Unread` as const;
-  const writable = SCOUT_STATUSES.filter((status) => !obstacle(from, status, false));
+  const writable = SCOUT_STATUSES.filter(
+    (status) => !closeReason(status, false) && !(from === 'seeker' && status === 'sent'),
+  );
   const { id, companyId, seekerId, conversationId, lastSeq } = scouts;
   const thread = db.$with('thread').as(
     db
@@ -56,6 +47,7 @@ const append = prepared((db, from: Side) => {
           isNull(scouts.closedAt),
           isOneOf(currentStatus(param('createdAt')), writable),
           notExists(selectEarlierCopy(db)),
+          checkSession ? sessionMayWrite : undefined,
         ),
       )
       .returning({
@@ -80,34 +72,48 @@ export interface Sent {
   unnoticed?: Parties;
 }
 
-export async function sendMessage(context: Context, actor: Actor, input: SendInput): Promise<Sent> {
+/** Stores the message if nothing stands in its way. `checkSession` is for an actor who was looked up earlier. */
+export async function appendMessage(
+  context: Context,
+  actor: Actor,
+  { conversationId, text, clientId }: SendInput,
+  { checkSession = false } = {},
+): Promise<Sent | undefined> {
   const { side: from, partyId } = partyOf(actor);
-  const { conversationId, text, clientId = null } = input;
-  const draft = { id: randomUUID(), conversationId, clientId, from, text, createdAt: context.now() };
-  const [thread] = actor.deletionRequestedAt
-    ? []
-    : await append(context.db, from)
-        .execute({ ...draft, partyId })
-        .catch((error: unknown) => {
-          // A retry that ran beside its first copy.
-          if (sqlState(error) === UNIQUE_VIOLATION) return [];
-          throw error;
-        });
-  if (thread) {
-    const message = { ...draft, seq: thread.seq };
-    context.announce(
-      emit(threadRooms(conversationId), 'message:new', message),
-      changed(partyRooms(thread), 'scouts'),
-    );
-    return { message, unnoticed: thread.notified ? undefined : thread };
-  }
+  const draft = {
+    id: randomUUID(),
+    conversationId,
+    clientId: clientId ?? null,
+    from,
+    text,
+    createdAt: context.now(),
+  };
+  const [thread] = await append(context.db, { from, checkSession })
+    .execute({ partyId, sessionId: actor.sessionId, ...draft })
+    .catch((error: unknown) => {
+      // A retry that ran beside its first copy.
+      if (sqlState(error) === UNIQUE_VIOLATION) return [];
+      throw error;
+    });
+  if (!thread) return undefined;
+  const message = { seq: thread.seq, ...draft };
+  context.announce(
+    emit(threadRooms(conversationId), 'message:new', message),
+    changed(partyRooms(thread), 'scouts'),
+  );
+  return { message, unnoticed: thread.notified ? undefined : thread };
+}
 
-  const state = await findThread(context, actor, conversationId);
+export async function sendMessage(context: Context, actor: Actor, input: SendInput): Promise<Sent> {
+  const sent = actor.deletionRequestedAt ? undefined : await appendMessage(context, actor, input);
+  if (sent) return sent;
+
+  const from = partyOf(actor).side;
+  const { conversationId, clientId = null } = input;
+  const thread = await findThread(context, actor, conversationId);
   // Before the refusals: a retry of a stored message succeeds even if the thread has closed since.
-  const [message] = await earlierCopy(context.db).execute(draft);
+  const [message] = await earlierCopy(context.db).execute({ conversationId, from, clientId });
   if (message) return { message };
-  const code = obstacle(from, statusAt(state, draft.createdAt), state.closedAt !== null);
-  if (code === 'CONVERSATION_CLOSED') throw refusal(code);
-  // With no obstacle left, the scout was opened only after the message was tried.
+  if (closeReasonAt(thread, context.now())) throw refusal('CONVERSATION_CLOSED');
   throw refusal(actor.deletionRequestedAt ? 'DELETION_PENDING' : 'SCOUT_NOT_OPENED');
 }

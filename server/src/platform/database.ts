@@ -36,6 +36,16 @@ export function inlineLimit(limit: number): Placeholder {
   return sql.raw(String(limit)) as unknown as Placeholder;
 }
 
+/** Something that is made once for each database. */
+export function perDatabase<Value>(make: (db: Db) => Value): (db: Db) => Value {
+  const made = new WeakMap<Db, Value>();
+  return (db) => {
+    const value = made.get(db) ?? make(db);
+    made.set(db, value);
+    return value;
+  };
+}
+
 let statementCount = 0;
 
 /**
@@ -46,16 +56,16 @@ export function prepared<Query extends object, Shape = void>(
   build: (db: Db, shape: Shape) => { prepare: (name: string) => Query },
 ) {
   const names = new Map<string, string>();
-  const queries = new WeakMap<Db, Map<string, Query>>();
+  const queriesOf = perDatabase(() => new Map<string, Query>());
   return (db: Db, shape: Shape): Query => {
     const key = JSON.stringify(shape ?? null);
-    const known = queries.get(db)?.get(key);
+    const known = queriesOf(db).get(key);
     if (known) return known;
     const name = names.get(key) ?? `s${++statementCount}`;
     const query = build(db, shape).prepare(name);
     compileRowReader(query);
     names.set(key, name);
-    queries.set(db, (queries.get(db) ?? new Map<string, Query>()).set(key, query));
+    queriesOf(db).set(key, query);
     return query;
   };
 }

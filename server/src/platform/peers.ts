@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as rest } from 'node:timers/promises';
+import { setImmediate, setTimeout as rest } from 'node:timers/promises';
 import { SECOND } from '@job-scouting/contract/time';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
@@ -7,12 +7,13 @@ import pg from 'pg';
 import type { Server } from 'socket.io';
 import type { Announcement } from './announcements';
 import { loggable } from './errors';
+import { gathered } from './gathered';
 import { watchPeers, type Stamp } from './missed-news';
 import { createPool } from './postgres';
 
 const BEAT = 2 * SECOND;
-/** Announcements made in this time share one NOTIFY. */
-const GATHERING_TIME = 10;
+/** Questions about who is in a room wait this long, to share one NOTIFY. */
+const GATHERING_TIME = 100;
 
 /**
  * The adapter's two connections, apart from the pool that requests use. Given a real pool, it keeps a slot
@@ -24,6 +25,15 @@ function adapterConnections(config: pg.PoolConfig) {
   // The adapter reconnects on `end`, which is not wanted for a connection that is being retired.
   const retireListener = () => void listener?.removeAllListeners('end').end();
 
+  let latestQuery: Promise<unknown> = Promise.resolve();
+  const query = (text: string, values?: unknown[]) => (latestQuery = publisher.query(text, values));
+
+  /** The adapter does not say when it has published, and a large message takes it two queries. */
+  async function published() {
+    for (let awaited; awaited !== latestQuery; await setImmediate())
+      await (awaited = latestQuery).catch(() => undefined);
+  }
+
   async function connect() {
     if (publisher.ending) throw new Error('The server is closing');
     retireListener();
@@ -33,9 +43,8 @@ function adapterConnections(config: pg.PoolConfig) {
   }
 
   return {
-    pool: { connect, query: publisher.query.bind(publisher) } as unknown as pg.Pool,
-    /** The adapter does not say when it has published, but one connection answers in order. */
-    published: () => publisher.query('select 1').catch(() => undefined),
+    pool: { connect, query } as unknown as pg.Pool,
+    published,
     close: () => publisher.end().finally(retireListener),
   };
 }
@@ -63,10 +72,11 @@ export function linkPeers(io: Server, pool: pg.Pool, log: FastifyBaseLogger, { d
     io.serverSideEmit('news', { from, sent, kind } satisfies Stamp, announcements);
   }
 
+  /** What is announced while one batch is on its way goes together in the next. */
   async function publishWaiting() {
     while (waiting.length > 0) {
       send('batch', waiting.splice(0));
-      await Promise.all([connections.published(), rest(GATHERING_TIME)]);
+      await connections.published();
     }
     publishing = undefined;
   }
@@ -76,8 +86,18 @@ export function linkPeers(io: Server, pool: pg.Pool, log: FastifyBaseLogger, { d
     deliver(announcements);
   });
   // Not `fetchSockets`, which would send each socket's handshake, and so its token, through the database.
-  io.on('anyone-in', (room: string, answer: (anyone: boolean) => void) =>
-    answer(io.sockets.adapter.rooms.has(room)),
+  io.on('anyone-in', (rooms: string[], answer: (occupied: string[]) => void) =>
+    answer(rooms.filter((room) => io.sockets.adapter.rooms.has(room))),
+  );
+  // A process that does not answer counts as having nobody there.
+  const occupiedAmong = gathered(
+    () => rest(GATHERING_TIME),
+    (rooms: string[]) =>
+      new Promise<Set<string>>((resolve) =>
+        io.serverSideEmit('anyone-in', rooms, (_timeout: unknown, answers: string[][]) =>
+          resolve(new Set(answers.flat())),
+        ),
+      ),
   );
 
   const beats = setInterval(() => {
@@ -92,13 +112,7 @@ export function linkPeers(io: Server, pool: pg.Pool, log: FastifyBaseLogger, { d
       for (const announcement of announcements) waiting.push(announcement);
       publishing ??= publishWaiting();
     },
-    /** A process that does not answer counts as having nobody there. */
-    isAnyoneIn: (room: string) =>
-      new Promise<boolean>((resolve) =>
-        io.serverSideEmit('anyone-in', room, (_timeout: unknown, answers: boolean[]) =>
-          resolve(answers.includes(true)),
-        ),
-      ),
+    isAnyoneIn: async (room: string) => (await occupiedAmong(room)).has(room),
     async leave() {
       clearInterval(beats);
       await publishing;

@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND, shift, type Instant } from '@job-scouting/co
 import { lte, sql } from 'drizzle-orm';
 import { rateWindows } from '../db/shared-state';
 import type { Context } from './context';
-import { param, prepared, type Db } from './database';
+import { param, perDatabase, prepared } from './database';
 import { fault, only } from './errors';
 
 /** Every call spends one of these, so a process counts them itself and shares them in batches. */
@@ -45,13 +45,7 @@ const addUses = prepared((db) => {
     .returning({ used: rateWindows.used, endsAt: rateWindows.endsAt });
 });
 
-const localWindows = new WeakMap<Db, Map<string, Window & { unshared: number }>>();
-
-function windowsOf(db: Db) {
-  const windows = localWindows.get(db) ?? new Map<string, Window & { unshared: number }>();
-  localWindows.set(db, windows);
-  return windows;
-}
+const windowsOf = perDatabase(() => new Map<string, Window & { unshared: number }>());
 
 async function countShared({ db }: Context, rate: Rate, key: string, now: Instant): Promise<Window> {
   return only(await addUses(db).execute({ key, now, used: 1, endsAt: shift(now, RATES[rate].window) }));

@@ -6,13 +6,14 @@ import { companies } from '../db/companies';
 import type { Actor } from './actors';
 import { disconnect, rooms } from './announcements';
 import type { Context } from './context';
-import { opaqueParam, prepared, type Db } from './database';
+import { opaqueParam, param, perDatabase, prepared } from './database';
 import { fault } from './errors';
+import { gathered } from './gathered';
 import { randomToken, sha256 } from './secrets';
 
 const IDLE_LIFETIME = 90 * DAY;
 /** Use is recorded this coarsely so that reading stays a read. */
-const USE_PRECISION = HOUR;
+export const USE_PRECISION = HOUR;
 
 const sessionsByHash = prepared((db) =>
   db
@@ -32,24 +33,18 @@ const sessionsByHash = prepared((db) =>
     .where(sql`${sessions.tokenHash} = any(${opaqueParam('hashes', 'text[]')})`),
 );
 
-type Session = Actor & { lastUsedAt: string };
-const gathering = new WeakMap<Db, { hashes: string[]; found: Promise<Map<string, Session>> }>();
+/** Calls that arrive together share one query. */
+const sessionFinder = perDatabase((db) =>
+  gathered(setImmediate, async (hashes: string[]) => {
+    const rows = await sessionsByHash(db).execute({ hashes });
+    return new Map(rows.map((row) => [row.tokenHash, row]));
+  }),
+);
 
-/** Calls that arrive together share one query. It starts after they all came, so none misses a revocation. */
-async function findSession(db: Db, hash: string): Promise<Session | undefined> {
-  let batch = gathering.get(db);
-  if (!batch) {
-    const hashes: string[] = [];
-    const found = setImmediate().then(async () => {
-      gathering.delete(db);
-      const rows = await sessionsByHash(db).execute({ hashes });
-      return new Map(rows.map((row) => [row.tokenHash, row]));
-    });
-    gathering.set(db, (batch = { hashes, found }));
-  }
-  batch.hashes.push(hash);
-  return (await batch.found).get(hash);
-}
+/** For a write that checks its caller itself: `sessionId` is live, and may still write for `partyId`. */
+export const sessionMayWrite = sql`exists (select from ${sessions} join ${users} on ${users.id} = ${sessions.userId}
+  where ${sessions.id} = ${param('sessionId')} and ${users.deletionRequestedAt} is null
+    and coalesce(${users.companyId}, ${users.id}) = ${param('partyId')})`;
 
 export function bearerToken(header: string | undefined): string | undefined {
   return header?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -61,7 +56,8 @@ export function unauthenticated() {
 
 export async function findActor(context: Context, token: string | undefined): Promise<Actor | undefined> {
   if (!token) return undefined;
-  const session = await findSession(context.db, sha256(token));
+  const hash = sha256(token);
+  const session = (await sessionFinder(context.db)(hash)).get(hash);
   if (!session) return undefined;
   const now = context.now();
   const idle = Date.parse(now) - Date.parse(session.lastUsedAt);

@@ -7,10 +7,10 @@ import { requireAccess, type Actor } from './actors';
 import { rooms } from './announcements';
 import type { Context } from './context';
 import { toApiError } from './error-replies';
-import { fault, invalid, parseInput } from './errors';
+import { fault, found, invalid, parseInput } from './errors';
 import { spend } from './rate-limits';
 import type { Realtime } from './realtime';
-import { bearerToken, findActor, unauthenticated } from './sessions';
+import { bearerToken, findActor, unauthenticated, USE_PRECISION } from './sessions';
 
 export interface Caller {
   context: Context;
@@ -22,21 +22,34 @@ export interface Caller {
 export interface SocketCall {
   name: string;
   run: (caller: Caller, payload: unknown) => Promise<object>;
+  shortcut?: (caller: Caller, payload: unknown) => Promise<object | undefined>;
 }
 
+/**
+ * A `shortcut` is tried first, and saves a query: its actor is from an earlier call, so its statement must
+ * include `sessionMayWrite`. It returns nothing to leave the call to `handle`.
+ */
 export function socketCall<Name extends keyof ClientCalls>(
   name: Name,
   schema: z.ZodType<ClientCalls[Name]['payload']>,
   handle: (caller: Caller, input: ClientCalls[Name]['payload']) => Promise<ClientCalls[Name]['reply']>,
+  shortcut?: (
+    caller: Caller,
+    input: ClientCalls[Name]['payload'],
+  ) => Promise<ClientCalls[Name]['reply'] | undefined>,
 ): SocketCall {
-  return { name, run: (caller, payload) => handle(caller, parseInput(schema, payload)) };
+  return {
+    name,
+    run: (caller, payload) => handle(caller, parseInput(schema, payload)),
+    shortcut: shortcut && ((caller, payload) => shortcut(caller, parseInput(schema, payload))),
+  };
 }
 
 const MOST_WAITING_CALLS = 500;
 const SWEEP_BATCH = 1000;
 
 /** Kept beside the socket, not in `socket.data`, which the adapter sends between processes. */
-const connectedAs = new WeakMap<Socket, Actor>();
+const connectedAs = new WeakMap<Socket, Actor & { checkedAt: number }>();
 
 function tokenOf({ handshake }: Socket): string | undefined {
   const token: unknown = handshake.auth.token;
@@ -46,23 +59,30 @@ function tokenOf({ handshake }: Socket): string | undefined {
 export function serveSocketCalls(context: Context, realtime: Realtime, calls: SocketCall[]): void {
   const failure = (error: unknown) => ({ ok: false, ...toApiError(context, error).body });
 
-  async function answer(socket: Socket, name: unknown, payload: unknown) {
-    // Checked again for every call, so a revocation holds even if its announcement was lost.
+  async function identify(socket: Socket): Promise<Actor> {
     const actor = await findActor(context, tokenOf(socket));
     if (!actor) throw unauthenticated();
-    await spend(context, 'socketCalls', actor.userId);
+    connectedAs.set(socket, { ...actor, checkedAt: Date.parse(context.now()) });
+    return actor;
+  }
+
+  async function answer(socket: Socket, name: unknown, payload: unknown) {
+    const earlier = found(connectedAs.get(socket));
+    await spend(context, 'socketCalls', earlier.userId);
     const call = calls.find((known) => known.name === name);
     if (!call) throw invalid({ event: 'There is no such event' });
+    // Only the full check records that the session is in use.
+    const isRecent = Date.parse(context.now()) - earlier.checkedAt < USE_PRECISION;
+    const reply = isRecent && (await call.shortcut?.({ context, actor: earlier, socket, realtime }, payload));
+    if (reply) return { ok: true, ...reply };
+
+    // Checked again for every call, so a revocation holds even if its announcement was lost.
+    const actor = await identify(socket);
     requireAccess(actor, 'party');
     return { ok: true, ...(await call.run({ context, actor, socket, realtime }, payload)) };
   }
 
-  async function admit(socket: Socket) {
-    const actor = await findActor(context, tokenOf(socket));
-    if (!actor) throw unauthenticated();
-    await spend(context, 'requests', actor.userId);
-    connectedAs.set(socket, actor);
-  }
+  const admit = async (socket: Socket) => spend(context, 'requests', (await identify(socket)).userId);
 
   realtime.io.use((socket, next) => {
     admit(socket).then(
