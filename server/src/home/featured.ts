@@ -22,16 +22,22 @@ const nextEventId = (db: Db) =>
     .orderBy(events.startsAt, events.id)
     .limit(1);
 
-/** Walks the events from the soonest and stops early. `is true` keeps the planner from walking the companies. */
-const withSoonestEvents = prepared((db, limit: number) =>
-  db
+/** Walks the events from the soonest, and so stops early however many companies there are. */
+const withSoonestEvents = prepared((db, limit: number) => {
+  const host = db
     .select(companyColumns)
+    .from(companies)
+    .where(and(eq(companies.id, events.companyId), canBeFeatured, eq(events.id, nextEventId(db))))
+    .limit(inlineLimit(1))
+    .as('host');
+  return db
+    .select(host._.selectedFields)
     .from(events)
-    .innerJoin(companies, eq(companies.id, events.companyId))
-    .where(and(isAhead, canBeFeatured, sql`(${events.id} = ${nextEventId(db)}) is true`))
+    .crossJoinLateral(host)
+    .where(isAhead)
     .orderBy(events.startsAt, events.id)
-    .limit(inlineLimit(limit)),
-);
+    .limit(inlineLimit(limit));
+});
 
 const withoutEvents = prepared((db, limit: number) =>
   db

@@ -1,3 +1,4 @@
+import { setTimeout as rest } from 'node:timers/promises';
 import { Cron } from 'croner';
 import { transact, type Context, type Work } from './context';
 import { loggable } from './errors';
@@ -5,12 +6,14 @@ import { loggable } from './errors';
 /** Any number of processes may run a job at once: each claims its rows, so an effect happens once. */
 export type Job = (context: Context) => Promise<void>;
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
-/** Short transactions, so requests get their turn. A step returns how many rows it took. */
+/** Short transactions, each followed by as long a rest, so requests get their turn. A step returns how many rows it took. */
 export async function inBatches(context: Context, step: (work: Work, size: number) => Promise<number>) {
-  while ((await transact(context, (work) => step(work, BATCH_SIZE))) === BATCH_SIZE) {
-    await new Promise((resolve) => setImmediate(resolve));
+  for (;;) {
+    const start = performance.now();
+    if ((await transact(context, (work) => step(work, BATCH_SIZE))) < BATCH_SIZE) return;
+    await rest(performance.now() - start);
   }
 }
 
