@@ -1,6 +1,7 @@
 import { DAY } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { colleagueOf, openedChat, scoutedPair } from '../testing/scouts';
+import { addColleague } from '../testing/companies';
+import { openedChat, scoutedPair } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -40,7 +41,7 @@ describe('sending', () => {
   test('simultaneous senders get every seq once, each in the order that they sent', async () => {
     const { seeker, recruiter, path, thread, history, seekerSocket, companySocket } =
       await openedChat(server);
-    const others = [seeker, await colleagueOf(server, recruiter)].map((client) =>
+    const others = [seeker, await addColleague(server, recruiter)].map((client) =>
       openSocket(server.url, client),
     );
     const sockets = [seekerSocket, companySocket, ...(await Promise.all(others))];

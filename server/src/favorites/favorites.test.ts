@@ -1,7 +1,8 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, HOUR, MINUTE } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { addColleague, leaveFavorites, sendScout } from '../testing/companies';
+import { addColleague, leaveFavorites } from '../testing/companies';
+import { sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 

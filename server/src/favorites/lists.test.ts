@@ -1,7 +1,8 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { hostEvent, seedAdmirers, seedFavorites, sendScout } from '../testing/companies';
+import { hostEvent, seedAdmirers, seedFavorites } from '../testing/companies';
+import { sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 
 let server;

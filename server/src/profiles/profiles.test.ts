@@ -1,6 +1,7 @@
 import { MINUTE } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { plainPicture } from '../testing/pictures';
+import { sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -9,8 +10,6 @@ beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
 const save = (seeker, changes) => seeker.call('PUT', '/me/profile', { ...PROFILE, ...changes });
-const scout = (company, { publicCode }) =>
-  company.post('/scouts', { publicCode, position: 'Cook', message: 'Hi' });
 const companyIds = ({ items }) => items.map(({ company }) => company.id);
 
 test('a new profile is empty and hidden, and a full one scores 100', async () => {
@@ -98,8 +97,8 @@ test('"Who knows my name" lists each accepted company, and keeps one that was bl
     await server.recruiter(),
     await server.recruiter(),
   ];
-  await seeker.post(`/scouts/${(await scout(declined, seeker)).id}/decline`);
-  const { respondedAt } = await seeker.post(`/scouts/${(await scout(accepted, seeker)).id}/accept`);
+  await seeker.post(`/scouts/${(await sendScout(declined, seeker)).id}/decline`);
+  const { respondedAt } = await seeker.post(`/scouts/${(await sendScout(accepted, seeker)).id}/accept`);
   const [known, ...others] = (await seeker.get('/me/disclosures')).items;
   expect([known.company.id, known.revokedAt, others]).toEqual([accepted.companyId, null, []]);
   expect(Math.abs(Date.parse(respondedAt) - Date.parse(known.revealedAt))).toBeLessThan(10 * MINUTE);

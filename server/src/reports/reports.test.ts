@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -17,8 +18,7 @@ const report = async (account, target, targetId, reason = 'Rude') =>
 
 async function conversation() {
   const [seeker, recruiter] = [await server.seeker(), await server.recruiter({ name: 'Kumo Works' })];
-  const offer = { publicCode: seeker.publicCode, position: 'Engineer', message: 'A private offer' };
-  const { id, conversationId } = await recruiter.post('/scouts', offer);
+  const { id, conversationId } = await sendScout(recruiter, seeker, { message: 'A private offer' });
   await seeker.post(`/scouts/${id}/accept`);
   async function say(account, text) {
     const socket = await openSocket(server.url, account);

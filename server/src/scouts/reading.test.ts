@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { colleagueOf, openedChat, sendScout } from '../testing/scouts';
+import { addColleague } from '../testing/companies';
+import { openedChat, sendScout } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -38,7 +39,7 @@ test('both lists filter by state, and page from the latest scout or message', as
 
 test('unread counts agree in the list, the detail, the badge and the dashboard, for every colleague', async () => {
   const { seeker, recruiter, path, thread, seekerSocket, companySocket } = await openedChat(server);
-  const colleague = await colleagueOf(server, recruiter);
+  const colleague = await addColleague(server, recruiter);
   const colleagueSocket = await openSocket(server.url, colleague);
   const other = await server.seeker();
   const { id, conversationId } = await sendScout(recruiter, other);

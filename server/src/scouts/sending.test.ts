@@ -1,16 +1,12 @@
-import { MINUTE } from '@job-scouting/contract/time';
+import { MINUTE, shift } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { colleagueOf, noticesOf, OFFER, scoutedPair, sendScout } from '../testing/scouts';
+import { addColleague } from '../testing/companies';
+import { noticesOf, OFFER, scoutedPair, sendScout } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 
 let server;
-let ahead = 0;
 
-function setClock(instant, offset = 0) {
-  const step = Date.parse(instant) + offset - (Date.now() + ahead);
-  ahead += step;
-  server.clock.advance(step);
-}
+const setClock = (instant, offset = 0) => server.clock.set(shift(instant, offset));
 
 // The months of next year in Tokyo, which begin nine hours before those of UTC.
 const YEAR = new Date().getUTCFullYear() + 1;
@@ -52,7 +48,7 @@ test('a refused scout costs no quota, and the limits count characters as people 
 
 test('of simultaneous scouts from colleagues to one seeker, one is sent', async () => {
   const [seeker, recruiter] = [await server.seeker(), await server.recruiter()];
-  const senders = [recruiter, await colleagueOf(server, recruiter)];
+  const senders = [recruiter, await addColleague(server, recruiter)];
   const outcomes = await Promise.all(
     Array.from({ length: 8 }, (_, turn) => attempt(senders[turn % 2], seeker)),
   );
@@ -76,7 +72,7 @@ test('an open scout stops only its own company, and only until it ends', async (
 
 test('a company sends 50 in a calendar month of its time zone, withdrawn ones included, even all at once', async () => {
   const recruiter = await server.recruiter();
-  const senders = [recruiter, await colleagueOf(server, recruiter)];
+  const senders = [recruiter, await addColleague(server, recruiter)];
   const seekers = [];
   while (seekers.length < 10) seekers.push(await server.seeker());
   for (let sent = 0; sent < 46; sent++)

@@ -30,6 +30,8 @@ export function clientFor(url: string, token?: string) {
   };
 }
 
+export type Client = ReturnType<typeof clientFor>;
+
 /** Follows the redirects through the demo provider as a browser would, up to the app's own address. */
 export async function fetchSignInCode(url: string, loginHint: string, startAt = url) {
   const verifier = randomToken();

@@ -1,46 +1,32 @@
 import { LIMITS } from '@job-scouting/contract/limits';
-import { DAY, HOUR } from '@job-scouting/contract/time';
+import { DAY } from '@job-scouting/contract/time';
 import { eq, sql } from 'drizzle-orm';
 import { rateWindows } from '../db/shared-state';
-import type { startTestServer } from './server';
+import type { Client } from './client';
+import { eventAt, publishEvent } from './events';
+import type { TestServer } from './server';
 
-type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-type Recruiter = Awaited<ReturnType<TestServer['recruiter']>>;
-
-export async function createInvite(recruiter: Recruiter): Promise<string> {
+export async function createInvite(recruiter: Client): Promise<string> {
   const reply: Record<string, string> = await recruiter.post('/company/invites');
   return String(reply.invite);
 }
 
 /** Another recruiter of the same company, who joined by an invite. */
-export async function addColleague(server: TestServer, recruiter: Recruiter, name = 'Ren') {
+export async function addColleague(server: TestServer, recruiter: Client, name = 'Ren') {
   const client = await server.account();
   const invite = await createInvite(recruiter);
   const { id, companyId } = await client.post('/me/role', { role: 'recruiter', name, invite });
   return { ...client, id, companyId };
 }
 
-export function sendScout(recruiter: Recruiter, { publicCode }: { publicCode: string }) {
+export function sendScout(recruiter: Client, { publicCode }: { publicCode: string }) {
   return recruiter.post('/scouts', { publicCode, position: 'Backend engineer', message: 'Hello' });
 }
 
-/** An hour's event, `inDays` from the real time. */
-export async function hostEvent(
-  recruiter: Recruiter,
-  { title = 'Open day', inDays = 7, publish = true } = {},
-) {
-  const start = Date.now() + inDays * DAY;
-  const event = await recruiter.post('/events', {
-    title,
-    kind: 'event',
-    mode: 'inPerson',
-    place: 'Hall 1',
-    capacity: 10,
-    description: '',
-    startsAt: new Date(start).toISOString(),
-    endsAt: new Date(start + HOUR).toISOString(),
-  });
-  return publish ? recruiter.post(`/events/${event.id}/publish`) : event;
+/** An event `inDays` from the real time. */
+export async function hostEvent(recruiter: Client, { title = 'Open day', inDays = 7, publish = true } = {}) {
+  const input = { ...eventAt(new Date().toISOString(), inDays * DAY), title };
+  return publish ? publishEvent(recruiter, input) : recruiter.post('/events', input);
 }
 
 /** Companies named "Admirer 1" and up, which favorite the seeker in that order. */

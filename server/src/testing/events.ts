@@ -1,6 +1,6 @@
 import type { EventInput } from '@job-scouting/contract/events';
 import { DAY, HOUR, shift } from '@job-scouting/contract/time';
-import type { clientFor } from './client';
+import type { Client } from './client';
 
 /** A two-hour session that starts `startsIn` milliseconds after `now`. */
 export function eventAt(now: string, startsIn = 3 * DAY): EventInput {
@@ -17,7 +17,7 @@ export function eventAt(now: string, startsIn = 3 * DAY): EventInput {
   };
 }
 
-export async function publishEvent(host: ReturnType<typeof clientFor>, input: EventInput) {
+export async function publishEvent(host: Client, input: EventInput) {
   const { id } = await host.post('/events', input);
   return host.post(`/events/${id}/publish`);
 }

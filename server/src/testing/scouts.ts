@@ -1,16 +1,17 @@
 import type { InboxMessage } from '@job-scouting/contract/inbox';
 import type { Scout } from '@job-scouting/contract/scouts';
-import type { clientFor } from './client';
-import type { startTestServer } from './server';
+import type { Client } from './client';
+import type { TestServer } from './server';
 import { openSocket } from './socket';
-
-type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-type Client = ReturnType<typeof clientFor>;
 
 export const OFFER = { position: 'Backend engineer', message: 'We liked your work on queues.' };
 
-export async function sendScout(recruiter: Client, { publicCode }: { publicCode: string }) {
-  return (await recruiter.post('/scouts', { publicCode, ...OFFER })) as unknown as Scout;
+export async function sendScout(
+  recruiter: Client,
+  { publicCode }: { publicCode: string },
+  text: Partial<typeof OFFER> = {},
+) {
+  return (await recruiter.post('/scouts', { publicCode, ...OFFER, ...text })) as unknown as Scout;
 }
 
 /** A new seeker with an unopened scout from a new, verified company. */

@@ -48,6 +48,19 @@ export function accountsAt(url: string) {
   return { account, seeker, recruiter, operator, stranger: clientFor(url) };
 }
 
+function movableClock() {
+  let ahead = 0;
+  let stoppedAt: number | undefined;
+  const time = () => (stoppedAt ?? Date.now()) + ahead;
+  return {
+    now: () => new Date(time()).toISOString(),
+    advance: (milliseconds: number) => void (ahead += milliseconds),
+    set: (instant: string) => void (ahead += Date.parse(instant) - time()),
+    /** From here on only the test moves it, so no window ends because the machine was slow. */
+    stop: () => void (stoppedAt ??= Date.now()),
+  };
+}
+
 interface TestServerOptions {
   sampleData?: boolean;
   /** Extra settings, such as TIME_ZONE. */
@@ -64,13 +77,13 @@ export async function startTestServer({
   open = openTestDatabase,
   setUp = setUpDemo({ sampleData }),
 }: TestServerOptions = {}) {
-  let ahead = 0;
+  const { now, ...clock } = movableClock();
   const log: string[] = [];
   const server = await startServer({
     settings: readSettings({ PORT: '0', ...environment }),
     setUp,
     open,
-    now: () => new Date(Date.now() + ahead).toISOString(),
+    now,
     logStream: { write: (line) => log.push(line) },
   });
   const url = server.localUrl;
@@ -80,10 +93,12 @@ export async function startTestServer({
     log,
     ...accountsAt(url),
     context: server.context,
-    now: server.context.now,
+    now,
     db: server.context.db,
-    clock: { advance: (milliseconds: number) => void (ahead += milliseconds) },
+    clock,
     runJobs: server.jobs.run,
     close: server.close,
   };
 }
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

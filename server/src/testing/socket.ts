@@ -55,5 +55,3 @@ export async function openSocket(url: string, { token }: { token?: string }) {
     close: () => void socket.close(),
   };
 }
-
-export type TestSocket = Awaited<ReturnType<typeof openSocket>>;

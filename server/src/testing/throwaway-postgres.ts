@@ -18,7 +18,7 @@ import { promisify } from 'node:util';
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
 /** The folder of PostgreSQL's programs, if it is installed. Debian keeps them off PATH. */
-export function findPostgres(): string | undefined {
+function findPostgres(): string | undefined {
   const debian = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort().reverse() : [];
   return [
     ...(process.env.PATH ?? '').split(delimiter),
@@ -40,8 +40,6 @@ function unprivilegedOwner() {
   const idOfNobody = (kind: string) => Number(execFileSync('id', [kind, 'nobody']).toString());
   return { uid: idOfNobody('-u'), gid: idOfNobody('-g') };
 }
-
-export type ThrowawayPostgres = Awaited<ReturnType<typeof startPostgres>>;
 
 /** A new PostgreSQL on loopback, in a temporary folder. It goes with `remove()`, or when this process exits. */
 export async function startPostgres(options: { port?: number; settings?: Record<string, string> } = {}) {

@@ -38,7 +38,7 @@ beforeAll(async () => {
   server = await startTestServer({ open });
   after = await readTables(query);
   recorded = JSON.parse(read('answers.json').replaceAll('PUBLIC_URL', server.url));
-  server.clock.advance(Date.parse(recorded.at) - Date.now());
+  server.clock.set(recorded.at);
 });
 afterAll(() => server.close());
 

@@ -1,5 +1,5 @@
 import type { Message, MessagePage } from '@job-scouting/contract/chat';
-import type { clientFor } from '../client';
+import type { Client } from '../client';
 import { sendScout } from '../scouts';
 import type { accountsAt } from '../server';
 
@@ -11,7 +11,7 @@ export async function conversationAt(server: ReturnType<typeof accountsAt>) {
   return { seeker, company, conversationId };
 }
 
-export async function readThread(client: ReturnType<typeof clientFor>, conversationId: string) {
+export async function readThread(client: Client, conversationId: string) {
   const thread: Message[] = [];
   for (let hasMore = true; hasMore;) {
     const path = `/conversations/${conversationId}/messages?limit=50&after=${thread.at(-1)?.seq ?? 0}`;
