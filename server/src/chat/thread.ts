@@ -2,6 +2,7 @@ import type { MessagePage, MessageQuery, ReadInput } from '@job-scouting/contrac
 import { otherSide, SIDES, type Side } from '@job-scouting/contract/scout-states';
 import { and, asc, desc, eq, gt, sql } from 'drizzle-orm';
 import { messages, scouts } from '../db/scouts';
+import { isGoneFrom } from '../disclosure/seekers';
 import { partyOf, type Actor } from '../platform/actors';
 import { changed, emit, rooms } from '../platform/announcements';
 import type { Context, Work } from '../platform/context';
@@ -82,14 +83,22 @@ export async function markRead(
     messages,
     and(eq(messages.conversationId, conversationId), gt(messages.seq, seq), eq(messages.from, otherSide(by))),
   );
+  // A read mark would show the company that its "Deleted user" is still here.
+  const isPrivate =
+    by === 'seeker' &&
+    closeReasonAt(scout, work.now()) !== null &&
+    (scout.closedAt !== null || (await isGoneFrom(work, actor.userId, scout.companyId)));
   await work.db
     .update(scouts)
-    .set({ [`${by}ReadSeq`]: seq, [`${by}Unread`]: unread, [`${by}Notified`]: false })
+    .set({
+      [`${by}ReadSeq`]: isPrivate ? undefined : seq,
+      [`${by}Unread`]: Math.min(unread, scout[`${by}Unread`]),
+      [`${by}Notified`]: false,
+    })
     .where(eq(scouts.id, scout.id));
   if (scout[`${by}Notified`]) await settleNotices(work, scout, by, 'chat');
-  work.announce(
-    emit(threadRooms(conversationId), 'message:read', { conversationId, by, seq }),
-    changed(partyRooms(scout), 'scouts'),
-  );
+  const told = isPrivate ? [rooms.user(actor.userId)] : partyRooms(scout);
+  const watching = isPrivate ? rooms.thread(conversationId, by) : threadRooms(conversationId);
+  work.announce(emit(watching, 'message:read', { conversationId, by, seq }), changed(told, 'scouts'));
   return { seq };
 }

@@ -1,4 +1,5 @@
-import { pgTable, text } from 'drizzle-orm/pg-core';
+import type { Identity } from '@job-scouting/contract/profiles';
+import { jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { ownerRef } from './accounts';
 
 /** The linter lets only `profiles`, `disclosure` and `deletion` import this table. */
@@ -7,6 +8,8 @@ export const identities = pgTable('identities', {
   fullName: text('full_name').notNull().default(''),
   email: text('email').notNull().default(''),
   phone: text('phone'),
+  /** What companies were given before a change. Kept only so that a purge can strike it too. */
+  former: jsonb('former').$type<Identity[]>().notNull().default([]),
 });
 
 export const identityColumns = {

@@ -15,7 +15,7 @@ export function hasBlocked(seekerId: Value, companyId: Value): SQL<boolean> {
 const revealedTo = (companyId: Value) =>
   sql`${disclosures.seekerId} = ${profiles.userId} and ${disclosures.companyId} = ${companyId} and ${disclosures.revokedAt} is null`;
 
-const isGone = (companyId: Value) =>
+export const isGone = (companyId: Value) =>
   sql`(${profiles.deletionRequested} or ${hasBlocked(profiles.userId, companyId)})`;
 
 /** Whether the company may open the card of the `profiles` row in the query. */

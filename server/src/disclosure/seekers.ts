@@ -1,10 +1,11 @@
+import { isBlank } from '@job-scouting/contract/text';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { identities } from '../db/identity';
 import { disclosures, profiles } from '../db/profiles';
 import { changed, rooms } from '../platform/announcements';
 import type { Context, Work } from '../platform/context';
-import { found, refusal } from '../platform/errors';
-import { canOpenCard } from './gate';
+import { found, only, refusal } from '../platform/errors';
+import { canOpenCard, isGone } from './gate';
 
 /** Whatever changes what a company may see of a seeker takes this lock first. */
 export async function lockOwnProfile(work: Work, userId: string) {
@@ -13,15 +14,12 @@ export async function lockOwnProfile(work: Work, userId: string) {
   return found(row);
 }
 
-/** The seeker whose card the company can open; anyone else is not found. */
-export async function findSeeker(context: Context, companyId: string, publicCode: string) {
-  const [row] = await context.db
-    .select({ seekerId: profiles.userId, visible: profiles.visible })
-    .from(profiles)
-    .where(and(eq(profiles.publicCode, publicCode), canOpenCard(companyId, context.now())));
-  return found(row);
+/** Whether the company sees this seeker as "Deleted user". */
+export async function isGoneFrom({ db }: Context, seekerId: string, companyId: string): Promise<boolean> {
+  return (await db.$count(profiles, and(eq(profiles.userId, seekerId), isGone(companyId)))) > 0;
 }
 
+/** The seeker whose card the company can open; anyone else is not found. */
 export async function lockSeeker(work: Work, companyId: string, publicCode: string) {
   // The check is a second statement, so that it sees a block committed while the first one waited.
   await work.db
@@ -29,12 +27,18 @@ export async function lockSeeker(work: Work, companyId: string, publicCode: stri
     .from(profiles)
     .where(eq(profiles.publicCode, publicCode))
     .for('no key update');
-  return findSeeker(work, companyId, publicCode);
+  const [row] = await work.db
+    .select({ seekerId: profiles.userId, visible: profiles.visible })
+    .from(profiles)
+    .where(and(eq(profiles.publicCode, publicCode), canOpenCard(companyId, work.now())));
+  return found(row);
 }
 
 export async function reveal(work: Work, seekerId: string, companyId: string): Promise<void> {
-  const [identity] = await work.db.select().from(identities).where(eq(identities.userId, seekerId));
-  if (!identity?.fullName || !identity.email) throw refusal('IDENTITY_MISSING');
+  const { fullName, email } = only(
+    await work.db.select().from(identities).where(eq(identities.userId, seekerId)),
+  );
+  if (isBlank(fullName) || isBlank(email)) throw refusal('IDENTITY_MISSING');
   await work.db
     .insert(disclosures)
     .values({ seekerId, companyId, revealedAt: work.now() })

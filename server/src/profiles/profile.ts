@@ -3,13 +3,13 @@ import { completeness } from '@job-scouting/contract/completeness';
 import { findInProfile } from '@job-scouting/contract/identifying-text';
 import type { Profile, ProfileValues } from '@job-scouting/contract/profiles';
 import { matchKey } from '@job-scouting/contract/text';
-import { eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { NEXT_ORDINAL } from '../db/columns';
 import { favorites } from '../db/favorites';
 import { identities, identityColumns } from '../db/identity';
 import { profiles } from '../db/profiles';
 import { scouts } from '../db/scouts';
-import { publicFields } from '../disclosure/gate';
+import { hasBlocked, publicFields } from '../disclosure/gate';
 import { lockOwnProfile } from '../disclosure/seekers';
 import { changed, rooms } from '../platform/announcements';
 import { requireListed } from '../platform/catalog';
@@ -17,6 +17,7 @@ import type { Context, Work } from '../platform/context';
 import { only, refusal } from '../platform/errors';
 import { replaceImage } from '../platform/images';
 import { readableCode } from '../platform/secrets';
+import { rememberIfRevealed } from './former-identities';
 import { syncSearchEntries } from './search-entry';
 
 export async function createProfile(work: Work, userId: string): Promise<void> {
@@ -63,13 +64,18 @@ export async function updateProfile(
   work.announce(changed(rooms.user(userId), 'profile'));
 }
 
-/** A company that has this seeker in a list drops or regains the card at once. */
+/** A company that has this seeker in a list drops or regains the card at once. A blocked one hears nothing. */
 async function announceVisibility(work: Work, userId: string): Promise<void> {
   const interested = await work.db
     .select({ id: favorites.companyId })
     .from(favorites)
     .where(eq(favorites.seekerId, userId))
-    .union(work.db.select({ id: scouts.companyId }).from(scouts).where(eq(scouts.seekerId, userId)));
+    .union(
+      work.db
+        .select({ id: scouts.companyId })
+        .from(scouts)
+        .where(and(eq(scouts.seekerId, userId), not(hasBlocked(userId, scouts.companyId)))),
+    );
   const companyRooms = interested.map(({ id }) => rooms.company(id));
   work.announce(changed(companyRooms, 'favorites', 'seekers', 'scouts'));
 }
@@ -87,6 +93,7 @@ export async function saveProfile(work: Work, userId: string, input: ProfileValu
     const findings = findInProfile(input);
     if (findings.length > 0) throw refusal('CONTACT_IN_PROFILE', { findings });
   }
+  if (differs('fullName', 'email', 'phone')) await rememberIfRevealed(work, userId);
   await work.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
   const isPublicChange = differs('gradYear', 'schoolOrEmployer', 'jobTypes', 'areas', 'skills', 'intro');
   await updateProfile(work, userId, { ...shown, skillKeys: shown.skills.map(matchKey) }, isPublicChange);

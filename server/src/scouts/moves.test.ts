@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { colleagueOf, noticesOf, OFFER, scoutedPair, sendScout } from '../testing/scouts';
+import { addColleague } from '../testing/companies';
+import { noticesOf, OFFER, scoutedPair, sendScout } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -64,7 +65,7 @@ describe('moves', () => {
 
     await seeker.get(path);
     expect(await recruiter.get(path)).toMatchObject({ ...OFFER, status: 'sent' });
-    const colleague = await colleagueOf(server, recruiter);
+    const colleague = await addColleague(server, recruiter);
     expect((await colleague.post(`${path}/withdraw`)).status).toBe('withdrawn');
   });
 
@@ -169,7 +170,7 @@ describe('expiry', () => {
 describe('notices', () => {
   test("each side hears of the other's moves, and every colleague by public code alone", async () => {
     const [seeker, recruiter] = [await server.seeker(), await server.recruiter({ name: 'Acme' })];
-    const colleague = await colleagueOf(server, recruiter);
+    const colleague = await addColleague(server, recruiter);
     const sockets = await Promise.all([seeker, colleague].map((client) => openSocket(server.url, client)));
     const ids = [];
     for (const [client, ...moves] of [
@@ -207,4 +208,10 @@ describe('notices', () => {
     await seeker.post(`${path}/read`);
     expect(await noticesOf(seeker)).toMatchObject([{ read: true }, { read: false }]);
   });
+});
+
+test('a name of invisible characters is no name to accept with', async () => {
+  const seeker = await server.seeker({ fullName: '\u200b' });
+  const { id } = await sendScout(await server.recruiter(), seeker);
+  expect((await seeker.call('POST', `/scouts/${id}/accept`)).body.code).toBe('IDENTITY_MISSING');
 });

@@ -1,0 +1,1 @@
+ALTER TABLE "identities" ADD COLUMN "former" jsonb DEFAULT '[]'::jsonb NOT NULL;
