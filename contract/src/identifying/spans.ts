@@ -17,6 +17,7 @@ function digitValue(point: number): number {
 }
 
 function foldCharacter(character: string): string {
+  if (character <= '~') return character.toLowerCase();
   if (DIGIT.test(character)) return String(digitValue(character.codePointAt(0) ?? 0));
   if (KEYCAP.test(character)) return '';
   // Katakana to hiragana: a name is the same in both.

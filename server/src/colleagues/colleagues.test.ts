@@ -1,7 +1,14 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, HOUR } from '@job-scouting/contract/time';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { addColleague, createInvite, hostEvent, sendScout } from '../testing/companies';
+import { companies } from '../db/companies';
+import { addFavorite } from '../favorites/favorites';
+import { transact } from '../platform/context';
+import { findActor } from '../platform/sessions';
+import { sendScout as storeScout } from '../scouts/sending';
+import { addColleague, createInvite, hostEvent } from '../testing/companies';
+import { OFFER, sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -166,6 +173,29 @@ test.for([
   await hears(socket, 'favorites');
   expect(await seen()).toEqual({ scout: 'withdrawn', event: 'cancelled', favorites: 0, listed: 0 });
   expect(await refusalOfJoining(invite)).toBe('INVITE_INVALID');
+});
+
+test('a favorite or a scout that was on its way as the last recruiter left is refused', async () => {
+  const [recruiter, { publicCode }] = [await server.recruiter(), await server.seeker()];
+  const admitted = await findActor(server.context, recruiter.token);
+  await recruiter.delete(member(recruiter));
+  for (const write of [
+    (work) => addFavorite(work, admitted, publicCode),
+    (work) => storeScout(work, admitted, { publicCode, ...OFFER }),
+  ]) {
+    await expect(transact(server.context, write)).rejects.toMatchObject({ status: 403 });
+  }
+});
+
+test('the work e-mail goes with the last recruiter who leaves, and not before', async () => {
+  const first = await server.recruiter();
+  const last = await addColleague(server, first);
+  await first.put('/company', { ...(await first.get('/company')), workEmail: 'ren@example.com' });
+  const stored = () => server.db.$count(companies, eq(companies.workEmail, 'ren@example.com'));
+  await first.delete(member(first));
+  expect(await stored()).toBe(1);
+  await last.delete(member(last));
+  expect(await stored()).toBe(0);
 });
 
 test('an invite expires after seven days', async () => {

@@ -3,7 +3,7 @@ import { DAY, shift } from '@job-scouting/contract/time';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import { updateCompany } from '../companies/company';
 import { invites, sessions, users } from '../db/accounts';
-import { lockCompany } from '../db/companies';
+import { companies, lockCompany } from '../db/companies';
 import { favorites } from '../db/favorites';
 import { inboxMessages } from '../db/inbox';
 import { cancelFutureEvents } from '../events/hosting';
@@ -62,6 +62,14 @@ export async function afterDeparture(work: Work, companyId: string, userId: stri
   await updateCompany(work, companyId, { listed: false });
 }
 
+/** A work e-mail is often the recruiter's own, and a company with nobody left has no one to change it. */
+export async function dropOrphanedWorkEmail({ db }: Work, companyId: string): Promise<void> {
+  await db
+    .update(companies)
+    .set({ workEmail: '' })
+    .where(and(eq(companies.id, companyId), eq(companies.listed, false)));
+}
+
 export async function removeMember(work: Work, actor: Recruiter, userId: string): Promise<void> {
   const { companyId } = actor;
   await lockAsMember(work, actor);
@@ -74,4 +82,6 @@ export async function removeMember(work: Work, actor: Recruiter, userId: string)
   await revokeSessions(work, eq(sessions.userId, found(removed).id));
   await work.db.delete(inboxMessages).where(eq(inboxMessages.userId, userId));
   await afterDeparture(work, companyId, userId);
+  // Now, since a later purge would no longer know that this was their company.
+  await dropOrphanedWorkEmail(work, companyId);
 }

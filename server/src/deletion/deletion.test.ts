@@ -1,8 +1,11 @@
 import { DAY } from '@job-scouting/contract/time';
 import { sql } from 'drizzle-orm';
-import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { images } from '../db/images';
+import { addColleague } from '../testing/companies';
+import { eventAt, publishEvent } from '../testing/events';
+import { plainPicture } from '../testing/pictures';
+import { sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -16,34 +19,17 @@ afterAll(() => server.close());
 const statusOf = async (account, method, path, body?) => (await account.call(method, path, body)).status;
 const purge = ({ id }) => statusOf(operator, 'POST', `/operator/deletions/${id}/purge`);
 const pending = async () => (await operator.get('/operator/deletions')).items;
-const scout = (recruiter, { publicCode }, message = 'Hello') =>
-  recruiter.post('/scouts', { publicCode, position: 'Engineer', message });
 
 async function say(account, { conversationId }, text) {
   return (await openSocket(server.url, account)).call('message:send', { conversationId, text });
 }
 
-async function addPhoto(seeker) {
-  const picture = sharp({ create: { width: 300, height: 300, channels: 3, background: 'teal' } });
-  await seeker.put('/me/photo', await picture.jpeg().toBuffer());
-}
+const addPhoto = async (seeker) => seeker.put('/me/photo', await plainPicture().jpeg().toBuffer());
 
 async function bookedEvent(recruiter, seeker) {
-  const inDays = (days) => new Date(Date.now() + days * DAY).toISOString();
-  const { id } = await recruiter.post('/events', {
-    ...{ title: 'Tour', kind: 'event', mode: 'inPerson', place: 'Hall', description: '' },
-    ...{ startsAt: inDays(100), endsAt: inDays(101), capacity: 1 },
-  });
-  await recruiter.post(`/events/${id}/publish`);
+  const { id } = await publishEvent(recruiter, { ...eventAt(server.now(), 100 * DAY), capacity: 1 });
   await seeker.post(`/events/${id}/book`);
   return `/events/${id}`;
-}
-
-async function colleagueOf(recruiter, name) {
-  const { invite } = await recruiter.post('/company/invites');
-  const account = await server.account();
-  const { id } = await account.post('/me/role', { role: 'recruiter', name, invite });
-  return { ...account, id };
 }
 
 /** The tables that hold `pattern`, in any column. */
@@ -63,7 +49,7 @@ test('a seeker’s request at once hides them, declines open scouts, closes thre
   const seeker = await server.seeker();
   const [known, waiting] = [await server.recruiter(), await server.recruiter()];
   await addPhoto(seeker);
-  const [accepted, open] = [await scout(known, seeker), await scout(waiting, seeker)];
+  const [accepted, open] = [await sendScout(known, seeker), await sendScout(waiting, seeker)];
   await seeker.post(`/scouts/${accepted.id}/accept`);
   await known.put(`/favorites/${seeker.publicCode}`);
   const event = await bookedEvent(known, seeker);
@@ -128,7 +114,7 @@ test('a purge leaves nothing of a seeker in any table, and signing in again star
   await seeker.post('/push-tokens', { token: 'unicycle-phone', platform: 'ios' });
   await recruiter.put(`/favorites/${seeker.publicCode}`);
   await bookedEvent(recruiter, seeker);
-  const first = await scout(recruiter, seeker, `Hello ${seeker.publicCode}`);
+  const first = await sendScout(recruiter, seeker, { message: `Hello ${seeker.publicCode}` });
   await seeker.post(`/scouts/${first.id}/accept`);
   const { message } = await say(seeker, first, 'About my unicycle');
   await say(
@@ -136,7 +122,7 @@ test('a purge leaves nothing of a seeker in any table, and signing in again star
     first,
     'hi orrin, is OV77@example.com right, and +81 90 8642 9753? Ours is hr@kumo.example',
   );
-  await scout(recruiter, seeker, 'Dear Mr Vexley, another post');
+  await sendScout(recruiter, seeker, { message: 'Dear Mr Vexley, another post' });
   await recruiter.post('/reports', { target: 'message', targetId: message.id, reason: 'Orrin was rude' });
   await recruiter.post('/reports', { target: 'seeker', targetId: seeker.publicCode, reason: 'Vexley lies' });
   await seeker.post('/reports', { target: 'company', targetId: recruiter.companyId, reason: 'No unicycles' });
@@ -179,10 +165,30 @@ test('a purge leaves nothing of a seeker in any table, and signing in again star
   expect((await again.get('/scouts')).items).toEqual([]);
 });
 
+test('a purge strikes a name and contacts that were revealed and then changed or blanked', async () => {
+  const seeker = await server.seeker({ fullName: 'Never Shown' });
+  const save = (fullName, email) => seeker.put('/me/profile', { ...PROFILE, fullName, email });
+  await save('Tamsin Yarrowby', 'ty41@example.com');
+  expect(await tablesWith('never shown')).toEqual([]);
+  const recruiter = await server.recruiter();
+  const sent = await sendScout(recruiter, seeker);
+  await seeker.post(`/scouts/${sent.id}/accept`);
+  await save('Tamsin Keldgrove', 'tk42@example.com');
+  await say(recruiter, sent, 'Ms Yarrowby or Ms Keldgrove? ty41@example.com or tk42@example.com?');
+  await save('', '');
+
+  await seeker.post('/me/deletion');
+  await purge(seeker);
+  expect(await tablesWith('tamsin|yarrowby|keldgrove|ty41@|tk42@')).toEqual([]);
+  expect((await recruiter.get(`/scouts/${sent.id}`)).lastMessage.text).toBe(
+    'Ms [deleted] or Ms [deleted]? [deleted] or [deleted]?',
+  );
+});
+
 test('a deleted recruiter’s scouts, messages and favorites stay with the company', async () => {
   const [seeker, staying] = [await server.seeker(), await server.recruiter()];
-  const leaving = await colleagueOf(staying, 'Ilse Quarnby');
-  const sent = await scout(leaving, seeker);
+  const leaving = await addColleague(server, staying, 'Ilse Quarnby');
+  const sent = await sendScout(leaving, seeker);
   await say(leaving, sent, 'We can talk on Monday');
   await leaving.put(`/favorites/${seeker.publicCode}`);
   const { invite } = await leaving.post('/company/invites');
@@ -206,7 +212,7 @@ test('the last recruiter’s request winds the company up, and the purge takes t
   const [seeker, recruiter] = [await server.seeker(), await server.recruiter({ name: 'Solo Works' })];
   const company = { name: 'Solo Works', industry: 'software', area: 'tokyo', workEmail: 'ilse@solo.example' };
   await recruiter.put('/company', company);
-  const sent = await scout(recruiter, seeker);
+  const sent = await sendScout(recruiter, seeker);
   const event = await bookedEvent(recruiter, seeker);
 
   await recruiter.post('/me/deletion');
@@ -264,4 +270,20 @@ test('the job purges on day 28, whatever the role, and nobody who did not ask', 
   expect(await tablesWith(`${seeker.id}|${id}`)).toEqual([]);
   expect((await staying.get('/me/profile')).fullName).toBe(PROFILE.fullName);
   expect(server.log.filter((line) => line.includes('failed'))).toEqual([]);
+});
+
+test('the job goes on past an account that it cannot purge, and tries that one again', async () => {
+  const leavers = [await server.seeker(), await server.seeker(), await server.seeker()];
+  for (const leaver of leavers) await leaver.post('/me/deletion');
+  const { id } = leavers[0];
+  await server.db.execute(sql`create table obstacle (user_id uuid references users)`);
+  await server.db.execute(sql`insert into obstacle values (${id})`);
+
+  server.clock.advance(28 * DAY);
+  await server.runJobs();
+  expect(await pending()).toMatchObject([{ userId: id }]);
+  expect(server.log.filter((line) => line.includes('purge failed'))).toEqual([expect.stringContaining(id)]);
+  await server.db.execute(sql`drop table obstacle`);
+  await server.runJobs();
+  expect(await pending()).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { DAY, shift } from '@job-scouting/contract/time';
 import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
-import { afterDeparture } from '../colleagues/membership';
+import { afterDeparture, dropOrphanedWorkEmail } from '../colleagues/membership';
 import { sessions, users } from '../db/accounts';
 import { favorites } from '../db/favorites';
 import { scouts } from '../db/scouts';
@@ -14,7 +14,7 @@ import type { Job } from '../platform/jobs';
 import { revokeSessions } from '../platform/sessions';
 import { updateProfile } from '../profiles/profile';
 import { endThreads } from '../scouts/moves';
-import { eraseRecruiterTraces, eraseSeekerTraces } from './traces';
+import { eraseSeekerTraces } from './traces';
 
 /** Two days inside the promised thirty, in case no server is running at that moment. */
 const AUTOMATIC_PURGE = 28 * DAY;
@@ -44,7 +44,7 @@ export async function purge(work: Work, userId: string): Promise<boolean> {
     .for('update');
   if (!user) return false;
   if (user.role === 'seeker') await eraseSeekerTraces(work, userId);
-  if (user.companyId) await eraseRecruiterTraces(work, user.companyId);
+  if (user.companyId) await dropOrphanedWorkEmail(work, user.companyId);
   await revokeSessions(work, eq(sessions.userId, userId));
   await work.db.delete(users).where(eq(users.id, userId));
   return true;

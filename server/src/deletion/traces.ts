@@ -1,6 +1,5 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
-import { companies } from '../db/companies';
 import { identities } from '../db/identity';
 import { inboxMessages } from '../db/inbox';
 import { profiles } from '../db/profiles';
@@ -27,23 +26,33 @@ export async function eraseSeekerTraces(work: Work, userId: string): Promise<voi
   const { publicCode, intro, photoId } = only(
     await db.select().from(profiles).where(eq(profiles.userId, userId)),
   );
-  const identity = only(await db.select().from(identities).where(eq(identities.userId, userId)));
+  const { former, ...identity } = only(
+    await db.select().from(identities).where(eq(identities.userId, userId)),
+  );
   const inThreads = inArray(
     messages.conversationId,
     db.select({ id: scouts.conversationId }).from(scouts).where(eq(scouts.seekerId, userId)),
   );
   const written = await db.select().from(messages).where(inThreads);
   const ownTexts = written.filter(({ from }) => from === 'seeker').map(({ text }) => text);
-  const strike = strikerFor({ ...identity, publicCode }, [intro, ...ownTexts]);
+  const strikers = [identity, ...former].map((known) =>
+    strikerFor({ ...known, publicCode }, [intro, ...ownTexts]),
+  );
+  const strike = (text: string) => strikers.reduce((rest, striker) => striker(rest), text);
 
   await db
     .update(messages)
     .set({ text: '', clientId: null })
     .where(and(inThreads, eq(messages.from, 'seeker')));
-  for (const message of written.filter(({ from }) => from === 'company')) {
-    const text = strike(message.text);
-    if (text !== message.text) await db.update(messages).set({ text }).where(eq(messages.id, message.id));
-  }
+  const struck = written.flatMap(({ id, from, text: before }) => {
+    const text = from === 'company' ? strike(before) : before;
+    return text === before ? [] : { id, text };
+  });
+  await db
+    .update(messages)
+    .set({ text: sql`struck.text` })
+    .from(sql`json_to_recordset(${JSON.stringify(struck)}::text::json) as struck (id uuid, text text)`)
+    .where(eq(messages.id, sql`struck.id`));
   for (const scout of await db.select().from(scouts).where(eq(scouts.seekerId, userId))) {
     await db
       .update(scouts)
@@ -62,12 +71,4 @@ export async function eraseSeekerTraces(work: Work, userId: string): Promise<voi
       .where(eq(reports.id, id));
   }
   await replaceImage(work, photoId, null);
-}
-
-/** A work e-mail is often the recruiter's own, and a company with nobody left has no one to change it. */
-export async function eraseRecruiterTraces({ db }: Work, companyId: string): Promise<void> {
-  await db
-    .update(companies)
-    .set({ workEmail: '' })
-    .where(and(eq(companies.id, companyId), eq(companies.listed, false)));
 }

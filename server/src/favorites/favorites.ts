@@ -4,7 +4,7 @@ import { companies } from '../db/companies';
 import { favorites } from '../db/favorites';
 import { lockSeeker } from '../disclosure/seekers';
 import { notify } from '../inbox/notify';
-import type { Recruiter } from '../platform/actors';
+import { requireStaffed, type Recruiter } from '../platform/actors';
 import { changed, rooms } from '../platform/announcements';
 import type { Context, Work } from '../platform/context';
 import { notFound, only } from '../platform/errors';
@@ -23,6 +23,15 @@ export async function addFavorite(
   { companyId, userId }: Recruiter,
   publicCode: string,
 ): Promise<void> {
+  // Shared, so that favorites wait for a change of staff but not for each other.
+  const company = only(
+    await work.db
+      .select({ name: companies.name, listed: companies.listed })
+      .from(companies)
+      .where(eq(companies.id, companyId))
+      .for('share'),
+  );
+  requireStaffed(company);
   const { seekerId, visible } = await lockSeeker(work, companyId, publicCode);
   if (await work.db.$count(favorites, favoriteOf(companyId, seekerId))) return;
   if (!visible) throw notFound();
@@ -30,15 +39,12 @@ export async function addFavorite(
   await work.db.insert(favorites).values({ companyId, seekerId, recruiterId: userId, createdAt: work.now() });
   announceFavorite(work, { companyId, seekerId });
 
-  const { name } = only(
-    await work.db.select({ name: companies.name }).from(companies).where(eq(companies.id, companyId)),
-  );
   await notify(
     work,
     { userIds: [seekerId] },
     {
       kind: 'favorite',
-      title: `${name} favorited you`,
+      title: `${company.name} favorited you`,
       target: 'company',
       targetId: companyId,
       toggle: 'favorites',

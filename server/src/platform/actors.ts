@@ -44,6 +44,11 @@ export function requireAccess(actor: Actor, access: Exclude<Access, 'public'>): 
   if (!admits(actor)) throw fault('FORBIDDEN', `This is for ${who} only.`);
 }
 
+/** For a call that was on its way as the company's last recruiter left. `company` is its locked row. */
+export function requireStaffed(company: { listed: boolean }): void {
+  if (!company.listed) throw fault('FORBIDDEN', 'This company has no recruiters left.');
+}
+
 /** A party's side of a scout, and the id that stands for that side. */
 export function partyOf(actor: Actor): { side: Side; partyId: string } {
   return actor.companyId

@@ -8,7 +8,7 @@ import { and, eq, gte } from 'drizzle-orm';
 import { lockCompany } from '../db/companies';
 import { scouts } from '../db/scouts';
 import { lockSeeker } from '../disclosure/seekers';
-import type { Recruiter } from '../platform/actors';
+import { requireStaffed, type Recruiter } from '../platform/actors';
 import type { Context, Work } from '../platform/context';
 import { notFound, only, refusal } from '../platform/errors';
 import { applyMove, lockScouts } from './moves';
@@ -28,7 +28,9 @@ export async function readQuota(context: Context, companyId: string): Promise<Sc
 
 export async function sendScout(work: Work, actor: Recruiter, { publicCode, ...text }: ScoutInput) {
   const { companyId } = actor;
-  if (!only(await lockCompany(work.db, companyId)).verified) throw refusal('COMPANY_UNVERIFIED');
+  const company = only(await lockCompany(work.db, companyId));
+  requireStaffed(company);
+  if (!company.verified) throw refusal('COMPANY_UNVERIFIED');
   const { seekerId, visible } = await lockSeeker(work, companyId, publicCode);
   const now = work.now();
 
@@ -49,6 +51,6 @@ export async function sendScout(work: Work, actor: Recruiter, { publicCode, ...t
       .returning(),
   );
   announceScouts(work, [scout], null);
-  await tell(work, [scout], 'seeker', (company) => `${company} sent you a scout`);
+  await tell(work, [scout], 'seeker', (name) => `${name} sent you a scout`);
   return readScout(work, actor, scout.id);
 }
