@@ -54,8 +54,7 @@ describe.skipIf(!ADMIN_URL)('faults', () => {
     postgres = await startPostgres();
     databaseUrl = await createDatabase(postgres.url);
     cluster = clusterOn(databaseUrl, { RATE_LIMITS: 'off' });
-    // In turn: on a busy disk, waiting for the other's sample data can outlast the query timeout.
-    [one, two] = [await cluster.start(), await cluster.start()];
+    [one, two] = await Promise.all([cluster.start(), cluster.start()]);
     operator = await one.operator();
   });
   afterAll(async () => {

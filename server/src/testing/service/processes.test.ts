@@ -1,8 +1,9 @@
-import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { SET_UP_LOCK } from '../../demo/set-up';
 import { MIGRATION_LOCK } from '../../platform/postgres';
 import { fetchSignInCode } from '../client';
 import { createDatabase } from '../database';
+import { plainPicture } from '../pictures';
 import { openSocket } from '../socket';
 import { ADMIN_URL, clusterOn, eventually } from './cluster';
 import { conversationAt } from './scenes';
@@ -32,6 +33,16 @@ describe.skipIf(!ADMIN_URL)('several server processes on one PostgreSQL', () => 
       cluster.query(`select ${column} from ${table} group by 1 having count(*) > 1`);
     expect(await repeated('drizzle.__drizzle_migrations', 'hash')).toEqual([]);
     expect(await repeated('companies', 'name')).toEqual([]);
+  });
+
+  test('one that starts while another adds the sample waits in short queries, which cannot time out', async () => {
+    const gate = await cluster.hold(`select pg_advisory_xact_lock(${SET_UP_LOCK})`);
+    const starting = cluster.start();
+    const asking = `select from pg_stat_activity where datname = current_database()
+      and state = 'idle in transaction' and query like '%pg_try_advisory%'`;
+    await eventually(() => cluster.query(asking)).toHaveLength(1);
+    await gate.release();
+    expect(await (await starting).stop('SIGTERM')).toBe(0);
   });
 
   test('messages, read state and the close reach the other process, long messages too', async () => {
@@ -82,8 +93,7 @@ describe.skipIf(!ADMIN_URL)('several server processes on one PostgreSQL', () => 
 
   test('a photo put on one process is served by the other, until its owner hides', async () => {
     const [seeker, company] = [await one.seeker(), await one.recruiter()];
-    const picture = sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } }).png();
-    const profile = await seeker.put('/me/photo', await picture.toBuffer());
+    const profile = await seeker.put('/me/photo', await plainPicture().png().toBuffer());
     const fetchPhoto = () => two.as(company).call('GET', profile.photoUrl.replace(one.url, ''));
     expect(await fetchPhoto()).toMatchObject({ status: 200, text: expect.stringContaining('WEBP') });
     await seeker.put('/me/profile', { ...profile, visible: false });
