@@ -35,7 +35,8 @@ export type ConversationRef = z.output<typeof conversationRef>;
 
 export const sendInput = conversationRef.extend({
   text: requiredText(LIMITS.chatMessage),
-  clientId: requiredText(100).optional(),
+  // Capped in code units too, since it goes into an index.
+  clientId: requiredText(100).max(400, 'Use a shorter id').optional(),
 });
 export type SendInput = z.output<typeof sendInput>;
 

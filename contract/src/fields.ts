@@ -104,7 +104,7 @@ export function repeated<Schema extends z.ZodType>(schema: Schema) {
 
 export const pageSize = wholeNumber(1, LIMITS.largestPage).default(LIMITS.defaultPage);
 
-export const pageQuery = z.object({ cursor: z.string().max(1000).optional(), limit: pageSize });
+export const pageQuery = z.object({ cursor: z.string().max(4000).optional(), limit: pageSize });
 export type PageQuery = z.output<typeof pageQuery>;
 
 export function pageOf<Item extends z.ZodType>(item: Item) {

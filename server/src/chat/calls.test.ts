@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sessions } from '../db/accounts';
-import { colleagueOf, noticesOf, openedChat, scoutedPair } from '../testing/scouts';
+import { addColleague } from '../testing/companies';
+import { noticesOf, openedChat, scoutedPair } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -14,7 +15,7 @@ const chatNotices = async (client) => (await noticesOf(client)).filter(({ target
 
 test('a burst makes one notice, which reading settles, and the next burst makes one more', async () => {
   const { seeker, recruiter, scout, thread, seekerSocket, companySocket } = await openedChat(server);
-  const colleague = await colleagueOf(server, recruiter);
+  const colleague = await addColleague(server, recruiter);
   const notice = { title: `New message from ${seeker.publicCode}`, targetId: scout.id };
 
   for (const bursts of [1, 2]) {
@@ -92,7 +93,7 @@ test('signing out drops the sockets of that token at once, and of no other', asy
 
 test('a removed colleague loses the thread at once, also after signing in again', async () => {
   const { recruiter, thread } = await openedChat(server);
-  const colleague = await colleagueOf(server, recruiter);
+  const colleague = await addColleague(server, recruiter);
   const socket = await openSocket(server.url, colleague);
   await socket.succeed('conversation:join', thread);
   await recruiter.delete(`/company/members/${colleague.id}`);
@@ -133,7 +134,7 @@ test('empty, oversized and malformed events get an error, and the connection sta
 
 test('a socket that missed its revocation, or whose account is being deleted, sends nothing', async () => {
   const { seeker, recruiter, thread, seekerSocket, companySocket } = await openedChat(server);
-  const colleague = await colleagueOf(server, recruiter);
+  const colleague = await addColleague(server, recruiter);
   const send = (socket) => socket.call('message:send', { ...thread, text: 'Hello' });
 
   await server.db.delete(sessions).where(eq(sessions.userId, seeker.id));
@@ -141,4 +142,11 @@ test('a socket that missed its revocation, or whose account is being deleted, se
   await recruiter.post('/me/deletion');
   expect(await send(companySocket)).toMatchObject({ ok: false, code: 'DELETION_PENDING' });
   expect((await colleague.get(`/conversations/${thread.conversationId}/messages`)).items).toEqual([]);
+});
+
+test('a clientId too long for its index is refused', async () => {
+  const { seekerSocket, thread } = await openedChat(server);
+  const clientId = 'e'.padEnd(1500, '\u1dc0');
+  const answer = await seekerSocket.call('message:send', { ...thread, text: 'Hello', clientId });
+  expect(answer).toMatchObject({ code: 'VALIDATION', fields: { clientId: 'Use a shorter id' } });
 });

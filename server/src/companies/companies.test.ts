@@ -136,3 +136,17 @@ test('a logo is shrunk, served without a token, and replaced; a bad file keeps t
   const second = await recruiter.put('/company/logo', await picture(64, 64));
   expect([(await fetch(first.logoUrl)).status, (await fetch(second.logoUrl)).status]).toEqual([404, 200]);
 });
+
+test('the longest names are stored, and a page can end on one', async () => {
+  // Each folds to eighteen letters, and the marks between them keep the key from compressing.
+  const marked = (index) =>
+    '\ufdfa' +
+    String.fromCodePoint(...[1, 2, 3, 4].map((step) => 0x1dc0 + ((index * index * step + index) % 53)));
+  const names = [0, 100].map((first) =>
+    Array.from({ length: 100 }, (_, index) => marked(first + index)).join(''),
+  );
+  for (const name of names) await server.recruiter({ name, verified: false });
+  const first = await search({ q: '\ufdfa', limit: 1 });
+  const second = await search({ q: '\ufdfa', limit: 1, cursor: first.nextCursor });
+  expect([...namesIn(first), ...namesIn(second)].sort()).toEqual(names.sort());
+});

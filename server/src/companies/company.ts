@@ -8,10 +8,15 @@ import { requireListed } from '../platform/catalog';
 import type { Context, Work } from '../platform/context';
 import { found, only } from '../platform/errors';
 
+/** Folding can make a name many times longer, and the key must fit an index entry and a cursor. */
+const LONGEST_NAME_KEY = 400;
+
+const keyOf = (name: string) => Array.from(matchKey(name)).slice(0, LONGEST_NAME_KEY).join('');
+
 export async function createCompany(work: Work, input: CompanyInput): Promise<string> {
   requireListed(work.catalog.industries, 'company.industry', input.industry);
   requireListed(work.catalog.areas, 'company.area', input.area);
-  const values = { ...input, nameKey: matchKey(input.name), createdAt: work.now() };
+  const values = { ...input, nameKey: keyOf(input.name), createdAt: work.now() };
   return only(await work.db.insert(companies).values(values).returning()).id;
 }
 
@@ -31,5 +36,5 @@ export async function editCompany(work: Work, id: string, input: CompanyInput) {
   requireListed(work.catalog.areas, 'area', input.area, before.area);
   // The operator vouched for the old name only.
   const verified = before.verified && input.name === before.name;
-  return updateCompany(work, id, { ...input, nameKey: matchKey(input.name), verified });
+  return updateCompany(work, id, { ...input, nameKey: keyOf(input.name), verified });
 }

@@ -39,6 +39,21 @@ async function readHeic(bytes: Buffer, size: Pick<Metadata, 'width' | 'height'>)
   }
 }
 
+/** A HEIC is a row of boxes that each begin with their size. The decoder accepts missing tiles. */
+function isCutShort(heic: Buffer): boolean {
+  let end = 0;
+  while (end + 16 <= heic.length) {
+    const stated = heic.readUInt32BE(end);
+    const size = stated === 1 ? Number(heic.readBigUInt64BE(end + 8)) : stated;
+    // Zero stands for all the rest.
+    if (size < 8) return false;
+    const isPictureData = heic.toString('latin1', end + 4, end + 8) === 'mdat';
+    end += size;
+    if (isPictureData) return end > heic.length;
+  }
+  return false;
+}
+
 function unreadable(): never {
   throw invalid({ image: 'Use an undamaged JPEG, PNG, WebP or HEIC picture' });
 }
@@ -48,7 +63,7 @@ export async function cleanImage(bytes: Buffer, resize: ResizeOptions): Promise<
   if (bytes.length === 0) unreadable();
   const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
   const isHeic = header.compression === 'hevc';
-  if (!isHeic && !SHARP_FORMATS.includes(header.format)) unreadable();
+  if (isHeic ? isCutShort(bytes) : !SHARP_FORMATS.includes(header.format)) unreadable();
   const { width, height } = header;
   if (width * height > LIMITS.imagePixels) {
     throw fault('TOO_LARGE', `This picture is over the limit of ${LIMITS.imagePixels / 1e6} megapixels.`);

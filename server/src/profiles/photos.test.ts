@@ -63,6 +63,7 @@ test.each([
   ['an empty file', () => Buffer.alloc(0)],
   ['half a JPEG', async () => (await cameraPicture()).subarray(0, 4000)],
   ['a HEIC without its tiles', () => HEIC.subarray(0, HEIC.indexOf('mdat') + 4)],
+  ['a HEIC without its last tiles', () => HEIC.subarray(0, -300)],
 ])('%s is refused, and the old photo stays', async (_, make) => {
   const { photoUrl } = await seeker.put('/me/photo', await plainPicture().png().toBuffer());
   const { status, body } = await seeker.call('PUT', '/me/photo', await make());
