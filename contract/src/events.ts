@@ -21,7 +21,6 @@ export const EVENT_STATUSES = ['draft', 'published', 'cancelled', 'ended'] as co
 export const BOOKING_STATUSES = ['booked', 'cancelled', 'attended'] as const;
 
 export const eventSummary = z.object({ id, title: z.string(), startsAt: instant, timeZone: z.string() });
-export type EventSummary = z.output<typeof eventSummary>;
 
 /** All that a company sees of a booking. */
 export const ticket = z.object({ id, ticketCode: z.string(), status: z.enum(BOOKING_STATUSES) });
@@ -50,7 +49,8 @@ export const event = eventSummary.extend({
 });
 export type CompanyEvent = z.output<typeof event>;
 
-export const booking = ticket.extend({ eventId: id, createdAt: instant, event });
+/** For the seeker who made it. */
+export const booking = ticket.extend({ eventId: id, seekerId: id, createdAt: instant, event });
 export type Booking = z.output<typeof booking>;
 
 /** Runs a check even when other fields are at fault, so that a form marks them all at once. */

@@ -37,12 +37,3 @@ export interface ServerPayloads {
   'inbox:new': InboxMessage;
   changed: { topics: Topic[] };
 }
-
-export type ClientEvents = {
-  [Name in keyof ClientCalls]: (
-    payload: ClientCalls[Name]['payload'],
-    acknowledge: (result: Acknowledgement<ClientCalls[Name]['reply']>) => void,
-  ) => void;
-};
-
-export type ServerEvents = { [Name in keyof ServerPayloads]: (payload: ServerPayloads[Name]) => void };

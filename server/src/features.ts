@@ -6,8 +6,8 @@ import { operatorCompanyRoutes } from './companies/operator-routes';
 import { companyRoutes } from './companies/routes';
 import { purgeOverdue } from './deletion/deletion';
 import { deletionRoutes } from './deletion/routes';
-import { remindGuests } from './events/reminders';
 import { endEvents } from './events/hosting';
+import { remindGuests } from './events/reminders';
 import { eventRoutes } from './events/routes';
 import { favoriteRoutes } from './favorites/routes';
 import { homeRoutes } from './home/routes';
@@ -16,7 +16,7 @@ import { serviceRoutes } from './platform/service-routes';
 import { profileRoutes } from './profiles/routes';
 import { qrRoutes } from './qr/routes';
 import { reportRoutes } from './reports/routes';
-import { expireScouts, warnOfExpiry } from './scouts/moves';
+import { expireScouts, warnOfExpiry } from './scouts/expiry';
 import { scoutRoutes } from './scouts/routes';
 import { searchRoutes } from './search/routes';
 

@@ -180,3 +180,10 @@ test('the host sees only ticket codes, even of a seeker whose name it knows, and
   expect((await rival.call('POST', `/bookings/${id}/attend`)).status).toBe(404);
   expect((await guest.call('GET', `/events/${event.id}/bookings`)).status).toBe(403);
 });
+
+test("a seeker's own booking names them and the event", async () => {
+  const [seeker, event] = [await server.seeker(), await publish()];
+  const booking = await seeker.post(`/events/${event.id}/book`);
+  expect(booking).toMatchObject({ seekerId: seeker.id, eventId: event.id, status: 'booked' });
+  expect((await seeker.get('/me/bookings')).items).toEqual([booking]);
+});

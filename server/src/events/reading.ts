@@ -138,6 +138,6 @@ export function listBookings(context: Context, actor: Actor, query: PageQuery) {
     context,
     actor,
     { ...query, upcomingAt: context.now(), booked: true },
-    (event, ticket): Booking => ({ ...found(ticket), event }),
+    (event, ticket): Booking => ({ ...found(ticket), seekerId: actor.userId, event }),
   );
 }

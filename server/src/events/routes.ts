@@ -28,6 +28,7 @@ function seatRoute(method: 'POST' | 'DELETE', summary: string, change: typeof bo
     ({ context, actor, params }) =>
       transact(context, async (work) => ({
         ...(await change(work, actor.userId, params.id)),
+        seekerId: actor.userId,
         event: await readEvent(work, actor, params.id),
       })),
   );

@@ -65,5 +65,3 @@ export async function withdrawOpenScouts(work: Work, companyId: string): Promise
   const open = and(eq(scouts.companyId, companyId), storedOpen, gt(scouts.expiresAt, work.now()));
   await applyMove(work, await lockScouts(work, open), 'withdraw');
 }
-
-export { expireScouts, warnOfExpiry } from './expiry';
