@@ -80,11 +80,9 @@ for (const [source, specifier] of Object.entries(SOURCES)) {
     const PORT = String(await freePort());
     const windows = new Windows(browser, `http://127.0.0.1:${PORT}`);
     try {
-      // From git, a global install wipes the folder that npm is still unpacking the dependencies into.
-      const isGlobal = source === 'pack';
-      const flags = [...(isGlobal ? ['--global'] : []), '--prefix', folder, '--prefer-offline'];
+      const flags = ['--global', '--prefix', folder, '--prefer-offline'];
       npm(folder, 'install', ...flags, specifier(folder));
-      const demo = spawn(join(folder, isGlobal ? 'bin' : 'node_modules/.bin', 'job-scouting'), ['demo'], {
+      const demo = spawn(join(folder, 'bin/job-scouting'), ['demo'], {
         cwd: folder,
         env: { ...env, PORT },
         stdio: ['ignore', 'ignore', 'inherit'],

@@ -5,6 +5,8 @@ import { ensureBuilt } from './lib/builds.js';
 /**
  * To prepare `npm install -g <git URL>`, npm runs a second install in a temporary clone, and that one
  * inherits -g. It puts a link to the clone where the package is about to go, and the clone is then deleted.
+ * The one entry in `bundleDependencies` belongs to this: it makes npm unpack the package before its
+ * dependencies, which the second install would otherwise wipe.
  */
 function undoLinkToClone() {
   const modules = process.platform === 'win32' ? 'node_modules' : 'lib/node_modules';
