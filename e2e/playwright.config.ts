@@ -1,10 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/lib/chromium.js';
+import { WORKERS } from '../scripts/lib/workers.js';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  workers: 2,
+  // Each worker runs a server and a browser.
+  workers: Math.max(2, WORKERS - 1),
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   // Generous, so that a busy machine makes a test slow and not red.

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { ensureBuilt } from './lib/builds.js';
 import { announce, ROOT } from './lib/run.js';
 import { tool } from './lib/tools.js';
+import { withWorkers } from './lib/workers.js';
 
 await ensureBuilt(['server']);
 
@@ -11,7 +12,7 @@ const { startPostgres } = await tsImport('../server/src/testing/throwaway-postgr
 
 announce('Running the server tests on a throwaway PostgreSQL');
 const postgres = await startPostgres({ settings: { fsync: 'off' } });
-await tool('vitest', ['run', ...process.argv.slice(2)], {
+await tool('vitest', ['run', ...withWorkers(process.argv.slice(2))], {
   cwd: join(ROOT, 'server'),
   env: { TEST_DATABASE_URL: postgres.url },
 });

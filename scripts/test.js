@@ -4,11 +4,12 @@ import { ensureChromium } from './lib/chromium.js';
 import { ensureInstalled } from './lib/install.js';
 import { announce, fail, ROOT } from './lib/run.js';
 import { tool } from './lib/tools.js';
+import { withWorkers } from './lib/workers.js';
 
 const [chosen, ...args] = process.argv.slice(2);
 
 /** @param {string} workspace */
-const vitest = (workspace) => tool('vitest', ['run', ...args], { cwd: join(ROOT, workspace) });
+const vitest = (workspace) => tool('vitest', ['run', ...withWorkers(args)], { cwd: join(ROOT, workspace) });
 
 /** @type {Record<string, () => Promise<void>>} */
 const SUITES = {
@@ -18,7 +19,7 @@ const SUITES = {
     await ensureBuilt(['server']);
     await vitest('server');
   },
-  app: () => tool('jest', args, { cwd: join(ROOT, 'mobile') }),
+  app: () => tool('jest', withWorkers(args), { cwd: join(ROOT, 'mobile') }),
   async browser() {
     await ensureChromium();
     await ensureBuilt();

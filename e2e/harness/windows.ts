@@ -2,9 +2,9 @@ import { APP_PATH, OFFICE_PATH } from '@job-scouting/contract/addresses';
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 
 /** A demo account's name, new or known, or an account that the test server made. */
-export type Account = string | { loginHint: string };
+type Account = string | { loginHint: string };
 
-export interface WindowOptions extends BrowserContextOptions {
+interface WindowOptions extends BrowserContextOptions {
   /** Where to go once signed in, from the surface's root: `scouts/ID`, or `#reports`. */
   path?: string;
 }

@@ -22,7 +22,7 @@ const WITHHELD = new Map<string, unknown>([
   ['lastMessage', null],
 ]);
 
-export interface SavedList {
+interface SavedList {
   /** The query's cache key. */
   key: string;
   json: string;
@@ -30,7 +30,7 @@ export interface SavedList {
   filtered: boolean;
 }
 
-export interface SavedLists {
+interface SavedLists {
   accountId: string;
   /** In the order in which they are worth keeping. */
   lists: SavedList[];
