@@ -1,5 +1,5 @@
 import { idParams } from '@job-scouting/contract/fields';
-import { DAY, shift } from '@job-scouting/contract/time';
+import { DAY } from '@job-scouting/contract/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import * as z from 'zod';
@@ -10,7 +10,10 @@ import { featureRoutes } from '../features';
 import { emit, rooms } from '../platform/announcements';
 import { found } from '../platform/errors';
 import { route } from '../platform/routes';
+import { addColleague } from '../testing/companies';
+import { eventAt, publishEvent } from '../testing/events';
 import { plainPicture } from '../testing/pictures';
+import { sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 import { pathOf, validRequests } from '../testing/valid-requests';
@@ -24,11 +27,7 @@ const start = () => startTestServer({ environment: { RATE_LIMITS: 'off' } });
 /** A seeker who has left every kind of trace with one company, and the people who might look for her. */
 async function setScene(server) {
   const seeker = await server.seeker(IDENTITY);
-  const [company, operator, colleague] = [
-    await server.recruiter(),
-    await server.operator(),
-    await server.account(),
-  ];
+  const [company, operator] = [await server.recruiter(), await server.operator()];
   const viewers = {
     otherCompany: await server.recruiter(),
     unverified: await server.recruiter({ verified: false }),
@@ -37,8 +36,7 @@ async function setScene(server) {
     // Last, because its writes end the state that the others should meet.
     company,
   };
-  const { invite } = await company.post('/company/invites');
-  const member = await colleague.post('/me/role', { role: 'recruiter', invite });
+  const colleague = await addColleague(server, company);
 
   const { publicCode } = seeker;
   const picture = await plainPicture().jpeg().toBuffer();
@@ -47,11 +45,8 @@ async function setScene(server) {
   const { logoUrl } = await company.put('/company/logo', picture);
   await company.put(`/favorites/${publicCode}`);
 
-  const scout = await company.post('/scouts', { publicCode, position: 'Engineer', message: 'Hello' });
-  const times = { startsAt: shift(scout.createdAt, DAY / 2), endsAt: shift(scout.createdAt, DAY) };
-  const details = { title: 'Open day', kind: 'event', mode: 'inPerson', place: 'Here', description: '' };
-  const event = await company.post('/events', { ...details, ...times, capacity: 5 });
-  await company.post(`/events/${event.id}/publish`);
+  const scout = await sendScout(company, seeker);
+  const event = await publishEvent(company, eventAt(server.now(), DAY / 2));
   const booking = await seeker.post(`/events/${event.id}/book`);
   const qr = await operator.post('/operator/qr-codes', {
     source: 'Fair',
@@ -74,7 +69,7 @@ async function setScene(server) {
     conversations: [scout.conversationId],
     companies: [company.companyId],
     blocks: [viewers.otherCompany.companyId],
-    members: [seeker.id, member.id],
+    members: [seeker.id, colleague.id],
     deletions: [seeker.id],
     events: [event.id],
     bookings: [booking.id],
@@ -214,7 +209,11 @@ let server;
 beforeAll(async () => void (server = await start()));
 afterAll(() => server.close());
 
-test.each(Object.keys(STATES))('%s: only an accepted company gets the identity', async (state) => {
+// Both databases run the same statements, so PostgreSQL repeats only the states that differ most.
+const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
+const states = onPostgres ? ['read', 'accepted', 'blocked', 'purged'] : Object.keys(STATES);
+
+test.each(states)('%s: only an accepted company gets the identity', async (state) => {
   const { leaks, unreached } = await searchForLeaks(server, STATES[state]);
   expect(leaks).toEqual(state === 'accepted' ? REVEALED : {});
   if (state === 'read') expect(unreached, 'Give these a valid value or a real id in setScene').toEqual([]);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openAsBlob } from 'node:fs';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { PACKAGE_FILES } from '../package-files';
@@ -8,7 +9,7 @@ import { openPostgres } from '../platform/postgres';
 
 let snapshot: Promise<Blob> | undefined;
 
-async function migratedSnapshot(): Promise<Blob> {
+export async function migratedSnapshot(): Promise<Blob> {
   const client = new PGlite();
   const database = await openPglite(client, PACKAGE_FILES.migrations);
   return client.dumpDataDir('none').finally(database.close);
@@ -32,7 +33,9 @@ export async function createDatabase(adminUrl: string): Promise<string> {
 export async function openTestDatabase(): Promise<Database> {
   const adminUrl = process.env.TEST_DATABASE_URL;
   if (adminUrl) return openPostgres(await createDatabase(adminUrl), PACKAGE_FILES.migrations);
-  const client = new PGlite({ loadDataDir: await (snapshot ??= migratedSnapshot()) });
+  const file = process.env.TEST_SNAPSHOT_FILE;
+  snapshot ??= file ? openAsBlob(file) : migratedSnapshot();
+  const client = new PGlite({ loadDataDir: await snapshot });
   return openPglite(client, PACKAGE_FILES.migrations);
 }
 
