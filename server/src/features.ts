@@ -1,6 +1,6 @@
 import { accountRoutes } from './accounts/routes';
 import { blockRoutes } from './blocks/routes';
-import { chatRoutes } from './chat/calls';
+import { chatRoutes } from './chat/routes';
 import { colleagueRoutes } from './colleagues/routes';
 import { operatorCompanyRoutes } from './companies/operator-routes';
 import { companyRoutes } from './companies/routes';

@@ -1,11 +1,4 @@
-import {
-  conversationRef,
-  messagePage,
-  messageQuery,
-  readInput,
-  sendInput,
-} from '@job-scouting/contract/chat';
-import { idParams } from '@job-scouting/contract/fields';
+import { conversationRef, readInput, sendInput } from '@job-scouting/contract/chat';
 import { otherSide, type Side } from '@job-scouting/contract/scout-states';
 import { and, eq, gt, not } from 'drizzle-orm';
 import { scouts } from '../db/scouts';
@@ -13,11 +6,10 @@ import { partyOf } from '../platform/actors';
 import { rooms } from '../platform/announcements';
 import { transact } from '../platform/context';
 import { loggable } from '../platform/errors';
-import { route } from '../platform/routes';
 import { socketCall, type Caller } from '../platform/socket-calls';
 import { tell, type Parties } from '../scouts/notices';
 import { appendMessage, sendMessage, type Sent } from './sending';
-import { findThread, markRead, readMessages } from './thread';
+import { findThread, markRead } from './thread';
 
 /** One notice for a burst, and none for a side that has the thread on screen. */
 async function noticeIfAway({ context, realtime }: Caller, scout: Parties, side: Side): Promise<void> {
@@ -69,19 +61,5 @@ export const chatCalls = [
   ),
   socketCall('message:read', readInput, ({ context, actor }, input) =>
     transact(context, (work) => markRead(work, actor, input)),
-  ),
-];
-
-export const chatRoutes = [
-  route(
-    'GET /conversations/:id/messages',
-    {
-      summary: 'Messages in rising seq',
-      access: 'party',
-      params: idParams,
-      query: messageQuery,
-      reply: messagePage,
-    },
-    ({ context, actor, params, query }) => readMessages(context, actor, params.id, query),
   ),
 ];

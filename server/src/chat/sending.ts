@@ -7,8 +7,8 @@ import { messages, scouts } from '../db/scouts';
 import { partyOf, type Actor } from '../platform/actors';
 import { changed, emit } from '../platform/announcements';
 import type { Context } from '../platform/context';
-import { param, prepared, sqlState, type Db } from '../platform/database';
-import { refusal } from '../platform/errors';
+import { param, prepared, type Db } from '../platform/database';
+import { errorCode, refusal } from '../platform/errors';
 import { sessionMayWrite } from '../platform/sessions';
 import { partyRooms, type Parties } from '../scouts/notices';
 import { closeReasonAt, currentStatus } from '../scouts/reading';
@@ -92,7 +92,7 @@ export async function appendMessage(
     .execute({ partyId, sessionId: actor.sessionId, ...draft })
     .catch((error: unknown) => {
       // A retry that ran beside its first copy.
-      if (sqlState(error) === UNIQUE_VIOLATION) return [];
+      if (errorCode(error) === UNIQUE_VIOLATION) return [];
       throw error;
     });
   if (!thread) return undefined;

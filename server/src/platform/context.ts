@@ -2,7 +2,8 @@ import type { Catalog } from '@job-scouting/contract/catalog';
 import type { Instant } from '@job-scouting/contract/time';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Announcement } from './announcements';
-import { sqlState, type Db } from './database';
+import type { Db } from './database';
+import { errorCode } from './errors';
 import type { Settings } from './settings';
 
 export interface Context {
@@ -34,7 +35,7 @@ export async function transact<Result>(context: Context, apply: (work: Work) => 
       context.announce(...held.flat());
       return result;
     } catch (error) {
-      if (sqlState(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
+      if (errorCode(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
     }
   }
 }

@@ -12,12 +12,6 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-/** The driver's error code, which Drizzle keeps on the cause. */
-export function sqlState(error: unknown): string | undefined {
-  if (!(error instanceof Error)) return undefined;
-  return 'code' in error && typeof error.code === 'string' ? error.code : sqlState(error.cause);
-}
-
 /** A named parameter of a prepared query. */
 export function param(name: string): SQL {
   return sql`${sql.placeholder(name)}`;

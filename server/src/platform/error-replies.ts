@@ -1,13 +1,12 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
-import { sqlState } from './database';
-import { ApiError, fault, invalid, isDatabaseDown, loggable, notFound } from './errors';
+import { ApiError, errorCode, fault, invalid, isDatabaseDown, loggable, notFound } from './errors';
 
 export function toApiError(context: Pick<Context, 'log'>, error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isDatabaseDown(error)) {
-    context.log.warn({ code: sqlState(error) }, 'database unavailable');
+    context.log.warn({ code: errorCode(error) }, 'database unavailable');
     return fault('UNAVAILABLE', 'The service is not available right now. Try again in a moment.', 2);
   }
   context.log.error({ error: loggable(error) }, 'call failed');

@@ -1,6 +1,4 @@
 import { FAULT_STATUS, REFUSALS, type ErrorBody, type RefusalCode } from '@job-scouting/contract/errors';
-import type * as z from 'zod';
-import { sqlState } from './database';
 
 /** A fault in the set-up, told to whoever started the server in one line. */
 export class StartupError extends Error {}
@@ -48,32 +46,10 @@ export function only<Row>([row]: Row[]): Row {
   return row;
 }
 
-const MOST_FIELDS = 30;
-const DEEPEST_NESTING = 10;
-const LONGEST_LIST = 1000;
-
-/** Far beyond any real input, and checked first, since a schema looks at every item before the length. */
-function refuseOutsized(value: unknown, field = 'body', depth = 1): void {
-  if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return;
-  if (depth > DEEPEST_NESTING) throw invalid({ [field]: `Nest at most ${DEEPEST_NESTING} levels` });
-  if (Array.isArray(value) && value.length > LONGEST_LIST) {
-    throw invalid({ [field]: `A list holds at most ${LONGEST_LIST.toLocaleString('en')} items` });
-  }
-  for (const [name, part] of Object.entries(value))
-    refuseOutsized(part, depth === 1 ? name : field, depth + 1);
-}
-
-export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  refuseOutsized(input);
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-  const fields: Record<string, string> = {};
-  for (const issue of result.error.issues.slice(0, MOST_FIELDS)) {
-    // An item's fault belongs to its list, which is the field that a form shows.
-    const name = issue.path.filter((step) => typeof step === 'string').join('.');
-    fields[name || 'body'] ??= issue.message;
-  }
-  throw invalid(fields);
+/** The system's or the database's code for an error. Drizzle keeps it on the cause. */
+export function errorCode(error: unknown): string | undefined {
+  if (!(error instanceof Error)) return undefined;
+  return 'code' in error && typeof error.code === 'string' ? error.code : errorCode(error.cause);
 }
 
 /** The network, or a database that is stopping, starting, out of resources or no longer the primary. */
@@ -85,7 +61,9 @@ const DOWN_MESSAGES =
 export function isDatabaseDown(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   return (
-    DOWN_CODES.test(sqlState(error) ?? '') || DOWN_MESSAGES.test(error.message) || isDatabaseDown(error.cause)
+    DOWN_CODES.test(errorCode(error) ?? '') ||
+    DOWN_MESSAGES.test(error.message) ||
+    isDatabaseDown(error.cause)
   );
 }
 
@@ -93,5 +71,5 @@ export function isDatabaseDown(error: unknown): boolean {
 export function loggable(error: unknown) {
   if (!(error instanceof Error)) return { type: typeof error };
   const frames = error.stack?.slice(error.stack.indexOf(error.message) + error.message.length);
-  return { type: error.constructor.name, code: sqlState(error), stack: frames?.trim() };
+  return { type: error.constructor.name, code: errorCode(error), stack: frames?.trim() };
 }

@@ -3,8 +3,7 @@ import { createServer, type RequestListener, type Server, type ServerResponse } 
 import { createServer as createTlsServer } from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
 import { SECOND } from '@job-scouting/contract/time';
-import { sqlState } from './database';
-import { fault, StartupError, type ApiError } from './errors';
+import { errorCode, fault, StartupError, type ApiError } from './errors';
 import { readSettingFile, settingGroup, type Settings } from './settings';
 
 const CLOSING_GRACE = 10 * SECOND;
@@ -30,7 +29,7 @@ function serverFor(settings: Settings, listener: RequestListener): Server {
     return createTlsServer({ cert, key, handshakeTimeout: CLOSING_GRACE }, listener);
   } catch (error) {
     throw new StartupError(
-      `TLS_CERT_FILE, TLS_KEY_FILE: must be a PEM certificate and its key (${sqlState(error)})`,
+      `TLS_CERT_FILE, TLS_KEY_FILE: must be a PEM certificate and its key (${errorCode(error)})`,
     );
   }
 }
@@ -63,9 +62,9 @@ export async function listen(settings: Settings) {
   const drain = drainerOf(server, TLS_CERT_FILE ? 'secureConnection' : 'connection');
   await once(server.listen(PORT, HOST), 'listening').catch((error: unknown) => {
     throw new StartupError(
-      sqlState(error) === 'EADDRINUSE'
+      errorCode(error) === 'EADDRINUSE'
         ? `Port ${PORT} is in use. Stop what is using it, or set PORT.`
-        : `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${sqlState(error)}`,
+        : `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${errorCode(error)}`,
     );
   });
 

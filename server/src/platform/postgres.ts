@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { sqlState, type Database, type Db } from './database';
-import { isDatabaseDown, StartupError } from './errors';
+import type { Database, Db } from './database';
+import { errorCode, isDatabaseDown, StartupError } from './errors';
 
 export const MIGRATION_LOCK = 4_207_001;
 
@@ -18,7 +18,7 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
 async function migrateInTurn(config: pg.ClientConfig, migrationsFolder: string): Promise<void> {
   const client = new pg.Client(config).on('error', ignore);
   await client.connect().catch((error: unknown) => {
-    const cause = (error instanceof Error && error.message) || sqlState(error);
+    const cause = (error instanceof Error && error.message) || errorCode(error);
     throw new StartupError(`Cannot connect to DATABASE_URL: ${cause}`);
   });
   try {

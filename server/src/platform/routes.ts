@@ -4,7 +4,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { requireAccess, type Access, type Actor, type ActorByAccess } from './actors';
 import type { Context } from './context';
-import { parseInput, refusal } from './errors';
+import { refusal } from './errors';
+import { parseInput } from './input';
 import { spend, type Rate } from './rate-limits';
 import { bearerToken, findActor, unauthenticated } from './sessions';
 

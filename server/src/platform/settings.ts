@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { isTimeZone } from '@job-scouting/contract/time';
 import * as z from 'zod';
-import { sqlState } from './database';
-import { StartupError } from './errors';
+import { errorCode, StartupError } from './errors';
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
@@ -81,6 +80,6 @@ export function readSettingFile<Name extends string>(group: Record<Name, string>
   try {
     return readFileSync(group[name], 'utf8');
   } catch (error) {
-    throw new StartupError(`${name}: cannot read ${group[name]} (${sqlState(error)})`);
+    throw new StartupError(`${name}: cannot read ${group[name]} (${errorCode(error)})`);
   }
 }
