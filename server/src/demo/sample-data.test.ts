@@ -15,6 +15,9 @@ test('the sample has pictures, and its scouts and notices run from new to old', 
   for (const url of [photoUrl, logoUrl])
     expect((await recruiter.call('GET', new URL(url).pathname)).text).toMatch(/^RIFF/);
 
+  const unread = (await recruiter.get('/scouts')).items.filter(({ unreadCount }) => unreadCount > 0);
+  expect(unread).toMatchObject([{ status: 'read', lastMessage: { from: 'seeker' } }]);
+
   for (const account of [seeker, recruiter]) {
     for (const list of ['/scouts', '/inbox']) {
       const times = (await account.get(list)).items.map(({ createdAt }) => createdAt);

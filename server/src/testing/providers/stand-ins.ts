@@ -8,7 +8,7 @@ import { clientIdAt, clientSecretAt, isAppleSecret, QUIRKS, register, type Provi
 type Fields = Record<string, string | undefined>;
 
 /** What every provider says about everyone, none of which the server should keep. */
-export const PERSON = { name: 'Imogen Quarrie', email: 'quarrie@example.com', email_verified: 'true' };
+const PERSON = { name: 'Imogen Quarrie', email: 'quarrie@example.com', email_verified: 'true' };
 
 const pathOf = (url: string) => url.replace('https:/', '');
 
