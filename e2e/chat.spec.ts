@@ -1,5 +1,5 @@
 import { DAY } from '@job-scouting/contract/time';
-import { colleagueOf } from '../server/src/testing/scouts';
+import { addColleague } from '../server/src/testing/companies';
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, test } from './harness';
 import { button, field, messages, say, text } from './harness/conversation';
@@ -37,7 +37,7 @@ test('a message is read only once its thread is on screen, and the unread counts
   const seeker = await phone(accounts.seeker, chat);
   const recruiter = await phone(accounts.recruiter, { path: 'scouts' });
   const secondDevice = await phone(accounts.recruiter);
-  const colleague = await phone(await colleagueOf(server, accounts.recruiter));
+  const colleague = await phone(await addColleague(server, accounts.recruiter));
   await expect(button(recruiter, /Read 14 days left/)).toBeVisible();
   await say(seeker, 'Is it remote?');
   await say(seeker, 'And the hours?');

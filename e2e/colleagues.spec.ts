@@ -1,4 +1,5 @@
-import { hostEvent, sendScout } from '../server/src/testing/companies';
+import { hostEvent } from '../server/src/testing/companies';
+import { sendScout } from '../server/src/testing/scouts';
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, signIn, test } from './harness';
 import { button, field, heading, text } from './harness/conversation';
