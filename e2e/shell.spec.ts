@@ -1,5 +1,6 @@
-import { expect, expectAccessible, test } from './harness';
+import { expect, expectAccessible, signIn, test } from './harness';
 import { button, heading, text } from './harness/conversation';
+import { hostEvent } from './harness/events';
 import { HANA, scouted } from './harness/scouted';
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -8,14 +9,15 @@ test('on a small phone, the menu, titles, offline banner and toasts hide nothing
   server,
   phone,
 }) => {
-  const page = await phone(await server.seeker(), { viewport: SMALL_PHONE, path: 'no/such/screen' });
+  const seeker = await server.seeker({ intro: 'I build reliable things. '.repeat(20) });
+  const page = await phone(seeker, { viewport: SMALL_PHONE, path: 'no/such/screen' });
   await expect(heading(page, 'Home')).toBeVisible();
   await expect(page).toHaveURL('/app/');
 
   await button(page, 'Account menu').click();
   await expectAccessible(page);
   await button(page, 'Who knows my name').click();
-  const title = heading(page, 'Who knows my name').first();
+  const title = heading(page, 'Who knows my name');
   await expect(title).toBeVisible();
   expect(
     await title.evaluate((line) => [
@@ -23,6 +25,10 @@ test('on a small phone, the menu, titles, offline banner and toasts hide nothing
       line.scrollHeight - line.clientHeight,
     ]),
   ).toEqual([0, 0]);
+
+  await page.goto('/app/profile/card');
+  await expect(text(page, 'Name kept private')).toBeVisible();
+  await expectAccessible(page);
 
   await page.goto('/app/companies/mistyped');
   await expect(heading(page, 'No longer available')).toBeVisible();
@@ -37,6 +43,25 @@ test('on a small phone, the menu, titles, offline banner and toasts hide nothing
   await page.context().setOffline(true);
   await expect(text(page, 'Offline')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a link waits through sign-up, and a screen left by signing out does not', async ({ server, phone }) => {
+  const event = await hostEvent(await server.recruiter());
+  const page = await phone(undefined, { path: `events/${event.id}` });
+  await signIn(page, 'invited');
+  await page.getByRole('radio', { name: /Seeker/ }).click();
+  await button(page, 'Continue').click();
+  await button(page, 'Confirm').click();
+  await expect(heading(page, event.title)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Profile')).toBeVisible();
+
+  await page.goto('/app/inbox');
+  await button(page, 'Account menu').click();
+  await button(page, 'Sign out').click();
+  await signIn(page, await server.seeker());
+  await expect(text(page, 'Upcoming events')).toBeVisible();
+  await expect(page).toHaveURL('/app/');
 });
 
 test('a screen whose code cannot be fetched says so, and Retry opens it', async ({ server, phone }) => {

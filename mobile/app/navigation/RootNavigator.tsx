@@ -38,11 +38,17 @@ export function RootNavigator() {
   const isNew = useAppSelector((state) => state.session?.isNew);
   const container = useNavigationContainerRef<StackParams>();
   const [takeLaunchLink] = useState(createLaunchLink);
+  const [hadAccount, setHadAccount] = useState(false);
+  if (audience !== 'signedOut' && !hadAccount) setHadAccount(true);
+  const linking = useMemo(
+    () => linkingFor(audience, takeLaunchLink, hadAccount),
+    [audience, takeLaunchLink, hadAccount],
+  );
   return (
     <NavigationContainer
       key={audience}
       ref={container}
-      linking={useMemo(() => linkingFor(audience, takeLaunchLink), [audience, takeLaunchLink])}
+      linking={linking}
       theme={useMemo(() => navigationTheme(colors), [colors])}
       initialState={audience === 'seeker' && isNew ? NEW_SEEKER_START : undefined}
       documentTitle={DOCUMENT_TITLE}

@@ -1,5 +1,6 @@
 import { APP_PATH, APP_SCHEME, SIGNED_IN_PATH } from '@job-scouting/contract/addresses';
 import {
+  getActionFromState,
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
@@ -9,6 +10,7 @@ import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 import { SERVER_URL } from '@/constants/server';
 import type { Audience } from './audience';
+import { keepLink } from './keptLink';
 import type { StackParams } from './routes';
 
 type Paths = PathConfigMap<StackParams>;
@@ -70,16 +72,35 @@ export function createLaunchLink() {
   };
 }
 
+function configFor(audience: Audience) {
+  const screens = PATHS[audience];
+  return { initialRouteName: Object.keys(screens)[0] as keyof StackParams, screens };
+}
+
+/** What opens a path, if the audience has a screen for it. */
+export function actionFor(audience: Audience, path: string) {
+  const config = configFor(audience);
+  const state = getStateFromPath(path, config);
+  return state && getActionFromState(state, config);
+}
+
 export function linkingFor(
   audience: Audience,
   takeLaunchLink: ReturnType<typeof createLaunchLink>,
+  hadAccount: boolean,
 ): LinkingOptions<StackParams> {
-  const screens = PATHS[audience];
+  // After a sign-out, a browser's address and history hold the last account's screens, which are no links.
+  const keepsLinks = audience === 'signedOut' && !(hadAccount && Platform.OS === 'web');
   return {
     prefixes: [`${APP_SCHEME}://`, `${SERVER_URL}${APP_PATH}`],
-    config: { initialRouteName: Object.keys(screens)[0] as keyof StackParams, screens },
+    config: configFor(audience),
     getInitialURL: takeLaunchLink,
-    getStateFromPath: (path, config) => getStateFromPath(path.slice(BASE.length), config),
+    getStateFromPath(address, config) {
+      const path = address.slice(BASE.length);
+      const state = getStateFromPath(path, config);
+      if (!state && keepsLinks) void keepLink(path);
+      return state;
+    },
     getPathFromState: (state, config) => BASE + getPathFromState(state, config),
   };
 }

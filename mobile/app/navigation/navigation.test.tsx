@@ -54,6 +54,16 @@ test('a launch link opens once, and a later launch opens its own', async () => {
   Linking.getInitialURL.mockResolvedValue(null);
 });
 
+test('a link opened while signed out opens after sign-in, once', async () => {
+  const { store } = await renderApp({ link: 'profile/blocks' });
+  const signIn = () => act(async () => store.dispatch(signedIn({ token: 'token', user: USERS.seeker })));
+  await signIn();
+  expect(await screen.findByRole('heading', { name: 'Blocked companies' })).toBeOnTheScreen();
+  await act(async () => store.dispatch(signedOut()));
+  await signIn();
+  expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+});
+
 test("Android's back button leaves a screen, then a tab, then the app", async () => {
   await renderApp({ user: USERS.seeker, link: 'inbox' });
   await openLink('settings');

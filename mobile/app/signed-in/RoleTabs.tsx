@@ -14,6 +14,7 @@ import { ScreenBoundary } from '../navigation/ScreenBoundary';
 import type { RoleRoutes } from '../navigation/tables';
 import { AccountMenu } from './AccountMenu';
 import { usePush } from './inbox/usePush';
+import { useKeptLink } from './useKeptLink';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -49,6 +50,7 @@ function TabLabel({ title, news, focused }: { title: string; news: number | unde
 export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
   return function RoleTabs() {
     usePush();
+    useKeptLink();
     const { bottom } = useSafeAreaInsets();
     const counts = useCountsQuery().data;
     const accountMenu = <AccountMenu name={useDisplayName()} entries={menu} />;
