@@ -1,5 +1,6 @@
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
 import { commonTexts } from '@/constants/texts/common';
@@ -26,6 +27,20 @@ export function WebPage({ url, onNavigate }: WebPageProps) {
   const page = useRef<WebView>(null);
   const marginBottom = useBottomInset();
   const retry = () => page.current?.reload();
+
+  // Android's back button steps through the site's pages first. The header's Back leaves at once.
+  const [canGoBack, setCanGoBack] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (!canGoBack) return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        page.current?.goBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [canGoBack]),
+  );
+
   return (
     <WebView
       ref={page}
@@ -37,7 +52,10 @@ export function WebPage({ url, onNavigate }: WebPageProps) {
       // An address outside this list would go to another app unasked, so the handler decides on all of them.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={mayLoad}
-      onNavigationStateChange={(state) => onNavigate(state.url)}
+      onNavigationStateChange={(state) => {
+        setCanGoBack(state.canGoBack);
+        onNavigate(state.url);
+      }}
       onContentProcessDidTerminate={retry}
       startInLoadingState
       renderLoading={() => (

@@ -4,7 +4,7 @@ import nativeModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 import { Commands } from 'react-native-webview/lib/RNCWebViewNativeComponent';
 import { page } from '@/testing/fakeServer';
 import { notice } from '@/testing/notices';
-import { renderApp, USERS } from '@/testing/render';
+import { pressAndroidBack, renderApp, USERS } from '@/testing/render';
 
 // The library's own code runs, over a stand-in for its native half.
 jest.mock('react-native-webview', () => ({ WebView: require('react-native-webview/lib/WebView').default }));
@@ -15,7 +15,7 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
 jest.mock('react-native-webview/lib/RNCWebViewNativeComponent', () => ({
   __esModule: true,
   default: require('react-native').View,
-  Commands: { reload: jest.fn() },
+  Commands: { reload: jest.fn(), goBack: jest.fn() },
 }));
 
 const GUIDE = 'https://fair.example/guide';
@@ -77,5 +77,17 @@ test('a page that fails says so, and can be tried again', async () => {
 test('an insecure link is never loaded', async () => {
   await openLink('http://fair.example/guide');
   expect(await screen.findByText('This link cannot be opened')).toBeOnTheScreen();
+  expect(screen.queryByTestId('web-page')).toBeNull();
+});
+
+test("Android's back button goes back a page before it leaves", async () => {
+  await openLink(GUIDE);
+  await screen.findByTestId('web-page');
+  send('loadingStart', { url: `${GUIDE}/map`, canGoBack: true });
+  await pressAndroidBack();
+  expect(Commands.goBack).toHaveBeenCalledTimes(1);
+
+  send('loadingStart', { url: GUIDE, canGoBack: false });
+  await pressAndroidBack();
   expect(screen.queryByTestId('web-page')).toBeNull();
 });
