@@ -102,6 +102,13 @@ test('a cancelled booking drops its reminder, and a moved event moves it', async
   await expectReminders({ 'event-fair': NOW + 7 * DAY });
 });
 
+test('bookings on later pages get their reminders too', async () => {
+  const inPages = ({ params }) =>
+    params.cursor ? page(BOOKINGS.slice(2)) : page(BOOKINGS.slice(0, 2), 'more');
+  await renderApp({ user: USERS.seeker, replies: { 'GET /me/bookings': inPages } });
+  await expectReminders(REMINDERS);
+});
+
 test('turning events off drops every reminder', async () => {
   const { server, transport } = await withReminders();
   server.replies['GET /me/notifications'] = { events: false };

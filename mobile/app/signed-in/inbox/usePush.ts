@@ -2,13 +2,12 @@ import { useDeferredValue, useEffect } from 'react';
 import { useOnline } from '@/hooks/useOnline';
 import { useTransport } from '@/hooks/useTransport';
 import { useUser } from '@/hooks/useUser';
-import { useBookingsInfiniteQuery } from '@/store/api/events';
-import { inboxApi, useTogglesQuery } from '@/store/api/inbox';
+import { inboxApi } from '@/store/api/inbox';
 import { useAppDispatch } from '@/store/hooks';
 import { createLocalPushGateway } from '@/utils/push/gateway';
 import { notifier } from '@/utils/push/notifier';
-import { remindersFor } from '@/utils/push/reminders';
 import { useOpenNotice } from './useOpenNotice';
+import { useReminders } from './useReminders';
 
 /** Shows notices as they arrive, opens the one that is pressed, and keeps a seeker's reminders in step. */
 export function usePush() {
@@ -40,12 +39,5 @@ export function usePush() {
   const mounted = useDeferredValue(true, false);
   useEffect(() => (mounted ? notifier.onPress(open) : undefined), [mounted, open]);
 
-  const skip = role !== 'seeker';
-  const { data: bookings, fulfilledTimeStamp: fetchedAt } = useBookingsInfiniteQuery(undefined, { skip });
-  const wanted = useTogglesQuery(undefined, { skip }).data?.events;
-  // After every fetch, since notifications may have been allowed while the app was away.
-  useEffect(() => {
-    if (!bookings || wanted === undefined) return;
-    void notifier.setReminders(wanted ? remindersFor(bookings.pages.flatMap((page) => page.items)) : []);
-  }, [bookings, fetchedAt, wanted]);
+  useReminders({ skip: role !== 'seeker' });
 }
