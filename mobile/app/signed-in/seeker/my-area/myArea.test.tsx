@@ -4,6 +4,7 @@ import { page } from '@/testing/fakeServer';
 import { COUNTS, renderApp, USERS } from '@/testing/render';
 import { scoutOf } from '@/testing/scouts';
 
+const PAGE_SIZE = 2;
 const { company } = scoutOf();
 const favoriteOf = (changes = {}) => ({
   company,
@@ -23,7 +24,10 @@ async function openMyArea(favorites, link = 'my-area') {
     replies: {
       'GET /scouts': page([]),
       'GET /me/bookings': page([]),
-      'GET /me/favorited-by': () => page(held.favorites),
+      'GET /me/favorited-by': ({ params }) =>
+        params.cursor
+          ? page(held.favorites.slice(PAGE_SIZE))
+          : page(held.favorites.slice(0, PAGE_SIZE), held.favorites[PAGE_SIZE] && 'more'),
       'GET /me/counts': () => ({
         ...COUNTS,
         favorites: held.favorites.length,
@@ -72,6 +76,18 @@ test('seeing the tab clears the badge, and the New mark stays until the seeker l
   fireEvent.press(screen.getByText('Favorited me'));
   await screen.findByText('Example Works');
   expect(screen.queryByText('New')).toBeNull();
+});
+
+test('a new favorite on a later page keeps its New mark', async () => {
+  const favorites = ['A', 'B', 'C', 'Old'].map((id) =>
+    favoriteOf({ company: { ...company, id, name: `${id} Works` }, isNew: id !== 'Old' }),
+  );
+  const { server } = await openMyArea(favorites);
+  await waitFor(() => expect(server.callsTo('GET /me/favorited-by')).toHaveLength(2));
+  await act(async () => {});
+  fireEvent.press(screen.getByLabelText('Show more'));
+  await screen.findByText('Old Works');
+  expect(screen.getAllByText('New')).toHaveLength(3);
 });
 
 test('a company is blocked from its card', async () => {

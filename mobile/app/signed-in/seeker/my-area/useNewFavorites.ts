@@ -2,6 +2,7 @@ import type { FavoritedBy } from '@job-scouting/contract/favorites';
 import { useEffect, useState } from 'react';
 import { useOnline } from '@/hooks/useOnline';
 import { useWatching } from '@/hooks/useWatching';
+import { useCountsQuery } from '@/store/api/account';
 import { useMarkFavoritesSeenMutation } from '@/store/api/favorites';
 
 /**
@@ -13,14 +14,22 @@ export function useNewFavorites(favorites: readonly FavoritedBy[]): readonly str
   const online = useOnline();
   const [markSeen] = useMarkFavoritesSeenMutation();
   const [marked, setMarked] = useState<readonly string[]>([]);
-  const unseen = favorites.filter(({ isNew }) => isNew);
 
-  const arrived = unseen.map(({ company }) => company.id).filter((id) => !marked.includes(id));
+  // Later pages arrive after the server was told, so only the count says how far down the new ones reach.
+  const count = useCountsQuery().data?.newFavorites ?? 0;
+  const [reach, setReach] = useState(0);
+  if (watching && favorites.at(-1)?.isNew && count > reach) setReach(count);
+  if (!watching && reach > 0) setReach(0);
+
+  const arrived = favorites
+    .filter(({ isNew }, index) => isNew || index < reach)
+    .map(({ company }) => company.id)
+    .filter((id) => !marked.includes(id));
   if (watching && arrived.length > 0) setMarked([...marked, ...arrived]);
   if (!watching && marked.length > 0) setMarked([]);
 
   // The list may be a saved copy, so whatever came after its newest favorite stays new.
-  const newest = unseen[0]?.createdAt;
+  const newest = favorites.find(({ isNew }) => isNew)?.createdAt;
   useEffect(() => {
     if (watching && online && newest) void markSeen(newest);
   }, [watching, online, newest, markSeen]);
