@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { hostEvent, seedAdmirers, sendScout } from '../server/src/testing/companies';
+import { hostEvent, seedAdmirers } from '../server/src/testing/companies';
+import { sendScout } from '../server/src/testing/scouts';
 import { expect, expectAccessible, test } from './harness';
 import { button, heading, text } from './harness/conversation';
 import { COMPANY, pair } from './harness/scouted';
@@ -123,14 +124,11 @@ test('each tab says what to do while empty, then counts its rows and pages to th
   for (const { name, count, last } of tabs) {
     await tab(page, name).click();
     await expect(tab(page, name)).toHaveText(`${name}${count}`);
-    // Not by the wheel: Chromium withholds the idle time in which a list draws rows while input keeps coming.
+    await page.mouse.move(195, 500);
     await expect(async () => {
-      await page
-        .getByRole('button')
-        .last()
-        .evaluate((row) => row.scrollIntoView());
+      await page.mouse.wheel(0, 600);
       expect(await text(page, last).count()).toBe(1);
-    }).toPass({ intervals: [500], timeout: 60_000 });
+    }).toPass({ intervals: [20], timeout: 60_000 });
     await expect(button(page, 'Show more')).toBeHidden();
   }
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@job-scouting/contract/fields';
 import { memo, useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, InteractionManager, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { pageStyles } from '@/components/ui/Screen';
@@ -9,6 +9,9 @@ import { SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Missing, shownData, type QueryState } from './QueryView';
+
+// Without a deadline, a list on the web draws more rows only in idle time, and a turning wheel leaves none.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
 
 interface PagedQuery<Item> extends QueryState<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
