@@ -21,6 +21,9 @@ const light = {
   danger: '#B91C1C',
   onDanger: WHITE,
   heart: '#DC2626',
+  /** Google and Apple allow their sign-in buttons in black on white, whatever the theme. */
+  provider: WHITE,
+  onProvider: '#000000',
   header: NAVY,
   /** Text and icons on the header and on the hero. */
   onBrand: WHITE,
@@ -88,6 +91,7 @@ export type Ink = keyof Pick<
   | 'onBrandMuted'
   | 'outline'
   | 'onDanger'
+  | 'onProvider'
 >;
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;

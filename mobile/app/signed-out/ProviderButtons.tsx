@@ -14,7 +14,7 @@ const ICONS: Record<string, IconName> = {
   line: 'chatbubble',
 };
 
-/** A button for each provider that the server has set up. Among several, none is favoured. */
+/** A button for each provider that the server has set up. None is favoured, and no brand's mark lies on our green. */
 export function ProviderButtons({ qrCode }: { qrCode: string | undefined }) {
   const signIn = (providerId: string) =>
     startSignIn(providerId, qrCode).catch(() => showToast('danger', texts.failures.failed));
@@ -27,7 +27,7 @@ export function ProviderButtons({ qrCode }: { qrCode: string | undefined }) {
           items.map(({ id, name }) => (
             <Button
               key={id}
-              variant={items.length > 1 ? 'secondary' : 'primary'}
+              variant={id in ICONS || items.length > 1 ? 'provider' : 'primary'}
               icon={ICONS[id] ?? 'log-in-outline'}
               label={texts.continueWith(name)}
               onPress={() => signIn(id)}

@@ -70,3 +70,9 @@ test('a session that an earlier install left in the keychain is removed', async 
   expect((await openStore()).getState().session).toBeNull();
   expect(keychain.size).toBe(0);
 });
+
+test("Google's button is black on white, also as the only one", async () => {
+  await renderApp();
+  expect(await screen.findByLabelText('Continue with Google')).toHaveStyle({ backgroundColor: '#FFFFFF' });
+  expect(screen.getByText('Continue with Google')).toHaveStyle({ color: '#000000' });
+});

@@ -12,6 +12,7 @@ const INKS = {
   danger: 'onDanger',
   dangerOutline: 'danger',
   link: 'action',
+  provider: 'onProvider',
 } as const satisfies Record<string, Ink>;
 
 export interface ButtonProps {
@@ -80,5 +81,6 @@ const useStyles = makeStyles((colors) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   danger: { backgroundColor: colors.danger },
   dangerOutline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.danger },
+  provider: { backgroundColor: colors.provider, borderWidth: 1, borderColor: colors.outline },
   link: { minHeight: TARGET, paddingHorizontal: SPACE.sm },
 }));
