@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,10 +13,14 @@ export interface EmptyStateProps {
   action?: ButtonProps;
 }
 
+/** Below this height, a large icon would push the button under the tabs. */
+const ROOMY_HEIGHT = 640;
+
 export function EmptyState({ icon, title, text, action }: EmptyStateProps) {
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   return (
-    <View style={styles.middle}>
-      <Icon name={icon} size={64} color="outline" />
+    <View style={[styles.middle, !roomy && styles.tight]}>
+      <Icon name={icon} size={roomy ? 64 : 36} color="outline" />
       <Text variant="section" role="heading" centered>
         {title}
       </Text>
@@ -38,5 +42,6 @@ export function Loading() {
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.xxl },
+  tight: { gap: SPACE.xs, paddingVertical: 0 },
   action: { marginTop: SPACE.md, paddingHorizontal: SPACE.xxl },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -31,7 +32,7 @@ export function Notice({ text, title, tone = 'info', icon = 'lock-closed', child
         <Text variant="small" tone={tone}>
           {text}
         </Text>
-        {children}
+        {children ? <View style={{ marginTop: SPACE.xs }}>{children}</View> : null}
       </Column>
     </Row>
   );

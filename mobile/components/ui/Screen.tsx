@@ -16,14 +16,17 @@ interface Props {
   action?: ReactNode;
   /** Turns on pull to refresh: pass a query's `refetch`. */
   onRefresh?: () => unknown;
+  /** For content without a control: it takes the keyboard's focus itself, so that arrow keys scroll it. */
+  textOnly?: boolean;
 }
 
 /** The frame of a detail screen or form: it scrolls, and stays clear of the keyboard and the home bar. */
-export function Screen({ children, action, onRefresh }: Props) {
+export function Screen({ children, action, onRefresh, textOnly }: Props) {
   const bottom = useBottomInset();
   return (
     <KeyboardSpace spare={action ? bottom : 0}>
       <InputScroller
+        tabIndex={textOnly ? 0 : undefined}
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerStyle={[pageStyles.page, { paddingBottom: SPACE.xxl + (action ? 0 : bottom) }]}
       >

@@ -1,6 +1,6 @@
 export const companyFavoriteTexts = {
   title: 'Your shortlist',
-  subtitle: 'Shared with your colleagues',
+  subtitle: 'Shared with your colleagues.',
   all: 'All',
   since: (date: string) => `Favorited ${date}`,
   removed: (name: string) => `Removed ${name}. Tap to undo.`,

@@ -1,4 +1,5 @@
 export const eventEditorTexts = {
+  editTitle: 'Edit event',
   what: 'What',
   title: 'Title',
   kind: 'Type',

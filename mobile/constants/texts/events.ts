@@ -12,7 +12,7 @@ export const eventTexts = {
   localTime: (time: string, zone: string) => `Shown in your time. In ${zone} it starts ${time}.`,
 
   listTitle: 'Upcoming events',
-  listSubtitle: 'Meet companies without giving your name',
+  listSubtitle: 'Meet companies without giving your name.',
   date: 'Date',
   periods: { today: 'Today', tomorrow: 'Tomorrow', week: 'Next 7 days', month: 'Next 30 days' },
   day: 'One day',
@@ -43,7 +43,7 @@ export const eventTexts = {
   bookingClosed: 'Booking closed',
 
   ownTitle: 'Your events',
-  ownSubtitle: 'Drafts, upcoming and past events',
+  ownSubtitle: 'Drafts, upcoming and past events.',
   ownEmptyTitle: 'No events yet',
   ownEmpty: 'Post an event or info session to meet seekers before you scout them.',
   create: 'New event',

@@ -1,7 +1,8 @@
 export const ownCompanyTexts = {
   quota: (left: number, limit: number) => `${left} of ${limit} scouts left this month`,
   waitingTitle: 'Waiting for verification',
-  waiting: 'You can send scouts once an operator has checked your company. A website and work e-mail help.',
+  waiting:
+    'You can send scouts once an operator has checked your company. Add a website and a work e-mail to help them.',
   addDetails: 'Edit company details',
   unreadChats: 'Unread chats',
   unreadCount: (count: number) =>

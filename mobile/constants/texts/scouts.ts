@@ -18,7 +18,7 @@ export const scoutTexts = {
   timeLeft: (distance: string) => `${distance} left`,
 
   listTitle: 'Your scouts',
-  listSubtitle: 'Every approach and its chat, latest first',
+  listSubtitle: 'Every approach and its chat, latest first.',
   all: 'All',
   ownMessage: (text: string) => `You: ${text}`,
   unread: (count: number) => `${count} unread`,

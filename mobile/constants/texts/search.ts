@@ -1,6 +1,6 @@
 export const searchTexts = {
   title: 'Talent search',
-  subtitle: 'People who are open to scouts',
+  subtitle: 'People who are open to scouts.',
   skill: 'Search by skill',
   addSkill: (skill: string) => `Add skill ${skill}`,
   filters: { jobType: 'Job type', area: 'Area', gradYear: 'Graduation year' },

@@ -33,7 +33,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
           {company && (
             <Hero
               title={company.name}
-              subtitle={texts.quota(quota.left, quota.limit)}
+              subtitle={company.verified ? texts.quota(quota.left, quota.limit) : undefined}
               leading={<CompanyLogo company={company} />}
             />
           )}

@@ -2,7 +2,7 @@ import { eventRefusal } from '@job-scouting/contract/event-rules';
 import type { CompanyEvent } from '@job-scouting/contract/events';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryView } from '@/components/data/QueryView';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
+import { eventTexts } from '@/constants/texts/events';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
   useCancelEventMutation,
@@ -24,9 +25,13 @@ import { showToast } from '@/utils/toast';
 import { draftOf, eventForm } from './eventDraft';
 import { EventFields } from './EventFields';
 
-export default function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
+export default function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>) {
   const id = route.params?.id;
   const query = useEventQuery(id ?? skipToken);
+  useLayoutEffect(
+    () => navigation.setOptions({ title: id ? texts.editTitle : eventTexts.create }),
+    [id, navigation],
+  );
   if (!id) return <EventForm />;
   return <QueryView query={query}>{(event) => <EventForm key={id} event={event} />}</QueryView>;
 }

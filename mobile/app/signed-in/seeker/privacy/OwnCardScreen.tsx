@@ -15,6 +15,7 @@ export default function OwnCardScreen({ navigation }: ScreenProps<'OwnCard'>) {
   if (!card.data) return <Missing query={card} />;
   return (
     <Screen
+      textOnly
       onRefresh={card.refetch}
       action={<Button label={privacyTexts.editProfile} onPress={() => navigation.popTo('Profile')} />}
     >

@@ -36,7 +36,7 @@ function Bar({ score }: { score: number }) {
 export function CompletenessCard(props: Props) {
   const { score, missing } = useCompleteness(props);
   return (
-    <Card edge="heading">
+    <Card>
       <Row spread>
         <Text variant="title" role="heading">
           {profileTexts.completeness}
@@ -55,7 +55,6 @@ export function CompletenessCard(props: Props) {
       </View>
       {missing.length > 0 ? (
         <Notice
-          tone="warning"
           icon="bulb"
           title={profileTexts.missing}
           text={missing.map((part) => profileTexts.parts[part]).join(' · ')}

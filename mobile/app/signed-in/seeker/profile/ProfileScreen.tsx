@@ -15,7 +15,7 @@ import { FindingsSheet } from './FindingsSheet';
 import { PhotoSection } from './PhotoSection';
 import { ProfileFields } from './ProfileFields';
 import { draftOf, profileForm } from './profileForm';
-import { VisibilitySection } from './VisibilitySection';
+import { PrivacyLinks, VisibilitySection } from './VisibilitySection';
 
 export default function ProfileScreen() {
   const query = useProfileQuery();
@@ -66,6 +66,7 @@ function ProfileEditor({ profile }: { profile: Profile }) {
       <VisibilitySection control={control} saved={profile.visible} />
       <PhotoSection photoUrl={profile.photoUrl} />
       <ProfileFields control={control} />
+      <PrivacyLinks />
       <FindingsSheet findings={findings} onEdit={editFindings} onSave={save(true)} />
       <LeaveGuard when={Object.values(dirtyFields).flat().some(Boolean) && !isSubmitting} />
     </Screen>

@@ -26,21 +26,29 @@ export function VisibilitySection({ control, saved }: { control: ProfileControl;
       </FormSection>
       <SettingsGroup>
         <SettingsRow
-          icon="eye-outline"
-          title={privacyTexts.ownCard}
-          onPress={() => navigation.navigate('OwnCard')}
-        />
-        <SettingsRow
-          icon="lock-open-outline"
-          title={privacyTexts.disclosures}
-          onPress={() => navigation.navigate('Disclosures')}
-        />
-        <SettingsRow
           icon="ban-outline"
           title={profileTexts.blockFirst}
           onPress={() => navigation.navigate('Blocks')}
         />
       </SettingsGroup>
     </>
+  );
+}
+
+export function PrivacyLinks() {
+  const navigation = useNavigation();
+  return (
+    <SettingsGroup>
+      <SettingsRow
+        icon="eye-outline"
+        title={privacyTexts.ownCard}
+        onPress={() => navigation.navigate('OwnCard')}
+      />
+      <SettingsRow
+        icon="lock-open-outline"
+        title={privacyTexts.disclosures}
+        onPress={() => navigation.navigate('Disclosures')}
+      />
+    </SettingsGroup>
   );
 }
