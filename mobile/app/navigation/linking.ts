@@ -98,7 +98,8 @@ export function linkingFor(
     getStateFromPath(address, config) {
       const path = address.slice(BASE.length);
       const state = getStateFromPath(path, config);
-      if (!state && keepsLinks) void keepLink(path);
+      // On the web, the navigator also asks about its routes' own paths, which lack the base.
+      if (!state && keepsLinks && address.startsWith(BASE)) void keepLink(path);
       return state;
     },
     getPathFromState: (state, config) => BASE + getPathFromState(state, config),
