@@ -35,7 +35,7 @@ test('Welcome offers each provider and the terms, on a small phone too', async (
 test('Settings keeps its toggles and theme, and opens the operator’s links', async ({ server, phone }) => {
   const seeker = await server.seeker();
   const page = await phone(seeker, { path: 'settings' });
-  const favorites = page.getByRole('switch', { name: 'Favorites' });
+  const favorites = page.getByRole('switch', { name: 'Favorites A company favorites you' });
   await favorites.click();
   await expect.poll(() => seeker.get('/me/notifications')).toMatchObject({ favorites: false, scouts: true });
   await expectAccessible(page);

@@ -39,8 +39,7 @@ export function SettingsRow({ icon, title, subtitle, tone = 'info', onPress, che
       role={isSwitch ? 'switch' : 'button'}
       aria-checked={checked}
       // A browser has no hints, so a row with a subtitle is named by all of its text.
-      aria-label={subtitle && !isSwitch ? undefined : title}
-      accessibilityHint={isSwitch ? subtitle : undefined}
+      aria-label={subtitle ? undefined : title}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

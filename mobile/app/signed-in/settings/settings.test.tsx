@@ -9,13 +9,13 @@ test('a toggle flips at once, and back again when the server refuses', async () 
   let answer;
   const replies = { 'PUT /me/notifications': () => new Promise((resolve) => (answer = resolve)) };
   const { server } = await renderApp({ user: USERS.seeker, link: 'settings', replies });
-  fireEvent.press(await screen.findByRole('switch', { name: 'Favorites', checked: true }));
-  await screen.findByRole('switch', { name: 'Favorites', checked: false });
+  fireEvent.press(await screen.findByRole('switch', { name: /Favorites/, checked: true }));
+  await screen.findByRole('switch', { name: /Favorites/, checked: false });
   await waitFor(() => expect(server.callsTo('PUT /me/notifications')[0].body).toEqual({ favorites: false }));
 
   answer(refuse(500, 'INTERNAL', 'Not saved'));
   expect(await screen.findByText('Not saved')).toBeOnTheScreen();
-  expect(await screen.findByRole('switch', { name: 'Favorites', checked: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('switch', { name: /Favorites/, checked: true })).toBeOnTheScreen();
 });
 
 test.each(['seeker', 'newcomer'])('a %s confirms a deletion, and then sees its due date', async (role) => {
