@@ -4,14 +4,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ContactRows } from '@/components/ContactRows';
 import { PartyPicture } from '@/components/scouts/PartyPicture';
-import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
+import { ScoutStatusLine, ScoutStatusPill } from '@/components/scouts/ScoutStatusPill';
 import { CardLink } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { chatTexts } from '@/constants/texts/chat';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
 import { makeStyles } from '@/hooks/useTheme';
@@ -24,6 +25,9 @@ export function PinnedScout({ scout }: { scout: Scout }) {
   const awaitsAnswer = isOpen(useScoutStatus(scout)) && side === 'seeker';
   // On a small phone, the contacts and the keyboard together would leave no room for messages.
   const typing = useKeyboardVisible();
+  // Large text needs the whole width, so the picture and the time left stay on the scout's own screen.
+  const largeText = useLargeText();
+  const link = <CardLink label={awaitsAnswer ? chatTexts.respond : chatTexts.details} />;
   return (
     <View testID="pinned-scout" style={styles.bar}>
       <View style={styles.column}>
@@ -32,14 +36,21 @@ export function PinnedScout({ scout }: { scout: Scout }) {
           style={styles.scout}
           onPress={() => navigation.navigate('Scout', { id: scout.id }, { pop: true })}
         >
-          <PartyPicture scout={scout} size={44} />
+          {!largeText && <PartyPicture scout={scout} size={44} />}
           <Column gap="xs" grow>
             <Text variant="label" color="heading" numberOfLines={1}>
               {scout.position}
             </Text>
-            <ScoutStatusLine scout={scout} />
+            {largeText ? (
+              <Row wrap spread>
+                <ScoutStatusPill scout={scout} />
+                {link}
+              </Row>
+            ) : (
+              <ScoutStatusLine scout={scout} />
+            )}
           </Column>
-          <CardLink label={awaitsAnswer ? chatTexts.respond : chatTexts.details} />
+          {!largeText && link}
         </Touchable>
         {side === 'company' && !typing && scout.seeker && <ContactRows seeker={scout.seeker} />}
       </View>

@@ -19,7 +19,7 @@ export function ScoutActions({ scout }: { scout: Scout }) {
   const answers = useSide() === 'seeker' && open;
   return (
     <>
-      <Row>
+      <Row wrap>
         {open && <EndButton id={scout.id} move={answers ? 'decline' : 'withdraw'} />}
         <Button
           label={scout.unreadCount ? scoutTexts.chatWithUnread(scout.unreadCount) : scoutTexts.chat}

@@ -29,12 +29,17 @@ export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Prop
             onPress={() => onChange(id)}
             style={[styles.tab, largeText && styles.equal, selected && styles.selected]}
           >
-            <Text variant="label" color={selected ? 'onAction' : 'body'} centered maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="label"
+              color={selected ? 'onAction' : 'body'}
+              centered
+              maxFontSizeMultiplier={1.25}
+            >
               {label}
             </Text>
             <Row gap="xs">
               {count !== undefined && (
-                <Text variant="badge" color={selected ? 'onAction' : 'secondary'}>
+                <Text variant="badge" maxFontSizeMultiplier={1.4} color={selected ? 'onAction' : 'secondary'}>
                   {shortCount(count)}
                 </Text>
               )}
@@ -57,7 +62,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', padding: SPACE.xs, borderRadius: RADIUS.sm },
-  equal: { flexBasis: 0 },
+  equal: { flexBasis: 0, paddingHorizontal: 0 },
   selected: { backgroundColor: colors.action },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.action },
 }));

@@ -37,7 +37,7 @@ export function CompletenessCard(props: Props) {
   const { score, missing } = useCompleteness(props);
   return (
     <Card>
-      <Row spread>
+      <Row spread wrap>
         <Text variant="title" role="heading">
           {profileTexts.completeness}
         </Text>
