@@ -6,6 +6,8 @@ import type { Client } from './client';
 import { eventAt, publishEvent } from './events';
 import type { TestServer } from './server';
 
+export { sendScout } from './scouts';
+
 export async function createInvite(recruiter: Client): Promise<string> {
   const reply: Record<string, string> = await recruiter.post('/company/invites');
   return String(reply.invite);
@@ -17,10 +19,6 @@ export async function addColleague(server: TestServer, recruiter: Client, name =
   const invite = await createInvite(recruiter);
   const { id, companyId } = await client.post('/me/role', { role: 'recruiter', name, invite });
   return { ...client, id, companyId };
-}
-
-export function sendScout(recruiter: Client, { publicCode }: { publicCode: string }) {
-  return recruiter.post('/scouts', { publicCode, position: 'Backend engineer', message: 'Hello' });
 }
 
 /** An event `inDays` from the real time. */

@@ -35,13 +35,6 @@ export async function openedChat(server: TestServer) {
   };
 }
 
-export async function colleagueOf(server: TestServer, recruiter: Client) {
-  const { invite } = (await recruiter.post('/company/invites')) as unknown as { invite: string };
-  const colleague = await server.account();
-  const { id } = await colleague.post('/me/role', { role: 'recruiter', invite });
-  return { ...colleague, id };
-}
-
 /** An Inbox, oldest first. */
 export async function noticesOf(client: Client) {
   return ((await client.get('/inbox?limit=50')) as unknown as { items: InboxMessage[] }).items.reverse();
