@@ -10,6 +10,15 @@ import { refuse } from '@/testing/fakeServer';
 import { renderPart, USERS } from '@/testing/render';
 import { reportCrash, startCrashReports } from './index';
 
+// Sentry starts timers at import and at each flush that closing it leaves running, and Jest would wait for them.
+jest.mock('@sentry/react-native', () => {
+  for (const name of ['setTimeout', 'setInterval']) {
+    const schedule = global[name];
+    global[name] = (...args) => schedule(...args).unref();
+  }
+  return jest.requireActual('@sentry/react-native');
+});
+
 const arrived = [];
 const sentry = createServer(async (incoming, reply) => {
   arrived.push(await text(incoming));
