@@ -4,15 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
 import { useUploadLogoMutation } from '@/store/api/ownCompany';
-import { pickImage } from '@/utils/pickImage';
-import { showToast } from '@/utils/toast';
+import { uploadPickedImage } from '@/utils/uploadPickedImage';
 
 export function LogoPicker({ company }: { company: CompanyRecord }) {
   const [uploadLogo, { isLoading }] = useUploadLogoMutation();
-  const choose = async () => {
-    const uri = await pickImage();
-    if (uri && !(await uploadLogo(uri)).error) showToast('success', texts.logoSaved);
-  };
   return (
     <Row wrap gap="lg">
       <CompanyLogo company={company} size={64} />
@@ -23,7 +18,7 @@ export function LogoPicker({ company }: { company: CompanyRecord }) {
         icon="image-outline"
         label={texts.chooseLogo}
         busy={isLoading}
-        onPress={choose}
+        onPress={() => uploadPickedImage(uploadLogo, texts.logoSaved)}
       />
     </Row>
   );

@@ -6,18 +6,13 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { profileTexts } from '@/constants/texts/profile';
 import { useRemovePhotoMutation, useUploadPhotoMutation } from '@/store/api/profile';
-import { pickImage } from '@/utils/pickImage';
 import { showToast } from '@/utils/toast';
+import { uploadPickedImage } from '@/utils/uploadPickedImage';
 
 export function PhotoSection({ photoUrl }: { photoUrl: string | null }) {
   const [uploadPhoto, upload] = useUploadPhotoMutation();
   const [removePhoto, removal] = useRemovePhotoMutation();
   const [permission] = useMediaLibraryPermissions();
-
-  async function choose() {
-    const uri = await pickImage();
-    if (uri && !(await uploadPhoto(uri)).error) showToast('success', profileTexts.photoSaved);
-  }
 
   async function remove() {
     if (!(await removePhoto()).error) showToast('success', profileTexts.photoRemoved);
@@ -37,7 +32,7 @@ export function PhotoSection({ photoUrl }: { photoUrl: string | null }) {
               label={photoUrl ? profileTexts.changePhoto : profileTexts.addPhoto}
               busy={upload.isLoading}
               needsConnection
-              onPress={choose}
+              onPress={() => uploadPickedImage(uploadPhoto, profileTexts.photoSaved)}
             />
           )}
           {photoUrl ? (

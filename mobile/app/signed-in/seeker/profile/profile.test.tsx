@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useMediaLibraryPermissions } from 'expo-image-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, useMediaLibraryPermissions } from 'expo-image-picker';
 import { refuse } from '@/testing/fakeServer';
 import { renderApp, USERS } from '@/testing/render';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
   useMediaLibraryPermissions: jest.fn(),
 }));
 beforeEach(() => useMediaLibraryPermissions.mockReturnValue([{ status: 'undetermined' }]));
@@ -56,6 +58,23 @@ test('with photos denied the picker is hidden, and the profile still saves', asy
   expect(screen.queryByLabelText('Add photo')).toBeNull();
   await press('Save profile');
   await screen.findByText('Profile saved');
+});
+
+test.each([
+  ['saved', 1000, PROFILE, 'Photo saved'],
+  ['refused', 1000, refuse(400, 'VALIDATION', 'Not a picture'), 'Not a picture'],
+  ['too large to send', 20_000_000, PROFILE, /over 15 MB/],
+])('no copy stays on the phone of a photo that is %s', async (_, fileSize, reply, toast) => {
+  const copy = new File(Paths.cache, 'picked.jpg');
+  copy.write('pixels');
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: copy.uri, fileSize }] });
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (uri) => ({ blob: () => new File(uri).bytes() }));
+  const { server } = await openEditor();
+  server.replies['PUT /me/photo'] = reply;
+
+  await press('Add photo');
+  await screen.findByText(toast);
+  expect(copy.exists).toBe(false);
 });
 
 test('input survives a failed save', async () => {

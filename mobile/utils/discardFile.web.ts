@@ -1,0 +1,1 @@
+export const discardFile = (uri: string): void => URL.revokeObjectURL(uri);
