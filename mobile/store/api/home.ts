@@ -1,7 +1,7 @@
 import type { Dashboard, SeekerHome } from '@job-scouting/contract/home';
 import { api } from './base';
 
-export const homeApi = api.injectEndpoints({
+const homeApi = api.injectEndpoints({
   endpoints: (build) => ({
     home: build.query<SeekerHome, void>({
       query: () => '/me/home',

@@ -31,5 +31,4 @@ export const inboxApi = api.injectEndpoints({
   }),
 });
 
-export const { useInboxInfiniteQuery, useMarkInboxReadMutation, useTogglesQuery, useSetTogglesMutation } =
-  inboxApi;
+export const { useInboxInfiniteQuery, useTogglesQuery, useSetTogglesMutation } = inboxApi;

@@ -3,7 +3,7 @@ import type { CompanyInput, CompanyRecord } from '@job-scouting/contract/compani
 import type { Page } from '@job-scouting/contract/fields';
 import { api, paged, path, post, put, remove, upload, type Cursor } from './base';
 
-export const ownCompanyApi = api.injectEndpoints({
+const ownCompanyApi = api.injectEndpoints({
   endpoints: (build) => ({
     ownCompany: build.query<CompanyRecord, void>({ query: () => '/company', providesTags: ['company'] }),
     saveCompany: build.mutation<CompanyRecord, CompanyInput>({

@@ -2,7 +2,7 @@ import type { Page } from '@job-scouting/contract/fields';
 import type { Block, Disclosure } from '@job-scouting/contract/profiles';
 import { api, paged, path, put, remove, type Cursor } from './base';
 
-export const privacyApi = api.injectEndpoints({
+const privacyApi = api.injectEndpoints({
   endpoints: (build) => ({
     disclosures: build.infiniteQuery<Page<Disclosure>, void, Cursor>(
       paged('/me/disclosures', ['disclosures']),

@@ -6,7 +6,7 @@ import { api, path, post } from './base';
 /** A code too long to be one of ours fails validation. */
 export const BAD_CODE: ErrorCode[] = ['QR_INVALID', 'VALIDATION'];
 
-export const qrApi = api.injectEndpoints({
+const qrApi = api.injectEndpoints({
   endpoints: (build) => ({
     qrCode: build.query<ValidQrCode, string>({ query: (code) => path`/qr/${code}`, keepUnusedDataFor: 0 }),
     redeemQrCode: build.mutation<InboxMessage, string>({

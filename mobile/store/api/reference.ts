@@ -3,7 +3,7 @@ import type { About, Catalog } from '@job-scouting/contract/catalog';
 import type { Page } from '@job-scouting/contract/fields';
 import { api } from './base';
 
-export const referenceApi = api.injectEndpoints({
+const referenceApi = api.injectEndpoints({
   endpoints: (build) => ({
     catalog: build.query<Catalog, void>({ query: () => '/catalog', providesTags: ['reference'] }),
     about: build.query<About, void>({ query: () => '/about', providesTags: ['reference'] }),

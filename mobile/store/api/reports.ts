@@ -1,7 +1,7 @@
 import type { ReportInput } from '@job-scouting/contract/reports';
 import { api, post } from './base';
 
-export const reportsApi = api.injectEndpoints({
+const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({
     report: build.mutation<void, ReportInput>({ query: (input) => post('/reports', input) }),
   }),

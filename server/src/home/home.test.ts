@@ -1,7 +1,8 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY } from '@job-scouting/contract/time';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { addColleague, hostEvent, sendScout } from '../testing/companies';
+import { addColleague, hostEvent } from '../testing/companies';
+import { sendScout } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 

@@ -6,8 +6,6 @@ import type { Client } from './client';
 import { eventAt, publishEvent } from './events';
 import type { TestServer } from './server';
 
-export { sendScout } from './scouts';
-
 export async function createInvite(recruiter: Client): Promise<string> {
   const reply: Record<string, string> = await recruiter.post('/company/invites');
   return String(reply.invite);
