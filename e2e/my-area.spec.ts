@@ -81,7 +81,7 @@ test("a company's card leads to the company, its scout and its next event, and b
     await expect(button(page, /^(Block company|Book|Accept)$/).first()).toBeVisible();
     await button(page, 'Back').click();
   }
-  await expect(button(page, /Scout: Backend engineer Read/)).toBeVisible();
+  await expect(button(page, /Scout: Backend engineer Opened/)).toBeVisible();
   await expectAccessible(page);
 
   await button(page, `Block ${COMPANY}`).click();

@@ -6,6 +6,8 @@ export const privacyTexts = {
 
   disclosures: 'Who knows my name',
   disclosuresLine: 'A company learns your name and contacts only when you accept its scout.',
+  earlierDetails:
+    'If you change your name or contacts after accepting, the earlier ones are kept, shown to nobody, so that a deletion can erase them from chats too.',
   noDisclosuresTitle: 'No company knows your name',
   noDisclosures: 'When you accept a scout, the company appears here with the date.',
   revealed: (date: string) => `Shared on ${date}`,

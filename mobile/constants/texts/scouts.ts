@@ -13,7 +13,8 @@ const companyStatuses: Record<ScoutStatus, string> = {
 export const scoutTexts = {
   statuses: {
     company: companyStatuses,
-    seeker: { ...companyStatuses, sent: 'New' },
+    // In a seeker's chat, "Read" is said of their own messages.
+    seeker: { ...companyStatuses, sent: 'New', read: 'Opened' },
   } satisfies Record<Side, Record<ScoutStatus, string>>,
   timeLeft: (distance: string) => `${distance} left`,
 

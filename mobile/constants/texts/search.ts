@@ -4,6 +4,7 @@ export const searchTexts = {
   skill: 'Search by skill',
   addSkill: (skill: string) => `Add skill ${skill}`,
   filters: { jobType: 'Job type', area: 'Area', gradYear: 'Graduation year' },
+  everySkill: 'A card must have every skill that you add.',
   clear: 'Clear filters',
   noMatch: { title: 'Nobody matches', text: 'Remove a filter to see more people.' },
   nobody: {

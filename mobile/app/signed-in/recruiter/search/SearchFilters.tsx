@@ -4,6 +4,7 @@ import { Chooser } from '@/components/form/Chooser';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Chip, PillFace, PillRow } from '@/components/ui/Pills';
+import { Text } from '@/components/ui/Text';
 import { commonTexts } from '@/constants/texts/common';
 import { searchTexts } from '@/constants/texts/search';
 import { seekerTexts } from '@/constants/texts/seekers';
@@ -75,6 +76,7 @@ export function SearchFilters({ filters, onChange }: Props) {
           <Button compact variant="link" label={searchTexts.clear} onPress={() => onChange(NO_FILTERS)} />
         </Row>
       )}
+      {filters.skill.length > 1 && <Text variant="caption">{searchTexts.everySkill}</Text>}
     </>
   );
 }
