@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from './harness';
 import { button } from './harness/controls';
+import { SMALL_PHONE } from './harness/windows';
 
 const LINKS = {
   TERMS_URL: 'https://service.example/terms',
@@ -18,7 +19,7 @@ async function expectOpens(page, label, url) {
 test('Welcome offers each provider and the terms, on a small phone too', async ({ phone }) => {
   const names = ['Google', 'Apple', 'LINE', 'LinkedIn'];
   const items = names.map((name) => ({ id: name.toLowerCase(), name }));
-  const page = await phone(undefined, { viewport: { width: 320, height: 568 } });
+  const page = await phone(undefined, { viewport: SMALL_PHONE });
   await page.route('**/auth/providers', (route) => route.fulfill({ json: { items, nextCursor: null } }));
   await page.reload();
   await expect(button(page, /^Continue with/)).toHaveText(names.map((name) => new RegExp(name)));

@@ -5,6 +5,7 @@ import { expect, expectAccessible, signIn, test } from './harness';
 import { button } from './harness/controls';
 import { createQrCode, FAIR } from './harness/qr-codes';
 import { COMPANY, HANA, scouted } from './harness/scouted';
+import { SMALL_PHONE } from './harness/windows';
 
 const rows = (page) => page.locator('tbody tr');
 
@@ -161,7 +162,7 @@ test('reports from the app show the reported item alone, and are resolved', asyn
   await button(page, 'Resolved').click();
   await expect(rows(page)).toHaveText([/Asks for money.*Resolved/]);
 
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_PHONE);
   await expectAccessible(page);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 });

@@ -2,8 +2,7 @@ import { expect, expectAccessible, signIn, test } from './harness';
 import { button, heading, text } from './harness/conversation';
 import { hostEvent } from './harness/events';
 import { HANA, scouted } from './harness/scouted';
-
-const SMALL_PHONE = { width: 320, height: 568 };
+import { SMALL_PHONE } from './harness/windows';
 
 test('on a small phone, the menu, titles, offline banner and toasts hide nothing', async ({
   server,

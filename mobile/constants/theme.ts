@@ -102,6 +102,9 @@ export const TARGET = 44;
 /** On tablets and in wide windows, content stays this wide. */
 export const CONTENT_WIDTH = 640;
 
+/** The system's text size at most doubles running text. */
+export const MOST_TEXT_SCALE = 2;
+
 export const TYPE = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
   figure: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

@@ -69,6 +69,8 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pro
       renderItem={renderRow}
       keyExtractor={keyOf}
       windowSize={9}
+      // With no row to take the keyboard's focus, arrow keys could not scroll it.
+      tabIndex={items.length === 0 && Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       // A browser would also dismiss it when new results move the list.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

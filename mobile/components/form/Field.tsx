@@ -33,7 +33,7 @@ interface Props {
 export function Field({ label, hint, error, aside, children }: Props) {
   return (
     <Column gap="xs">
-      <Row spread>
+      <Row spread wrap>
         <Text variant="label">{label}</Text>
         {aside}
       </Row>

@@ -32,7 +32,7 @@ export function ListHeading({
 export function SectionTitle({ title, onSeeAll }: { title: string; onSeeAll?: () => void }) {
   const styles = useStyles();
   return (
-    <Row spread style={styles.section}>
+    <Row spread wrap style={styles.section}>
       <Text variant="section" role="heading">
         {title}
       </Text>

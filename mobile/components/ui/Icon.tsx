@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
-import { RADIUS, type Ink, type Tone } from '@/constants/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { MOST_TEXT_SCALE, RADIUS, TYPE, type Ink, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -17,6 +17,16 @@ export function Icon({ name, size = 20, color = 'secondary', tone }: Props) {
   const colors = useTheme();
   return (
     <Ionicons aria-hidden name={name} size={size} color={tone ? colors.tones[tone].ink : colors[color]} />
+  );
+}
+
+/** An icon level with the first line of the small text beside it, at any text size. */
+export function LineIcon(props: Props) {
+  const height = TYPE.small.lineHeight * Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE);
+  return (
+    <View style={{ height, justifyContent: 'center' }}>
+      <Icon {...props} />
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import type { Ink } from '@/constants/theme';
-import { Icon, type IconName } from './Icon';
+import { LineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -15,9 +14,7 @@ interface Props {
 export function IconText({ icon, children, iconColor, color = 'body', numberOfLines }: Props) {
   return (
     <Row style={{ alignItems: 'flex-start', flexShrink: 1 }}>
-      <View style={{ paddingTop: 2 }}>
-        <Icon name={icon} size={16} color={iconColor} />
-      </View>
+      <LineIcon name={icon} size={16} color={iconColor} />
       <Text variant="small" color={color} numberOfLines={numberOfLines}>
         {children}
       </Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { Icon, type IconName } from './Icon';
+import { LineIcon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -22,7 +22,7 @@ export function Notice({ text, title, tone = 'info', icon = 'lock-closed', child
       gap="md"
       style={{ backgroundColor, alignItems: 'flex-start', padding: SPACE.md, borderRadius: RADIUS.md }}
     >
-      <Icon name={icon} size={18} tone={tone} />
+      <LineIcon name={icon} size={18} tone={tone} />
       <Column gap="xs" grow>
         {title ? (
           <Text variant="label" tone={tone}>

@@ -61,6 +61,7 @@ const useStyles = makeStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: TARGET + 2,
+    marginRight: SPACE.sm,
     fontSize: TYPE.body.fontSize,
     color: colors.body,
     outlineWidth: 0,

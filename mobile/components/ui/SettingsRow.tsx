@@ -1,12 +1,15 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, type Tone } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { makeStyles } from '@/hooks/useTheme';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
+
+const PAST_ICON = 68;
 
 interface Props {
   icon: IconName;
@@ -21,10 +24,11 @@ interface Props {
 
 export function SettingsRow({ icon, title, subtitle, tone = 'info', onPress, checked, disabled }: Props) {
   const styles = useStyles();
+  const largeText = useLargeText();
   const isSwitch = checked !== undefined;
   const content = (
     <>
-      <IconDisc name={icon} tone={tone} square />
+      {!largeText && <IconDisc name={icon} tone={tone} square />}
       <View style={styles.words}>
         <Text variant="strong" color={tone === 'danger' ? 'danger' : 'heading'}>
           {title}
@@ -69,13 +73,14 @@ export function SettingsGroup({
   children: ReactNode;
 }) {
   const styles = useStyles();
+  const marginLeft = useLargeText() ? SPACE.lg : PAST_ICON;
   return (
     <Column>
       {title ? <GroupTitle title={title} /> : null}
       <View style={styles.group}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <View style={[styles.divider, { marginLeft }]} />}
             {row}
           </Fragment>
         ))}
@@ -111,5 +116,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  divider: { height: StyleSheet.hairlineWidth, marginLeft: 68, backgroundColor: colors.border },
+  divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
 }));

@@ -68,7 +68,13 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
               <IconButton icon="close" color="secondary" label={commonTexts.close} onPress={onClose} />
             </Row>
           </SheetGrip>
-          <InputScroller contentContainerStyle={styles.content}>{children}</InputScroller>
+          {/* It may hold no control, and arrow keys must still scroll it. */}
+          <InputScroller
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </InputScroller>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

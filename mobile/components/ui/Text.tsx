@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { TYPE, type Ink, type Tone } from '@/constants/theme';
+import { MOST_TEXT_SCALE, TYPE, type Ink, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 type Variant = keyof typeof TYPE;
@@ -25,8 +25,7 @@ const INKS: Record<Variant, Ink> = {
   caption: 'secondary',
 };
 
-/** The system's text size doubles running text. Headings start larger and grow less, so their words fit a line. */
-const MOST_SCALE = 2;
+/** Headings start larger and grow less, so that their words fit a line. */
 const LARGEST_SIZE = 34;
 
 export function Text({ variant = 'body', color = INKS[variant], tone, centered, style, ...props }: Props) {
@@ -38,7 +37,7 @@ export function Text({ variant = 'body', color = INKS[variant], tone, centered, 
     minWidth: 0,
     maxWidth: '100%',
   } as const;
-  const mostScale = Math.min(MOST_SCALE, LARGEST_SIZE / TYPE[variant].fontSize);
+  const mostScale = Math.min(MOST_TEXT_SCALE, LARGEST_SIZE / TYPE[variant].fontSize);
   return (
     <NativeText
       maxFontSizeMultiplier={mostScale}

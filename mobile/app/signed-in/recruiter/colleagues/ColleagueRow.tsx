@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { colleagueTexts } from '@/constants/texts/colleagues';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useRemoveMemberMutation } from '@/store/api/ownCompany';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/session';
@@ -19,6 +20,7 @@ export function ColleagueRow({ member }: { member: Member }) {
   const dispatch = useAppDispatch();
   const [removeMember, { isLoading }] = useRemoveMemberMutation();
   const [asking, setAsking] = useState(false);
+  const largeText = useLargeText();
   const name = member.name || colleagueTexts.unnamed;
   const texts = member.isMe ? colleagueTexts.leave : colleagueTexts.remove;
   const remove = async () => {
@@ -31,9 +33,9 @@ export function ColleagueRow({ member }: { member: Member }) {
 
   return (
     <Card>
-      <Row gap="md">
+      <Row wrap gap="md">
         <IconDisc name="person" size={44} />
-        <Column gap="xs" grow>
+        <Column gap="xs" grow style={largeText && { minWidth: '70%' }}>
           <Row wrap>
             <Text variant="strong" numberOfLines={2}>
               {name}

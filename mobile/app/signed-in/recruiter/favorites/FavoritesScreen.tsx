@@ -19,7 +19,7 @@ const renderFavorite = ({ seeker, scout, createdAt }: Favorite) => (
     seeker={seeker}
     scout={scout}
     footer={
-      <Row spread>
+      <Row spread wrap>
         <Text variant="caption">{texts.since(formatDate(createdAt))}</Text>
         <ScoutButton compact seeker={seeker} scout={scout} />
       </Row>
