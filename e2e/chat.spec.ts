@@ -2,7 +2,8 @@ import { DAY } from '@job-scouting/contract/time';
 import { addColleague } from '../server/src/testing/companies';
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, test } from './harness';
-import { button, field, messages, say, text } from './harness/conversation';
+import { button, field, text } from './harness/controls';
+import { messages, say } from './harness/conversation';
 import { HANA, OFFER, scouted } from './harness/scouted';
 
 async function bothInChat(server, phone) {

@@ -2,7 +2,7 @@ import { hostEvent } from '../server/src/testing/companies';
 import { sendScout } from '../server/src/testing/scouts';
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, signIn, test } from './harness';
-import { button, field, heading, text } from './harness/conversation';
+import { button, field, heading, text } from './harness/controls';
 import { COMPANY, HANA, scouted } from './harness/scouted';
 
 test('a colleague joins by an invite, and loses every list and name the moment they are removed', async ({

@@ -1,7 +1,8 @@
 import { plainPicture } from '../server/src/testing/pictures';
 import { expect, expectAccessible, test } from './harness';
-import { button, field, heading, text } from './harness/conversation';
-import { failOnce, hostEvent, toast } from './harness/events';
+import { button, field, heading, text, toast } from './harness/controls';
+import { hostEvent } from './harness/events';
+import { failOnce } from './harness/faults';
 
 const select = (page, name) => page.getByRole('combobox', { name, exact: true });
 

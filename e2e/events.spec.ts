@@ -1,6 +1,7 @@
 import { expect, expectAccessible, test } from './harness';
-import { button, field, heading, text } from './harness/conversation';
-import { failOnce, hostEvent, inSheet, tab, toast } from './harness/events';
+import { button, field, heading, inSheet, tab, text, toast } from './harness/controls';
+import { hostEvent } from './harness/events';
+import { failOnce } from './harness/faults';
 import { HANA } from './harness/scouted';
 
 const pill = (page, name) => page.getByRole('checkbox', { name, exact: true });

@@ -1,12 +1,11 @@
 import { addColleague, leaveFavorites } from '../server/src/testing/companies';
 import { PROFILE } from '../server/src/testing/server';
 import { expect, expectAccessible, test } from './harness';
-import { button, field, heading, text } from './harness/conversation';
+import { button, field, heading, tab, text } from './harness/controls';
 import { COMPANY, HANA, OFFER, pair } from './harness/scouted';
 
 const heart = (page, { publicCode }) => page.getByRole('checkbox', { name: `Favorite ${publicCode}` });
 const row = (page, { publicCode }) => page.getByTestId(`seeker-${publicCode}`).filter({ visible: true });
-const tab = (page, name) => page.getByRole('tab', { name });
 const filter = (page, name) => page.getByRole('checkbox', { name, exact: true });
 
 /** Keeps the heart's writes from the server until the returned function is called. */

@@ -2,8 +2,9 @@ import { HOUR } from '@job-scouting/contract/time';
 import { eventAt } from '../server/src/testing/events';
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, test } from './harness';
-import { button, heading, messages, text } from './harness/conversation';
-import { hostEvent, tab } from './harness/events';
+import { button, heading, tab, text } from './harness/controls';
+import { messages } from './harness/conversation';
+import { hostEvent } from './harness/events';
 import { COMPANY, OFFER, scouted } from './harness/scouted';
 
 const LINK = 'https://fair.example/guide';

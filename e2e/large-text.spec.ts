@@ -1,6 +1,6 @@
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, test } from './harness';
-import { button, text } from './harness/conversation';
+import { button, text } from './harness/controls';
 import { hostEvent } from './harness/events';
 import { brokenWords, enlargeText } from './harness/large-text';
 import { COMPANY, HANA, OFFER, scouted } from './harness/scouted';

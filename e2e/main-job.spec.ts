@@ -1,8 +1,8 @@
 import { expect, screenshot, test } from './harness';
-import { button, field, heading, messages, say, text } from './harness/conversation';
+import { button, field, heading, tab, text } from './harness/controls';
+import { messages, say } from './harness/conversation';
 import { COMPANY, HANA, OFFER } from './harness/scouted';
 
-const tab = (page, name) => page.getByRole('tab', { name }).filter({ visible: true });
 const meter = (page) => page.getByRole('progressbar', { name: 'Profile completeness' });
 
 test('from sign-up to a revealed name, with both people on screen and no reload', async ({

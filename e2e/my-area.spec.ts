@@ -2,10 +2,9 @@ import sharp from 'sharp';
 import { hostEvent, seedAdmirers } from '../server/src/testing/companies';
 import { sendScout } from '../server/src/testing/scouts';
 import { expect, expectAccessible, test } from './harness';
-import { button, heading, text } from './harness/conversation';
+import { button, heading, tab, text } from './harness/controls';
 import { COMPANY, pair } from './harness/scouted';
 
-const tab = (page, name) => page.getByRole('tab', { name });
 const card = (page, company) => button(page, new RegExp(`${company} View company.*Favorited you`));
 
 /** The tab badge and the count on Home, of a device that is on Home. */

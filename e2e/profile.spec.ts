@@ -1,7 +1,7 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { cameraPicture } from '../server/src/testing/pictures';
 import { expect, expectAccessible, signIn, test } from './harness';
-import { button, field, text } from './harness/conversation';
+import { button, field, text } from './harness/controls';
 import { COMPANY, HANA, pair, scouted } from './harness/scouted';
 
 const meter = (page) => page.getByRole('progressbar', { name: 'Profile completeness' });

@@ -1,6 +1,7 @@
 import { DAY } from '@job-scouting/contract/time';
 import { expect, expectAccessible, test } from './harness';
-import { button, field, heading, messages, say, text } from './harness/conversation';
+import { button, field, heading, text } from './harness/controls';
+import { messages, say } from './harness/conversation';
 import { COMPANY, HANA, OFFER, pair, scouted } from './harness/scouted';
 
 async function sendScout(page, { position, message }) {
