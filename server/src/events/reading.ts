@@ -1,6 +1,20 @@
 import type { Booking, CompanyEvent, EventQuery } from '@job-scouting/contract/events';
 import { id, instantInput, type PageQuery } from '@job-scouting/contract/fields';
-import { and, asc, desc, eq, gt, gte, isNotNull, lte, ne, or, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  isNotNull,
+  lte,
+  ne,
+  or,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import * as z from 'zod';
 import { isOneOf } from '../db/columns';
 import { companies } from '../db/companies';
@@ -23,13 +37,10 @@ export function isUpcoming(now: SQLWrapper | string) {
 }
 
 function selectEvents(db: Db) {
-  const { id, ticketCode, status, eventId, createdAt } = bookings;
+  const { wasPublished, ...event } = getTableColumns(events);
+  const { id, ticketCode, status, createdAt } = bookings;
   return db
-    .select({
-      event: events,
-      company: companySummaryColumns,
-      ticket: { id, ticketCode, status, eventId, createdAt },
-    })
+    .select({ event, company: companySummaryColumns, ticket: { id, ticketCode, status, createdAt } })
     .from(events)
     .innerJoin(companies, eq(companies.id, events.companyId))
     .leftJoin(
@@ -138,6 +149,6 @@ export function listBookings(context: Context, actor: Actor, query: PageQuery) {
     context,
     actor,
     { ...query, upcomingAt: context.now(), booked: true },
-    (event, ticket): Booking => ({ ...found(ticket), seekerId: actor.userId, event }),
+    (event, ticket): Booking => ({ ...found(ticket), eventId: event.id, seekerId: actor.userId, event }),
   );
 }

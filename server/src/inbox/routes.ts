@@ -1,6 +1,6 @@
 import { idParams, pageOf, pageQuery } from '@job-scouting/contract/fields';
 import { inboxMessage, notificationToggles, pushTokenInput } from '@job-scouting/contract/inbox';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import { pushTokens, users } from '../db/accounts';
 import { inboxMessages } from '../db/inbox';
 import { changed, rooms } from '../platform/announcements';
@@ -9,9 +9,11 @@ import { found, only } from '../platform/errors';
 import { newestFirst } from '../platform/paging';
 import { route } from '../platform/routes';
 
+const { subject, pushedAt, pushDue, ...shownColumns } = getTableColumns(inboxMessages);
+
 const inboxPage = prepared((db, limit: number) =>
   db
-    .select()
+    .select(shownColumns)
     .from(inboxMessages)
     .where(and(eq(inboxMessages.userId, param('userId')), lt(inboxMessages.ordinal, param('before'))))
     .orderBy(desc(inboxMessages.ordinal))

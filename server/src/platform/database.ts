@@ -1,7 +1,6 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
-import { compileRowReader } from './row-reader';
 
 export type Db = PgDatabase<PgQueryResultHKT>;
 
@@ -57,7 +56,6 @@ export function prepared<Query extends object, Shape = void>(
     if (known) return known;
     const name = names.get(key) ?? `s${++statementCount}`;
     const query = build(db, shape).prepare(name);
-    compileRowReader(query);
     names.set(key, name);
     queriesOf(db).set(key, query);
     return query;

@@ -65,7 +65,8 @@ export async function openPostgres(url: string, migrationsFolder: string): Promi
     // A database that goes silent must not hold callers for ever.
     query_timeout: 15 * SECOND,
     // Compiling costs more than any query here saves by it. And a frozen server must not keep its row locks.
-    onConnect: (client) => client.query(`set jit = off; set idle_in_transaction_session_timeout = '30s'`),
+    onConnect: (client) =>
+      client.query(`set jit = off; set idle_in_transaction_session_timeout = '30s'; set time zone 'UTC'`),
   });
   const db: Db = drizzle(pool);
   db.transaction = transactionsOn(pool);
