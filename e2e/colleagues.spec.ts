@@ -1,8 +1,9 @@
-import { hostEvent } from '../server/src/testing/companies';
+import { addColleague, hostEvent } from '../server/src/testing/companies';
+import { eventAt } from '../server/src/testing/events';
 import { sendScout } from '../server/src/testing/scouts';
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, signIn, test } from './harness';
-import { button, field, heading, text } from './harness/controls';
+import { button, field, heading, text, toast } from './harness/controls';
 import { COMPANY, HANA, scouted } from './harness/scouted';
 
 test('a colleague joins by an invite, and loses every list and name the moment they are removed', async ({
@@ -92,4 +93,35 @@ test('the dashboard follows verification, scouts, chats and events while it is o
 
   await button(page, /1 Accepted$/).click();
   await expect(button(page, /Backend engineer/)).toHaveText([/Thank you/]);
+});
+
+test('saving the company page keeps what a colleague changed meanwhile', async ({ server, phone }) => {
+  const recruiter = await server.recruiter();
+  const colleague = await addColleague(server, recruiter);
+  const page = await phone(recruiter, { path: 'company' });
+  await field(page, 'Description').fill('We make pumps.');
+
+  await colleague.put('/company', { ...(await colleague.get('/company')), culture: 'Quiet mornings.' });
+  await expect(field(page, 'Culture')).toHaveValue('Quiet mornings.');
+  await Promise.all([toast(page, 'saved').waitFor(), button(page, 'Save').click()]);
+  expect(await colleague.get('/company')).toMatchObject({
+    description: 'We make pumps.',
+    culture: 'Quiet mornings.',
+  });
+});
+
+test('saving an event keeps the time that a colleague moved it to meanwhile', async ({ server, phone }) => {
+  const recruiter = await server.recruiter();
+  const colleague = await addColleague(server, recruiter);
+  const { id } = await hostEvent(recruiter);
+  const page = await phone(recruiter, { path: `company/event/${id}` });
+  await field(page, 'Title').fill('Factory tour');
+
+  const moved = { ...eventAt(server.now()), place: 'Hall B' };
+  await colleague.put(`/events/${id}`, moved);
+  await expect(field(page, 'Place')).toHaveValue('Hall B');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await Promise.all([toast(page, 'saved').waitFor(), button(page, 'Save changes').click()]);
+  expect(await colleague.get(`/events/${id}`)).toMatchObject({ ...moved, title: 'Factory tour' });
 });

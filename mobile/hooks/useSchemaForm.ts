@@ -5,6 +5,11 @@ import { commonTexts } from '@/constants/texts/common';
 import { isApiError } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
 
+interface Options {
+  /** For an editor of a stored record. A save replaces it whole, so an untouched field must never be stale. */
+  followsServer?: boolean;
+}
+
 /**
  * A form checked by one of the contract's schemas. `submit(save)` gives the press handler. Let `save`
  * throw the server's refusal (`.unwrap()`): its `fields` appear beside the inputs, and the input stays.
@@ -12,10 +17,13 @@ import { showToast } from '@/utils/toast';
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
+  { followsServer }: Options = {},
 ) {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
+    values: followsServer ? (defaultValues as Input) : undefined,
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepTouched: true, keepIsSubmitted: true },
     mode: 'onTouched',
   });
 

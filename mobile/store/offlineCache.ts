@@ -25,7 +25,7 @@ function fillFromSaved(state: RootState): RootState {
   if (!saved) return state;
   const copies = Object.entries(state.api.queries).flatMap(([key, query]) => {
     if (!query || query.data !== undefined) return [];
-    // Only offline, since the event editor would otherwise start from an old copy.
+    // Only offline, since a list's copy may be days old.
     if (query.endpointName === 'event' && !state.connection.online) {
       return { key, data: findSavedEvent(saved, String(query.originalArgs)) };
     }

@@ -28,7 +28,7 @@ export default function CompanyEditorScreen() {
 function CompanyForm({ company }: { company: CompanyRecord }) {
   const navigation = useNavigation();
   const { industries, areas } = useCatalog();
-  const { control, formState, submit } = useSchemaForm(companyInput, company);
+  const { control, formState, submit } = useSchemaForm(companyInput, company, { followsServer: true });
   const { isDirty, isSubmitting } = formState;
   const [saveCompany] = useSaveCompanyMutation();
   const losesVerification = useWatch({ control, name: 'name' }).trim() !== company.name && company.verified;

@@ -38,7 +38,7 @@ export default function EventEditorScreen({ route, navigation }: ScreenProps<'Ev
 
 function EventForm({ event }: { event?: CompanyEvent }) {
   const navigation = useNavigation();
-  const form = useSchemaForm(eventForm, draftOf(event));
+  const form = useSchemaForm(eventForm, draftOf(event), { followsServer: !!event });
   const { isDirty, isSubmitting } = form.formState;
   const [saveEvent] = useSaveEventMutation();
   const [publishEvent] = usePublishEventMutation();

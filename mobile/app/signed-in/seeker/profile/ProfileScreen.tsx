@@ -1,6 +1,6 @@
 import type { ProfileFinding } from '@job-scouting/contract/identifying-text';
 import type { Profile } from '@job-scouting/contract/profiles';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { Missing } from '@/components/data/QueryView';
 import { Button } from '@/components/ui/Button';
@@ -25,11 +25,10 @@ export default function ProfileScreen() {
 function ProfileEditor({ profile }: { profile: Profile }) {
   const [saveProfile] = useSaveProfileMutation();
   const [findings, setFindings] = useState<ProfileFinding[]>([]);
-  const { control, submit, reset, setError, formState } = useSchemaForm(profileForm, draftOf(profile));
-  const { dirtyFields, isSubmitting } = formState;
-
-  // A save replaces everything, so untouched fields follow the server: a stale switch could undo hiding.
-  useEffect(() => reset(draftOf(profile), { keepDirtyValues: true, keepErrors: true }), [profile, reset]);
+  const { control, submit, reset, setError, formState } = useSchemaForm(profileForm, draftOf(profile), {
+    followsServer: true,
+  });
+  const { isDirty, isSubmitting } = formState;
 
   const save = (acknowledged: boolean) =>
     submit(async (values) => {
@@ -37,7 +36,7 @@ function ProfileEditor({ profile }: { profile: Profile }) {
       const saving = saveProfile({ ...values, acknowledged });
       const { error } = await saving;
       if (isApiError(error) && error.findings) return setFindings(error.findings);
-      reset(draftOf(await saving.unwrap()));
+      reset(draftOf(await saving.unwrap()), { keepDirtyValues: false });
       showToast('success', profileTexts.saved);
     });
 
@@ -68,7 +67,7 @@ function ProfileEditor({ profile }: { profile: Profile }) {
       <ProfileFields control={control} />
       <PrivacyLinks />
       <FindingsSheet findings={findings} onEdit={editFindings} onSave={save(true)} />
-      <LeaveGuard when={Object.values(dirtyFields).flat().some(Boolean) && !isSubmitting} />
+      <LeaveGuard when={isDirty && !isSubmitting} />
     </Screen>
   );
 }
