@@ -129,6 +129,7 @@ test('saved lists hold no revealed name, and go at sign-out', async ({ server, p
 
   await restartWithoutServer(page);
   await expect(text(page, seeker.publicCode)).toBeVisible();
+  await expect(page.getByText('Message removed')).toBeHidden();
   await button(page, 'Account menu').click();
   await button(page, 'Sign out').click();
   await expect.poll(() => stored(page)).not.toContain('savedLists');

@@ -19,7 +19,7 @@ const WITHHELD = new Map<string, unknown>([
   ['email', undefined],
   ['phone', undefined],
   ['message', ''],
-  ['lastMessage', null],
+  ['text', ''],
 ]);
 
 interface SavedList {

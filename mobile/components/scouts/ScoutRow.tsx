@@ -22,7 +22,8 @@ export function ScoutRow({ scout }: { scout: Scout }) {
   const status = useScoutStatus(scout);
   const { id, position, unreadCount } = scout;
   const latest = scout.lastMessage ?? { from: 'company', text: scout.message, createdAt: scout.createdAt };
-  const text = latest.text.replace(/\s+/g, ' ') || chatTexts.removed;
+  // Every scout has a message, except in a saved list, which keeps no text at all.
+  const text = scout.message ? latest.text.replace(/\s+/g, ' ') || chatTexts.removed : '…';
   const preview = latest.from === side ? scoutTexts.ownMessage(text) : text;
   const hasNews = unreadCount > 0 || (side === 'seeker' && status === 'sent');
 
