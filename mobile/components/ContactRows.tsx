@@ -15,17 +15,27 @@ const KINDS: Record<keyof typeof contactTexts, { icon: IconName; link: (value: s
   phone: { icon: 'call-outline', link: (phone) => `tel:${phone.replace(/[^\d+]/g, '')}` },
 };
 
+interface Props {
+  seeker: Seeker;
+  numberOfLines?: number;
+}
+
 /** A seeker's e-mail and phone, to tap or copy. Shows nothing until they are revealed. */
-export function ContactRows({ seeker: { email, phone } }: { seeker: Seeker }) {
+export function ContactRows({ seeker: { email, phone }, numberOfLines }: Props) {
   return (
     <View>
-      {email ? <Contact kind="email" value={email} /> : null}
+      {email ? <Contact kind="email" value={email} numberOfLines={numberOfLines} /> : null}
       {phone ? <Contact kind="phone" value={phone} /> : null}
     </View>
   );
 }
 
-function Contact({ kind, value }: { kind: keyof typeof KINDS; value: string }) {
+interface ContactProps extends Pick<Props, 'numberOfLines'> {
+  kind: keyof typeof KINDS;
+  value: string;
+}
+
+function Contact({ kind, value, numberOfLines }: ContactProps) {
   const { icon, link } = KINDS[kind];
   const texts = contactTexts[kind];
   return (
@@ -37,7 +47,7 @@ function Contact({ kind, value }: { kind: keyof typeof KINDS; value: string }) {
         style={{ flex: 1 }}
         onPress={() => openOutside(link(value))}
       >
-        <Text variant="label" color="link">
+        <Text variant="label" color="link" numberOfLines={numberOfLines}>
           {value}
         </Text>
       </Touchable>

@@ -52,7 +52,9 @@ export function PinnedScout({ scout }: { scout: Scout }) {
           </Column>
           {!largeText && link}
         </Touchable>
-        {side === 'company' && !typing && scout.seeker && <ContactRows seeker={scout.seeker} />}
+        {side === 'company' && !typing && scout.seeker && (
+          <ContactRows seeker={scout.seeker} numberOfLines={2} />
+        )}
       </View>
     </View>
   );

@@ -22,7 +22,7 @@ export function EventCard({ event, footer }: { event: CompanyEvent; footer?: Rea
           </Text>
         </Column>
       </Row>
-      <EventFacts event={event} />
+      <EventFacts event={event} brief />
     </Card>
   );
 }

@@ -19,15 +19,26 @@ const LOOKS = {
   attended: { icon: 'checkmark-done', tone: 'info' },
 } as const;
 
-/** When, where, and whether there is a seat. `children` are further lines, above the tags. */
-export function EventFacts({ event, children }: { event: CompanyEvent; children?: ReactNode }) {
+interface Props {
+  event: CompanyEvent;
+  /** Cuts a long place short, for a list. */
+  brief?: boolean;
+  /** Further lines, above the tags. */
+  children?: ReactNode;
+}
+
+/** When, where, and whether there is a seat. */
+export function EventFacts({ event, brief, children }: Props) {
   const { startsAt, endsAt, mode } = event;
   const seats = useSeats(event);
   const end = isSameDay(startsAt, endsAt) ? formatTime(endsAt) : formatDateTime(endsAt);
   return (
     <Column>
       <IconText icon="calendar-outline">{`${formatDateTime(startsAt)} – ${end}`}</IconText>
-      <IconText icon={mode === 'online' ? 'videocam-outline' : 'location-outline'}>
+      <IconText
+        icon={mode === 'online' ? 'videocam-outline' : 'location-outline'}
+        numberOfLines={brief ? 2 : undefined}
+      >
         {(mode === 'inPerson' && event.place) || texts.modes[mode]}
       </IconText>
       {children}

@@ -38,7 +38,7 @@ export function CompanyLogo({
 }) {
   const styles = useStyles();
   const { logoUrl } = company;
-  const [loadedUrl, setLoadedUrl] = useState<string>();
+  const [oblongUrl, setOblongUrl] = useState<string>();
   return (
     <View aria-hidden style={[styles.logo, { width: size, height: size }]}>
       <Text
@@ -53,8 +53,8 @@ export function CompanyLogo({
         <Picture
           url={logoUrl}
           contentFit="contain"
-          onLoad={() => setLoadedUrl(logoUrl)}
-          style={[StyleSheet.absoluteFill, loadedUrl === logoUrl && styles.paper]}
+          onLoad={({ source }) => source.width !== source.height && setOblongUrl(logoUrl)}
+          style={[StyleSheet.absoluteFill, oblongUrl === logoUrl && styles.paper]}
         />
       ) : null}
     </View>
@@ -81,7 +81,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.tones.info.fill,
   },
-  /** Hides the initials around a wide logo. Logos are drawn for white, in either theme. */
+  /** Hides the initials around an oblong logo, which is drawn for white. Behind a square one it would fray the corners. */
   paper: { backgroundColor: colors.onBrand },
   photo: { overflow: 'hidden', borderRadius: RADIUS.round },
 }));

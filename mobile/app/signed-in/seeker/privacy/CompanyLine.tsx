@@ -10,7 +10,9 @@ export function CompanyLine({ company, children }: { company: Company; children?
     <Row gap="md">
       <CompanyLogo company={company} size={40} />
       <Column grow>
-        <Text variant="strong">{company.name}</Text>
+        <Text variant="strong" numberOfLines={4}>
+          {company.name}
+        </Text>
       </Column>
       {children}
     </Row>
