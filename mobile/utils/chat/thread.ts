@@ -41,6 +41,8 @@ export class Thread {
   private stale = true;
   /** The highest seq that anything has mentioned. */
   private knownSeq = 0;
+  /** A purge rewrites the messages of a deleted seeker's thread, so each fetch replaces those held. */
+  private mayBePurged = false;
   private serverCloseReason: CloseReason | null = null;
 
   constructor(private readonly options: ThreadOptions) {
@@ -93,7 +95,9 @@ export class Thread {
    * The scout tells when the thread expires, and betrays a lost last message, which leaves no gap.
    * Returns the function that stops waiting for the expiry.
    */
-  follow(scout: Pick<Scout, 'status' | 'expiresAt' | 'closeReason' | 'lastMessage'>): () => void {
+  follow(scout: Pick<Scout, 'status' | 'expiresAt' | 'closeReason' | 'lastMessage' | 'seeker'>): () => void {
+    this.mayBePurged = scout.seeker === null;
+    this.stale ||= this.mayBePurged;
     this.close(scout.closeReason);
     this.notice(scout.lastMessage?.seq ?? 0);
     // Expiry by this device's clock is not final: an acceptance in the last second overrules it.
@@ -121,7 +125,9 @@ export class Thread {
     const page = await this.options.fetchPage({ before, limit: LIMITS.largestPage });
     const { history } = this.state;
     this.set(
-      page && history ? { older: 'idle', history: withOlder(history, page.items) } : { older: 'failed' },
+      page && history?.firstSeq === before
+        ? { older: 'idle', history: withOlder(history, page.items) }
+        : { older: 'failed' },
     );
   }
 
@@ -151,7 +157,7 @@ export class Thread {
 
   private async catchUp() {
     this.stale = false;
-    const after = this.state.history?.syncedSeq;
+    const after = this.mayBePurged ? undefined : this.state.history?.syncedSeq;
     const expected = this.knownSeq;
     const page = await this.options.fetchPage({ after, limit: LIMITS.largestPage });
     if (!page) {
