@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './harness';
-import { button } from './harness/controls';
+import { button, text } from './harness/controls';
 import { SMALL_PHONE } from './harness/windows';
 
 const LINKS = {
@@ -87,11 +87,13 @@ test(
     await button(seeker, 'Request data deletion').click();
     await expectAccessible(seeker);
     await button(seeker, 'Delete my data').click();
-    await expect(seeker.getByText('Deletion pending')).toBeInViewport();
+    await expect(text(seeker, 'Deletion pending')).toBeInViewport();
     await seeker.reload();
-    await expect(seeker.getByText(/Your data will be erased by/)).toBeVisible();
+    await expect(text(seeker, /Your data will be erased by/)).toBeVisible();
     await expect(seeker.getByRole('switch')).toHaveCount(0);
     await expectAccessible(seeker);
+    await seeker.goto('/app/');
+    await expect(text(seeker, 'Deletion pending')).toBeInViewport();
 
     await recruiter.reload();
     await expect(recruiter.getByText(staying.publicCode)).toBeVisible();

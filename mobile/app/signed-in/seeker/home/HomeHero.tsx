@@ -3,12 +3,16 @@ import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
 import { IconText } from '@/components/ui/IconText';
 import { homeTexts as texts } from '@/constants/texts/home';
+import { useUser } from '@/hooks/useUser';
 import { useProfileQuery } from '@/store/api/profile';
+import { DeletionStatus } from '../../settings/Deletion';
 
 /** Says whether companies can find the seeker, and leads to the step that helps most. */
 export function HomeHero() {
   const navigation = useNavigation();
   const profile = useProfileQuery().data;
+  const requestedAt = useUser()?.deletionRequestedAt;
+  if (requestedAt) return <DeletionStatus requestedAt={requestedAt} />;
   return (
     <Hero title={texts.title} subtitle={texts.subtitle}>
       {profile && (
