@@ -48,9 +48,11 @@ export const phoneOrEmpty = narrowText(LIMITS.phone)
   );
 
 const httpsAddress = z.url({ protocol: /^https$/ });
+/** A link as people type it, such as `example.com/jobs`. */
+const BARE_HOST = /^(?:[\p{L}\d-]+\.)+\p{L}{2,}(?:[/?#]|$)/u;
 
 export const httpsUrlOrEmpty = narrowText(LIMITS.url)
-  .overwrite((value) => value.replace(/^https:/i, 'https:'))
+  .overwrite((value) => value.replace(/^https:/i, 'https:').replace(BARE_HOST, 'https://$&'))
   .refine(
     (value) => value === '' || (value.startsWith('https://') && httpsAddress.safeParse(value).success),
     'Enter a link that starts with https://',
