@@ -49,6 +49,16 @@ export async function reveal(work: Work, seekerId: string, companyId: string): P
   work.announce(changed(rooms.user(seekerId), 'disclosures'));
 }
 
+/** Only to the companies that can see the identity, since even the moment of a change is private. */
+export async function announceIdentity(work: Work, seekerId: string): Promise<void> {
+  const told = await work.db
+    .select({ id: disclosures.companyId })
+    .from(disclosures)
+    .where(and(eq(disclosures.seekerId, seekerId), isNull(disclosures.revokedAt)));
+  const companyRooms = told.map(({ id }) => rooms.company(id));
+  work.announce(changed(companyRooms, 'seekers'));
+}
+
 export async function revoke(work: Work, seekerId: string, companyId: string): Promise<void> {
   await work.db
     .update(disclosures)

@@ -10,7 +10,7 @@ import { identities, identityColumns } from '../db/identity';
 import { profiles } from '../db/profiles';
 import { scouts } from '../db/scouts';
 import { hasBlocked, publicFields } from '../disclosure/gate';
-import { lockOwnProfile } from '../disclosure/seekers';
+import { announceIdentity, lockOwnProfile } from '../disclosure/seekers';
 import { changed, rooms } from '../platform/announcements';
 import { requireListed } from '../platform/catalog';
 import type { Context, Work } from '../platform/context';
@@ -93,7 +93,10 @@ export async function saveProfile(work: Work, userId: string, input: ProfileValu
     const findings = findInProfile(input);
     if (findings.length > 0) throw refusal('CONTACT_IN_PROFILE', { findings });
   }
-  if (differs('fullName', 'email', 'phone')) await rememberIfRevealed(work, userId);
+  if (differs('fullName', 'email', 'phone')) {
+    await rememberIfRevealed(work, userId);
+    await announceIdentity(work, userId);
+  }
   await work.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
   const isPublicChange = differs('gradYear', 'schoolOrEmployer', 'jobTypes', 'areas', 'skills', 'intro');
   await updateProfile(work, userId, { ...shown, skillKeys: shown.skills.map(matchKey) }, isPublicChange);

@@ -125,3 +125,21 @@ test('an employer blocked before turning visible hears nothing, and finds nobody
   await seeker.delete(block);
   expect(companyIds(await seeker.get('/me/blocks'))).toEqual([]);
 });
+
+test('a new e-mail is announced to the company that has it, and not to one that scouted or was blocked', async () => {
+  const seeker = await server.seeker();
+  const sockets = [];
+  for (const state of ['accepted', 'scouted', 'blocked']) {
+    const recruiter = await server.recruiter();
+    const { id } = await sendScout(recruiter, seeker);
+    if (state !== 'scouted') await seeker.post(`/scouts/${id}/accept`);
+    if (state === 'blocked') await seeker.put(`/me/blocks/${recruiter.companyId}`);
+    sockets.push(await openSocket(server.url, recruiter));
+  }
+  await save(seeker, { email: 'new@example.com' });
+  expect(await Promise.all(sockets.map((socket) => socket.heard('changed')))).toEqual([
+    [{ topics: ['seekers'] }],
+    [],
+    [],
+  ]);
+});
