@@ -124,7 +124,7 @@
   }
 }
 
-@media (max-width: 60rem) {
+@media (width < 64rem) {
   .desk {
     display: block;
   }

@@ -85,6 +85,18 @@ blockquote {
   }
 }
 
+/* Tighter, so that the last column's button stays in view. */
+@media (max-width: 78rem) {
+  th,
+  td {
+    padding-inline: 10px;
+  }
+
+  td time {
+    white-space: normal;
+  }
+}
+
 /* Too narrow for columns: each row becomes a block, with its headings inside. */
 @media (max-width: 48rem) {
   thead,
