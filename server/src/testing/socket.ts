@@ -13,7 +13,10 @@ export async function openSocket(url: string, { token }: { token?: string }) {
   const events: { name: string; payload: unknown }[] = [];
   socket.onAny((name: string, payload: unknown) => events.push({ name, payload }));
   const dropped = new Promise<string>((resolve) => socket.once('disconnect', resolve));
-  await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+  // A server that dies in mid-handshake causes only `disconnect`.
+  await new Promise<void>((resolve, reject) =>
+    socket.once('connect', resolve).once('connect_error', reject).once('disconnect', reject),
+  );
 
   const call = <Name extends keyof ClientCalls>(name: Name, payload: ClientCalls[Name]['payload']) =>
     socket.emitWithAck(name as string, payload) as Promise<Acknowledgement<ClientCalls[Name]['reply']>>;
