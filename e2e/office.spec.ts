@@ -233,9 +233,9 @@ test('only a granted operator gets in, and an operator in the app is pointed her
 
   const app = await phone('operator');
   await expectAccessible(app);
-  const [desk] = await Promise.all([
+  const [backOffice] = await Promise.all([
     app.context().waitForEvent('page'),
     button(app, 'Open the back office').click(),
   ]);
-  await expect(desk.getByRole('heading', { name: 'Back office' })).toBeVisible();
+  await expect(backOffice.getByRole('heading', { name: 'Back office' })).toBeVisible();
 });

@@ -7,9 +7,12 @@ const WITH_CAMERA = { permissions: ['camera'] };
 const VALID = 'Your code is valid';
 const INVALID = 'This code is no longer valid';
 
-async function downloadPicture(desk) {
-  const [download] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Download').click()]);
-  await button(desk, 'Close').click();
+async function downloadPicture(backOffice) {
+  const [download] = await Promise.all([
+    backOffice.waitForEvent('download'),
+    button(backOffice, 'Download').click(),
+  ]);
+  await button(backOffice, 'Close').click();
   return download.path();
 }
 
@@ -26,12 +29,12 @@ test(
   'a visitor scans the back office’s picture and signs up, and the Inbox holds its link once',
   { tag: '@check-2' },
   async ({ server, phone, office, holdUp }) => {
-    const desk = await office('operator', { path: '#qr-codes' });
-    await button(desk, 'New QR code').click();
-    await desk.getByLabel('Source').fill(FAIR.source);
-    await desk.getByLabel('Link').fill(FAIR.url);
-    await button(desk, 'Create').click();
-    await holdUp(await downloadPicture(desk));
+    const backOffice = await office('operator', { path: '#qr-codes' });
+    await button(backOffice, 'New QR code').click();
+    await backOffice.getByLabel('Source').fill(FAIR.source);
+    await backOffice.getByLabel('Link').fill(FAIR.url);
+    await button(backOffice, 'Create').click();
+    await holdUp(await downloadPicture(backOffice));
 
     const page = await phone(undefined, WITH_CAMERA);
     await button(page, 'Scan QR').waitFor();
@@ -58,11 +61,11 @@ test(
     const { items } = await (await server.account('visitor')).get('/inbox');
     expect(items).toMatchObject([{ kind: 'qrLink', url: FAIR.url }]);
 
-    await desk.reload();
-    await expect(desk.getByRole('cell', { name: '1', exact: true })).toBeVisible();
-    await button(desk, 'Deactivate Spring fair').click();
-    await button(desk, 'Deactivate').click();
-    await expect(desk.getByRole('cell', { name: 'Deactivated' })).toBeVisible();
+    await backOffice.reload();
+    await expect(backOffice.getByRole('cell', { name: '1', exact: true })).toBeVisible();
+    await button(backOffice, 'Deactivate Spring fair').click();
+    await button(backOffice, 'Deactivate').click();
+    await expect(backOffice.getByRole('cell', { name: 'Deactivated' })).toBeVisible();
     await button(page, 'Account menu').click();
     await button(page, /^Scan/).click();
     await expect(page.getByText(INVALID)).toBeVisible();

@@ -1,7 +1,7 @@
 import { defineConfig } from 'drizzle-kit';
 
 export default defineConfig({
-  dialect: 'postgresql',
+  providerConfig: 'postgresql',
   schema: './src/db/*.ts',
   out: './migrations',
 });

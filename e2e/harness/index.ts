@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import type { Environment } from '../../server/src/platform/settings';
+import type { Environment } from '../../server/src/platform/config/settings';
 import { startTestServer } from '../../server/src/testing/server';
 import { Windows } from './windows';
 

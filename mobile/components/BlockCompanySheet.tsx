@@ -1,6 +1,6 @@
 import type { CompanySummary } from '@job-scouting/contract/companies';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { blockTexts } from '@/constants/texts/blocks';
 import { useBlockCompanyMutation } from '@/store/api/privacy';
 import { showToast } from '@/utils/toast';
@@ -34,7 +34,7 @@ export function BlockCompanySheet({ company, onClose }: Props) {
       }}
       onClose={onClose}
     >
-      <Notice text={blockTexts.lasting} />
+      <Callout text={blockTexts.lasting} />
     </ConfirmSheet>
   );
 }

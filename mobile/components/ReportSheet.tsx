@@ -2,7 +2,7 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import { reportInput, type ReportInput } from '@job-scouting/contract/reports';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Sheet } from '@/components/ui/Sheet';
 import { reportTexts } from '@/constants/texts/reports';
 import { useDraft } from '@/hooks/useDraft';
@@ -46,7 +46,7 @@ function OpenReportSheet({ target, targetId, onClose }: Props) {
         />
       }
     >
-      <Notice text={reportTexts.privacy} />
+      <Callout text={reportTexts.privacy} />
       <TextField
         control={control}
         name="reason"

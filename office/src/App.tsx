@@ -2,22 +2,22 @@ import { useSelector } from 'react-redux';
 import { accountApi } from './api/account';
 import { problemText } from './api/base';
 import { Button } from './components/Button';
-import { Gate } from './components/Gate';
+import { CenteredPage } from './components/CenteredPage';
 import { SignOutButton } from './components/SignOutButton';
-import { Desk } from './Desk';
+import { Layout } from './Layout';
 import { SignIn } from './pages/SignIn';
 import { selectToken } from './session/session';
 
-/** Lets operators through to the desk, and tells everyone else what to do. */
+/** Lets operators in, and tells everyone else what to do. */
 export function App({ signInProblem }: { signInProblem?: string }) {
   const token = useSelector(selectToken);
   const me = accountApi.useMeQuery(undefined, { skip: !token });
 
   if (!token) return <SignIn problem={signInProblem} />;
-  if (me.data?.role === 'operator') return <Desk />;
+  if (me.data?.role === 'operator') return <Layout />;
   if (me.data) {
     return (
-      <Gate title="This account is not an operator">
+      <CenteredPage title="This account is not an operator">
         <p>
           The back office is for staff. Job seekers and recruiters use <a href="/app/">the app</a>.
         </p>
@@ -30,16 +30,16 @@ export function App({ signInProblem }: { signInProblem?: string }) {
           </>
         )}
         <SignOutButton />
-      </Gate>
+      </CenteredPage>
     );
   }
   if (!me.error) return null;
   return (
-    <Gate title="The back office could not open">
+    <CenteredPage title="The back office could not open">
       <p role="alert">{problemText(me.error)}</p>
       <Button look="main" onClick={me.refetch}>
         Try again
       </Button>
-    </Gate>
+    </CenteredPage>
   );
 }

@@ -1,7 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { api } from './api/base';
-import { notice } from './notice';
+import { toast } from './toast';
 import { session, signedIn, signedOut, TOKEN_KEY } from './session/session';
 
 const effects = createListenerMiddleware();
@@ -20,7 +20,7 @@ effects.startListening({
 });
 
 export const store = configureStore({
-  reducer: { session: session.reducer, notice: notice.reducer, api: api.reducer },
+  reducer: { session: session.reducer, toast: toast.reducer, api: api.reducer },
   middleware: (defaults) => defaults().prepend(effects.middleware).concat(api.middleware),
 });
 

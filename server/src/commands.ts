@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { grantOperator, listOperators, revokeOperator } from './accounts/operators';
-import type { Db } from './platform/database';
+import type { Db } from './platform/database/queries';
 import { StartupError } from './platform/errors';
-import { readSettings } from './platform/settings';
+import { readSettings } from './platform/config/settings';
 import { openDatabase, startServer, type ServerOptions } from './server';
 
 async function runUntilSignalled(options: ServerOptions) {

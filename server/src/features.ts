@@ -12,7 +12,7 @@ import { eventRoutes } from './events/routes';
 import { favoriteRoutes } from './favorites/routes';
 import { homeRoutes } from './home/routes';
 import { inboxRoutes } from './inbox/routes';
-import { serviceRoutes } from './platform/service-routes';
+import { serviceRoutes } from './platform/http/service-routes';
 import { profileRoutes } from './profiles/routes';
 import { qrRoutes } from './qr/routes';
 import { reportRoutes } from './reports/routes';

@@ -2,24 +2,24 @@ import { APP_PATH, OFFICE_PATH } from '@job-scouting/contract/addresses';
 import type { FastifyInstance } from 'fastify';
 import { revokeGrants } from './accounts/grants';
 import type { SignInProvider } from './accounts/provider';
-import { providerTripRoutes } from './accounts/provider-trip';
+import { oauthRoutes } from './accounts/oauth-routes';
 import { clearSignIns } from './accounts/sign-in';
 import { chatCalls } from './chat/calls';
 import { featureJobs, featureRoutes } from './features';
 import { PACKAGE_FILES } from './package-files';
-import { readCatalog } from './platform/catalog';
+import { readCatalog } from './platform/config/catalog';
 import type { Context } from './platform/context';
-import type { Database } from './platform/database';
-import { createGuards } from './platform/guards';
-import { createApp, type LogStream } from './platform/http';
+import type { Database } from './platform/database/queries';
+import { createGuards } from './platform/http/guards';
+import { createApp, type LogStream } from './platform/http/app';
 import { createScheduler } from './platform/jobs';
-import { listen } from './platform/listener';
-import { clearRateWindows } from './platform/rate-limits';
-import { createRealtime } from './platform/realtime';
-import { revokeIdleSessions } from './platform/sessions';
-import type { Settings } from './platform/settings';
-import { dropRevokedSockets, serveSocketCalls } from './platform/socket-calls';
-import { serveWebSurface } from './platform/web-surfaces';
+import { listen } from './platform/http/listener';
+import { clearRateWindows } from './platform/access/rate-limits';
+import { createRealtime } from './platform/realtime/sockets';
+import { revokeIdleSessions } from './platform/access/sessions';
+import type { Settings } from './platform/config/settings';
+import { dropRevokedSockets, serveSocketCalls } from './platform/realtime/socket-calls';
+import { serveWebSurface } from './platform/http/web-surfaces';
 
 export interface ServerOptions {
   settings: Settings;
@@ -32,8 +32,8 @@ export interface ServerOptions {
 
 export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
   return DATABASE_URL
-    ? (await import('./platform/postgres')).openPostgres(DATABASE_URL, PACKAGE_FILES.migrations)
-    : (await import('./platform/embedded')).openEmbedded(DATA_DIR, PACKAGE_FILES.migrations);
+    ? (await import('./platform/database/postgres')).openPostgres(DATABASE_URL, PACKAGE_FILES.migrations)
+    : (await import('./platform/database/embedded')).openEmbedded(DATA_DIR, PACKAGE_FILES.migrations);
 }
 
 export async function startServer({
@@ -62,7 +62,7 @@ export async function startServer({
   realtime.io.engine.use(guards.socket);
   serveSocketCalls(context, realtime, chatCalls);
   const providers = await setUp(app, context);
-  for (const register of [...providerTripRoutes(providers), ...featureRoutes]) register(app, context);
+  for (const register of [...oauthRoutes(providers), ...featureRoutes]) register(app, context);
   serveWebSurface(app, APP_PATH, PACKAGE_FILES.app);
   serveWebSurface(app, OFFICE_PATH, PACKAGE_FILES.office);
   app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect(context.publicUrl + APP_PATH));

@@ -3,7 +3,7 @@ import { CameraView, useCameraPermissions, type BarcodeScanningResult } from 'ex
 import { useEffect, useRef, useState } from 'react';
 import { AppState, Linking, Platform, StyleSheet, View } from 'react-native';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { commonTexts } from '@/constants/texts/common';
 import { qrTexts as texts } from '@/constants/texts/qr';
@@ -69,7 +69,7 @@ export function Viewfinder({ onCode }: { onCode: (code: string) => void }) {
         )}
       </View>
       {foreign ? (
-        <Notice tone="warning" icon="alert-circle" text={texts.foreign} />
+        <Callout tone="warning" icon="alert-circle" text={texts.foreign} />
       ) : (
         <Text centered>{texts.aim}</Text>
       )}

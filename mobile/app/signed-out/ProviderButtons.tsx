@@ -1,7 +1,7 @@
 import { QueryView } from '@/components/data/QueryView';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { welcomeTexts as texts } from '@/constants/texts/welcome';
 import { useProvidersQuery } from '@/store/api/reference';
 import { startSignIn } from '@/utils/signIn';
@@ -22,7 +22,7 @@ export function ProviderButtons({ qrCode }: { qrCode: string | undefined }) {
     <QueryView query={useProvidersQuery()}>
       {({ items }) =>
         items.length === 0 ? (
-          <Notice tone="warning" icon="construct" text={texts.noProviders} />
+          <Callout tone="warning" icon="construct" text={texts.noProviders} />
         ) : (
           items.map(({ id, name }) => (
             <Button

@@ -8,7 +8,7 @@ import logo from '@/assets/favicon.png';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { commonTexts } from '@/constants/texts/common';
 import { welcomeTexts as texts } from '@/constants/texts/welcome';
@@ -80,8 +80,8 @@ export default function WelcomeScreen({ route: { params }, navigation }: ScreenP
         </LinearGradient>
         <View style={[styles.panel, { paddingBottom: bottom + SPACE.xxl }]}>
           <Column gap="md" style={styles.column}>
-            {failure ? <Notice tone="warning" icon="alert-circle" text={failure} /> : null}
-            {qrCode ? <Notice tone="success" icon="qr-code" text={texts.qrPending} /> : null}
+            {failure ? <Callout tone="warning" icon="alert-circle" text={failure} /> : null}
+            {qrCode ? <Callout tone="success" icon="qr-code" text={texts.qrPending} /> : null}
             <ProviderButtons qrCode={qrCode} />
             <Button
               variant="link"

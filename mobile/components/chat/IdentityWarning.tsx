@@ -1,6 +1,6 @@
 import type { Finding } from '@job-scouting/contract/identifying-text';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { chatTexts } from '@/constants/texts/chat';
@@ -28,7 +28,7 @@ export function IdentityWarning({ findings, companyName, onEdit, onSend }: Props
     >
       <Text>{chatTexts.warning(companyName)}</Text>
       {findings.map(({ kind, start, text }) => (
-        <Notice key={start} tone="warning" icon="warning" title={chatTexts.findings[kind]} text={text} />
+        <Callout key={start} tone="warning" icon="warning" title={chatTexts.findings[kind]} text={text} />
       ))}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ReportSheet } from '@/components/ReportSheet';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -43,7 +43,7 @@ export function MessageSheet({ row: { id, text, delivery }, failure, onDiscard, 
         {text || chatTexts.removed}
       </Text>
       {delivery === 'failed' && failure ? (
-        <Notice tone="danger" icon="alert-circle" title={chatTexts.deliveries.failed} text={failure} />
+        <Callout tone="danger" icon="alert-circle" title={chatTexts.deliveries.failed} text={failure} />
       ) : null}
       <SettingsGroup>
         {[...new Set(text.match(LINKS))].map((url) => (

@@ -4,7 +4,7 @@ import { ScoutLetter } from '@/components/scouts/ScoutLetter';
 import { Button } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { chatTexts } from '@/constants/texts/chat';
 import { SPACE } from '@/constants/theme';
 import { useThreadState } from '@/hooks/useThread';
@@ -34,7 +34,7 @@ export function ThreadStart({ scout, thread }: { scout: Scout; thread: Thread })
       {history ? (
         <DisclosureNote scout={scout} />
       ) : (
-        <Notice tone="neutral" icon="cloud-offline" text={chatTexts.notLoaded} />
+        <Callout tone="neutral" icon="cloud-offline" text={chatTexts.notLoaded} />
       )}
     </Column>
   );

@@ -4,7 +4,7 @@ import type { Scout } from '@job-scouting/contract/scouts';
 import { Missing } from '@/components/data/QueryView';
 import { TextField } from '@/components/form/TextField';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -104,13 +104,13 @@ function Confirmation({ scout, profile, stale, onClose }: Props & { profile: Pro
       ))}
       {missing.length > 0 && <Text variant="caption">{scoutTexts.acceptMissing}</Text>}
       {findings ? (
-        <Notice
+        <Callout
           tone="warning"
           icon="warning"
           text={scoutTexts.nameInProfile(findings.map(({ text }) => `“${text}”`).join(', '))}
         />
       ) : (
-        <Notice text={scoutTexts.acceptScope} />
+        <Callout text={scoutTexts.acceptScope} />
       )}
     </ConfirmSheet>
   );

@@ -1,6 +1,6 @@
 import { isOpen } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { scoutTexts } from '@/constants/texts/scouts';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
@@ -11,9 +11,11 @@ export function DisclosureNote({ scout }: { scout: Scout }) {
   const open = isOpen(useScoutStatus(scout));
   const revealed = seeker?.fullName !== undefined;
   if (useSide() === 'company')
-    return open && !revealed ? <Notice text={scoutTexts.anonymous.company} /> : null;
+    return open && !revealed ? <Callout text={scoutTexts.anonymous.company} /> : null;
 
-  if (!seeker) return <Notice text={scoutTexts.cutOff} />;
-  if (revealed) return <Notice tone="success" icon="lock-open" text={scoutTexts.revealed(company.name)} />;
-  return <Notice text={open ? scoutTexts.anonymous.seeker(seeker.publicCode) : scoutTexts.stayedAnonymous} />;
+  if (!seeker) return <Callout text={scoutTexts.cutOff} />;
+  if (revealed) return <Callout tone="success" icon="lock-open" text={scoutTexts.revealed(company.name)} />;
+  return (
+    <Callout text={open ? scoutTexts.anonymous.seeker(seeker.publicCode) : scoutTexts.stayedAnonymous} />
+  );
 }

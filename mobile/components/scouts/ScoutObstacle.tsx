@@ -2,7 +2,7 @@ import { isOpen } from '@job-scouting/contract/scout-states';
 import type { ScoutQuota, ScoutSummary } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { scoutTexts } from '@/constants/texts/scouts';
 import { formatDate } from '@/utils/dates';
 
@@ -20,7 +20,7 @@ export function ScoutObstacle({ unverified, quota, latest }: Props) {
   const navigation = useNavigation();
   if (unverified) {
     return (
-      <Notice
+      <Callout
         tone="warning"
         icon="time"
         title={scoutTexts.ownUnverifiedTitle}
@@ -31,19 +31,21 @@ export function ScoutObstacle({ unverified, quota, latest }: Props) {
           label={scoutTexts.addDetails}
           onPress={() => navigation.navigate('CompanyEditor')}
         />
-      </Notice>
+      </Callout>
     );
   }
   if (quota?.left === 0)
-    return <Notice tone="warning" icon="hourglass" text={scoutTexts.quotaUsed(formatDate(quota.resetsAt))} />;
+    return (
+      <Callout tone="warning" icon="hourglass" text={scoutTexts.quotaUsed(formatDate(quota.resetsAt))} />
+    );
   if (!latest || !isOpen(latest.status)) return null;
   return (
-    <Notice tone="warning" icon="paper-plane" text={scoutTexts.alreadyOpen(latest.position)}>
+    <Callout tone="warning" icon="paper-plane" text={scoutTexts.alreadyOpen(latest.position)}>
       <Button
         {...link}
         label={scoutTexts.viewScout}
         onPress={() => navigation.navigate('Scout', { id: latest.id })}
       />
-    </Notice>
+    </Callout>
   );
 }

@@ -1,4 +1,4 @@
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { seekerTexts } from '@/constants/texts/seekers';
 import { useOwnCompanyQuery } from '@/store/api/ownCompany';
 
@@ -6,6 +6,6 @@ import { useOwnCompanyQuery } from '@/store/api/ownCompany';
 export function UnverifiedNote() {
   if (useOwnCompanyQuery().data?.verified !== false) return null;
   return (
-    <Notice tone="warning" icon="time" title={seekerTexts.unverifiedTitle} text={seekerTexts.unverified} />
+    <Callout tone="warning" icon="time" title={seekerTexts.unverifiedTitle} text={seekerTexts.unverified} />
   );
 }

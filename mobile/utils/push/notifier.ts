@@ -2,7 +2,7 @@ import type { Event, Notification } from '@notifee/react-native';
 import { NativeModules, Platform } from 'react-native';
 import { inboxTexts } from '@/constants/texts/inbox';
 import { reportCrash } from '../crashReports';
-import type { NoticeLink, Notifier } from './notice';
+import type { NotificationLink, Notifier } from './notification';
 import { pressed, toastNotifier } from './toastNotifier';
 
 type Notifee = typeof import('@notifee/react-native');
@@ -24,7 +24,7 @@ async function compose(
   { default: notifee, AndroidImportance }: Notifee,
   id: string,
   body: string,
-  link: NoticeLink,
+  link: NotificationLink,
 ): Promise<Notification> {
   const channelId = await notifee.createChannel({
     id: CHANNEL,
@@ -51,7 +51,7 @@ async function isAllowed({ default: notifee, AuthorizationStatus }: Notifee): Pr
 
 function open(notification: Notification | undefined) {
   const link = notification?.data?.link;
-  if (typeof link === 'string') pressed(JSON.parse(link) as NoticeLink);
+  if (typeof link === 'string') pressed(JSON.parse(link) as NotificationLink);
 }
 
 const systemNotifier: Notifier = {

@@ -1,10 +1,10 @@
 import { showToast } from '../toast';
-import type { NoticeLink, Notifier } from './notice';
+import type { NotificationLink, Notifier } from './notification';
 
-let handler: ((link: NoticeLink) => void) | undefined;
-let waiting: NoticeLink | undefined;
+let handler: ((link: NotificationLink) => void) | undefined;
+let waiting: NotificationLink | undefined;
 
-export function pressed(link: NoticeLink): void {
+export function pressed(link: NotificationLink): void {
   if (handler) handler(link);
   else waiting = link;
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { type Problem, problemText } from '../api/base';
-import { notified } from '../notice';
+import { toastShown } from '../toast';
 import { Button, type ButtonProps } from './Button';
 import { Dialog } from './Dialog';
 
@@ -46,7 +46,7 @@ function Question({ verb, subject, look, children, act, done, onClose }: Props &
     setBusy(false);
     setProblem(error);
     if (error) return;
-    dispatch(notified(done));
+    dispatch(toastShown(done));
     onClose();
   }
 

@@ -1,17 +1,17 @@
 import { SECOND } from '@job-scouting/contract/time';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { notified, selectNotice } from '../notice';
+import { toastShown, selectToast } from '../toast';
 
 export function Toast() {
   const dispatch = useDispatch();
-  const notice = useSelector(selectNotice);
+  const toast = useSelector(selectToast);
 
   useEffect(() => {
-    if (!notice.text) return;
-    const timer = setTimeout(() => dispatch(notified('')), 6 * SECOND);
+    if (!toast.text) return;
+    const timer = setTimeout(() => dispatch(toastShown('')), 6 * SECOND);
     return () => clearTimeout(timer);
-  }, [notice, dispatch]);
+  }, [toast, dispatch]);
 
-  return <div role="status">{notice.text && <p className="toast">{notice.text}</p>}</div>;
+  return <div role="status">{toast.text && <p className="toast">{toast.text}</p>}</div>;
 }

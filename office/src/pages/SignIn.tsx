@@ -1,7 +1,7 @@
 import { accountApi } from '../api/account';
 import { problemText } from '../api/base';
 import { Button } from '../components/Button';
-import { Gate } from '../components/Gate';
+import { CenteredPage } from '../components/CenteredPage';
 import { startSignIn } from '../session/sign-in';
 
 export function SignIn({ problem }: { problem?: string }) {
@@ -11,13 +11,13 @@ export function SignIn({ problem }: { problem?: string }) {
   // Browsers give the hashing that sign-in needs only to such pages.
   if (!isSecureContext) {
     return (
-      <Gate title="Back office">
+      <CenteredPage title="Back office">
         <p role="alert">Open the back office over https, or on the computer that runs the server.</p>
-      </Gate>
+      </CenteredPage>
     );
   }
   return (
-    <Gate title="Back office">
+    <CenteredPage title="Back office">
       <p>Sign in with your operator account.</p>
       {shownProblem && <p role="alert">{shownProblem}</p>}
       {providers.error && <Button onClick={providers.refetch}>Try again</Button>}
@@ -26,6 +26,6 @@ export function SignIn({ problem }: { problem?: string }) {
           Continue with {name}
         </Button>
       ))}
-    </Gate>
+    </CenteredPage>
   );
 }

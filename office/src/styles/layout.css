@@ -1,10 +1,10 @@
-.desk {
+.layout {
   display: grid;
   grid-template-columns: 15rem minmax(0, 1fr);
   min-height: 100vh;
 }
 
-.desk main {
+.layout main {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-content: start;
@@ -103,7 +103,7 @@
   border-radius: 22px;
 }
 
-.gate {
+.centered-page {
   display: grid;
   place-items: center;
   min-height: 100vh;
@@ -125,11 +125,11 @@
 }
 
 @media (width < 64rem) {
-  .desk {
+  .layout {
     display: block;
   }
 
-  .desk main {
+  .layout main {
     padding: 16px;
   }
 

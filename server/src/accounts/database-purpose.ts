@@ -1,6 +1,6 @@
 import { like, not } from 'drizzle-orm';
 import { databasePurpose, users } from '../db/accounts';
-import type { Db } from '../platform/database';
+import type { Db } from '../platform/database/queries';
 import { StartupError } from '../platform/errors';
 
 type Purpose = typeof databasePurpose.$inferSelect.purpose;

@@ -1,7 +1,7 @@
 import { id } from '@job-scouting/contract/fields';
 import { eq } from 'drizzle-orm';
 import { sessions, users } from '../db/accounts';
-import type { Db } from '../platform/database';
+import type { Db } from '../platform/database/queries';
 import { StartupError } from '../platform/errors';
 
 async function lockAccount(db: Db, typedId: string) {

@@ -22,7 +22,7 @@ export interface SignInProvider {
 }
 
 /** How one provider speaks OpenID Connect. */
-export interface Dialect {
+export interface ProviderConfig {
   id: string;
   name: string;
   issuer: string;
@@ -43,11 +43,11 @@ export function callbackUrl(publicUrl: string, providerId: string): string {
 
 export function openIdProvider(
   publicUrl: string,
-  dialect: Dialect,
+  providerConfig: ProviderConfig,
   send: openid.CustomFetch,
 ): SignInProvider {
   const { id, name, issuer, clientId, authentication, parameters, lacks, metadata, execute, revoke } =
-    dialect;
+    providerConfig;
   const redirectUri = callbackUrl(publicUrl, id);
   const [hasPkce, hasNonce] = [!lacks?.includes('pkce'), !lacks?.includes('nonce')];
   let known: openid.Configuration | undefined;

@@ -3,34 +3,34 @@ import { eq } from 'drizzle-orm';
 import { takeInvite } from '../colleagues/membership';
 import { createCompany } from '../companies/company';
 import { users } from '../db/accounts';
-import { changed, join, rooms } from '../platform/announcements';
-import type { Work } from '../platform/context';
+import { changed, join, rooms } from '../platform/realtime/announcements';
+import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
 import { createProfile } from '../profiles/profile';
 
-export async function chooseRole(work: Work, userId: string, choice: RoleChoice) {
+export async function chooseRole(tx: Transaction, userId: string, choice: RoleChoice) {
   const me = eq(users.id, userId);
-  const before = only(await work.db.select().from(users).where(me).for('no key update'));
+  const before = only(await tx.db.select().from(users).where(me).for('no key update'));
   if (before.deletionRequestedAt) throw refusal('DELETION_PENDING');
   const needsCompany = before.role === 'recruiter' && choice.role === 'recruiter' && !before.companyId;
   if (before.role && !needsCompany) throw refusal('ROLE_CHOSEN');
-  work.announce(changed(rooms.user(userId), 'me'));
+  tx.announce(changed(rooms.user(userId), 'me'));
 
   if (choice.role === 'seeker') {
-    await createProfile(work, userId);
-    return only(await work.db.update(users).set({ role: 'seeker' }).where(me).returning());
+    await createProfile(tx, userId);
+    return only(await tx.db.update(users).set({ role: 'seeker' }).where(me).returning());
   }
   const companyId = await (choice.invite
-    ? takeInvite(work, choice.invite)
-    : createCompany(work, found(choice.company)));
-  work.announce(
+    ? takeInvite(tx, choice.invite)
+    : createCompany(tx, found(choice.company)));
+  tx.announce(
     join(rooms.user(userId), rooms.company(companyId)),
     changed(rooms.company(companyId), 'members'),
   );
   return only(
-    await work.db
+    await tx.db
       .update(users)
-      .set({ role: 'recruiter', companyId, recruiterName: choice.name, joinedCompanyAt: work.now() })
+      .set({ role: 'recruiter', companyId, recruiterName: choice.name, joinedCompanyAt: tx.now() })
       .where(me)
       .returning(),
   );

@@ -2,8 +2,8 @@ import { roleChoice, signedIn, signInInput, user } from '@job-scouting/contract/
 import { eq } from 'drizzle-orm';
 import { sessions } from '../db/accounts';
 import { transact } from '../platform/context';
-import { route } from '../platform/routes';
-import { revokeSessions } from '../platform/sessions';
+import { route } from '../platform/http/routes';
+import { revokeSessions } from '../platform/access/sessions';
 import { chooseRole } from './roles';
 import { tradeCode } from './sign-in';
 
@@ -20,7 +20,7 @@ export const accountRoutes = [
   route(
     'POST /me/role',
     { summary: 'Choose your role, for good', access: 'account', body: roleChoice, reply: user },
-    ({ context, actor, body }) => transact(context, (work) => chooseRole(work, actor.userId, body)),
+    ({ context, actor, body }) => transact(context, (tx) => chooseRole(tx, actor.userId, body)),
   ),
   route(
     'POST /auth/sign-out',

@@ -5,21 +5,21 @@ import { signInAttempts, signInCodes, users } from '../db/accounts';
 import { transact, type Context } from '../platform/context';
 import { invalid, only } from '../platform/errors';
 import type { Job } from '../platform/jobs';
-import { randomToken, sha256 } from '../platform/secrets';
-import { openSession } from '../platform/sessions';
+import { randomToken, sha256 } from '../platform/access/secrets';
+import { openSession } from '../platform/access/sessions';
 import { deliverLink, findValidCode } from '../qr/codes';
 import { keepGrant } from './grants';
 
 const CODE_LIFETIME = MINUTE;
 
-type FinishedTrip = Pick<typeof signInCodes.$inferInsert, 'authId' | 'appChallenge' | 'sealedToken'>;
+type FinishedSignIn = Pick<typeof signInCodes.$inferInsert, 'authId' | 'appChallenge' | 'sealedToken'>;
 
 /** What goes back to the app in an address, where a token would not be safe. */
-export async function issueCode(context: Context, trip: FinishedTrip): Promise<string> {
+export async function issueCode(context: Context, signIn: FinishedSignIn): Promise<string> {
   const code = randomToken();
   await context.db
     .insert(signInCodes)
-    .values({ ...trip, codeHash: sha256(code), expiresAt: shift(context.now(), CODE_LIFETIME) });
+    .values({ ...signIn, codeHash: sha256(code), expiresAt: shift(context.now(), CODE_LIFETIME) });
   return code;
 }
 
@@ -32,19 +32,19 @@ export async function tradeCode(context: Context, { code, verifier, qrCode }: Si
   if (!granted || granted.expiresAt <= context.now() || granted.appChallenge !== sha256(verifier)) {
     throw invalid({ code: 'This sign-in has expired or was already used. Sign in again.' });
   }
-  return transact(context, async (work) => {
-    const qr = qrCode ? await findValidCode(work, qrCode) : undefined;
+  return transact(context, async (tx) => {
+    const qr = qrCode ? await findValidCode(tx, qrCode) : undefined;
     const { authId } = granted;
     const user = only(
-      await work.db
+      await tx.db
         .insert(users)
-        .values({ authId, qrCode: qr?.code, createdAt: work.now() })
+        .values({ authId, qrCode: qr?.code, createdAt: tx.now() })
         .onConflictDoUpdate({ target: users.authId, set: { authId } })
         .returning(),
     );
-    await keepGrant(work, user.id, granted);
-    if (qr) await deliverLink(work, user.id, qr);
-    return { token: await openSession(work, user.id), user, qrRefused: Boolean(qrCode && !qr) };
+    await keepGrant(tx, user.id, granted);
+    if (qr) await deliverLink(tx, user.id, qr);
+    return { token: await openSession(tx, user.id), user, qrRefused: Boolean(qrCode && !qr) };
   });
 }
 

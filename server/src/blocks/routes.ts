@@ -8,24 +8,24 @@ import { scouts } from '../db/scouts';
 import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { lockOwnProfile, revoke } from '../disclosure/seekers';
 import { favoriteOf, removeFavorites } from '../favorites/favorites';
-import { changed, rooms } from '../platform/announcements';
-import { transact, type Work } from '../platform/context';
+import { changed, rooms } from '../platform/realtime/announcements';
+import { transact, type Transaction } from '../platform/context';
 import { notFound } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
-import { route } from '../platform/routes';
+import { newestFirst } from '../platform/http/paging';
+import { route } from '../platform/http/routes';
 import { endThreads } from '../scouts/moves';
 
 const params = z.object({ companyId: id });
 
 /** A company that had no favorite or scout hears nothing, so blocking one's employer is silent. */
-async function blockCompany(work: Work, seekerId: string, companyId: string): Promise<void> {
-  if (!(await work.db.$count(companies, eq(companies.id, companyId)))) throw notFound();
-  await lockOwnProfile(work, seekerId);
-  await work.db.insert(blocks).values({ seekerId, companyId, createdAt: work.now() }).onConflictDoNothing();
-  await revoke(work, seekerId, companyId);
-  await removeFavorites(work, favoriteOf(companyId, seekerId));
-  await endThreads(work, and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId)));
-  work.announce(changed(rooms.user(seekerId), 'blocks', 'disclosures'));
+async function blockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
+  if (!(await tx.db.$count(companies, eq(companies.id, companyId)))) throw notFound();
+  await lockOwnProfile(tx, seekerId);
+  await tx.db.insert(blocks).values({ seekerId, companyId, createdAt: tx.now() }).onConflictDoNothing();
+  await revoke(tx, seekerId, companyId);
+  await removeFavorites(tx, favoriteOf(companyId, seekerId));
+  await endThreads(tx, and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId)));
+  tx.announce(changed(rooms.user(seekerId), 'blocks', 'disclosures'));
 }
 
 export const blockRoutes = [
@@ -50,7 +50,7 @@ export const blockRoutes = [
     'PUT /me/blocks/:companyId',
     { summary: 'Block a company', access: 'seeker', params, reply: 'nothing' },
     ({ context, actor, params: { companyId } }) =>
-      transact(context, (work) => blockCompany(work, actor.userId, companyId)),
+      transact(context, (tx) => blockCompany(tx, actor.userId, companyId)),
   ),
   route(
     'DELETE /me/blocks/:companyId',

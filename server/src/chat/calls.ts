@@ -2,12 +2,12 @@ import { conversationRef, readInput, sendInput } from '@job-scouting/contract/ch
 import { otherSide, type Side } from '@job-scouting/contract/scout-states';
 import { and, eq, gt, not } from 'drizzle-orm';
 import { scouts } from '../db/scouts';
-import { partyOf } from '../platform/actors';
-import { rooms } from '../platform/announcements';
+import { partyOf } from '../platform/access/actors';
+import { rooms } from '../platform/realtime/announcements';
 import { transact } from '../platform/context';
 import { loggable } from '../platform/errors';
-import { socketCall, type Caller } from '../platform/socket-calls';
-import { tell, type Parties } from '../scouts/notices';
+import { socketCall, type Caller } from '../platform/realtime/socket-calls';
+import { notifyParty, type Parties } from '../scouts/notices';
 import { appendMessage, sendMessage, type Sent } from './sending';
 import { findThread, markRead } from './thread';
 
@@ -15,15 +15,15 @@ import { findThread, markRead } from './thread';
 async function noticeIfAway({ context, realtime }: Caller, scout: Parties, side: Side): Promise<void> {
   const notified = `${side}Notified` as const;
   if (await realtime.isAnyoneIn(rooms.thread(scout.conversationId, side))) return;
-  await transact(context, async (work) => {
+  await transact(context, async (tx) => {
     const stillDue = and(eq(scouts.id, scout.id), not(scouts[notified]), gt(scouts[`${side}Unread`], 0));
-    const claimed = await work.db
+    const claimed = await tx.db
       .update(scouts)
       .set({ [notified]: true })
       .where(stillDue)
       .returning({ id: scouts.id });
     if (claimed.length === 0) return;
-    await tell(work, [scout], side, (other) => `New message from ${other}`, {
+    await notifyParty(tx, [scout], side, (other) => `New message from ${other}`, {
       target: 'chat',
       toggle: 'messages',
       subject: `chat:${scout.id}`,
@@ -60,6 +60,6 @@ export const chatCalls = [
     },
   ),
   socketCall('message:read', readInput, ({ context, actor }, input) =>
-    transact(context, (work) => markRead(work, actor, input)),
+    transact(context, (tx) => markRead(tx, actor, input)),
   ),
 ];

@@ -1,6 +1,6 @@
 import { messagePage, messageQuery } from '@job-scouting/contract/chat';
 import { idParams } from '@job-scouting/contract/fields';
-import { route } from '../platform/routes';
+import { route } from '../platform/http/routes';
 import { readMessages } from './thread';
 
 export const chatRoutes = [

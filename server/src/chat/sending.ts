@@ -4,12 +4,12 @@ import { closeReason, otherSide, SCOUT_STATUSES, type Side } from '@job-scouting
 import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
 import { isOneOf, NEXT_ORDINAL } from '../db/columns';
 import { messages, scouts } from '../db/scouts';
-import { partyOf, type Actor } from '../platform/actors';
-import { changed, emit } from '../platform/announcements';
+import { partyOf, type Actor } from '../platform/access/actors';
+import { changed, emit } from '../platform/realtime/announcements';
 import type { Context } from '../platform/context';
-import { param, prepared, type Db } from '../platform/database';
+import { param, prepared, type Db } from '../platform/database/queries';
 import { errorCode, refusal } from '../platform/errors';
-import { sessionMayWrite } from '../platform/sessions';
+import { sessionMayWrite } from '../platform/access/sessions';
 import { partyRooms, type Parties } from '../scouts/notices';
 import { closeReasonAt, currentStatus } from '../scouts/reading';
 import { findThread, isOwnThread, threadRooms } from './thread';

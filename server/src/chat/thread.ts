@@ -3,12 +3,12 @@ import { otherSide, SIDES, type Side } from '@job-scouting/contract/scout-states
 import { and, asc, desc, eq, gt, sql } from 'drizzle-orm';
 import { messages, scouts } from '../db/scouts';
 import { isGoneFrom } from '../disclosure/seekers';
-import { partyOf, type Actor } from '../platform/actors';
-import { changed, emit, rooms } from '../platform/announcements';
-import type { Context, Work } from '../platform/context';
-import { inlineLimit, param, prepared } from '../platform/database';
+import { partyOf, type Actor } from '../platform/access/actors';
+import { changed, emit, rooms } from '../platform/realtime/announcements';
+import type { Context, Transaction } from '../platform/context';
+import { inlineLimit, param, prepared } from '../platform/database/queries';
 import { found } from '../platform/errors';
-import { rowsToFetch } from '../platform/paging';
+import { rowsToFetch } from '../platform/http/paging';
 import { lockScouts } from '../scouts/moves';
 import { partyRooms, settleNotices } from '../scouts/notices';
 import { closeReasonAt, isPartyTo, partyColumn } from '../scouts/reading';
@@ -68,27 +68,27 @@ export async function readMessages(
 }
 
 export async function markRead(
-  work: Work,
+  tx: Transaction,
   actor: Actor,
   { conversationId, seq: wanted = Infinity }: ReadInput,
 ) {
   const by = partyOf(actor).side;
   const scout = found(
-    (await lockScouts(work, and(eq(scouts.conversationId, conversationId), isPartyTo(actor))))[0],
+    (await lockScouts(tx, and(eq(scouts.conversationId, conversationId), isPartyTo(actor))))[0],
   );
   const seq = Math.min(wanted, scout.lastSeq);
   if (seq <= scout[`${by}ReadSeq`]) return { seq: scout[`${by}ReadSeq`] };
 
-  const unread = await work.db.$count(
+  const unread = await tx.db.$count(
     messages,
     and(eq(messages.conversationId, conversationId), gt(messages.seq, seq), eq(messages.from, otherSide(by))),
   );
   // A read mark would show the company that its "Deleted user" is still here.
   const isPrivate =
     by === 'seeker' &&
-    closeReasonAt(scout, work.now()) !== null &&
-    (scout.closedAt !== null || (await isGoneFrom(work, actor.userId, scout.companyId)));
-  await work.db
+    closeReasonAt(scout, tx.now()) !== null &&
+    (scout.closedAt !== null || (await isGoneFrom(tx, actor.userId, scout.companyId)));
+  await tx.db
     .update(scouts)
     .set({
       [`${by}ReadSeq`]: isPrivate ? undefined : seq,
@@ -96,9 +96,9 @@ export async function markRead(
       [`${by}Notified`]: false,
     })
     .where(eq(scouts.id, scout.id));
-  if (scout[`${by}Notified`]) await settleNotices(work, scout, by, 'chat');
+  if (scout[`${by}Notified`]) await settleNotices(tx, scout, by, 'chat');
   const told = isPrivate ? [rooms.user(actor.userId)] : partyRooms(scout);
   const watching = isPrivate ? rooms.thread(conversationId, by) : threadRooms(conversationId);
-  work.announce(emit(watching, 'message:read', { conversationId, by, seq }), changed(told, 'scouts'));
+  tx.announce(emit(watching, 'message:read', { conversationId, by, seq }), changed(told, 'scouts'));
   return { seq };
 }

@@ -5,7 +5,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { companies } from '../db/companies';
 import { addFavorite } from '../favorites/favorites';
 import { transact } from '../platform/context';
-import { findActor } from '../platform/sessions';
+import { findActor } from '../platform/access/sessions';
 import { sendScout as storeScout } from '../scouts/sending';
 import { addColleague, createInvite, hostEvent } from '../testing/companies';
 import { OFFER, sendScout } from '../testing/scouts';
@@ -180,8 +180,8 @@ test('a favorite or a scout that was on its way as the last recruiter left is re
   const admitted = await findActor(server.context, recruiter.token);
   await recruiter.delete(member(recruiter));
   for (const write of [
-    (work) => addFavorite(work, admitted, publicCode),
-    (work) => storeScout(work, admitted, { publicCode, ...OFFER }),
+    (tx) => addFavorite(tx, admitted, publicCode),
+    (tx) => storeScout(tx, admitted, { publicCode, ...OFFER }),
   ]) {
     await expect(transact(server.context, write)).rejects.toMatchObject({ status: 403 });
   }

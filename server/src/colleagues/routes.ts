@@ -3,15 +3,15 @@ import { idParams, pageOf, pageQuery } from '@job-scouting/contract/fields';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { transact } from '../platform/context';
-import { newestFirst } from '../platform/paging';
-import { route } from '../platform/routes';
+import { newestFirst } from '../platform/http/paging';
+import { route } from '../platform/http/routes';
 import { createInvite, removeMember } from './membership';
 
 export const colleagueRoutes = [
   route(
     'POST /company/invites',
     { summary: 'A single-use invite for a colleague', access: 'recruiter', reply: invite },
-    ({ context, actor }) => transact(context, (work) => createInvite(work, actor)),
+    ({ context, actor }) => transact(context, (tx) => createInvite(tx, actor)),
   ),
   route(
     'GET /company/members',
@@ -37,6 +37,6 @@ export const colleagueRoutes = [
   route(
     'DELETE /company/members/:id',
     { summary: 'Remove a recruiter, or leave', access: 'recruiter', params: idParams, reply: 'nothing' },
-    ({ context, actor, params }) => transact(context, (work) => removeMember(work, actor, params.id)),
+    ({ context, actor, params }) => transact(context, (tx) => removeMember(tx, actor, params.id)),
   ),
 ];

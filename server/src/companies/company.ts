@@ -3,9 +3,9 @@ import { matchKey } from '@job-scouting/contract/text';
 import { eq } from 'drizzle-orm';
 import { companies, lockCompany } from '../db/companies';
 import { withLogoUrl } from '../disclosure/companies';
-import { changed, rooms } from '../platform/announcements';
-import { requireListed } from '../platform/catalog';
-import type { Context, Work } from '../platform/context';
+import { changed, rooms } from '../platform/realtime/announcements';
+import { requireListed } from '../platform/config/catalog';
+import type { Context, Transaction } from '../platform/context';
 import { found, only } from '../platform/errors';
 
 /** Folding can make a name many times longer, and the key must fit an index entry and a cursor. */
@@ -13,11 +13,11 @@ const LONGEST_NAME_KEY = 400;
 
 const keyOf = (name: string) => Array.from(matchKey(name)).slice(0, LONGEST_NAME_KEY).join('');
 
-export async function createCompany(work: Work, input: CompanyInput): Promise<string> {
-  requireListed(work.catalog.industries, 'company.industry', input.industry);
-  requireListed(work.catalog.areas, 'company.area', input.area);
-  const values = { ...input, nameKey: keyOf(input.name), createdAt: work.now() };
-  return only(await work.db.insert(companies).values(values).returning()).id;
+export async function createCompany(tx: Transaction, input: CompanyInput): Promise<string> {
+  requireListed(tx.catalog.industries, 'company.industry', input.industry);
+  requireListed(tx.catalog.areas, 'company.area', input.area);
+  const values = { ...input, nameKey: keyOf(input.name), createdAt: tx.now() };
+  return only(await tx.db.insert(companies).values(values).returning()).id;
 }
 
 export async function updateCompany(
@@ -30,11 +30,11 @@ export async function updateCompany(
   return withLogoUrl(context.publicUrl, found(row));
 }
 
-export async function editCompany(work: Work, id: string, input: CompanyInput) {
-  const before = only(await lockCompany(work.db, id));
-  requireListed(work.catalog.industries, 'industry', input.industry, before.industry);
-  requireListed(work.catalog.areas, 'area', input.area, before.area);
+export async function editCompany(tx: Transaction, id: string, input: CompanyInput) {
+  const before = only(await lockCompany(tx.db, id));
+  requireListed(tx.catalog.industries, 'industry', input.industry, before.industry);
+  requireListed(tx.catalog.areas, 'area', input.area, before.area);
   // The operator vouched for the old name only.
   const verified = before.verified && input.name === before.name;
-  return updateCompany(work, id, { ...input, nameKey: keyOf(input.name), verified });
+  return updateCompany(tx, id, { ...input, nameKey: keyOf(input.name), verified });
 }

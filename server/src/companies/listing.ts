@@ -5,9 +5,9 @@ import * as z from 'zod';
 import { companies } from '../db/companies';
 import { withLogoUrl } from '../disclosure/companies';
 import { hasBlocked } from '../disclosure/gate';
-import type { Actor } from '../platform/actors';
+import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { ordinalKey, readCursor, rowsToFetch, toPage } from '../platform/paging';
+import { ordinalKey, readCursor, rowsToFetch, toPage } from '../platform/http/paging';
 
 /** The columns that a list can be sorted by, each with what a cursor may hold for it. */
 const SORT_KEYS = {

@@ -4,7 +4,7 @@ import { lockCompany } from '../db/companies';
 import { notify } from '../inbox/notify';
 import { transact } from '../platform/context';
 import { found, invalid } from '../platform/errors';
-import { route } from '../platform/routes';
+import { route } from '../platform/http/routes';
 import { updateCompany } from './company';
 import { listCompanies } from './listing';
 
@@ -14,13 +14,13 @@ function verificationRoute(action: 'verify' | 'unverify', summary: string, title
     `POST /operator/companies/:id/${action}`,
     { summary, access: 'operator', params: idParams, body: verifyInput, reply: companyRecord },
     ({ context, params, body }) =>
-      transact(context, async (work) => {
-        const before = found((await lockCompany(work.db, params.id))[0]);
+      transact(context, async (tx) => {
+        const before = found((await lockCompany(tx.db, params.id))[0]);
         if (verified && body?.name && body.name !== before.name)
           throw invalid({ name: 'The company has been renamed. Check it again.' });
         if (before.verified !== verified)
-          await notify(work, { companyId: before.id }, { kind: 'system', title });
-        return updateCompany(work, before.id, { verified });
+          await notify(tx, { companyId: before.id }, { kind: 'system', title });
+        return updateCompany(tx, before.id, { verified });
       }),
   );
 }

@@ -14,8 +14,8 @@ import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { hasBlocked } from '../disclosure/gate';
 import { transact } from '../platform/context';
 import { found, only } from '../platform/errors';
-import { cleanImage, replaceImage } from '../platform/images';
-import { imageBody, route } from '../platform/routes';
+import { cleanImage, replaceImage } from '../platform/images/images';
+import { imageBody, route } from '../platform/http/routes';
 import { editCompany, updateCompany } from './company';
 import { listCompanies } from './listing';
 
@@ -71,16 +71,16 @@ export const companyRoutes = [
       body: companyInput,
       reply: companyRecord,
     },
-    ({ context, actor, body }) => transact(context, (work) => editCompany(work, actor.companyId, body)),
+    ({ context, actor, body }) => transact(context, (tx) => editCompany(tx, actor.companyId, body)),
   ),
   route(
     'PUT /company/logo',
     { summary: 'Set the logo', access: 'recruiter', body: imageBody, rate: 'uploads', reply: companyRecord },
     async ({ context, actor, body }) => {
       const logo = await cleanImage(body, { width: 256, height: 256, fit: 'inside' });
-      return transact(context, async (work) => {
-        const { logoId } = only(await lockCompany(work.db, actor.companyId));
-        return updateCompany(work, actor.companyId, { logoId: await replaceImage(work, logoId, logo) });
+      return transact(context, async (tx) => {
+        const { logoId } = only(await lockCompany(tx.db, actor.companyId));
+        return updateCompany(tx, actor.companyId, { logoId: await replaceImage(tx, logoId, logo) });
       });
     },
   ),

@@ -8,7 +8,7 @@ export const identities = pgTable('identities', {
   fullName: text('full_name').notNull().default(''),
   email: text('email').notNull().default(''),
   phone: text('phone'),
-  /** What companies were given before a change. Kept only so that a purge can strike it too. */
+  /** What companies were given before a change. Kept only so that a purge can redact it too. */
   former: jsonb('former').$type<Identity[]>().notNull().default([]),
 });
 

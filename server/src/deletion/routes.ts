@@ -7,8 +7,8 @@ import * as z from 'zod';
 import { users } from '../db/accounts';
 import { transact } from '../platform/context';
 import { found, notFound, only } from '../platform/errors';
-import { readCursor, rowsToFetch, toPage } from '../platform/paging';
-import { route } from '../platform/routes';
+import { readCursor, rowsToFetch, toPage } from '../platform/http/paging';
+import { route } from '../platform/http/routes';
 import { purge, requestDeletion } from './deletion';
 
 export const deletionRoutes = [
@@ -16,9 +16,9 @@ export const deletionRoutes = [
     'POST /me/deletion',
     { summary: 'Request deletion of your data', access: 'account', reply: user, whileDeleting: true },
     ({ context, actor }) =>
-      transact(context, async (work) => {
-        await requestDeletion(work, actor.userId);
-        return only(await work.db.select().from(users).where(eq(users.id, actor.userId)));
+      transact(context, async (tx) => {
+        await requestDeletion(tx, actor.userId);
+        return only(await tx.db.select().from(users).where(eq(users.id, actor.userId)));
       }),
   ),
   route(
@@ -68,7 +68,7 @@ export const deletionRoutes = [
       reply: 'nothing',
     },
     async ({ context, params }) => {
-      if (!(await transact(context, (work) => purge(work, params.userId)))) throw notFound();
+      if (!(await transact(context, (tx) => purge(tx, params.userId)))) throw notFound();
     },
   ),
 ];

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { readSettings } from '../platform/settings';
+import { readSettings } from '../platform/config/settings';
 import { startTestServer } from '../testing/server';
 import { greeting } from './launch';
 

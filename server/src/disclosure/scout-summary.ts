@@ -2,7 +2,7 @@ import { statusAt } from '@job-scouting/contract/scout-states';
 import type { ScoutSummary } from '@job-scouting/contract/scouts';
 import { and, desc, eq, type SQLWrapper } from 'drizzle-orm';
 import { scouts } from '../db/scouts';
-import type { Db } from '../platform/database';
+import type { Db } from '../platform/database/queries';
 
 /** The pair's latest scout, for a lateral join. */
 export function latestScout(db: Db, companyId: SQLWrapper | string, seekerId: SQLWrapper) {

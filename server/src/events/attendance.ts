@@ -1,11 +1,11 @@
 import type { Ticket, TicketQuery } from '@job-scouting/contract/events';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { bookings, events } from '../db/events';
-import type { Recruiter } from '../platform/actors';
-import { changed, rooms } from '../platform/announcements';
+import type { Recruiter } from '../platform/access/actors';
+import { changed, rooms } from '../platform/realtime/announcements';
 import type { Context } from '../platform/context';
 import { found, notFound, refusal } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
+import { newestFirst } from '../platform/http/paging';
 import { holdsSeat, readEvent } from './reading';
 
 export async function listTickets(context: Context, host: Recruiter, eventId: string, query: TicketQuery) {

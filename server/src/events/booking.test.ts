@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sessions, users } from '../db/accounts';
 import { profiles } from '../db/profiles';
-import { sha256 } from '../platform/secrets';
+import { sha256 } from '../platform/access/secrets';
 import { clientFor } from '../testing/client';
 import { eventAt, publishEvent } from '../testing/events';
 import { startTestServer } from '../testing/server';

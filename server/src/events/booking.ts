@@ -2,39 +2,39 @@ import { bookingRefusal } from '@job-scouting/contract/event-rules';
 import { and, eq, gt } from 'drizzle-orm';
 import { bookings, events, type EventRow } from '../db/events';
 import { lockOwnProfile } from '../disclosure/seekers';
-import { changed, rooms } from '../platform/announcements';
-import type { Work } from '../platform/context';
+import { changed, rooms } from '../platform/realtime/announcements';
+import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
-import { readableCode } from '../platform/secrets';
+import { readableCode } from '../platform/access/secrets';
 import { lockEvents, requireChangeable } from './hosting';
 import { holdsSeat } from './reading';
 
-async function lockSeat(work: Work, seekerId: string, eventId: string) {
-  const [event] = await lockEvents(work, and(eq(events.id, eventId), eq(events.wasPublished, true)));
-  const [seat] = await work.db
+async function lockSeat(tx: Transaction, seekerId: string, eventId: string) {
+  const [event] = await lockEvents(tx, and(eq(events.id, eventId), eq(events.wasPublished, true)));
+  const [seat] = await tx.db
     .select()
     .from(bookings)
     .where(and(eq(bookings.eventId, eventId), eq(bookings.seekerId, seekerId)));
   return { event: found(event), seat };
 }
 
-async function countSeat(work: Work, event: EventRow, seekerId: string, change: 1 | -1): Promise<void> {
-  await work.db
+async function countSeat(tx: Transaction, event: EventRow, seekerId: string, change: 1 | -1): Promise<void> {
+  await tx.db
     .update(events)
     .set({ bookedCount: event.bookedCount + change })
     .where(eq(events.id, event.id));
-  work.announce(changed([rooms.user(seekerId), rooms.company(event.companyId)], 'events'));
+  tx.announce(changed([rooms.user(seekerId), rooms.company(event.companyId)], 'events'));
 }
 
-export async function book(work: Work, seekerId: string, eventId: string) {
-  await lockOwnProfile(work, seekerId);
-  const { event, seat } = await lockSeat(work, seekerId, eventId);
-  const code = seat && seat.status !== 'cancelled' ? 'ALREADY_BOOKED' : bookingRefusal(event, work.now());
+export async function book(tx: Transaction, seekerId: string, eventId: string) {
+  await lockOwnProfile(tx, seekerId);
+  const { event, seat } = await lockSeat(tx, seekerId, eventId);
+  const code = seat && seat.status !== 'cancelled' ? 'ALREADY_BOOKED' : bookingRefusal(event, tx.now());
   if (code) throw refusal(code);
-  await countSeat(work, event, seekerId, 1);
-  const booked = { status: 'booked' as const, createdAt: work.now() };
+  await countSeat(tx, event, seekerId, 1);
+  const booked = { status: 'booked' as const, createdAt: tx.now() };
   return only(
-    await work.db
+    await tx.db
       .insert(bookings)
       .values({ ...booked, eventId, seekerId, ticketCode: readableCode(6) })
       .onConflictDoUpdate({ target: [bookings.seekerId, bookings.eventId], set: booked })
@@ -42,22 +42,22 @@ export async function book(work: Work, seekerId: string, eventId: string) {
   );
 }
 
-export async function cancelBooking(work: Work, seekerId: string, eventId: string) {
-  const { event, seat } = await lockSeat(work, seekerId, eventId);
+export async function cancelBooking(tx: Transaction, seekerId: string, eventId: string) {
+  const { event, seat } = await lockSeat(tx, seekerId, eventId);
   if (!seat || seat.status === 'cancelled') return found(seat);
-  requireChangeable(work, event);
-  await countSeat(work, event, seekerId, -1);
+  requireChangeable(tx, event);
+  await countSeat(tx, event, seekerId, -1);
   return only(
-    await work.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.id, seat.id)).returning(),
+    await tx.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.id, seat.id)).returning(),
   );
 }
 
-export async function freeFutureSeats(work: Work, seekerId: string): Promise<void> {
-  const seats = await work.db
+export async function freeFutureSeats(tx: Transaction, seekerId: string): Promise<void> {
+  const seats = await tx.db
     .select({ eventId: events.id })
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))
-    .where(and(eq(bookings.seekerId, seekerId), holdsSeat, gt(events.startsAt, work.now())))
+    .where(and(eq(bookings.seekerId, seekerId), holdsSeat, gt(events.startsAt, tx.now())))
     .orderBy(events.id);
-  for (const { eventId } of seats) await cancelBooking(work, seekerId, eventId);
+  for (const { eventId } of seats) await cancelBooking(tx, seekerId, eventId);
 }

@@ -3,33 +3,33 @@ import type { EventValues } from '@job-scouting/contract/events';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { bookings, events, type EventRow } from '../db/events';
 import { notify } from '../inbox/notify';
-import { changed, rooms } from '../platform/announcements';
-import type { Work } from '../platform/context';
+import { changed, rooms } from '../platform/realtime/announcements';
+import type { Transaction } from '../platform/context';
 import { found, invalid, only, refusal } from '../platform/errors';
 import type { Job } from '../platform/jobs';
 import { holdsSeat } from './reading';
 
 const TIME_AND_PLACE = ['startsAt', 'endsAt', 'mode', 'place', 'onlineUrl'] as const;
 
-export function lockEvents(work: Work, which: SQL | undefined) {
-  return work.db.select().from(events).where(which).orderBy(events.id).for('no key update');
+export function lockEvents(tx: Transaction, which: SQL | undefined) {
+  return tx.db.select().from(events).where(which).orderBy(events.id).for('no key update');
 }
 
-export async function lockOwnEvent(work: Work, companyId: string, id: string): Promise<EventRow> {
-  return found((await lockEvents(work, and(eq(events.id, id), eq(events.companyId, companyId))))[0]);
+export async function lockOwnEvent(tx: Transaction, companyId: string, id: string): Promise<EventRow> {
+  return found((await lockEvents(tx, and(eq(events.id, id), eq(events.companyId, companyId))))[0]);
 }
 
-export function requireChangeable(work: Work, event: EventRow): void {
-  const code = eventRefusal(event, work.now());
+export function requireChangeable(tx: Transaction, event: EventRow): void {
+  const code = eventRefusal(event, tx.now());
   if (code) throw refusal(code);
 }
 
-function requireFutureStart(work: Work, { startsAt }: { startsAt: string }): void {
-  if (startsAt <= work.now()) throw invalid({ startsAt: 'Choose a time in the future' });
+function requireFutureStart(tx: Transaction, { startsAt }: { startsAt: string }): void {
+  if (startsAt <= tx.now()) throw invalid({ startsAt: 'Choose a time in the future' });
 }
 
-async function guestsOf(work: Work, event: EventRow): Promise<string[]> {
-  const guests = await work.db
+async function guestsOf(tx: Transaction, event: EventRow): Promise<string[]> {
+  const guests = await tx.db
     .select({ id: bookings.seekerId })
     .from(bookings)
     .where(and(eq(bookings.eventId, event.id), holdsSeat));
@@ -37,56 +37,61 @@ async function guestsOf(work: Work, event: EventRow): Promise<string[]> {
 }
 
 /** Every change reaches the guests' screens, and one with `news` also their Inbox. */
-async function update(work: Work, event: EventRow, values: Partial<EventRow>, news?: string): Promise<void> {
-  await work.db.update(events).set(values).where(eq(events.id, event.id));
-  const userIds = await guestsOf(work, event);
-  if (news) await notify(work, { userIds }, { ...aboutEvent(event.id), kind: 'system', title: news });
-  work.announce(changed([rooms.company(event.companyId), ...userIds.map(rooms.user)], 'events'));
+async function update(
+  tx: Transaction,
+  event: EventRow,
+  values: Partial<EventRow>,
+  news?: string,
+): Promise<void> {
+  await tx.db.update(events).set(values).where(eq(events.id, event.id));
+  const userIds = await guestsOf(tx, event);
+  if (news) await notify(tx, { userIds }, { ...aboutEvent(event.id), kind: 'system', title: news });
+  tx.announce(changed([rooms.company(event.companyId), ...userIds.map(rooms.user)], 'events'));
 }
 
 export function aboutEvent(eventId: string) {
   return { target: 'event', targetId: eventId, toggle: 'events' } as const;
 }
 
-export async function createEvent(work: Work, companyId: string, input: EventValues): Promise<string> {
-  requireFutureStart(work, input);
-  const timeZone = input.timeZone ?? work.settings.TIME_ZONE;
-  work.announce(changed(rooms.company(companyId), 'events'));
+export async function createEvent(tx: Transaction, companyId: string, input: EventValues): Promise<string> {
+  requireFutureStart(tx, input);
+  const timeZone = input.timeZone ?? tx.settings.TIME_ZONE;
+  tx.announce(changed(rooms.company(companyId), 'events'));
   return only(
-    await work.db
+    await tx.db
       .insert(events)
       .values({ ...input, companyId, timeZone })
       .returning(),
   ).id;
 }
 
-export async function editEvent(work: Work, event: EventRow, input: EventValues): Promise<void> {
-  requireChangeable(work, event);
-  requireFutureStart(work, input);
+export async function editEvent(tx: Transaction, event: EventRow, input: EventValues): Promise<void> {
+  requireChangeable(tx, event);
+  requireFutureStart(tx, input);
   if (input.capacity < event.bookedCount)
     throw invalid({ capacity: `${event.bookedCount} seats are already booked` });
   const moved = TIME_AND_PLACE.some((field) => input[field] !== event[field]);
-  await update(work, event, input, moved ? `The time or place has changed: ${input.title}` : undefined);
+  await update(tx, event, input, moved ? `The time or place has changed: ${input.title}` : undefined);
   if (input.startsAt !== event.startsAt)
-    await work.db.update(bookings).set({ reminded: false }).where(eq(bookings.eventId, event.id));
+    await tx.db.update(bookings).set({ reminded: false }).where(eq(bookings.eventId, event.id));
 }
 
-export async function publishEvent(work: Work, event: EventRow): Promise<void> {
-  requireChangeable(work, event);
-  requireFutureStart(work, event);
-  await update(work, event, { status: 'published', wasPublished: true });
+export async function publishEvent(tx: Transaction, event: EventRow): Promise<void> {
+  requireChangeable(tx, event);
+  requireFutureStart(tx, event);
+  await update(tx, event, { status: 'published', wasPublished: true });
 }
 
-export async function cancelEvent(work: Work, event: EventRow): Promise<void> {
+export async function cancelEvent(tx: Transaction, event: EventRow): Promise<void> {
   if (event.status === 'cancelled') return;
-  requireChangeable(work, event);
-  await update(work, event, { status: 'cancelled', bookedCount: 0 }, `Cancelled: ${event.title}`);
-  await work.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.eventId, event.id));
+  requireChangeable(tx, event);
+  await update(tx, event, { status: 'cancelled', bookedCount: 0 }, `Cancelled: ${event.title}`);
+  await tx.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.eventId, event.id));
 }
 
-export async function cancelFutureEvents(work: Work, companyId: string): Promise<void> {
-  const future = and(eq(events.companyId, companyId), gt(events.startsAt, work.now()));
-  for (const event of await lockEvents(work, future)) await cancelEvent(work, event);
+export async function cancelFutureEvents(tx: Transaction, companyId: string): Promise<void> {
+  const future = and(eq(events.companyId, companyId), gt(events.startsAt, tx.now()));
+  for (const event of await lockEvents(tx, future)) await cancelEvent(tx, event);
 }
 
 export const endEvents: Job = async ({ db, now }) => {

@@ -20,11 +20,11 @@ import { isOneOf } from '../db/columns';
 import { companies } from '../db/companies';
 import { bookings, events } from '../db/events';
 import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
-import type { Actor, Recruiter } from '../platform/actors';
+import type { Actor, Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, opaqueParam, param, prepared, type Db } from '../platform/database';
+import { inlineLimit, opaqueParam, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
-import { readCursor, rowsToFetch, toPage } from '../platform/paging';
+import { readCursor, rowsToFetch, toPage } from '../platform/http/paging';
 
 const startOrder = z.tuple([instantInput, id]);
 

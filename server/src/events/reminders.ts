@@ -3,13 +3,13 @@ import { shift } from '@job-scouting/contract/time';
 import { and, eq, gt, inArray, lte, not } from 'drizzle-orm';
 import { bookings, events } from '../db/events';
 import { notify } from '../inbox/notify';
-import type { Work } from '../platform/context';
+import type { Transaction } from '../platform/context';
 import { inBatches, type Job } from '../platform/jobs';
 import { aboutEvent } from './hosting';
 import { holdsSeat } from './reading';
 
 /** The event is locked too, so one that is being moved is not reminded of at its old time. */
-function claimDueSeats({ db, now }: Work, size: number) {
+function claimDueSeats({ db, now }: Transaction, size: number) {
   return db
     .select({ id: bookings.id, seekerId: bookings.seekerId, eventId: events.id, title: events.title })
     .from(bookings)
@@ -29,14 +29,14 @@ function claimDueSeats({ db, now }: Work, size: number) {
 
 /** Takes whatever is due, so a reminder still goes out after the server was down at its minute. */
 export const remindGuests: Job = (context) =>
-  inBatches(context, async (work, size) => {
-    const due = await claimDueSeats(work, size);
+  inBatches(context, async (tx, size) => {
+    const due = await claimDueSeats(tx, size);
     const bookingIds = due.map(({ id }) => id);
-    await work.db.update(bookings).set({ reminded: true }).where(inArray(bookings.id, bookingIds));
+    await tx.db.update(bookings).set({ reminded: true }).where(inArray(bookings.id, bookingIds));
     for (const [eventId, title] of new Map(due.map((seat) => [seat.eventId, seat.title]))) {
       const userIds = due.flatMap((seat) => (seat.eventId === eventId && seat.seekerId) || []);
       await notify(
-        work,
+        tx,
         { userIds },
         { ...aboutEvent(eventId), kind: 'eventReminder', title: `Within 24 hours: ${title}` },
       );

@@ -1,9 +1,9 @@
 import { booking, event, eventInput, eventQuery, ticket, ticketQuery } from '@job-scouting/contract/events';
 import { idParams, pageOf, pageQuery } from '@job-scouting/contract/fields';
 import type { EventRow } from '../db/events';
-import type { Recruiter } from '../platform/actors';
-import { transact, type Context, type Work } from '../platform/context';
-import { route } from '../platform/routes';
+import type { Recruiter } from '../platform/access/actors';
+import { transact, type Context, type Transaction } from '../platform/context';
+import { route } from '../platform/http/routes';
 import { listTickets, markAttendance } from './attendance';
 import { book, cancelBooking } from './booking';
 import { cancelEvent, createEvent, editEvent, lockOwnEvent, publishEvent } from './hosting';
@@ -13,11 +13,11 @@ function changeEvent(
   context: Context,
   actor: Recruiter,
   id: string,
-  change: (work: Work, event: EventRow) => Promise<void>,
+  change: (tx: Transaction, event: EventRow) => Promise<void>,
 ) {
-  return transact(context, async (work) => {
-    await change(work, await lockOwnEvent(work, actor.companyId, id));
-    return readEvent(work, actor, id);
+  return transact(context, async (tx) => {
+    await change(tx, await lockOwnEvent(tx, actor.companyId, id));
+    return readEvent(tx, actor, id);
   });
 }
 
@@ -26,10 +26,10 @@ function seatRoute(method: 'POST' | 'DELETE', summary: string, change: typeof bo
     `${method} /events/:id/book`,
     { summary, access: 'seeker', params: idParams, reply: booking },
     ({ context, actor, params }) =>
-      transact(context, async (work) => ({
-        ...(await change(work, actor.userId, params.id)),
+      transact(context, async (tx) => ({
+        ...(await change(tx, actor.userId, params.id)),
         seekerId: actor.userId,
-        event: await readEvent(work, actor, params.id),
+        event: await readEvent(tx, actor, params.id),
       })),
   );
 }
@@ -69,15 +69,13 @@ export const eventRoutes = [
     'POST /events',
     { summary: 'Draft an event', access: 'recruiter', body: eventInput, reply: event },
     ({ context, actor, body }) =>
-      transact(context, async (work) =>
-        readEvent(work, actor, await createEvent(work, actor.companyId, body)),
-      ),
+      transact(context, async (tx) => readEvent(tx, actor, await createEvent(tx, actor.companyId, body))),
   ),
   route(
     'PUT /events/:id',
     { summary: 'Edit an event', access: 'recruiter', params: idParams, body: eventInput, reply: event },
     ({ context, actor, params, body }) =>
-      changeEvent(context, actor, params.id, (work, row) => editEvent(work, row, body)),
+      changeEvent(context, actor, params.id, (tx, row) => editEvent(tx, row, body)),
   ),
   route(
     'POST /events/:id/publish',

@@ -4,43 +4,43 @@ import { companies } from '../db/companies';
 import { favorites } from '../db/favorites';
 import { lockSeeker } from '../disclosure/seekers';
 import { notify } from '../inbox/notify';
-import { requireStaffed, type Recruiter } from '../platform/actors';
-import { changed, rooms } from '../platform/announcements';
-import type { Context, Work } from '../platform/context';
+import { requireStaffed, type Recruiter } from '../platform/access/actors';
+import { changed, rooms } from '../platform/realtime/announcements';
+import type { Context, Transaction } from '../platform/context';
 import { notFound, only } from '../platform/errors';
-import { spend } from '../platform/rate-limits';
+import { spend } from '../platform/access/rate-limits';
 
 export function favoriteOf(companyId: string, seekerId: string) {
   return and(eq(favorites.companyId, companyId), eq(favorites.seekerId, seekerId));
 }
 
-function announceFavorite(work: Work, { companyId, seekerId }: { companyId: string; seekerId: string }) {
-  work.announce(changed([rooms.user(seekerId), rooms.company(companyId)], 'favorites', 'seekers'));
+function announceFavorite(tx: Transaction, { companyId, seekerId }: { companyId: string; seekerId: string }) {
+  tx.announce(changed([rooms.user(seekerId), rooms.company(companyId)], 'favorites', 'seekers'));
 }
 
 export async function addFavorite(
-  work: Work,
+  tx: Transaction,
   { companyId, userId }: Recruiter,
   publicCode: string,
 ): Promise<void> {
   // Shared, so that favorites wait for a change of staff but not for each other.
   const company = only(
-    await work.db
+    await tx.db
       .select({ name: companies.name, listed: companies.listed })
       .from(companies)
       .where(eq(companies.id, companyId))
       .for('share'),
   );
   requireStaffed(company);
-  const { seekerId, visible } = await lockSeeker(work, companyId, publicCode);
-  if (await work.db.$count(favorites, favoriteOf(companyId, seekerId))) return;
+  const { seekerId, visible } = await lockSeeker(tx, companyId, publicCode);
+  if (await tx.db.$count(favorites, favoriteOf(companyId, seekerId))) return;
   if (!visible) throw notFound();
-  await spend(work, 'favorites', companyId);
-  await work.db.insert(favorites).values({ companyId, seekerId, recruiterId: userId, createdAt: work.now() });
-  announceFavorite(work, { companyId, seekerId });
+  await spend(tx, 'favorites', companyId);
+  await tx.db.insert(favorites).values({ companyId, seekerId, recruiterId: userId, createdAt: tx.now() });
+  announceFavorite(tx, { companyId, seekerId });
 
   await notify(
-    work,
+    tx,
     { userIds: [seekerId] },
     {
       kind: 'favorite',
@@ -54,9 +54,8 @@ export async function addFavorite(
   );
 }
 
-export async function removeFavorites(work: Work, which: SQL | undefined): Promise<void> {
-  for (const removed of await work.db.delete(favorites).where(which).returning())
-    announceFavorite(work, removed);
+export async function removeFavorites(tx: Transaction, which: SQL | undefined): Promise<void> {
+  for (const removed of await tx.db.delete(favorites).where(which).returning()) announceFavorite(tx, removed);
 }
 
 export async function markSeen(context: Context, seekerId: string, until: string | undefined): Promise<void> {

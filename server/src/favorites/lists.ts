@@ -9,11 +9,11 @@ import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
 import { canOpenCard, gatedColumns, presentSeeker } from '../disclosure/gate';
 import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
 import { isPublished } from '../events/reading';
-import type { Recruiter } from '../platform/actors';
+import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, param, prepared } from '../platform/database';
+import { inlineLimit, param, prepared } from '../platform/database/queries';
 import { found } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
+import { newestFirst } from '../platform/http/paging';
 
 const companyPage = prepared((db, { scouted, limit }: { scouted?: boolean; limit: number }) => {
   const scout = latestScout(db, favorites.companyId, favorites.seekerId);

@@ -3,7 +3,7 @@ import { pageOf, pageQuery } from '@job-scouting/contract/fields';
 import { publicCodeParams } from '@job-scouting/contract/profiles';
 import { lockSeeker } from '../disclosure/seekers';
 import { transact } from '../platform/context';
-import { route } from '../platform/routes';
+import { route } from '../platform/http/routes';
 import { addFavorite, favoriteOf, markSeen, removeFavorites } from './favorites';
 import { listFavoritedBy, listFavorites } from './lists';
 
@@ -21,15 +21,15 @@ export const favoriteRoutes = [
   route(
     'PUT /favorites/:publicCode',
     { summary: 'Favorite a seeker', access: 'recruiter', params: publicCodeParams, reply: 'nothing' },
-    ({ context, actor, params }) => transact(context, (work) => addFavorite(work, actor, params.publicCode)),
+    ({ context, actor, params }) => transact(context, (tx) => addFavorite(tx, actor, params.publicCode)),
   ),
   route(
     'DELETE /favorites/:publicCode',
     { summary: 'Remove a favorite', access: 'recruiter', params: publicCodeParams, reply: 'nothing' },
     ({ context, actor, params }) =>
-      transact(context, async (work) => {
-        const { seekerId } = await lockSeeker(work, actor.companyId, params.publicCode);
-        await removeFavorites(work, favoriteOf(actor.companyId, seekerId));
+      transact(context, async (tx) => {
+        const { seekerId } = await lockSeeker(tx, actor.companyId, params.publicCode);
+        await removeFavorites(tx, favoriteOf(actor.companyId, seekerId));
       }),
   ),
   route(

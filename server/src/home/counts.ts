@@ -6,9 +6,9 @@ import { favorites } from '../db/favorites';
 import { inboxMessages } from '../db/inbox';
 import { scouts } from '../db/scouts';
 import { holdsSeat, isUpcoming } from '../events/reading';
-import { partyOf, type Actor } from '../platform/actors';
+import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { param, prepared } from '../platform/database';
+import { param, prepared } from '../platform/database/queries';
 import { only } from '../platform/errors';
 import { currentStatus, partyColumn } from '../scouts/reading';
 

@@ -5,7 +5,7 @@ import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { hasBlocked } from '../disclosure/gate';
 import { isPublished } from '../events/reading';
 import type { Context } from '../platform/context';
-import { inlineLimit, opaqueParam, param, prepared, type Db } from '../platform/database';
+import { inlineLimit, opaqueParam, param, prepared, type Db } from '../platform/database/queries';
 
 const canBeFeatured = and(
   companies.verified,

@@ -1,6 +1,6 @@
 import { counts, dashboard, seekerHome } from '@job-scouting/contract/home';
 import { listEvents } from '../events/reading';
-import { route } from '../platform/routes';
+import { route } from '../platform/http/routes';
 import { readQuota } from '../scouts/sending';
 import { readCounts, readScoutTotals } from './counts';
 import { featuredCompanies } from './featured';

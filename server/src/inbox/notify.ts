@@ -8,8 +8,8 @@ import { shift } from '@job-scouting/contract/time';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { inboxMessages } from '../db/inbox';
-import { changed, emit, rooms } from '../platform/announcements';
-import type { Work } from '../platform/context';
+import { changed, emit, rooms } from '../platform/realtime/announcements';
+import type { Transaction } from '../platform/context';
 
 export interface Notice {
   kind: InboxKind;
@@ -31,14 +31,14 @@ export type Delivery = ({ userId: string } | { companyId: string }) &
 
 /** Stores any number of notices of one sort in one statement. */
 export async function notifyEach(
-  work: Work,
+  tx: Transaction,
   deliveries: Delivery[],
   { kind, url, target, toggle, quietFor = 0 }: Omit<Notice, 'title'>,
 ): Promise<void> {
   if (deliveries.length === 0) return;
-  const now = work.now();
+  const now = tx.now();
   const pushDue = sql`${inboxMessages.pushedAt} <= ${shift(now, -quietFor)}`;
-  const stored = work.db.$with('stored', getTableColumns(inboxMessages)).as(sql`
+  const stored = tx.db.$with('stored', getTableColumns(inboxMessages)).as(sql`
     insert into ${inboxMessages} (user_id, title, target_id, subject, kind, url, target, created_at, pushed_at)
     select receiver.id, title, "targetId", subject, ${kind}, ${url ?? null}, ${target ?? null}, ${now}, ${now}
     from json_to_recordset(${JSON.stringify(deliveries)}::text::json)
@@ -50,21 +50,21 @@ export async function notifyEach(
     returning *`);
   const toggles = sql`select ${users.notifications} from ${users} where ${eq(users.id, stored.userId)}`;
   const isMuted = toggle ? sql<boolean>`(${toggles})->>${toggle}::text = 'false'` : sql<boolean>`false`;
-  const rows = await work.db
+  const rows = await tx.db
     .with(stored)
     .select({ ...stored._.selectedFields, isMuted })
     .from(stored);
 
   const pushed = rows.filter((row) => row.pushDue && !row.isMuted);
-  for (const row of pushed) work.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(row)));
-  work.announce(changed([...new Set(rows.map(({ userId }) => rooms.user(userId)))], 'inbox'));
+  for (const row of pushed) tx.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(row)));
+  tx.announce(changed([...new Set(rows.map(({ userId }) => rooms.user(userId)))], 'inbox'));
 }
 
-export function notify(work: Work, to: { userIds: string[] } | { companyId: string }, notice: Notice) {
+export function notify(tx: Transaction, to: { userIds: string[] } | { companyId: string }, notice: Notice) {
   const { title, targetId, subject } = notice;
   const receivers = 'userIds' in to ? [...new Set(to.userIds)].map((userId) => ({ userId })) : [to];
   return notifyEach(
-    work,
+    tx,
     receivers.map((receiver) => ({ ...receiver, title, targetId, subject })),
     notice,
   );

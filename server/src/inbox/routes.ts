@@ -3,11 +3,11 @@ import { inboxMessage, notificationToggles, pushTokenInput } from '@job-scouting
 import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import { pushTokens, users } from '../db/accounts';
 import { inboxMessages } from '../db/inbox';
-import { changed, rooms } from '../platform/announcements';
-import { inlineLimit, param, prepared } from '../platform/database';
+import { changed, rooms } from '../platform/realtime/announcements';
+import { inlineLimit, param, prepared } from '../platform/database/queries';
 import { found, only } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
-import { route } from '../platform/routes';
+import { newestFirst } from '../platform/http/paging';
+import { route } from '../platform/http/routes';
 
 const { subject, pushedAt, pushDue, ...shownColumns } = getTableColumns(inboxMessages);
 

@@ -1,10 +1,10 @@
 import type { Catalog } from '@job-scouting/contract/catalog';
 import type { Instant } from '@job-scouting/contract/time';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Announcement } from './announcements';
-import type { Db } from './database';
+import type { Announcement } from './realtime/announcements';
+import type { Db } from './database/queries';
 import { errorCode } from './errors';
-import type { Settings } from './settings';
+import type { Settings } from './config/settings';
 
 export interface Context {
   settings: Settings;
@@ -17,7 +17,7 @@ export interface Context {
 }
 
 /** A context inside a transaction: `db` is the transaction, and announcements wait for its commit. */
-export interface Work extends Context {
+export interface Transaction extends Context {
   inTransaction: true;
 }
 
@@ -25,7 +25,7 @@ const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
 /** Rules lock in the order company, profile, then scout or event, so a deadlock is rare, and is retried. */
-export async function transact<Result>(context: Context, apply: (work: Work) => Promise<Result>) {
+export async function transact<Result>(context: Context, apply: (tx: Transaction) => Promise<Result>) {
   for (let attempt = 1; ; attempt++) {
     const held: Announcement[][] = [];
     try {

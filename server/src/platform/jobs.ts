@@ -1,6 +1,6 @@
 import { setTimeout as rest } from 'node:timers/promises';
 import { Cron } from 'croner';
-import { transact, type Context, type Work } from './context';
+import { transact, type Context, type Transaction } from './context';
 import { loggable } from './errors';
 
 /** Any number of processes may run a job at once: each claims its rows, so an effect happens once. */
@@ -9,10 +9,10 @@ export type Job = (context: Context) => Promise<void>;
 const BATCH_SIZE = 100;
 
 /** Short transactions, each followed by as long a rest, so requests get their turn. A step returns how many rows it took. */
-export async function inBatches(context: Context, step: (work: Work, size: number) => Promise<number>) {
+export async function inBatches(context: Context, step: (tx: Transaction, size: number) => Promise<number>) {
   for (;;) {
     const start = performance.now();
-    if ((await transact(context, (work) => step(work, BATCH_SIZE))) < BATCH_SIZE) return;
+    if ((await transact(context, (tx) => step(tx, BATCH_SIZE))) < BATCH_SIZE) return;
     await rest(performance.now() - start);
   }
 }

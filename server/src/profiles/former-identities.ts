@@ -2,13 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { identities, identityColumns } from '../db/identity';
 import { disclosures } from '../db/profiles';
-import type { Work } from '../platform/context';
+import type { Transaction } from '../platform/context';
 
 /** A purge scans every message for each one. */
 const MOST_KEPT = 20;
 
 /** Before a name or contact changes: a company that was given it may have written it down. */
-export async function rememberIfRevealed({ db }: Work, userId: string): Promise<void> {
+export async function rememberIfRevealed({ db }: Transaction, userId: string): Promise<void> {
   const [row] = await db
     .select({ current: identityColumns, former: identities.former })
     .from(identities)

@@ -11,23 +11,23 @@ import { profiles } from '../db/profiles';
 import { scouts } from '../db/scouts';
 import { hasBlocked, publicFields } from '../disclosure/gate';
 import { announceIdentity, lockOwnProfile } from '../disclosure/seekers';
-import { changed, rooms } from '../platform/announcements';
-import { requireListed } from '../platform/catalog';
-import type { Context, Work } from '../platform/context';
+import { changed, rooms } from '../platform/realtime/announcements';
+import { requireListed } from '../platform/config/catalog';
+import type { Context, Transaction } from '../platform/context';
 import { only, refusal } from '../platform/errors';
-import { replaceImage } from '../platform/images';
-import { readableCode } from '../platform/secrets';
+import { replaceImage } from '../platform/images/images';
+import { readableCode } from '../platform/access/secrets';
 import { rememberIfRevealed } from './former-identities';
 import { syncSearchEntries } from './search-entry';
 
-export async function createProfile(work: Work, userId: string): Promise<void> {
-  const taken = await work.db
+export async function createProfile(tx: Transaction, userId: string): Promise<void> {
+  const taken = await tx.db
     .insert(profiles)
-    .values({ userId, publicCode: readableCode(8), updatedAt: work.now() })
+    .values({ userId, publicCode: readableCode(8), updatedAt: tx.now() })
     .onConflictDoNothing({ target: profiles.publicCode })
     .returning();
-  if (taken.length === 0) return createProfile(work, userId);
-  await work.db.insert(identities).values({ userId });
+  if (taken.length === 0) return createProfile(tx, userId);
+  await tx.db.insert(identities).values({ userId });
 }
 
 export async function readProfile(context: Context, userId: string): Promise<Profile> {
@@ -51,42 +51,42 @@ export async function readProfile(context: Context, userId: string): Promise<Pro
 }
 
 export async function updateProfile(
-  work: Work,
+  tx: Transaction,
   userId: string,
   values: Partial<typeof profiles.$inferInsert>,
   isPublicChange: boolean,
 ) {
-  await work.db
+  await tx.db
     .update(profiles)
-    .set({ ...values, updatedAt: work.now(), ...(isPublicChange && { ordinal: NEXT_ORDINAL }) })
+    .set({ ...values, updatedAt: tx.now(), ...(isPublicChange && { ordinal: NEXT_ORDINAL }) })
     .where(eq(profiles.userId, userId));
-  await syncSearchEntries(work.db, eq(profiles.userId, userId));
-  work.announce(changed(rooms.user(userId), 'profile'));
+  await syncSearchEntries(tx.db, eq(profiles.userId, userId));
+  tx.announce(changed(rooms.user(userId), 'profile'));
 }
 
 /** A company that has this seeker in a list drops or regains the card at once. A blocked one hears nothing. */
-async function announceVisibility(work: Work, userId: string): Promise<void> {
-  const interested = await work.db
+async function announceVisibility(tx: Transaction, userId: string): Promise<void> {
+  const interested = await tx.db
     .select({ id: favorites.companyId })
     .from(favorites)
     .where(eq(favorites.seekerId, userId))
     .union(
-      work.db
+      tx.db
         .select({ id: scouts.companyId })
         .from(scouts)
         .where(and(eq(scouts.seekerId, userId), not(hasBlocked(userId, scouts.companyId)))),
     );
   const companyRooms = interested.map(({ id }) => rooms.company(id));
-  work.announce(changed(companyRooms, 'favorites', 'seekers', 'scouts'));
+  tx.announce(changed(companyRooms, 'favorites', 'seekers', 'scouts'));
 }
 
-export async function saveProfile(work: Work, userId: string, input: ProfileValues): Promise<Profile> {
-  await lockOwnProfile(work, userId);
-  const before = await readProfile(work, userId);
+export async function saveProfile(tx: Transaction, userId: string, input: ProfileValues): Promise<Profile> {
+  await lockOwnProfile(tx, userId);
+  const before = await readProfile(tx, userId);
   const differs = (...fields: (keyof ProfileValues & keyof Profile)[]) =>
     fields.some((field) => !isDeepStrictEqual(input[field], before[field]));
-  requireListed(work.catalog.jobTypes, 'jobTypes', input.jobTypes, before.jobTypes);
-  requireListed(work.catalog.areas, 'areas', input.areas, before.areas);
+  requireListed(tx.catalog.jobTypes, 'jobTypes', input.jobTypes, before.jobTypes);
+  requireListed(tx.catalog.areas, 'areas', input.areas, before.areas);
 
   const { fullName, email, phone, acknowledged, ...shown } = input;
   if (!acknowledged && differs('fullName', 'intro', 'skills', 'schoolOrEmployer')) {
@@ -94,19 +94,19 @@ export async function saveProfile(work: Work, userId: string, input: ProfileValu
     if (findings.length > 0) throw refusal('CONTACT_IN_PROFILE', { findings });
   }
   if (differs('fullName', 'email', 'phone')) {
-    await rememberIfRevealed(work, userId);
-    await announceIdentity(work, userId);
+    await rememberIfRevealed(tx, userId);
+    await announceIdentity(tx, userId);
   }
-  await work.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
+  await tx.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
   const isPublicChange = differs('gradYear', 'schoolOrEmployer', 'jobTypes', 'areas', 'skills', 'intro');
-  await updateProfile(work, userId, { ...shown, skillKeys: shown.skills.map(matchKey) }, isPublicChange);
-  if (differs('visible')) await announceVisibility(work, userId);
-  return readProfile(work, userId);
+  await updateProfile(tx, userId, { ...shown, skillKeys: shown.skills.map(matchKey) }, isPublicChange);
+  if (differs('visible')) await announceVisibility(tx, userId);
+  return readProfile(tx, userId);
 }
 
-export async function savePhoto(work: Work, userId: string, photo: Buffer | null): Promise<Profile> {
-  const before = await lockOwnProfile(work, userId);
-  const photoId = await replaceImage(work, before.photoId, photo);
-  await updateProfile(work, userId, { photoId }, photoId !== before.photoId);
-  return readProfile(work, userId);
+export async function savePhoto(tx: Transaction, userId: string, photo: Buffer | null): Promise<Profile> {
+  const before = await lockOwnProfile(tx, userId);
+  const photoId = await replaceImage(tx, before.photoId, photo);
+  await updateProfile(tx, userId, { photoId }, photoId !== before.photoId);
+  return readProfile(tx, userId);
 }

@@ -12,12 +12,12 @@ import { images } from '../db/images';
 import { disclosures, profiles } from '../db/profiles';
 import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { gatedColumns, presentSeeker, publicColumns, publicFields } from '../disclosure/gate';
-import { partyOf } from '../platform/actors';
+import { partyOf } from '../platform/access/actors';
 import { transact } from '../platform/context';
 import { found, notFound, only } from '../platform/errors';
-import { cleanImage } from '../platform/images';
-import { newestFirst } from '../platform/paging';
-import { imageBody, route } from '../platform/routes';
+import { cleanImage } from '../platform/images/images';
+import { newestFirst } from '../platform/http/paging';
+import { imageBody, route } from '../platform/http/routes';
 import { readProfile, savePhoto, saveProfile } from './profile';
 
 export const profileRoutes = [
@@ -29,20 +29,20 @@ export const profileRoutes = [
   route(
     'PUT /me/profile',
     { summary: 'Save your profile', access: 'seeker', body: profileInput, reply: profile },
-    ({ context, actor, body }) => transact(context, (work) => saveProfile(work, actor.userId, body)),
+    ({ context, actor, body }) => transact(context, (tx) => saveProfile(tx, actor.userId, body)),
   ),
   route(
     'PUT /me/photo',
     { summary: 'Set your photo', access: 'seeker', body: imageBody, rate: 'uploads', reply: profile },
     async ({ context, actor, body }) => {
       const photo = await cleanImage(body, { width: 640, height: 640, fit: 'inside' });
-      return transact(context, (work) => savePhoto(work, actor.userId, photo));
+      return transact(context, (tx) => savePhoto(tx, actor.userId, photo));
     },
   ),
   route(
     'DELETE /me/photo',
     { summary: 'Remove your photo', access: 'seeker', reply: profile },
-    ({ context, actor }) => transact(context, (work) => savePhoto(work, actor.userId, null)),
+    ({ context, actor }) => transact(context, (tx) => savePhoto(tx, actor.userId, null)),
   ),
   route(
     'GET /me/card',

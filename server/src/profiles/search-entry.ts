@@ -1,7 +1,7 @@
 import { and, eq, ne, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { profiles } from '../db/profiles';
 import { BLOCK_SIZE, searchBlocks, searchEntries } from '../db/search';
-import type { Db } from '../platform/database';
+import type { Db } from '../platform/database/queries';
 
 export const TAG_PREFIX = { jobType: 'j:', area: 'a:', gradYear: 'y:', skill: 's:' };
 

@@ -2,7 +2,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { inboxMessages } from '../db/inbox';
 import { qrCodes } from '../db/qr';
 import { notify } from '../inbox/notify';
-import type { Context, Work } from '../platform/context';
+import type { Context, Transaction } from '../platform/context';
 import { only } from '../platform/errors';
 
 export async function findValidCode({ db, now }: Context, code: string) {
@@ -15,19 +15,19 @@ export async function findValidCode({ db, now }: Context, code: string) {
 
 /** One message and one push for a code. Another scan brings that message back to the top of the Inbox. */
 export async function deliverLink(
-  work: Work,
+  tx: Transaction,
   userId: string,
   { code, source, url, createdAt, expiresAt }: typeof qrCodes.$inferSelect,
 ) {
   const subject = `qr:${code}`;
   const quietFor = Date.parse(expiresAt) - Date.parse(createdAt);
   await notify(
-    work,
+    tx,
     { userIds: [userId] },
     { kind: 'qrLink', title: `Your link from ${source}`, url, subject, quietFor },
   );
   return only(
-    await work.db
+    await tx.db
       .select()
       .from(inboxMessages)
       .where(and(eq(inboxMessages.userId, userId), eq(inboxMessages.subject, subject))),

@@ -7,9 +7,9 @@ import { users } from '../db/accounts';
 import { qrCodes } from '../db/qr';
 import { transact, type Context } from '../platform/context';
 import { found, invalid, only, refusal } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
-import { route } from '../platform/routes';
-import { readableCode } from '../platform/secrets';
+import { newestFirst } from '../platform/http/paging';
+import { route } from '../platform/http/routes';
+import { readableCode } from '../platform/access/secrets';
 import { deliverLink, findValidCode } from './codes';
 
 const signUps = sql`select count(*)::int from ${users} where ${users.qrCode} = ${qrCodes.code}`;
@@ -40,9 +40,7 @@ export const qrRoutes = [
       reply: inboxMessage,
     },
     ({ context, actor, params }) =>
-      transact(context, async (work) =>
-        deliverLink(work, actor.userId, await requireValidCode(work, params.code)),
-      ),
+      transact(context, async (tx) => deliverLink(tx, actor.userId, await requireValidCode(tx, params.code))),
   ),
   route(
     'GET /operator/qr-codes',

@@ -5,7 +5,7 @@ import { companies } from '../db/companies';
 import { profiles } from '../db/profiles';
 import { messages, scouts } from '../db/scouts';
 import { canOpenCard, isGone } from '../disclosure/gate';
-import type { Actor } from '../platform/actors';
+import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { isPartyTo } from '../scouts/reading';

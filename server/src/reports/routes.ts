@@ -7,8 +7,8 @@ import { profiles } from '../db/profiles';
 import { reports } from '../db/reports';
 import { messages } from '../db/scouts';
 import { notFound } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
-import { route } from '../platform/routes';
+import { newestFirst } from '../platform/http/paging';
+import { route } from '../platform/http/routes';
 import { findReported } from './reported';
 
 export const reportRoutes = [

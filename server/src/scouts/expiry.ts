@@ -1,15 +1,15 @@
 import { DAY, shift } from '@job-scouting/contract/time';
 import { and, gt, lte, not, type SQL } from 'drizzle-orm';
 import { scouts } from '../db/scouts';
-import type { Work } from '../platform/context';
+import type { Transaction } from '../platform/context';
 import { inBatches, type Job } from '../platform/jobs';
 import { applyMove } from './moves';
-import { isAmong, tell } from './notices';
+import { isAmong, notifyParty } from './notices';
 import { storedOpen } from './reading';
 
-function claim(work: Work, which: SQL | undefined, size: number) {
+function claim(tx: Transaction, which: SQL | undefined, size: number) {
   const { id, companyId, seekerId, conversationId } = scouts;
-  return work.db
+  return tx.db
     .select({ id, companyId, seekerId, conversationId })
     .from(scouts)
     .where(and(storedOpen, which))
@@ -19,22 +19,22 @@ function claim(work: Work, which: SQL | undefined, size: number) {
 }
 
 export const expireScouts: Job = (context) =>
-  inBatches(context, async (work, size) => {
-    const due = await claim(work, lte(scouts.expiresAt, work.now()), size);
-    await applyMove(work, due, 'expire');
+  inBatches(context, async (tx, size) => {
+    const due = await claim(tx, lte(scouts.expiresAt, tx.now()), size);
+    await applyMove(tx, due, 'expire');
     return due.length;
   });
 
 export const warnOfExpiry: Job = (context) =>
-  inBatches(context, async (work, size) => {
-    const now = work.now();
+  inBatches(context, async (tx, size) => {
+    const now = tx.now();
     const soon = and(
       not(scouts.expiryWarned),
       gt(scouts.expiresAt, now),
       lte(scouts.expiresAt, shift(now, 2 * DAY)),
     );
-    const due = await claim(work, soon, size);
-    await work.db.update(scouts).set({ expiryWarned: true }).where(isAmong(due));
-    await tell(work, due, 'seeker', (name) => `The scout from ${name} expires within two days`);
+    const due = await claim(tx, soon, size);
+    await tx.db.update(scouts).set({ expiryWarned: true }).where(isAmong(due));
+    await notifyParty(tx, due, 'seeker', (name) => `The scout from ${name} expires within two days`);
     return due.length;
   });

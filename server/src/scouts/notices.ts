@@ -12,8 +12,8 @@ import { inboxMessages } from '../db/inbox';
 import { profiles } from '../db/profiles';
 import { scouts, type ScoutRow } from '../db/scouts';
 import { notifyEach, type Notice } from '../inbox/notify';
-import { changed, emit, rooms } from '../platform/announcements';
-import type { Work } from '../platform/context';
+import { changed, emit, rooms } from '../platform/realtime/announcements';
+import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
 
 export type Parties = Pick<ScoutRow, 'id' | 'companyId' | 'seekerId' | 'conversationId'>;
@@ -26,24 +26,24 @@ export function partyRooms({ companyId, seekerId }: Parties): string[] {
   return [rooms.company(companyId), ...(seekerId ? [rooms.user(seekerId)] : [])];
 }
 
-export function announceScouts(work: Work, changedScouts: Parties[], closed: CloseReason | null): void {
+export function announceScouts(tx: Transaction, changedScouts: Parties[], closed: CloseReason | null): void {
   for (const scout of changedScouts) {
     const { conversationId } = scout;
     if (closed)
-      work.announce(emit(partyRooms(scout), 'conversation:closed', { conversationId, reason: closed }));
+      tx.announce(emit(partyRooms(scout), 'conversation:closed', { conversationId, reason: closed }));
   }
-  work.announce(changed([...new Set(changedScouts.flatMap(partyRooms))], 'scouts', 'favorites', 'seekers'));
+  tx.announce(changed([...new Set(changedScouts.flatMap(partyRooms))], 'scouts', 'favorites', 'seekers'));
 }
 
 /** Tells one side of each scout about the other, whom a company's notices name by public code alone. */
-export async function tell(
-  work: Work,
+export async function notifyParty(
+  tx: Transaction,
   told: Parties[],
   side: Side,
   title: (other: string) => string,
   { subject, ...extra }: Partial<Notice> = {},
 ) {
-  const rows = await work.db
+  const rows = await tx.db
     .select({
       id: scouts.id,
       userId: profiles.userId,
@@ -60,16 +60,16 @@ export async function tell(
     targetId: id,
     subject,
   }));
-  await notifyEach(work, deliveries, { kind: 'scout', target: 'scout', toggle: 'scouts', ...extra });
+  await notifyEach(tx, deliveries, { kind: 'scout', target: 'scout', toggle: 'scouts', ...extra });
 }
 
 /** What a side has now seen for itself stops counting as news in its Inbox, for every colleague. */
-export async function settleNotices(work: Work, scout: Parties, side: Side, target: 'scout' | 'chat') {
-  const members = work.db
+export async function settleNotices(tx: Transaction, scout: Parties, side: Side, target: 'scout' | 'chat') {
+  const members = tx.db
     .select({ id: users.id })
     .from(users)
     .where(side === 'seeker' ? eq(users.id, found(scout.seekerId)) : eq(users.companyId, scout.companyId));
-  const settled = await work.db
+  const settled = await tx.db
     .update(inboxMessages)
     .set({ read: true })
     .where(
@@ -81,7 +81,7 @@ export async function settleNotices(work: Work, scout: Parties, side: Side, targ
       ),
     )
     .returning({ userId: inboxMessages.userId });
-  work.announce(...settled.map(({ userId }) => changed(rooms.user(userId), 'inbox')));
+  tx.announce(...settled.map(({ userId }) => changed(rooms.user(userId), 'inbox')));
 }
 
 const TITLES: Record<ScoutMove, (other: string) => string> = {
@@ -92,7 +92,7 @@ const TITLES: Record<ScoutMove, (other: string) => string> = {
   expire: (code) => `Your scout to ${code} expired`,
 };
 
-export function tellOfMove(work: Work, moved: Parties[], move: ScoutMove): Promise<void> {
+export function notifyOfMove(tx: Transaction, moved: Parties[], move: ScoutMove): Promise<void> {
   const { by } = SCOUT_MOVES[move];
-  return tell(work, moved, by === 'clock' ? 'company' : otherSide(by), TITLES[move]);
+  return notifyParty(tx, moved, by === 'clock' ? 'company' : otherSide(by), TITLES[move]);
 }

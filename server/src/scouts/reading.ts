@@ -7,11 +7,11 @@ import { profiles } from '../db/profiles';
 import { messages, scouts, type ScoutRow } from '../db/scouts';
 import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
 import { gatedColumns, presentSeeker, type GatedRow } from '../disclosure/gate';
-import { partyOf, type Actor } from '../platform/actors';
+import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, param, prepared, type Db } from '../platform/database';
+import { inlineLimit, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
+import { newestFirst } from '../platform/http/paging';
 
 export const partyColumn = { seeker: scouts.seekerId, company: scouts.companyId };
 

@@ -2,7 +2,7 @@ import { idParams, pageOf } from '@job-scouting/contract/fields';
 import { SCOUT_MOVES, type PartyMove } from '@job-scouting/contract/scout-states';
 import { scout, scoutInput, scoutQuery, scoutQuota } from '@job-scouting/contract/scouts';
 import { transact } from '../platform/context';
-import { route } from '../platform/routes';
+import { route } from '../platform/http/routes';
 import { moveScout } from './moves';
 import { listScouts, readScout } from './reading';
 import { readQuota, sendScout } from './sending';
@@ -12,7 +12,7 @@ function moveRoute(move: PartyMove, summary: string) {
   return route(
     `POST /scouts/:id/${move}`,
     { summary, access, params: idParams, reply: scout },
-    ({ context, actor, params }) => transact(context, (work) => moveScout(work, actor, params.id, move)),
+    ({ context, actor, params }) => transact(context, (tx) => moveScout(tx, actor, params.id, move)),
   );
 }
 
@@ -20,7 +20,7 @@ export const scoutRoutes = [
   route(
     'POST /scouts',
     { summary: 'Send a scout', access: 'recruiter', body: scoutInput, reply: scout },
-    ({ context, actor, body }) => transact(context, (work) => sendScout(work, actor, body)),
+    ({ context, actor, body }) => transact(context, (tx) => sendScout(tx, actor, body)),
   ),
   route(
     'GET /scouts',

@@ -8,11 +8,11 @@ import { and, eq, gte } from 'drizzle-orm';
 import { lockCompany } from '../db/companies';
 import { scouts } from '../db/scouts';
 import { lockSeeker } from '../disclosure/seekers';
-import { requireStaffed, type Recruiter } from '../platform/actors';
-import type { Context, Work } from '../platform/context';
+import { requireStaffed, type Recruiter } from '../platform/access/actors';
+import type { Context, Transaction } from '../platform/context';
 import { notFound, only, refusal } from '../platform/errors';
 import { applyMove, lockScouts } from './moves';
-import { announceScouts, tell } from './notices';
+import { announceScouts, notifyParty } from './notices';
 import { isOpenAt, readScout, storedOpen } from './reading';
 
 export async function readQuota(context: Context, companyId: string): Promise<ScoutQuota> {
@@ -26,31 +26,31 @@ export async function readQuota(context: Context, companyId: string): Promise<Sc
   return { limit, left: Math.max(0, limit - sent), resetsAt: inUtc(addMonths(month, 1)) };
 }
 
-export async function sendScout(work: Work, actor: Recruiter, { publicCode, ...text }: ScoutInput) {
+export async function sendScout(tx: Transaction, actor: Recruiter, { publicCode, ...text }: ScoutInput) {
   const { companyId } = actor;
-  const company = only(await lockCompany(work.db, companyId));
+  const company = only(await lockCompany(tx.db, companyId));
   requireStaffed(company);
   if (!company.verified) throw refusal('COMPANY_UNVERIFIED');
-  const { seekerId, visible } = await lockSeeker(work, companyId, publicCode);
-  const now = work.now();
+  const { seekerId, visible } = await lockSeeker(tx, companyId, publicCode);
+  const now = tx.now();
 
   const [earlier] = await lockScouts(
-    work,
+    tx,
     and(eq(scouts.companyId, companyId), eq(scouts.seekerId, seekerId), storedOpen),
   );
   if (earlier && isOpenAt(earlier, now)) throw refusal('SCOUT_OPEN');
   if (!visible) throw notFound();
-  if ((await readQuota(work, companyId)).left === 0) throw refusal('SCOUT_QUOTA');
-  if (earlier) await applyMove(work, [earlier], 'expire');
+  if ((await readQuota(tx, companyId)).left === 0) throw refusal('SCOUT_QUOTA');
+  if (earlier) await applyMove(tx, [earlier], 'expire');
 
   const times = { createdAt: now, expiresAt: shift(now, LIMITS.scoutDays * DAY) };
   const scout = only(
-    await work.db
+    await tx.db
       .insert(scouts)
       .values({ ...text, ...times, companyId, seekerId, recruiterId: actor.userId })
       .returning(),
   );
-  announceScouts(work, [scout], null);
-  await tell(work, [scout], 'seeker', (name) => `${name} sent you a scout`);
-  return readScout(work, actor, scout.id);
+  announceScouts(tx, [scout], null);
+  await notifyParty(tx, [scout], 'seeker', (name) => `${name} sent you a scout`);
+  return readScout(tx, actor, scout.id);
 }

@@ -2,7 +2,7 @@ import type { SeekerFilters } from '@job-scouting/contract/search';
 import { matchKey } from '@job-scouting/contract/text';
 import { sql } from 'drizzle-orm';
 import { searchBlocks } from '../db/search';
-import { opaqueParam, param } from '../platform/database';
+import { opaqueParam, param } from '../platform/database/queries';
 import { ANYONE, blockSize, TAG_PREFIX, tagKey } from '../profiles/search-entry';
 
 /** An entry matches when it has a tag of every group. */

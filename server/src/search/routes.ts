@@ -1,7 +1,7 @@
 import { pageOf } from '@job-scouting/contract/fields';
 import { publicCodeParams } from '@job-scouting/contract/profiles';
 import { seekerQuery, seekerResult, skillQuery, skillSuggestions } from '@job-scouting/contract/search';
-import { route } from '../platform/routes';
+import { route } from '../platform/http/routes';
 import { readSeeker, searchSeekers } from './search';
 import { suggestSkills } from './skills';
 

@@ -5,11 +5,11 @@ import { profiles } from '../db/profiles';
 import { searchEntries } from '../db/search';
 import { canOpenCard, gatedColumns, hasBlocked, presentSeeker } from '../disclosure/gate';
 import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
-import type { Recruiter } from '../platform/actors';
+import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, param, prepared, type Db } from '../platform/database';
+import { inlineLimit, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
-import { newestFirst } from '../platform/paging';
+import { newestFirst } from '../platform/http/paging';
 import { matchingOrdinals, matchParams } from './matches';
 
 const companyId = param('companyId');

@@ -3,7 +3,7 @@ import { and, desc, not, sql } from 'drizzle-orm';
 import { profiles } from '../db/profiles';
 import { searchEntries } from '../db/search';
 import { hasBlocked } from '../disclosure/gate';
-import type { Recruiter } from '../platform/actors';
+import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 
 const SUGGESTION_SAMPLE = 2000;

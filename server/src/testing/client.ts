@@ -1,4 +1,4 @@
-import { randomToken, sha256 } from '../platform/secrets';
+import { randomToken, sha256 } from '../platform/access/secrets';
 
 /** The fields that the set-up code reads. Tests read the rest untyped. */
 export type Reply = Record<'id' | 'token' | 'publicCode' | 'companyId', string>;

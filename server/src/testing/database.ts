@@ -3,9 +3,9 @@ import { openAsBlob } from 'node:fs';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { PACKAGE_FILES } from '../package-files';
-import type { Database } from '../platform/database';
-import { openPglite } from '../platform/embedded';
-import { openPostgres } from '../platform/postgres';
+import type { Database } from '../platform/database/queries';
+import { openPglite } from '../platform/database/embedded';
+import { openPostgres } from '../platform/database/postgres';
 
 let snapshot: Promise<Blob> | undefined;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ProfileInput } from '@job-scouting/contract/profiles';
 import { setUpDemo } from '../demo/set-up';
-import { readSettings, type Environment } from '../platform/settings';
+import { readSettings, type Environment } from '../platform/config/settings';
 import { startServer, type ServerOptions } from '../server';
 import { clientFor, fetchSignInCode } from './client';
 import { openTestDatabase } from './database';

@@ -9,7 +9,7 @@ import { CompanyLogo } from '@/components/ui/Avatars';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/Headings';
 import { Hero } from '@/components/ui/Hero';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { companyTexts as texts } from '@/constants/texts/companies';
 import { useSide } from '@/hooks/useSide';
@@ -45,9 +45,11 @@ function Introduction({ company }: { company: CompanyDetail }) {
       <Hero title={company.name} leading={<CompanyLogo company={company} size={64} />}>
         <CompanyFacts company={company} />
       </Hero>
-      {!company.verified && <Notice tone="warning" icon="alert-circle" text={texts.unverifiedNote} />}
-      {company.favoritedMe && <Notice icon="heart" title={texts.favoritedTitle} text={texts.favorited} />}
-      {company.blocked && <Notice tone="danger" icon="ban" title={texts.blockedTitle} text={texts.blocked} />}
+      {!company.verified && <Callout tone="warning" icon="alert-circle" text={texts.unverifiedNote} />}
+      {company.favoritedMe && <Callout icon="heart" title={texts.favoritedTitle} text={texts.favorited} />}
+      {company.blocked && (
+        <Callout tone="danger" icon="ban" title={texts.blockedTitle} text={texts.blocked} />
+      )}
       <Passage title={texts.about} text={company.description || texts.noDescription} />
       {company.culture ? <Passage title={texts.culture} text={company.culture} /> : null}
       {side === 'seeker' && <CompanyActions company={company} />}

@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, CardLink } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { IconText } from '@/components/ui/IconText';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { eventTexts as texts } from '@/constants/texts/events';
@@ -47,7 +47,7 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
     <Screen onRefresh={onRefresh} action={isSeeker ? seatAction : hostActions}>
       <Hero title={event.title} subtitle={company.name} leading={<CompanyLogo company={company} />} />
       {myTicket && (
-        <Notice
+        <Callout
           tone="success"
           icon="ticket"
           title={texts.yourTicket(myTicket.ticketCode)}
@@ -80,7 +80,7 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
           <Text selectable>{event.description}</Text>
         </Card>
       ) : null}
-      {mayBook && <Notice text={texts.anonymous} />}
+      {mayBook && <Callout text={texts.anonymous} />}
       <Card onPress={() => navigation.navigate('Company', { id: company.id })}>
         <Text variant="strong">{company.name}</Text>
         <CompanyFacts company={company} />

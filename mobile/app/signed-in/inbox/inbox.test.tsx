@@ -11,11 +11,11 @@ function openInbox(message) {
   return renderApp({ user: USERS.seeker, link: 'inbox', replies });
 }
 
-const pressNotice = async () => fireEvent.press(await screen.findByLabelText('Unread'));
+const pressNotification = async () => fireEvent.press(await screen.findByLabelText('Unread'));
 
 test('a pressed notice becomes read', async () => {
   await openInbox(notice());
-  await pressNotice();
+  await pressNotification();
   await waitFor(() => expect(screen.queryByLabelText('Unread')).toBeNull());
   expect(screen.getByText('A notice')).toBeOnTheScreen();
 });
@@ -26,7 +26,7 @@ test.each([
   ['event', 'Event'],
 ])('a notice about a %s opens it', async (target, heading) => {
   await openInbox(notice({ target, targetId: 'target-1' }));
-  await pressNotice();
+  await pressNotification();
   expect(await screen.findByLabelText('Back')).toBeOnTheScreen();
   expect(screen.getAllByRole('heading', { name: heading })).not.toHaveLength(0);
 });

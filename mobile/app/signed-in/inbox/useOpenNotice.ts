@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import type { StackParams } from '@/app/navigation/routes';
 import { inboxApi } from '@/store/api/inbox';
 import { useAppDispatch } from '@/store/hooks';
-import type { NoticeLink } from '@/utils/push/notice';
+import type { NotificationLink } from '@/utils/push/notification';
 
 const SCREENS: Record<InboxTarget, keyof StackParams> = {
   scout: 'Scout',
@@ -13,7 +13,7 @@ const SCREENS: Record<InboxTarget, keyof StackParams> = {
   event: 'Event',
 };
 
-function destinationOf({ target, targetId, url }: NoticeLink) {
+function destinationOf({ target, targetId, url }: NotificationLink) {
   if (target && targetId) return { name: SCREENS[target], params: { id: targetId } };
   return url ? { name: 'Browser', params: { url } } : null;
 }
@@ -23,7 +23,7 @@ export function useOpenNotice() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   return useCallback(
-    (notice: NoticeLink) => {
+    (notice: NotificationLink) => {
       if (notice.id && !notice.read)
         void dispatch(inboxApi.endpoints.markInboxRead.initiate(notice.id, { track: false }));
       const destination = destinationOf(notice);

@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { FormSection } from '@/components/form/Field';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { onboardingTexts as texts } from '@/constants/texts/onboarding';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -46,7 +46,7 @@ export function RecruiterFields({ control }: { control: Control<RoleFormValues, 
             options={industries}
           />
           <SelectField control={control} name="company.area" label={texts.area} options={areas} />
-          <Notice icon="shield-checkmark" text={texts.unverified} />
+          <Callout icon="shield-checkmark" text={texts.unverified} />
         </>
       )}
     </FormSection>

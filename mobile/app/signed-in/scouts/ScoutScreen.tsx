@@ -11,7 +11,7 @@ import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { usePartyMenu } from '@/components/scouts/usePartyMenu';
 import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { scoutTexts } from '@/constants/texts/scouts';
 import { useOpenedScout } from '@/hooks/useOpenedScout';
@@ -38,7 +38,7 @@ function ScoutDetail({ scout, onRefresh }: { scout: Scout; onRefresh: () => unkn
         <ScoutStatusLine scout={scout} color="onBrand" />
       </Hero>
       {side === 'seeker' && !scout.company.verified && (
-        <Notice
+        <Callout
           tone="warning"
           icon="alert-circle"
           title={scoutTexts.unverifiedTitle}

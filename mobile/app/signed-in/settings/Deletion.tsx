@@ -3,7 +3,7 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, shift } from '@job-scouting/contract/time';
 import { useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { settingsTexts } from '@/constants/texts/settings';
@@ -15,7 +15,7 @@ const texts = settingsTexts.deletion;
 export function DeletionStatus({ requestedAt }: { requestedAt: string }) {
   const due = shift(requestedAt, LIMITS.deletionDays * DAY);
   return (
-    <Notice
+    <Callout
       tone="warning"
       icon="hourglass"
       title={texts.pendingTitle}
@@ -52,8 +52,8 @@ export function DeletionRequest({ role }: Pick<User, 'role'>) {
         cancelLabel={texts.keep}
         onClose={() => setAsking(false)}
       >
-        <Notice tone="neutral" icon="eye-off" title={texts.atOnce} text={effects.atOnce} />
-        <Notice tone="neutral" icon="trash" title={texts.later} text={effects.later} />
+        <Callout tone="neutral" icon="eye-off" title={texts.atOnce} text={effects.atOnce} />
+        <Callout tone="neutral" icon="trash" title={texts.later} text={effects.later} />
         <Text variant="label" color="danger">
           {texts.final}
         </Text>

@@ -1,6 +1,6 @@
 import { APP_SCHEME, SIGNED_IN_PATH } from '@job-scouting/contract/addresses';
-import { randomToken, sha256 } from '../../platform/secrets';
-import { readSettings } from '../../platform/settings';
+import { randomToken, sha256 } from '../../platform/access/secrets';
+import { readSettings } from '../../platform/config/settings';
 import { setUpProduction } from '../../production';
 import { clientFor } from '../client';
 import { startTestServer } from '../server';

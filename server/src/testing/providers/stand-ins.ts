@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import formBody from '@fastify/formbody';
 import Fastify from 'fastify';
 import { SignJWT } from 'jose';
-import { randomToken, sha256 } from '../../platform/secrets';
+import { randomToken, sha256 } from '../../platform/access/secrets';
 import { clientIdAt, clientSecretAt, isAppleSecret, QUIRKS, register, type ProviderId } from './quirks';
 
 type Fields = Record<string, string | undefined>;

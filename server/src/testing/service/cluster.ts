@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 import { expect, vi } from 'vitest';
-import type { Environment } from '../../platform/settings';
+import type { Environment } from '../../platform/config/settings';
 import { clientFor } from '../client';
 import { queryAt } from '../database';
 import { accountsAt } from '../server';

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { SET_UP_LOCK } from '../../demo/set-up';
-import { MIGRATION_LOCK } from '../../platform/postgres';
+import { MIGRATION_LOCK } from '../../platform/database/postgres';
 import { fetchSignInCode } from '../client';
 import { createDatabase } from '../database';
 import { plainPicture } from '../pictures';

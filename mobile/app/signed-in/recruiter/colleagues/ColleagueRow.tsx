@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconDisc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { colleagueTexts } from '@/constants/texts/colleagues';
 import { useLargeText } from '@/hooks/useLargeText';
@@ -66,7 +66,7 @@ export function ColleagueRow({ member }: { member: Member }) {
           onPress: () => void remove(),
         }}
       >
-        {member.isMe && <Notice tone="warning" icon="warning" text={colleagueTexts.lastToLeave} />}
+        {member.isMe && <Callout tone="warning" icon="warning" text={colleagueTexts.lastToLeave} />}
       </ConfirmSheet>
     </Card>
   );

@@ -2,7 +2,7 @@ import type { Member } from '@job-scouting/contract/accounts';
 import { byId, PagedList } from '@/components/data/PagedList';
 import { Button } from '@/components/ui/Button';
 import { ListHeading } from '@/components/ui/Headings';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { ActionBar } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -50,7 +50,7 @@ export default function ColleaguesScreen() {
             {inFours(invite.invite)}
           </Text>
           <Text>{texts.inviteHow}</Text>
-          <Notice text={texts.inviteWarning(formatDateTime(invite.expiresAt))} />
+          <Callout text={texts.inviteWarning(formatDateTime(invite.expiresAt))} />
         </Sheet>
       )}
     </>

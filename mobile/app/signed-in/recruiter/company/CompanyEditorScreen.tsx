@@ -9,7 +9,7 @@ import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { IconText } from '@/components/ui/IconText';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -52,7 +52,7 @@ function CompanyForm({ company }: { company: CompanyRecord }) {
         <LogoPicker company={company} />
         <TextField control={control} name="name" label={texts.name} />
         {losesVerification && (
-          <Notice tone="warning" icon="warning" title={texts.renameTitle} text={texts.rename} />
+          <Callout tone="warning" icon="warning" title={texts.renameTitle} text={texts.rename} />
         )}
         <SelectField control={control} name="industry" label={texts.industry} options={industries} />
         <SelectField control={control} name="area" label={texts.area} options={areas} />

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Headings';
 import { Hero } from '@/components/ui/Hero';
 import { Row } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { StatTile } from '@/components/ui/StatTile';
@@ -38,14 +38,14 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
             />
           )}
           {company?.verified === false && (
-            <Notice tone="warning" icon="hourglass" title={texts.waitingTitle} text={texts.waiting}>
+            <Callout tone="warning" icon="hourglass" title={texts.waitingTitle} text={texts.waiting}>
               <Button
                 compact
                 variant="secondary"
                 label={texts.addDetails}
                 onPress={() => navigation.navigate('CompanyEditor')}
               />
-            </Notice>
+            </Callout>
           )}
           <UnreadChats count={unreadChats} onPress={() => openScouts()} />
           <SectionTitle title={texts.scouts} onSeeAll={() => openScouts()} />

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { Column, Row } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { eventTexts as texts } from '@/constants/texts/events';
@@ -35,7 +35,7 @@ export default function AttendeesScreen({ route: { params } }: ScreenProps<'Atte
           {event && (
             <Hero title={event.title} subtitle={texts.seatsBooked(event.bookedCount, event.capacity)} />
           )}
-          <Notice text={texts.attendeesNote} />
+          <Callout text={texts.attendeesNote} />
           <SearchField
             label={texts.findTicket}
             value={code}

@@ -9,7 +9,7 @@ import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
 import { eventTexts } from '@/constants/texts/events';
@@ -74,7 +74,7 @@ function EventForm({ event }: { event?: CompanyEvent }) {
         />
       }
     >
-      {event?.bookedCount ? <Notice icon="notifications" text={texts.guestsAreTold} /> : null}
+      {event?.bookedCount ? <Callout icon="notifications" text={texts.guestsAreTold} /> : null}
       <EventFields control={form.control} />
       {isDraft && (
         <Button

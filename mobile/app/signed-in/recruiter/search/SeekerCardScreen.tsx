@@ -11,7 +11,7 @@ import { UnverifiedNote } from '@/components/seekers/UnverifiedNote';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { seekerTexts } from '@/constants/texts/seekers';
@@ -29,7 +29,7 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
       <UnverifiedNote />
       <SeekerCard seeker={seeker} corner={<FavoriteHeart seeker={seeker} saved={favorite} />} />
       {seeker.fullName === undefined ? (
-        <Notice text={seekerTexts.revealNote} />
+        <Callout text={seekerTexts.revealNote} />
       ) : (
         <Card edge="action">
           <Text variant="title" role="heading">

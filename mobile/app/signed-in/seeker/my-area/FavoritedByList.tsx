@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BlockCompanySheet } from '@/components/BlockCompanySheet';
 import { PagedList } from '@/components/data/PagedList';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { myAreaTexts as texts } from '@/constants/texts/myArea';
 import { useFavoritedByInfiniteQuery } from '@/store/api/favorites';
 import { FavoritedByCard } from './FavoritedByCard';
@@ -34,7 +34,7 @@ export function FavoritedByList() {
         query={query}
         renderItem={renderFavorite}
         keyOf={byCompany}
-        header={favorites.length > 0 && <Notice text={texts.privacy} />}
+        header={favorites.length > 0 && <Callout text={texts.privacy} />}
         empty={{
           icon: 'heart-outline',
           title: texts.noFavoritesTitle,

@@ -4,7 +4,7 @@ import type { Block } from '@job-scouting/contract/profiles';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { byId, PagedList } from '@/components/data/PagedList';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { pageStyles } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
@@ -35,7 +35,7 @@ function Blocked() {
       query={useBlocksInfiniteQuery()}
       renderItem={renderBlock}
       keyOf={byCompany}
-      header={<Notice icon="information-circle" text={privacyTexts.notRegistered} />}
+      header={<Callout icon="information-circle" text={privacyTexts.notRegistered} />}
       empty={{ icon: 'ban-outline', title: privacyTexts.noBlocksTitle, text: privacyTexts.noBlocks }}
     />
   );

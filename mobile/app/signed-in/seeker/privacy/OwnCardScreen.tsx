@@ -2,12 +2,12 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { Missing } from '@/components/data/QueryView';
 import { SeekerCard } from '@/components/seekers/SeekerCard';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { privacyTexts } from '@/constants/texts/privacy';
 import { useOwnCardQuery, useProfileQuery } from '@/store/api/profile';
-import { VisibilityNotice } from '../profile/VisibilityNotice';
+import { VisibilityCallout } from '../profile/VisibilityCallout';
 
 export default function OwnCardScreen({ navigation }: ScreenProps<'OwnCard'>) {
   const card = useOwnCardQuery();
@@ -20,9 +20,9 @@ export default function OwnCardScreen({ navigation }: ScreenProps<'OwnCard'>) {
       action={<Button label={privacyTexts.editProfile} onPress={() => navigation.popTo('Profile')} />}
     >
       <Text variant="small">{privacyTexts.ownCardLine}</Text>
-      {profile?.visible === false && <VisibilityNotice visible={false} />}
+      {profile?.visible === false && <VisibilityCallout visible={false} />}
       <SeekerCard seeker={card.data.seeker} />
-      <Notice text={privacyTexts.withheld} />
+      <Callout text={privacyTexts.withheld} />
     </Screen>
   );
 }

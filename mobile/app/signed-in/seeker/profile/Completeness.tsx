@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { profileTexts } from '@/constants/texts/profile';
 import { RADIUS } from '@/constants/theme';
@@ -54,7 +54,7 @@ export function CompletenessCard(props: Props) {
         <Bar score={score} />
       </View>
       {missing.length > 0 ? (
-        <Notice
+        <Callout
           icon="bulb"
           title={profileTexts.missing}
           text={missing.map((part) => profileTexts.parts[part]).join(' · ')}

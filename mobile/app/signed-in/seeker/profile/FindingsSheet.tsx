@@ -1,6 +1,6 @@
 import type { ProfileFinding } from '@job-scouting/contract/identifying-text';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { chatTexts } from '@/constants/texts/chat';
@@ -28,7 +28,7 @@ export function FindingsSheet({ findings, onEdit, onSave }: Props) {
     >
       <Text>{profileTexts.warning}</Text>
       {findings.map(({ field, kind, text }, index) => (
-        <Notice
+        <Callout
           key={index}
           tone="warning"
           icon="warning"

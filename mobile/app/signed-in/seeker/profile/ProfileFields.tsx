@@ -3,7 +3,7 @@ import { FormSection } from '@/components/form/Field';
 import { MultiSelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
+import { Callout } from '@/components/ui/Callout';
 import { profileTexts as texts } from '@/constants/texts/profile';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { ProfileControl } from './profileForm';
@@ -15,7 +15,7 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
   return (
     <>
       <FormSection title={texts.identity}>
-        <Notice text={texts.private} />
+        <Callout text={texts.private} />
         <TextField
           {...locked}
           name="fullName"

@@ -6,7 +6,7 @@ import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { privacyTexts } from '@/constants/texts/privacy';
 import { profileTexts } from '@/constants/texts/profile';
 import type { ProfileControl } from './profileForm';
-import { VisibilityNotice } from './VisibilityNotice';
+import { VisibilityCallout } from './VisibilityCallout';
 
 /** The notice tells the saved state, so that an unsaved switch never passes for being hidden. */
 export function VisibilitySection({ control, saved }: { control: ProfileControl; saved: boolean }) {
@@ -22,7 +22,7 @@ export function VisibilitySection({ control, saved }: { control: ProfileControl;
           label={profileTexts.visibleSwitch}
           hint={chosen === saved ? undefined : pending}
         />
-        <VisibilityNotice visible={saved} />
+        <VisibilityCallout visible={saved} />
       </FormSection>
       <SettingsGroup>
         <SettingsRow

@@ -1,0 +1,136 @@
+import type { ClientCalls } from '@job-scouting/contract/socket';
+import { inArray } from 'drizzle-orm';
+import type { Socket } from 'socket.io';
+import type * as z from 'zod';
+import { sessions } from '../../db/accounts';
+import { requireAccess, type Actor } from '../access/actors';
+import { rooms } from './announcements';
+import type { Context } from '../context';
+import { toApiError } from '../http/error-replies';
+import { fault, found, invalid } from '../errors';
+import { parseInput } from '../http/input';
+import { spend } from '../access/rate-limits';
+import type { Realtime } from './sockets';
+import { bearerToken, findActor, unauthenticated, USE_PRECISION } from '../access/sessions';
+
+export interface Caller {
+  context: Context;
+  actor: Actor;
+  socket: Socket;
+  realtime: Realtime;
+}
+
+export interface SocketCall {
+  name: string;
+  run: (caller: Caller, payload: unknown) => Promise<object>;
+  shortcut?: (caller: Caller, payload: unknown) => Promise<object | undefined>;
+}
+
+/**
+ * A `shortcut` is tried first, and saves a query: its actor is from an earlier call, so its statement must
+ * include `sessionMayWrite`. It returns nothing to leave the call to `handle`.
+ */
+export function socketCall<Name extends keyof ClientCalls>(
+  name: Name,
+  schema: z.ZodType<ClientCalls[Name]['payload']>,
+  handle: (caller: Caller, input: ClientCalls[Name]['payload']) => Promise<ClientCalls[Name]['reply']>,
+  shortcut?: (
+    caller: Caller,
+    input: ClientCalls[Name]['payload'],
+  ) => Promise<ClientCalls[Name]['reply'] | undefined>,
+): SocketCall {
+  return {
+    name,
+    run: (caller, payload) => handle(caller, parseInput(schema, payload)),
+    shortcut: shortcut && ((caller, payload) => shortcut(caller, parseInput(schema, payload))),
+  };
+}
+
+const MOST_WAITING_CALLS = 500;
+const SWEEP_BATCH = 1000;
+
+/** Kept beside the socket, not in `socket.data`, which the adapter sends between processes. */
+const connectedAs = new WeakMap<Socket, Actor & { checkedAt: number }>();
+
+function tokenOf({ handshake }: Socket): string | undefined {
+  const token: unknown = handshake.auth.token;
+  return typeof token === 'string' ? token : bearerToken(handshake.headers.authorization);
+}
+
+export function serveSocketCalls(context: Context, realtime: Realtime, calls: SocketCall[]): void {
+  const failure = (error: unknown) => ({ ok: false, ...toApiError(context, error).body });
+
+  async function identify(socket: Socket): Promise<Actor> {
+    const actor = await findActor(context, tokenOf(socket));
+    if (!actor) throw unauthenticated();
+    connectedAs.set(socket, { ...actor, checkedAt: Date.parse(context.now()) });
+    return actor;
+  }
+
+  async function answer(socket: Socket, name: unknown, payload: unknown) {
+    const earlier = found(connectedAs.get(socket));
+    await spend(context, 'socketCalls', earlier.userId);
+    const call = calls.find((known) => known.name === name);
+    if (!call) throw invalid({ event: 'There is no such event' });
+    // Only the full check records that the session is in use.
+    const isRecent = Date.parse(context.now()) - earlier.checkedAt < USE_PRECISION;
+    const reply = isRecent && (await call.shortcut?.({ context, actor: earlier, socket, realtime }, payload));
+    if (reply) return { ok: true, ...reply };
+
+    // Checked again for every call, so a revocation holds even if its announcement was lost.
+    const actor = await identify(socket);
+    requireAccess(actor, 'party');
+    return { ok: true, ...(await call.run({ context, actor, socket, realtime }, payload)) };
+  }
+
+  const admit = async (socket: Socket) => spend(context, 'requests', (await identify(socket)).userId);
+
+  realtime.io.use((socket, next) => {
+    admit(socket).then(
+      () => next(),
+      (error: unknown) => {
+        const { body } = toApiError(context, error);
+        next(Object.assign(new Error(body.code), { data: body }));
+      },
+    );
+  });
+
+  realtime.io.on('connection', (socket) => {
+    const actor = connectedAs.get(socket);
+    if (!actor) return;
+    void socket.join([rooms.session(actor.sessionId), rooms.user(actor.userId)]);
+    if (actor.companyId) void socket.join(rooms.company(actor.companyId));
+
+    // One at a time, so messages sent without waiting are stored in the order sent.
+    let queue = Promise.resolve();
+    let waiting = 0;
+    socket.onAny((name: unknown, ...sent: unknown[]) => {
+      const last = sent.at(-1);
+      const acknowledge = (result: object) => void (typeof last === 'function' && last(result));
+      if (context.settings.RATE_LIMITS && waiting >= MOST_WAITING_CALLS) {
+        const limit = `At most ${MOST_WAITING_CALLS} events may wait for an answer. Slow down.`;
+        return acknowledge(failure(fault('RATE_LIMITED', limit)));
+      }
+      waiting++;
+      queue = queue.then(async () => {
+        acknowledge(await answer(socket, name, sent[0]).catch(failure));
+        waiting--;
+      });
+    });
+  });
+}
+
+/** Catches a revocation that this process missed while its link to the others was down. */
+export async function dropRevokedSockets(context: Context, realtime: Realtime): Promise<void> {
+  const sockets = [...realtime.io.sockets.sockets.values()];
+  const sessionOf = (socket: Socket) => connectedAs.get(socket)?.sessionId ?? '';
+  for (let start = 0; start < sockets.length; start += SWEEP_BATCH) {
+    const batch = sockets.slice(start, start + SWEEP_BATCH);
+    const live = await context.db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(inArray(sessions.id, batch.map(sessionOf)));
+    const liveIds = new Set(live.map(({ id }) => id));
+    for (const socket of batch) if (!liveIds.has(sessionOf(socket))) socket.disconnect(true);
+  }
+}
