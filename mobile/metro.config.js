@@ -7,9 +7,8 @@ const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 // The web scanner's decoder ships as a file of the build.
 config.resolver.assetExts.push('wasm');
 
-// Every checkout on a machine shares Metro's cache, whose keys leave out the settings that Expo inlines.
+// The keys of Metro's cache leave out the settings that Expo inlines.
 config.cacheVersion = JSON.stringify([
-  __dirname,
   Object.entries(process.env)
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort(),

@@ -1,7 +1,7 @@
 import { defineConfig } from 'drizzle-kit';
 
 export default defineConfig({
-  providerConfig: 'postgresql',
-  schema: './src/db/*.ts',
+  dialect: 'postgresql',
+  schema: './src/db/!(*.test).ts',
   out: './migrations',
 });

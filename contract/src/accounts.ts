@@ -25,6 +25,16 @@ export const signInStart = z.object({
 });
 export type SignInStart = z.output<typeof signInStart>;
 
+export const providerParams = z.object({ provider: z.string() });
+
+export const providerCallback = z.object({
+  state: text(200),
+  code: z.string().optional(),
+  iss: z.string().optional(),
+  error: z.string().optional(),
+});
+export type ProviderCallback = z.output<typeof providerCallback>;
+
 /** The `error` that comes back to `redirectUri` in place of `code`. */
 export type SignInFailure = 'cancelled' | 'failed';
 

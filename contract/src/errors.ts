@@ -19,6 +19,11 @@ export const REFUSALS = {
   BOOKING_CANCELLED: 'This booking was cancelled. Ask the guest for a current ticket.',
   ROLE_CHOSEN: 'This account already has a role. Sign in with another account to use the other one.',
   INVITE_INVALID: 'This invite is used or has expired. Ask your colleague for a new one.',
+  NAME_TAKEN: 'A verified company already has this name. Verify this one only if it is a true namesake.',
+  SCOUT_WAIT: 'This person has declined your company twice. Wait before you scout them again.',
+  SCOUT_NOT_ACCEPTED: 'This scout has not been accepted. Try again once it is.',
+  SUSPENDED: 'This account is suspended, so nothing can be changed. Your Inbox says why, and how to appeal.',
+  EVENT_LIMIT: 'Your company has as many published events as it may. Cancel one, or wait until one ends.',
   DELETION_PENDING:
     'This account is being deleted, so nothing can be changed. You can still read and sign out.',
 } as const;
@@ -45,4 +50,6 @@ export interface ErrorBody {
   fields?: Record<string, string>;
   /** With `CONTACT_IN_PROFILE`. */
   findings?: ProfileFinding[];
+  /** With `SCOUT_WAIT`: when the wait is over. */
+  until?: string;
 }

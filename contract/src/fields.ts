@@ -118,3 +118,4 @@ export interface Page<Item> {
 }
 
 export const idParams = z.object({ id });
+export const companyIdParams = z.object({ companyId: id });

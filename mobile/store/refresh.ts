@@ -1,3 +1,4 @@
+import { toRequest } from '@job-scouting/contract/calls';
 import { TOPICS } from '@job-scouting/contract/socket';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { http } from '@/utils/http';
@@ -8,7 +9,7 @@ export const refreshEverything = () => api.util.invalidateTags([...TOPICS, 'refe
 
 /** Asks whether the server is there. Coming back online then refreshes every list. */
 export const probeServer = () => async (dispatch: Dispatch) => {
-  const answers = await http.get('/health', { timeout: SLOW }).then(
+  const answers = await http.request({ ...toRequest('GET /health', undefined), timeout: SLOW }).then(
     () => true,
     () => false,
   );

@@ -1,3 +1,4 @@
+import { toRequest } from '@job-scouting/contract/calls';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { bearer, http } from '@/utils/http';
 import { signedOut, type Session } from './session';
@@ -6,5 +7,5 @@ import { signedOut, type Session } from './session';
 export const signOut = () => (dispatch: Dispatch, getState: () => { session: Session | null }) => {
   const headers = bearer(getState().session?.token);
   dispatch(signedOut());
-  http.post('/auth/sign-out', {}, { headers }).catch(() => undefined);
+  http.request({ ...toRequest('POST /auth/sign-out', undefined), data: {}, headers }).catch(() => undefined);
 };

@@ -15,7 +15,7 @@ export const tapHeart =
     let sent: boolean | undefined;
     for (let tap = lastTap(); tap !== undefined && tap !== sent; tap = lastTap()) {
       sent = tap;
-      const write = favoritesApi.endpoints.setFavorite.initiate({ publicCode, favorite: tap });
+      const write = favoritesApi.endpoints[tap ? 'addFavorite' : 'removeFavorite'].initiate(publicCode);
       if ((await dispatch(write)).error) continue;
       // Letting go before the lists are fetched again would flash the old state.
       while (lastTap() === sent && refreshing().length > 0) await Promise.all(refreshing());

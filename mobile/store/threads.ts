@@ -26,7 +26,7 @@ const createThread =
       async fetchPage(query) {
         const options = { subscribe: false, forceRefetch: true };
         const { data, error } = await dispatch(
-          scoutsApi.endpoints.messages.initiate({ conversationId, ...query }, options),
+          scoutsApi.endpoints.messages.initiate({ id: conversationId, ...query }, options),
         );
         return data && !error ? data : null;
       },

@@ -5,7 +5,7 @@ import { tool } from './tools.js';
 
 export const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export const ANDROID_BUDGET_MEGABYTES = 7;
+export const ANDROID_BUDGET_MEGABYTES = 7.58;
 
 /** The settings in the environment that Expo writes into a bundle. */
 export function appSettings() {

@@ -5,9 +5,9 @@ import { ROOT } from '../lib/run.js';
 const FLOORS = [
   ['db', 'platform'],
   ['disclosure', 'inbox'],
-  ['profiles', 'companies', 'events', 'scouts', 'qr'],
-  ['search', 'favorites', 'chat', 'colleagues'],
-  ['accounts', 'home', 'blocks', 'deletion', 'reports'],
+  ['profiles', 'companies', 'events', 'scouts', 'positions', 'qr'],
+  ['search', 'favorites', 'chat', 'colleagues', 'hiring'],
+  ['accounts', 'home', 'blocks', 'deletion', 'reports', 'moderation'],
   ['demo', 'assembly'],
 ];
 

@@ -10,9 +10,13 @@ import { endEvents } from './events/hosting';
 import { remindGuests } from './events/reminders';
 import { eventRoutes } from './events/routes';
 import { favoriteRoutes } from './favorites/routes';
+import { hiringRoutes } from './hiring/routes';
 import { homeRoutes } from './home/routes';
 import { inboxRoutes } from './inbox/routes';
+import { moderationRoutes } from './moderation/routes';
+import type { Backfill } from './platform/database/backfills';
 import { serviceRoutes } from './platform/http/service-routes';
+import { positionRoutes } from './positions/routes';
 import { profileRoutes } from './profiles/routes';
 import { qrRoutes } from './qr/routes';
 import { reportRoutes } from './reports/routes';
@@ -32,12 +36,18 @@ export const featureRoutes = [
   searchRoutes,
   favoriteRoutes,
   scoutRoutes,
+  positionRoutes,
   chatRoutes,
+  hiringRoutes,
   eventRoutes,
   homeRoutes,
   qrRoutes,
   reportRoutes,
+  moderationRoutes,
   deletionRoutes,
 ].flat();
 
 export const featureJobs = { expireScouts, warnOfExpiry, remindGuests, endEvents, purgeOverdue };
+
+/** Run in this order, before the first request. */
+export const featureBackfills: Backfill[] = [];

@@ -1,7 +1,7 @@
+import type { HttpRequest } from '@job-scouting/contract/calls';
 import type { ErrorCode } from '@job-scouting/contract/errors';
 import { MINUTE } from '@job-scouting/contract/time';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
-import type { AxiosRequestConfig } from 'axios';
 import { commonTexts } from '@/constants/texts/common';
 import type { ApiError } from '@/utils/apiError';
 import { reportFailedCall } from '@/utils/crashReports';
@@ -12,8 +12,7 @@ import { signedOut, type Session } from '../session';
 
 const UPLOAD_TIMEOUT = 2 * MINUTE;
 
-export interface Call extends Pick<AxiosRequestConfig, 'method' | 'params' | 'data'> {
-  url: string;
+export interface Call extends HttpRequest {
   /** The address of a local file whose bytes are the body. */
   file?: string;
 }
@@ -23,21 +22,20 @@ interface CallOptions {
   quiet?: ErrorCode[] | true;
 }
 
-async function send({ file, ...call }: Call, token: string | undefined) {
+async function send({ file, body, ...call }: Call, token: string | undefined) {
   // Without a body axios would still name a form as the content type.
-  const headers = { ...bearer(token), 'Content-Type': call.data ? 'application/json' : false };
-  if (!file) return http.request<unknown>({ ...call, headers });
+  const headers = { ...bearer(token), 'Content-Type': body ? 'application/json' : false };
+  if (!file) return http.request<unknown>({ ...call, data: body, headers });
   const data = await (await fetch(file)).blob();
   headers['Content-Type'] = data.type || 'application/octet-stream';
   return http.request<unknown>({ ...call, data, headers, timeout: UPLOAD_TIMEOUT });
 }
 
-export const baseQuery: BaseQueryFn<string | Call, unknown, ApiError, CallOptions> = async (
-  target,
+export const baseQuery: BaseQueryFn<Call, unknown, ApiError, CallOptions> = async (
+  call,
   { dispatch, getState, type, endpoint },
   { quiet = [] } = {},
 ) => {
-  const call = typeof target === 'string' ? { url: target } : target;
   const currentToken = () => (getState() as { session: Session | null }).session?.token;
   const token = currentToken();
   const slow = call.file ? undefined : setTimeout(() => dispatch(serverHeard(false)), SLOW);

@@ -1,62 +1,24 @@
-import type {
-  Booking,
-  CompanyEvent,
-  EventInput,
-  EventQuery,
-  Ticket,
-  TicketQuery,
-} from '@job-scouting/contract/events';
-import type { Page } from '@job-scouting/contract/fields';
-import { api, paged, path, post, put, remove, type Cursor, type Filters } from './base';
+import { call, pagedCall } from '@job-scouting/contract/calls';
+import { api } from './base';
 
-type TicketSearch = Filters<TicketQuery> & { eventId: string };
-
-const invalidatesTags = ['events'] as const;
+const providesTags = ['events'] as const;
+const invalidatesTags = providesTags;
 
 export const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    events: build.infiniteQuery<Page<CompanyEvent>, Filters<EventQuery>, Cursor>(
-      paged('/events', ['events']),
-    ),
-    event: build.query<CompanyEvent, string>({
-      query: (id) => path`/events/${id}`,
-      providesTags: ['events'],
-    }),
-    bookings: build.infiniteQuery<Page<Booking>, void, Cursor>(paged('/me/bookings', ['events'])),
-    bookEvent: build.mutation<Booking, string>({
-      query: (id) => post(path`/events/${id}/book`),
-      invalidatesTags,
-    }),
-    cancelBooking: build.mutation<Booking, string>({
-      query: (eventId) => remove(path`/events/${eventId}/book`),
-      invalidatesTags,
-    }),
-    companyEvents: build.infiniteQuery<Page<CompanyEvent>, void, Cursor>(
-      paged('/company/events', ['events']),
-    ),
-    /** Without an id, creates a draft. */
-    saveEvent: build.mutation<CompanyEvent, { id?: string; input: EventInput }>({
-      query: ({ id, input }) => (id ? put(path`/events/${id}`, input) : post('/events', input)),
-      invalidatesTags,
-    }),
-    publishEvent: build.mutation<CompanyEvent, string>({
-      query: (id) => post(path`/events/${id}/publish`),
-      invalidatesTags,
-    }),
-    cancelEvent: build.mutation<CompanyEvent, string>({
-      query: (id) => post(path`/events/${id}/cancel`),
-      invalidatesTags,
-    }),
-    attendees: build.infiniteQuery<Page<Ticket>, TicketSearch, Cursor>(
-      paged<TicketSearch>(
-        ({ eventId, q }) => path`/events/${eventId}/bookings` + (q ? path`?q=${q}` : ''),
-        ['events'],
-      ),
-    ),
-    markAttended: build.mutation<Ticket, { id: string; attended: boolean }>({
-      query: ({ id, attended }) => (attended ? post : remove)(path`/bookings/${id}/attend`),
-      invalidatesTags,
-    }),
+    events: build.infiniteQuery({ ...pagedCall('GET /events'), providesTags }),
+    event: build.query({ ...call('GET /events/:id'), providesTags }),
+    bookings: build.infiniteQuery({ ...pagedCall('GET /me/bookings'), providesTags }),
+    bookEvent: build.mutation({ ...call('POST /events/:id/book'), invalidatesTags }),
+    cancelBooking: build.mutation({ ...call('DELETE /events/:id/book'), invalidatesTags }),
+    companyEvents: build.infiniteQuery({ ...pagedCall('GET /company/events'), providesTags }),
+    createEvent: build.mutation({ ...call('POST /events'), invalidatesTags }),
+    editEvent: build.mutation({ ...call('PUT /events/:id'), invalidatesTags }),
+    publishEvent: build.mutation({ ...call('POST /events/:id/publish'), invalidatesTags }),
+    cancelEvent: build.mutation({ ...call('POST /events/:id/cancel'), invalidatesTags }),
+    attendees: build.infiniteQuery({ ...pagedCall('GET /events/:id/bookings'), providesTags }),
+    markAttended: build.mutation({ ...call('POST /bookings/:id/attend'), invalidatesTags }),
+    unmarkAttended: build.mutation({ ...call('DELETE /bookings/:id/attend'), invalidatesTags }),
   }),
 });
 
@@ -67,9 +29,11 @@ export const {
   useBookEventMutation,
   useCancelBookingMutation,
   useCompanyEventsInfiniteQuery,
-  useSaveEventMutation,
+  useCreateEventMutation,
+  useEditEventMutation,
   usePublishEventMutation,
   useCancelEventMutation,
   useAttendeesInfiniteQuery,
   useMarkAttendedMutation,
+  useUnmarkAttendedMutation,
 } = eventsApi;

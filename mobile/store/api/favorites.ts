@@ -1,22 +1,23 @@
-import type { Favorite, FavoritedBy, FavoriteQuery } from '@job-scouting/contract/favorites';
-import type { Page } from '@job-scouting/contract/fields';
-import type { Instant } from '@job-scouting/contract/time';
-import { api, paged, path, post, put, remove, type Cursor, type Filters } from './base';
+import { call, pagedCall } from '@job-scouting/contract/calls';
+import { api } from './base';
 
 export const favoritesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    favorites: build.infiniteQuery<Page<Favorite>, Filters<FavoriteQuery>, Cursor>(
-      paged('/favorites', ['favorites', 'scouts', 'seekers', 'company']),
-    ),
-    setFavorite: build.mutation<void, { publicCode: string; favorite: boolean }>({
-      query: ({ publicCode, favorite }) => (favorite ? put : remove)(path`/favorites/${publicCode}`),
+    favorites: build.infiniteQuery({
+      ...pagedCall('GET /favorites'),
+      providesTags: ['favorites', 'scouts', 'seekers', 'company'],
+    }),
+    addFavorite: build.mutation({ ...call('PUT /favorites/:publicCode'), invalidatesTags: ['favorites'] }),
+    removeFavorite: build.mutation({
+      ...call('DELETE /favorites/:publicCode'),
       invalidatesTags: ['favorites'],
     }),
-    favoritedBy: build.infiniteQuery<Page<FavoritedBy>, void, Cursor>(
-      paged('/me/favorited-by', ['favorites', 'scouts', 'events']),
-    ),
-    markFavoritesSeen: build.mutation<void, Instant>({
-      query: (until) => post('/me/favorited-by/seen', { until }),
+    favoritedBy: build.infiniteQuery({
+      ...pagedCall('GET /me/favorited-by'),
+      providesTags: ['favorites', 'scouts', 'events'],
+    }),
+    markFavoritesSeen: build.mutation({
+      ...call('POST /me/favorited-by/seen'),
       extraOptions: { quiet: true },
       invalidatesTags: ['favorites'],
     }),

@@ -1,14 +1,14 @@
-import type { Dashboard, SeekerHome } from '@job-scouting/contract/home';
+import { call } from '@job-scouting/contract/calls';
 import { api } from './base';
 
 const homeApi = api.injectEndpoints({
   endpoints: (build) => ({
-    home: build.query<SeekerHome, void>({
-      query: () => '/me/home',
+    home: build.query({
+      ...call('GET /me/home'),
       providesTags: ['scouts', 'favorites', 'events', 'company', 'blocks'],
     }),
-    dashboard: build.query<Dashboard, void>({
-      query: () => '/company/dashboard',
+    dashboard: build.query({
+      ...call('GET /company/dashboard'),
       providesTags: ['scouts', 'events', 'company'],
     }),
   }),

@@ -1,21 +1,17 @@
-import type { Page } from '@job-scouting/contract/fields';
-import type { InboxMessage, NotificationToggles, PushTokenInput } from '@job-scouting/contract/inbox';
-import { api, paged, path, post, put, type Cursor } from './base';
+import { call, pagedCall } from '@job-scouting/contract/calls';
+import { api } from './base';
 
 export const inboxApi = api.injectEndpoints({
   endpoints: (build) => ({
-    inbox: build.infiniteQuery<Page<InboxMessage>, void, Cursor>(paged('/inbox', ['inbox'])),
-    markInboxRead: build.mutation<InboxMessage, string>({
-      query: (id) => post(path`/inbox/${id}/read`),
+    inbox: build.infiniteQuery({ ...pagedCall('GET /inbox'), providesTags: ['inbox'] }),
+    markInboxRead: build.mutation({
+      ...call('POST /inbox/:id/read'),
       extraOptions: { quiet: true },
       invalidatesTags: ['inbox'],
     }),
-    toggles: build.query<NotificationToggles, void>({
-      query: () => '/me/notifications',
-      providesTags: ['me'],
-    }),
-    setToggles: build.mutation<NotificationToggles, Partial<NotificationToggles>>({
-      query: (change) => put('/me/notifications', change),
+    toggles: build.query({ ...call('GET /me/notifications'), providesTags: ['me'] }),
+    setToggles: build.mutation({
+      ...call('PUT /me/notifications'),
       // Shown at once. The fetch that follows puts it back if the server refused.
       onQueryStarted(change, { dispatch }) {
         dispatch(
@@ -24,10 +20,7 @@ export const inboxApi = api.injectEndpoints({
       },
       invalidatesTags: ['me'],
     }),
-    registerPushToken: build.mutation<void, PushTokenInput>({
-      query: (input) => post('/push-tokens', input),
-      extraOptions: { quiet: true },
-    }),
+    registerPushToken: build.mutation({ ...call('POST /push-tokens'), extraOptions: { quiet: true } }),
   }),
 });
 

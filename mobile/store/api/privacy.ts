@@ -1,21 +1,15 @@
-import type { Page } from '@job-scouting/contract/fields';
-import type { Block, Disclosure } from '@job-scouting/contract/profiles';
-import { api, paged, path, put, remove, type Cursor } from './base';
+import { call, pagedCall } from '@job-scouting/contract/calls';
+import { api } from './base';
 
 const privacyApi = api.injectEndpoints({
   endpoints: (build) => ({
-    disclosures: build.infiniteQuery<Page<Disclosure>, void, Cursor>(
-      paged('/me/disclosures', ['disclosures']),
-    ),
-    blocks: build.infiniteQuery<Page<Block>, void, Cursor>(paged('/me/blocks', ['blocks'])),
-    blockCompany: build.mutation<void, string>({
-      query: (companyId) => put(path`/me/blocks/${companyId}`),
+    disclosures: build.infiniteQuery({ ...pagedCall('GET /me/disclosures'), providesTags: ['disclosures'] }),
+    blocks: build.infiniteQuery({ ...pagedCall('GET /me/blocks'), providesTags: ['blocks'] }),
+    blockCompany: build.mutation({
+      ...call('PUT /me/blocks/:companyId'),
       invalidatesTags: ['blocks', 'favorites', 'scouts', 'disclosures', 'inbox'],
     }),
-    unblockCompany: build.mutation<void, string>({
-      query: (companyId) => remove(path`/me/blocks/${companyId}`),
-      invalidatesTags: ['blocks'],
-    }),
+    unblockCompany: build.mutation({ ...call('DELETE /me/blocks/:companyId'), invalidatesTags: ['blocks'] }),
   }),
 });
 

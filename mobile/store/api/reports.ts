@@ -1,9 +1,9 @@
-import type { ReportInput } from '@job-scouting/contract/reports';
-import { api, post } from './base';
+import { call } from '@job-scouting/contract/calls';
+import { api } from './base';
 
 const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    report: build.mutation<void, ReportInput>({ query: (input) => post('/reports', input) }),
+    report: build.mutation(call('POST /reports')),
   }),
 });
 

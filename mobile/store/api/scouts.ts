@@ -1,28 +1,15 @@
-import type { MessagePage, MessageQuery } from '@job-scouting/contract/chat';
-import type { Page } from '@job-scouting/contract/fields';
+import { call, pagedCall, toRequest, type Reply } from '@job-scouting/contract/calls';
 import type { PartyMove } from '@job-scouting/contract/scout-states';
-import type { Scout, ScoutInput, ScoutQuery, ScoutQuota } from '@job-scouting/contract/scouts';
-import { api, paged, path, post, type Cursor, type Filters } from './base';
+import { api } from './base';
 
 export const scoutsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    scouts: build.infiniteQuery<Page<Scout>, Filters<ScoutQuery>, Cursor>(
-      paged('/scouts', ['scouts', 'seekers']),
-    ),
-    scout: build.query<Scout, string>({
-      query: (id) => path`/scouts/${id}`,
-      providesTags: ['scouts', 'seekers'],
-    }),
-    scoutQuota: build.query<ScoutQuota, void>({
-      query: () => '/company/scout-quota',
-      providesTags: ['scouts'],
-    }),
-    sendScout: build.mutation<Scout, ScoutInput>({
-      query: (input) => post('/scouts', input),
-      invalidatesTags: ['scouts'],
-    }),
-    moveScout: build.mutation<Scout, { id: string; move: PartyMove }>({
-      query: ({ id, move }) => post(path`/scouts/${id}/${move}`),
+    scouts: build.infiniteQuery({ ...pagedCall('GET /scouts'), providesTags: ['scouts', 'seekers'] }),
+    scout: build.query({ ...call('GET /scouts/:id'), providesTags: ['scouts', 'seekers'] }),
+    scoutQuota: build.query({ ...call('GET /company/scout-quota'), providesTags: ['scouts'] }),
+    sendScout: build.mutation({ ...call('POST /scouts'), invalidatesTags: ['scouts'] }),
+    moveScout: build.mutation<Reply<`POST /scouts/:id/${PartyMove}`>, { id: string; move: PartyMove }>({
+      query: ({ id, move }) => toRequest(`POST /scouts/:id/${move}`, id),
       invalidatesTags: ['scouts', 'disclosures'],
       // The reply is shown at once, so the old buttons cannot be pressed while the refetch is under way.
       async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
@@ -30,13 +17,7 @@ export const scoutsApi = api.injectEndpoints({
         if (reply) dispatch(scoutsApi.util.updateQueryData('scout', id, () => reply.data));
       },
     }),
-    messages: build.query<MessagePage, { conversationId: string } & Partial<MessageQuery>>({
-      query: ({ conversationId, ...params }) => ({
-        url: path`/conversations/${conversationId}/messages`,
-        params,
-      }),
-      keepUnusedDataFor: 0,
-    }),
+    messages: build.query({ ...call('GET /conversations/:id/messages'), keepUnusedDataFor: 0 }),
   }),
 });
 

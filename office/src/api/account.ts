@@ -1,14 +1,11 @@
-import type { Provider, SignedIn, SignInInput, User } from '@job-scouting/contract/accounts';
-import type { Page } from '@job-scouting/contract/fields';
+import { call } from '@job-scouting/contract/calls';
 import { api } from './base';
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
-    providers: build.query<Page<Provider>, void>({ query: () => 'auth/providers' }),
-    me: build.query<User, void>({ query: () => 'me' }),
-    signIn: build.mutation<SignedIn, SignInInput>({
-      query: (body) => ({ method: 'POST', url: 'auth/social', body }),
-    }),
-    signOut: build.mutation<void, void>({ query: () => ({ method: 'POST', url: 'auth/sign-out' }) }),
+    providers: build.query(call('GET /auth/providers')),
+    me: build.query(call('GET /me')),
+    signIn: build.mutation(call('POST /auth/social')),
+    signOut: build.mutation(call('POST /auth/sign-out')),
   }),
 });

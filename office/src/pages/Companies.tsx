@@ -92,7 +92,8 @@ function Verify({ company }: { company: CompanyRecord }) {
       verb="Verify"
       subject={company.name}
       look="main"
-      act={() => verify(company)}
+      // The name makes the server refuse a company that was renamed after the operator saw it.
+      act={() => verify({ id: company.id, name: company.name })}
       done={`${company.name} is verified.`}
     >
       <p>
@@ -111,7 +112,7 @@ function Unverify({ company }: { company: CompanyRecord }) {
       verb="Unverify"
       subject={company.name}
       look="danger"
-      act={() => unverify(company)}
+      act={() => unverify(company.id)}
       done={`${company.name} is no longer verified.`}
     >
       <p>

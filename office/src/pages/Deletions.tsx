@@ -50,7 +50,7 @@ export function Deletions() {
               verb="Purge"
               subject={shortName(request)}
               look="danger"
-              act={() => purge(request)}
+              act={() => purge(request.userId)}
               done="The account is purged."
             >
               <p>

@@ -66,7 +66,7 @@ export function QrCodes() {
                   verb="Deactivate"
                   subject={code.source}
                   look="danger"
-                  act={() => deactivate(code)}
+                  act={() => deactivate(code.code)}
                   done={`${code.source} is deactivated.`}
                 >
                   <p>Every printed copy stops working, for good. Those who signed up keep their accounts.</p>

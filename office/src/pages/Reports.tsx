@@ -68,7 +68,7 @@ export function Reports() {
                 verb="Resolve"
                 subject={`the report on ${subjectOf(report)}`}
                 look="main"
-                act={() => resolve(report)}
+                act={() => resolve(report.id)}
                 done="The report is resolved."
               >
                 <p>It moves to the resolved reports. Nothing happens to the reported account.</p>

@@ -1,11 +1,9 @@
 import formBody from '@fastify/formbody';
-import { provider, signInStart, type SignInFailure, type SignInStart } from '@job-scouting/contract/accounts';
+import { type ProviderCallback, type SignInFailure, type SignInStart } from '@job-scouting/contract/accounts';
 import { APP_PATH, APP_SCHEME, OFFICE_PATH, SIGNED_IN_PATH } from '@job-scouting/contract/addresses';
-import { pageOf, text } from '@job-scouting/contract/fields';
 import { MINUTE, shift } from '@job-scouting/contract/time';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
-import * as z from 'zod';
 import { signInAttempts } from '../db/accounts';
 import type { Context } from '../platform/context';
 import { found, invalid, loggable } from '../platform/errors';
@@ -18,14 +16,6 @@ import { issueCode } from './sign-in';
 const ATTEMPT_LIFETIME = 15 * MINUTE;
 /** Google's word, LINE's in capitals, and Apple's and LinkedIn's. */
 const CANCELLED = /^(access_denied|user_cancelled_\w+)$/i;
-
-const providerParams = z.object({ provider: z.string() });
-const callbackFields = z.object({
-  state: text(200),
-  code: z.string().optional(),
-  iss: z.string().optional(),
-  error: z.string().optional(),
-});
 
 function allowedRedirects({ publicUrl }: Context): string[] {
   return [publicUrl + APP_PATH, publicUrl + OFFICE_PATH, `${APP_SCHEME}://`].map(
@@ -74,7 +64,7 @@ async function startSignIn(context: Context, chosen: SignInProvider, start: Sign
 async function finishSignIn(
   context: Context,
   chosen: SignInProvider,
-  answer: z.output<typeof callbackFields>,
+  answer: ProviderCallback,
   { request }: FastifyReply,
 ): Promise<string> {
   const [attempt] = await context.db
@@ -114,28 +104,17 @@ function takingForms(register: Route): Route {
 export function oauthRoutes(providers: SignInProvider[]): Route[] {
   const chosenIn = (params: { provider: string }) =>
     found(providers.find(({ id }) => id === params.provider));
-  const step = { access: 'public', params: providerParams, reply: 'redirect' } as const;
   return [
-    route(
-      'GET /auth/providers',
-      { summary: 'The ways to sign in', access: 'public', reply: pageOf(provider) },
-      () => ({ items: providers, nextCursor: null }),
+    route('GET /auth/providers', () => ({ items: providers, nextCursor: null })),
+    route('GET /auth/:provider/start', ({ context, params, query }) =>
+      startSignIn(context, chosenIn(params), query),
     ),
-    route(
-      'GET /auth/:provider/start',
-      { ...step, summary: "Go to a provider's sign-in page", query: signInStart },
-      ({ context, params, query }) => startSignIn(context, chosenIn(params), query),
-    ),
-    route(
-      'GET /auth/:provider/callback',
-      { ...step, summary: 'Where a provider sends the browser back', query: callbackFields },
-      ({ context, params, query, response }) => finishSignIn(context, chosenIn(params), query, response),
+    route('GET /auth/:provider/callback', ({ context, params, query, response }) =>
+      finishSignIn(context, chosenIn(params), query, response),
     ),
     takingForms(
-      route(
-        'POST /auth/:provider/callback',
-        { ...step, summary: 'Where Apple sends the browser back, with a form', body: callbackFields },
-        ({ context, params, body, response }) => finishSignIn(context, chosenIn(params), body, response),
+      route('POST /auth/:provider/callback', ({ context, params, body, response }) =>
+        finishSignIn(context, chosenIn(params), body, response),
       ),
     ),
   ];

@@ -1,7 +1,4 @@
-import { id, pageOf, pageQuery } from '@job-scouting/contract/fields';
-import { block } from '@job-scouting/contract/profiles';
 import { and, desc, eq, lt } from 'drizzle-orm';
-import * as z from 'zod';
 import { companies } from '../db/companies';
 import { blocks } from '../db/profiles';
 import { scouts } from '../db/scouts';
@@ -15,8 +12,6 @@ import { newestFirst } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
 import { endThreads } from '../scouts/moves';
 
-const params = z.object({ companyId: id });
-
 /** A company that had no favorite or scout hears nothing, so blocking one's employer is silent. */
 async function blockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
   if (!(await tx.db.$count(companies, eq(companies.id, companyId)))) throw notFound();
@@ -29,42 +24,27 @@ async function blockCompany(tx: Transaction, seekerId: string, companyId: string
 }
 
 export const blockRoutes = [
-  route(
-    'GET /me/blocks',
-    { summary: 'Companies that you blocked', access: 'seeker', query: pageQuery, reply: pageOf(block) },
-    ({ context, actor, query }) =>
-      newestFirst(
-        query,
-        ({ before, limit }) =>
-          context.db
-            .select({ ordinal: blocks.ordinal, createdAt: blocks.createdAt, company: companyColumns })
-            .from(blocks)
-            .innerJoin(companies, eq(companies.id, blocks.companyId))
-            .where(and(eq(blocks.seekerId, actor.userId), lt(blocks.ordinal, before)))
-            .orderBy(desc(blocks.ordinal))
-            .limit(limit),
-        (row) => ({ ...row, company: withLogoUrl(context.publicUrl, row.company) }),
-      ),
+  route('GET /me/blocks', ({ context, actor, query }) =>
+    newestFirst(
+      query,
+      ({ before, limit }) =>
+        context.db
+          .select({ ordinal: blocks.ordinal, createdAt: blocks.createdAt, company: companyColumns })
+          .from(blocks)
+          .innerJoin(companies, eq(companies.id, blocks.companyId))
+          .where(and(eq(blocks.seekerId, actor.userId), lt(blocks.ordinal, before)))
+          .orderBy(desc(blocks.ordinal))
+          .limit(limit),
+      (row) => ({ ...row, company: withLogoUrl(context.publicUrl, row.company) }),
+    ),
   ),
-  route(
-    'PUT /me/blocks/:companyId',
-    { summary: 'Block a company', access: 'seeker', params, reply: 'nothing' },
-    ({ context, actor, params: { companyId } }) =>
-      transact(context, (tx) => blockCompany(tx, actor.userId, companyId)),
+  route('PUT /me/blocks/:companyId', ({ context, actor, params: { companyId } }) =>
+    transact(context, (tx) => blockCompany(tx, actor.userId, companyId)),
   ),
-  route(
-    'DELETE /me/blocks/:companyId',
-    {
-      summary: 'Unblock a company; no name, thread or favorite returns',
-      access: 'seeker',
-      params,
-      reply: 'nothing',
-    },
-    async ({ context, actor, params: { companyId } }) => {
-      await context.db
-        .delete(blocks)
-        .where(and(eq(blocks.seekerId, actor.userId), eq(blocks.companyId, companyId)));
-      context.announce(changed(rooms.user(actor.userId), 'blocks'));
-    },
-  ),
+  route('DELETE /me/blocks/:companyId', async ({ context, actor, params: { companyId } }) => {
+    await context.db
+      .delete(blocks)
+      .where(and(eq(blocks.seekerId, actor.userId), eq(blocks.companyId, companyId)));
+    context.announce(changed(rooms.user(actor.userId), 'blocks'));
+  }),
 ];

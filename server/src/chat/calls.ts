@@ -8,7 +8,7 @@ import { transact } from '../platform/context';
 import { loggable } from '../platform/errors';
 import { socketCall, type Caller } from '../platform/realtime/socket-calls';
 import { notifyParty, type Parties } from '../scouts/notices';
-import { appendMessage, sendMessage, type Sent } from './sending';
+import { sendMessage, type Sent } from './sending';
 import { findThread, markRead } from './thread';
 
 /** One notice for a burst, and none for a side that has the thread on screen. */
@@ -23,9 +23,7 @@ async function noticeIfAway({ context, realtime }: Caller, scout: Parties, side:
       .where(stillDue)
       .returning({ id: scouts.id });
     if (claimed.length === 0) return;
-    await notifyParty(tx, [scout], side, (other) => `New message from ${other}`, {
-      target: 'chat',
-      toggle: 'messages',
+    await notifyParty(tx, [scout], side, 'newMessage', {
       subject: `chat:${scout.id}`,
     });
   });
@@ -50,14 +48,8 @@ export const chatCalls = [
     await socket.leave(rooms.thread(conversationId, partyOf(actor).side));
     return {};
   }),
-  socketCall(
-    'message:send',
-    sendInput,
-    async (caller, input) => acknowledge(caller, await sendMessage(caller.context, caller.actor, input)),
-    async (caller, input) => {
-      const sent = await appendMessage(caller.context, caller.actor, input, { checkSession: true });
-      return sent && acknowledge(caller, sent);
-    },
+  socketCall('message:send', sendInput, async (caller, input) =>
+    acknowledge(caller, await sendMessage(caller.context, caller.actor, input)),
   ),
   socketCall('message:read', readInput, ({ context, actor }, input) =>
     transact(context, (tx) => markRead(tx, actor, input)),

@@ -9,7 +9,6 @@ import { changed, emit } from '../platform/realtime/announcements';
 import type { Context } from '../platform/context';
 import { param, prepared, type Db } from '../platform/database/queries';
 import { errorCode, refusal } from '../platform/errors';
-import { sessionMayWrite } from '../platform/access/sessions';
 import { partyRooms, type Parties } from '../scouts/notices';
 import { closeReasonAt, currentStatus } from '../scouts/reading';
 import { findThread, isOwnThread, threadRooms } from './thread';
@@ -31,7 +30,7 @@ const selectEarlierCopy = (db: Db) =>
 const earlierCopy = prepared(selectEarlierCopy);
 
 /** One statement, whose lock on the scout's row gives out `seq` and orders the message against a close. */
-const append = prepared((db, { from, checkSession }: { from: Side; checkSession: boolean }) => {
+const append = prepared((db, from: Side) => {
   const unread = `${otherSide(from)}Unread` as const;
   const writable = SCOUT_STATUSES.filter(
     (status) => !closeReason(status, false) && !(from === 'seeker' && status === 'sent'),
@@ -47,7 +46,6 @@ const append = prepared((db, { from, checkSession }: { from: Side; checkSession:
           isNull(scouts.closedAt),
           isOneOf(currentStatus(param('createdAt')), writable),
           notExists(selectEarlierCopy(db)),
-          checkSession ? sessionMayWrite : undefined,
         ),
       )
       .returning({
@@ -72,12 +70,11 @@ export interface Sent {
   unnoticed?: Parties;
 }
 
-/** Stores the message if nothing stands in its way. `checkSession` is for an actor who was looked up earlier. */
-export async function appendMessage(
+/** Stores the message if nothing stands in its way. */
+async function appendMessage(
   context: Context,
   actor: Actor,
   { conversationId, text, clientId }: SendInput,
-  { checkSession = false } = {},
 ): Promise<Sent | undefined> {
   const { side: from, partyId } = partyOf(actor);
   const draft = {
@@ -88,8 +85,8 @@ export async function appendMessage(
     text,
     createdAt: context.now(),
   };
-  const [thread] = await append(context.db, { from, checkSession })
-    .execute({ partyId, sessionId: actor.sessionId, ...draft })
+  const [thread] = await append(context.db, from)
+    .execute({ partyId, ...draft })
     .catch((error: unknown) => {
       // A retry that ran beside its first copy.
       if (errorCode(error) === UNIQUE_VIOLATION) return [];
@@ -105,7 +102,8 @@ export async function appendMessage(
 }
 
 export async function sendMessage(context: Context, actor: Actor, input: SendInput): Promise<Sent> {
-  const sent = actor.deletionRequestedAt ? undefined : await appendMessage(context, actor, input);
+  const sent =
+    actor.deletionRequestedAt || actor.suspended ? undefined : await appendMessage(context, actor, input);
   if (sent) return sent;
 
   const from = partyOf(actor).side;
@@ -115,5 +113,6 @@ export async function sendMessage(context: Context, actor: Actor, input: SendInp
   const [message] = await earlierCopy(context.db).execute({ conversationId, from, clientId });
   if (message) return { message };
   if (closeReasonAt(thread, context.now())) throw refusal('CONVERSATION_CLOSED');
-  throw refusal(actor.deletionRequestedAt ? 'DELETION_PENDING' : 'SCOUT_NOT_OPENED');
+  if (actor.deletionRequestedAt) throw refusal('DELETION_PENDING');
+  throw refusal(actor.suspended ? 'SUSPENDED' : 'SCOUT_NOT_OPENED');
 }

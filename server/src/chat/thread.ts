@@ -6,7 +6,7 @@ import { isGoneFrom } from '../disclosure/seekers';
 import { partyOf, type Actor } from '../platform/access/actors';
 import { changed, emit, rooms } from '../platform/realtime/announcements';
 import type { Context, Transaction } from '../platform/context';
-import { inlineLimit, param, prepared } from '../platform/database/queries';
+import { limitParam, param, prepared } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { rowsToFetch } from '../platform/http/paging';
 import { lockScouts } from '../scouts/moves';
@@ -33,7 +33,7 @@ export async function findThread(context: Context, actor: Actor, conversationId:
   return found((await threadState(context.db, side).execute({ conversationId, partyId }))[0]);
 }
 
-const messagePage = prepared((db, { forwards, limit }: { forwards: boolean; limit: number }) =>
+const messagePage = prepared((db, { forwards }: { forwards: boolean }) =>
   db
     .select()
     .from(messages)
@@ -44,7 +44,7 @@ const messagePage = prepared((db, { forwards, limit }: { forwards: boolean; limi
       ),
     )
     .orderBy((forwards ? asc : desc)(messages.seq))
-    .limit(inlineLimit(limit)),
+    .limit(limitParam),
 );
 
 export async function readMessages(
@@ -55,8 +55,8 @@ export async function readMessages(
 ): Promise<MessagePage> {
   const thread = await findThread(context, actor, conversationId);
   const { after = 0, before = Number.MAX_SAFE_INTEGER } = query;
-  const page = messagePage(context.db, { forwards: query.after !== undefined, limit: rowsToFetch(query) });
-  const rows = await page.execute({ conversationId, after, before });
+  const page = messagePage(context.db, { forwards: query.after !== undefined });
+  const rows = await page.execute({ limit: rowsToFetch(query), conversationId, after, before });
   const closeReason = closeReasonAt(thread, context.now());
   return {
     items: rows.slice(0, query.limit).sort((a, b) => a.seq - b.seq),

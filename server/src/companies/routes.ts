@@ -1,11 +1,3 @@
-import {
-  companyDetail,
-  companyInput,
-  companyQuery,
-  companyRecord,
-  listedCompany,
-} from '@job-scouting/contract/companies';
-import { idParams, pageOf } from '@job-scouting/contract/fields';
 import { and, eq, sql } from 'drizzle-orm';
 import { companies, lockCompany } from '../db/companies';
 import { favorites } from '../db/favorites';
@@ -15,73 +7,47 @@ import { hasBlocked } from '../disclosure/gate';
 import { transact } from '../platform/context';
 import { found, only } from '../platform/errors';
 import { cleanImage, replaceImage } from '../platform/images/images';
-import { imageBody, route } from '../platform/http/routes';
+import { route } from '../platform/http/routes';
 import { editCompany, updateCompany } from './company';
 import { listCompanies } from './listing';
 
 export const companyRoutes = [
-  route(
-    'GET /companies',
-    { summary: 'Companies by name', access: 'party', query: companyQuery, reply: pageOf(listedCompany) },
-    ({ context, actor, query }) => listCompanies(context, actor, query, 'nameKey'),
+  route('GET /companies', ({ context, actor, query }) => listCompanies(context, actor, query, 'nameKey')),
+  route('GET /companies/:id', async ({ context, actor, params }) => {
+    const [row] = await context.db
+      .select({
+        ...companyColumns,
+        blocked: hasBlocked(actor.userId, params.id),
+        favoritedMe: sql<boolean>`${favorites.companyId} is not null`,
+      })
+      .from(companies)
+      .leftJoin(favorites, and(eq(favorites.companyId, companies.id), eq(favorites.seekerId, actor.userId)))
+      .where(eq(companies.id, params.id));
+    return withLogoUrl(context.publicUrl, found(row));
+  }),
+  route('GET /logos/:id', async ({ context, params, response }) => {
+    const [row] = await context.db
+      .select({ bytes: images.bytes })
+      .from(images)
+      .innerJoin(companies, eq(companies.logoId, images.id))
+      .where(eq(images.id, params.id));
+    if (row) response.header('cache-control', 'public, max-age=31536000, immutable');
+    return found(row).bytes;
+  }),
+  route('GET /company', async ({ context, actor }) =>
+    withLogoUrl(
+      context.publicUrl,
+      only(await context.db.select().from(companies).where(eq(companies.id, actor.companyId))),
+    ),
   ),
-  route(
-    'GET /companies/:id',
-    { summary: "A company's page", access: 'party', params: idParams, reply: companyDetail },
-    async ({ context, actor, params }) => {
-      const [row] = await context.db
-        .select({
-          ...companyColumns,
-          blocked: hasBlocked(actor.userId, params.id),
-          favoritedMe: sql<boolean>`${favorites.companyId} is not null`,
-        })
-        .from(companies)
-        .leftJoin(favorites, and(eq(favorites.companyId, companies.id), eq(favorites.seekerId, actor.userId)))
-        .where(eq(companies.id, params.id));
-      return withLogoUrl(context.publicUrl, found(row));
-    },
+  route('PUT /company', ({ context, actor, body }) =>
+    transact(context, (tx) => editCompany(tx, actor.companyId, body)),
   ),
-  route(
-    'GET /logos/:id',
-    { summary: "A company's logo", access: 'public', params: idParams, reply: 'image' },
-    async ({ context, params, response }) => {
-      const [row] = await context.db
-        .select({ bytes: images.bytes })
-        .from(images)
-        .innerJoin(companies, eq(companies.logoId, images.id))
-        .where(eq(images.id, params.id));
-      if (row) response.header('cache-control', 'public, max-age=31536000, immutable');
-      return found(row).bytes;
-    },
-  ),
-  route(
-    'GET /company',
-    { summary: 'Your company', access: 'recruiter', reply: companyRecord },
-    async ({ context, actor }) =>
-      withLogoUrl(
-        context.publicUrl,
-        only(await context.db.select().from(companies).where(eq(companies.id, actor.companyId))),
-      ),
-  ),
-  route(
-    'PUT /company',
-    {
-      summary: 'Edit your company; a new name needs verifying again',
-      access: 'recruiter',
-      body: companyInput,
-      reply: companyRecord,
-    },
-    ({ context, actor, body }) => transact(context, (tx) => editCompany(tx, actor.companyId, body)),
-  ),
-  route(
-    'PUT /company/logo',
-    { summary: 'Set the logo', access: 'recruiter', body: imageBody, rate: 'uploads', reply: companyRecord },
-    async ({ context, actor, body }) => {
-      const logo = await cleanImage(body, { width: 256, height: 256, fit: 'inside' });
-      return transact(context, async (tx) => {
-        const { logoId } = only(await lockCompany(tx.db, actor.companyId));
-        return updateCompany(tx, actor.companyId, { logoId: await replaceImage(tx, logoId, logo) });
-      });
-    },
-  ),
+  route('PUT /company/logo', async ({ context, actor, body }) => {
+    const logo = await cleanImage(body, { width: 256, height: 256, fit: 'inside' });
+    return transact(context, async (tx) => {
+      const { logoId } = only(await lockCompany(tx.db, actor.companyId));
+      return updateCompany(tx, actor.companyId, { logoId: await replaceImage(tx, logoId, logo) });
+    });
+  }),
 ];

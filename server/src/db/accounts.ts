@@ -25,6 +25,8 @@ export const users = pgTable(
       .default({ scouts: true, messages: true, favorites: true, events: true }),
     createdAt: instant('created_at').notNull(),
     deletionRequestedAt: instant('deletion_requested_at'),
+    /** A seeker's. A recruiter is suspended with their company. */
+    suspendedAt: instant('suspended_at'),
   },
   (table) => [
     index().on(table.companyId).where(isNotNull(table.companyId)),

@@ -30,6 +30,7 @@ export const companies = pgTable(
     verified: boolean('verified').notNull().default(false),
     /** False once its last recruiter has left. */
     listed: boolean('listed').notNull().default(true),
+    suspendedAt: instant('suspended_at'),
     createdAt: instant('created_at').notNull(),
   },
   (table) => [index().on(table.nameKey, table.ordinal), index().on(table.verified, table.ordinal)],

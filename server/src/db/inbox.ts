@@ -1,6 +1,6 @@
 import { INBOX_KINDS, INBOX_TARGETS } from '@job-scouting/contract/inbox';
 import { not } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ownerRef } from './accounts';
 import { instant, ordinal, randomId } from './columns';
 
@@ -11,7 +11,11 @@ export const inboxMessages = pgTable(
     ordinal: ordinal(),
     userId: ownerRef(),
     kind: text('kind', { enum: INBOX_KINDS }).notNull(),
-    title: text('title').notNull(),
+    /** A key of `NOTICES`, which words the title from `values`. */
+    type: text('type'),
+    values: jsonb('notice_values').$type<Record<string, unknown>>().notNull().default({}),
+    /** Only for a row without a type. */
+    title: text('title').notNull().default(''),
     url: text('url'),
     target: text('target', { enum: INBOX_TARGETS }),
     targetId: uuid('target_id'),

@@ -32,6 +32,8 @@ export const profiles = pgTable(
     visible: boolean('visible').notNull().default(false),
     /** Mirrors the account's request, on the row that every company-facing query reads and locks. */
     deletionRequested: boolean('deletion_requested').notNull().default(false),
+    /** Mirrors the account's suspension, for the same reason. */
+    suspended: boolean('suspended').notNull().default(false),
     updatedAt: instant('updated_at').notNull(),
   },
   (table) => [

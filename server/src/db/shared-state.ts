@@ -1,4 +1,4 @@
-import { bigserial, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import { boolean, bigserial, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 import { bytes, instant } from './columns';
 
 export const rateWindows = pgTable('rate_windows', {
@@ -12,4 +12,13 @@ export const socketAttachments = pgTable('socket_io_attachments', {
   id: bigserial('id', { mode: 'number' }).primaryKey(),
   createdAt: timestamp('created_at', { withTimezone: true }).defaultNow(),
   payload: bytes('payload'),
+});
+
+/** How far each backfill has come. */
+export const backfills = pgTable('backfills', {
+  name: text('name').primaryKey(),
+  version: text('version').notNull(),
+  lastKey: text('last_key'),
+  rowsDone: integer('rows_done').notNull(),
+  finished: boolean('finished').notNull(),
 });

@@ -19,7 +19,10 @@ async function renameInNotices(
   const recruiters = tx.db.select({ id: users.id }).from(users).where(eq(users.companyId, companyId));
   await tx.db
     .update(inboxMessages)
-    .set({ title: sql`replace(${inboxMessages.title}, ${publicCode}, 'Deleted user')` })
+    .set({
+      title: sql`replace(${inboxMessages.title}, ${publicCode}, 'Deleted user')`,
+      values: sql`replace(${inboxMessages.values}::text, ${publicCode}, 'Deleted user')::jsonb`,
+    })
     .where(and(inArray(inboxMessages.userId, recruiters), eq(inboxMessages.targetId, id)));
   tx.announce(changed(rooms.company(companyId), 'scouts', 'inbox'));
 }

@@ -1,5 +1,4 @@
-import { deletionRequest, user } from '@job-scouting/contract/accounts';
-import { id, instantInput, pageOf, pageQuery } from '@job-scouting/contract/fields';
+import { id, instantInput } from '@job-scouting/contract/fields';
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, shift } from '@job-scouting/contract/time';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
@@ -12,63 +11,42 @@ import { route } from '../platform/http/routes';
 import { purge, requestDeletion } from './deletion';
 
 export const deletionRoutes = [
-  route(
-    'POST /me/deletion',
-    { summary: 'Request deletion of your data', access: 'account', reply: user, whileDeleting: true },
-    ({ context, actor }) =>
-      transact(context, async (tx) => {
-        await requestDeletion(tx, actor.userId);
-        return only(await tx.db.select().from(users).where(eq(users.id, actor.userId)));
-      }),
+  route('POST /me/deletion', ({ context, actor }) =>
+    transact(context, async (tx) => {
+      await requestDeletion(tx, actor.userId);
+      return only(await tx.db.select().from(users).where(eq(users.id, actor.userId)));
+    }),
   ),
-  route(
-    'GET /operator/deletions',
-    {
-      summary: 'Pending deletions, oldest first',
-      access: 'operator',
-      query: pageQuery,
-      reply: pageOf(deletionRequest),
-    },
-    async ({ context, query }) => {
-      const after = readCursor(query.cursor, z.tuple([instantInput, id]));
-      const rows = await context.db
-        .select()
-        .from(users)
-        .where(
-          and(
-            isNotNull(users.deletionRequestedAt),
-            after &&
-              sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0]}::timestamptz, ${after[1]}::uuid)`,
-          ),
-        )
-        .orderBy(users.deletionRequestedAt, users.id)
-        .limit(rowsToFetch(query));
-      return toPage(
-        rows,
-        query,
-        (row) => [row.deletionRequestedAt, row.id],
-        (row) => {
-          const requestedAt = found(row.deletionRequestedAt);
-          return {
-            userId: row.id,
-            role: row.role,
-            requestedAt,
-            dueAt: shift(requestedAt, LIMITS.deletionDays * DAY),
-          };
-        },
-      );
-    },
-  ),
-  route(
-    'POST /operator/deletions/:userId/purge',
-    {
-      summary: 'Erase an account that asked for it',
-      access: 'operator',
-      params: z.object({ userId: id }),
-      reply: 'nothing',
-    },
-    async ({ context, params }) => {
-      if (!(await transact(context, (tx) => purge(tx, params.userId)))) throw notFound();
-    },
-  ),
+  route('GET /operator/deletions', async ({ context, query }) => {
+    const after = readCursor(query.cursor, z.tuple([instantInput, id]));
+    const rows = await context.db
+      .select()
+      .from(users)
+      .where(
+        and(
+          isNotNull(users.deletionRequestedAt),
+          after &&
+            sql`(${users.deletionRequestedAt}, ${users.id}) > (${after[0]}::timestamptz, ${after[1]}::uuid)`,
+        ),
+      )
+      .orderBy(users.deletionRequestedAt, users.id)
+      .limit(rowsToFetch(query));
+    return toPage(
+      rows,
+      query,
+      (row) => [row.deletionRequestedAt, row.id],
+      (row) => {
+        const requestedAt = found(row.deletionRequestedAt);
+        return {
+          userId: row.id,
+          role: row.role,
+          requestedAt,
+          dueAt: shift(requestedAt, LIMITS.deletionDays * DAY),
+        };
+      },
+    );
+  }),
+  route('POST /operator/deletions/:userId/purge', async ({ context, params }) => {
+    if (!(await transact(context, (tx) => purge(tx, params.userId)))) throw notFound();
+  }),
 ];

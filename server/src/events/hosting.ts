@@ -36,21 +36,21 @@ async function guestsOf(tx: Transaction, event: EventRow): Promise<string[]> {
   return guests.flatMap(({ id }) => id ?? []);
 }
 
-/** Every change reaches the guests' screens, and one with `news` also their Inbox. */
+/** Every change reaches the guests' screens, and one with a `notice` also their Inbox. */
 async function update(
   tx: Transaction,
   event: EventRow,
   values: Partial<EventRow>,
-  news?: string,
+  notice?: 'eventMoved' | 'eventCancelled',
 ): Promise<void> {
   await tx.db.update(events).set(values).where(eq(events.id, event.id));
   const userIds = await guestsOf(tx, event);
-  if (news) await notify(tx, { userIds }, { ...aboutEvent(event.id), kind: 'system', title: news });
+  if (notice)
+    await notify(tx, { userIds }, notice, {
+      values: { event: values.title ?? event.title },
+      targetId: event.id,
+    });
   tx.announce(changed([rooms.company(event.companyId), ...userIds.map(rooms.user)], 'events'));
-}
-
-export function aboutEvent(eventId: string) {
-  return { target: 'event', targetId: eventId, toggle: 'events' } as const;
 }
 
 export async function createEvent(tx: Transaction, companyId: string, input: EventValues): Promise<string> {
@@ -71,7 +71,7 @@ export async function editEvent(tx: Transaction, event: EventRow, input: EventVa
   if (input.capacity < event.bookedCount)
     throw invalid({ capacity: `${event.bookedCount} seats are already booked` });
   const moved = TIME_AND_PLACE.some((field) => input[field] !== event[field]);
-  await update(tx, event, input, moved ? `The time or place has changed: ${input.title}` : undefined);
+  await update(tx, event, input, moved ? 'eventMoved' : undefined);
   if (input.startsAt !== event.startsAt)
     await tx.db.update(bookings).set({ reminded: false }).where(eq(bookings.eventId, event.id));
 }
@@ -85,7 +85,7 @@ export async function publishEvent(tx: Transaction, event: EventRow): Promise<vo
 export async function cancelEvent(tx: Transaction, event: EventRow): Promise<void> {
   if (event.status === 'cancelled') return;
   requireChangeable(tx, event);
-  await update(tx, event, { status: 'cancelled', bookedCount: 0 }, `Cancelled: ${event.title}`);
+  await update(tx, event, { status: 'cancelled', bookedCount: 0 }, 'eventCancelled');
   await tx.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.eventId, event.id));
 }
 

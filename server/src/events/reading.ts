@@ -22,7 +22,7 @@ import { bookings, events } from '../db/events';
 import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
 import type { Actor, Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, opaqueParam, param, prepared, type Db } from '../platform/database/queries';
+import { limitParam, opaqueParam, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { readCursor, rowsToFetch, toPage } from '../platform/http/paging';
 
@@ -96,17 +96,16 @@ interface PageShape {
   filters: Filter[];
   latestFirst: boolean;
   continued: boolean;
-  limit: number;
 }
 
-const eventPage = prepared((db, { filters, latestFirst, continued, limit }: PageShape) => {
+const eventPage = prepared((db, { filters, latestFirst, continued }: PageShape) => {
   const direction = latestFirst ? desc : asc;
   const pastCursor = sql`(${events.startsAt}, ${events.id}) ${sql.raw(latestFirst ? '<' : '>')}
     (${param('lastStart')}::timestamptz, ${param('lastId')}::uuid)`;
   return selectEvents(db)
     .where(and(...filters.map((name) => FILTERS[name]), continued ? pastCursor : undefined))
     .orderBy(direction(events.startsAt), direction(events.id))
-    .limit(inlineLimit(limit));
+    .limit(limitParam);
 });
 
 async function pageByStart<Item>(
@@ -120,8 +119,7 @@ async function pageByStart<Item>(
     filters: (Object.keys(FILTERS) as Filter[]).filter((name) => query[name]),
     latestFirst: query.latestFirst ?? false,
     continued: lastId !== undefined,
-    limit: rowsToFetch(query),
-  }).execute({ userId: actor.userId, lastStart, lastId, ...query });
+  }).execute({ userId: actor.userId, lastStart, lastId, ...query, limit: rowsToFetch(query) });
   const now = context.now();
   return toPage(
     rows,

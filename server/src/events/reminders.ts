@@ -5,7 +5,6 @@ import { bookings, events } from '../db/events';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
 import { inBatches, type Job } from '../platform/jobs';
-import { aboutEvent } from './hosting';
 import { holdsSeat } from './reading';
 
 /** The event is locked too, so one that is being moved is not reminded of at its old time. */
@@ -35,11 +34,7 @@ export const remindGuests: Job = (context) =>
     await tx.db.update(bookings).set({ reminded: true }).where(inArray(bookings.id, bookingIds));
     for (const [eventId, title] of new Map(due.map((seat) => [seat.eventId, seat.title]))) {
       const userIds = due.flatMap((seat) => (seat.eventId === eventId && seat.seekerId) || []);
-      await notify(
-        tx,
-        { userIds },
-        { ...aboutEvent(eventId), kind: 'eventReminder', title: `Within 24 hours: ${title}` },
-      );
+      await notify(tx, { userIds }, 'eventReminder', { values: { event: title }, targetId: eventId });
     }
     return due.length;
   });

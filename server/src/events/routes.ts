@@ -1,9 +1,7 @@
-import { booking, event, eventInput, eventQuery, ticket, ticketQuery } from '@job-scouting/contract/events';
-import { idParams, pageOf, pageQuery } from '@job-scouting/contract/fields';
 import type { EventRow } from '../db/events';
 import type { Recruiter } from '../platform/access/actors';
 import { transact, type Context, type Transaction } from '../platform/context';
-import { route } from '../platform/http/routes';
+import { route, type Handler } from '../platform/http/routes';
 import { listTickets, markAttendance } from './attendance';
 import { book, cancelBooking } from './booking';
 import { cancelEvent, createEvent, editEvent, lockOwnEvent, publishEvent } from './hosting';
@@ -21,83 +19,41 @@ function changeEvent(
   });
 }
 
-function seatRoute(method: 'POST' | 'DELETE', summary: string, change: typeof book) {
-  return route(
-    `${method} /events/:id/book`,
-    { summary, access: 'seeker', params: idParams, reply: booking },
-    ({ context, actor, params }) =>
-      transact(context, async (tx) => ({
-        ...(await change(tx, actor.userId, params.id)),
-        seekerId: actor.userId,
-        event: await readEvent(tx, actor, params.id),
-      })),
-  );
-}
-
-function attendanceRoute(method: 'POST' | 'DELETE', summary: string, status: 'attended' | 'booked') {
-  return route(
-    `${method} /bookings/:id/attend`,
-    { summary, access: 'recruiter', params: idParams, reply: ticket },
-    ({ context, actor, params }) => markAttendance(context, actor, params.id, status),
-  );
+function changingSeat(change: typeof book): Handler<`${'POST' | 'DELETE'} /events/:id/book`> {
+  return ({ context, actor, params }) =>
+    transact(context, async (tx) => ({
+      ...(await change(tx, actor.userId, params.id)),
+      seekerId: actor.userId,
+      event: await readEvent(tx, actor, params.id),
+    }));
 }
 
 export const eventRoutes = [
-  route(
-    'GET /events',
-    { summary: 'Upcoming events', access: 'party', query: eventQuery, reply: pageOf(event) },
-    ({ context, actor, query }) => listEvents(context, actor, query),
+  route('GET /events', ({ context, actor, query }) => listEvents(context, actor, query)),
+  route('GET /events/:id', ({ context, actor, params }) => readEvent(context, actor, params.id)),
+  route('POST /events/:id/book', changingSeat(book)),
+  route('DELETE /events/:id/book', changingSeat(cancelBooking)),
+  route('GET /me/bookings', ({ context, actor, query }) => listBookings(context, actor, query)),
+  route('GET /company/events', ({ context, actor, query }) => listOwnEvents(context, actor, query)),
+  route('POST /events', ({ context, actor, body }) =>
+    transact(context, async (tx) => readEvent(tx, actor, await createEvent(tx, actor.companyId, body))),
   ),
-  route(
-    'GET /events/:id',
-    { summary: 'One event', access: 'party', params: idParams, reply: event },
-    ({ context, actor, params }) => readEvent(context, actor, params.id),
+  route('PUT /events/:id', ({ context, actor, params, body }) =>
+    changeEvent(context, actor, params.id, (tx, row) => editEvent(tx, row, body)),
   ),
-  seatRoute('POST', 'Book a seat', book),
-  seatRoute('DELETE', 'Give up a seat', cancelBooking),
-  route(
-    'GET /me/bookings',
-    { summary: 'Seats that you hold', access: 'seeker', query: pageQuery, reply: pageOf(booking) },
-    ({ context, actor, query }) => listBookings(context, actor, query),
+  route('POST /events/:id/publish', ({ context, actor, params }) =>
+    changeEvent(context, actor, params.id, publishEvent),
   ),
-  route(
-    'GET /company/events',
-    { summary: "Your company's events", access: 'recruiter', query: pageQuery, reply: pageOf(event) },
-    ({ context, actor, query }) => listOwnEvents(context, actor, query),
+  route('POST /events/:id/cancel', ({ context, actor, params }) =>
+    changeEvent(context, actor, params.id, cancelEvent),
   ),
-  route(
-    'POST /events',
-    { summary: 'Draft an event', access: 'recruiter', body: eventInput, reply: event },
-    ({ context, actor, body }) =>
-      transact(context, async (tx) => readEvent(tx, actor, await createEvent(tx, actor.companyId, body))),
+  route('GET /events/:id/bookings', ({ context, actor, params, query }) =>
+    listTickets(context, actor, params.id, query),
   ),
-  route(
-    'PUT /events/:id',
-    { summary: 'Edit an event', access: 'recruiter', params: idParams, body: eventInput, reply: event },
-    ({ context, actor, params, body }) =>
-      changeEvent(context, actor, params.id, (tx, row) => editEvent(tx, row, body)),
+  route('POST /bookings/:id/attend', ({ context, actor, params }) =>
+    markAttendance(context, actor, params.id, 'attended'),
   ),
-  route(
-    'POST /events/:id/publish',
-    { summary: 'Publish an event', access: 'recruiter', params: idParams, reply: event },
-    ({ context, actor, params }) => changeEvent(context, actor, params.id, publishEvent),
+  route('DELETE /bookings/:id/attend', ({ context, actor, params }) =>
+    markAttendance(context, actor, params.id, 'booked'),
   ),
-  route(
-    'POST /events/:id/cancel',
-    { summary: 'Cancel an event and its bookings', access: 'recruiter', params: idParams, reply: event },
-    ({ context, actor, params }) => changeEvent(context, actor, params.id, cancelEvent),
-  ),
-  route(
-    'GET /events/:id/bookings',
-    {
-      summary: 'Attendees, as ticket codes',
-      access: 'recruiter',
-      params: idParams,
-      query: ticketQuery,
-      reply: pageOf(ticket),
-    },
-    ({ context, actor, params, query }) => listTickets(context, actor, params.id, query),
-  ),
-  attendanceRoute('POST', 'Mark a ticket as attended', 'attended'),
-  attendanceRoute('DELETE', 'Take back a mark of attendance', 'booked'),
 ];

@@ -39,19 +39,12 @@ export async function addFavorite(
   await tx.db.insert(favorites).values({ companyId, seekerId, recruiterId: userId, createdAt: tx.now() });
   announceFavorite(tx, { companyId, seekerId });
 
-  await notify(
-    tx,
-    { userIds: [seekerId] },
-    {
-      kind: 'favorite',
-      title: `${company.name} favorited you`,
-      target: 'company',
-      targetId: companyId,
-      toggle: 'favorites',
-      subject: `favorite:${companyId}`,
-      quietFor: DAY,
-    },
-  );
+  await notify(tx, { userIds: [seekerId] }, 'favorited', {
+    values: { company: company.name },
+    targetId: companyId,
+    subject: `favorite:${companyId}`,
+    quietFor: DAY,
+  });
 }
 
 export async function removeFavorites(tx: Transaction, which: SQL | undefined): Promise<void> {

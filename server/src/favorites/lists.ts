@@ -11,11 +11,11 @@ import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
 import { isPublished } from '../events/reading';
 import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, param, prepared } from '../platform/database/queries';
+import { limitParam, param, prepared } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 
-const companyPage = prepared((db, { scouted, limit }: { scouted?: boolean; limit: number }) => {
+const companyPage = prepared((db, { scouted }: { scouted?: boolean }) => {
   const scout = latestScout(db, favorites.companyId, favorites.seekerId);
   return db
     .select({
@@ -36,10 +36,10 @@ const companyPage = prepared((db, { scouted, limit }: { scouted?: boolean; limit
       ),
     )
     .orderBy(desc(favorites.ordinal))
-    .limit(inlineLimit(limit));
+    .limit(limitParam);
 });
 
-const seekerPage = prepared((db, limit: number) => {
+const seekerPage = prepared((db) => {
   const scout = latestScout(db, favorites.companyId, favorites.seekerId);
   const next = db
     .select({ id: events.id, title: events.title, startsAt: events.startsAt, timeZone: events.timeZone })
@@ -63,7 +63,7 @@ const seekerPage = prepared((db, limit: number) => {
     .leftJoinLateral(next, sql`true`)
     .where(and(eq(favorites.seekerId, param('seekerId')), lt(favorites.ordinal, param('before'))))
     .orderBy(desc(favorites.ordinal))
-    .limit(inlineLimit(limit));
+    .limit(limitParam);
 });
 
 export function listFavorites(
@@ -75,7 +75,7 @@ export function listFavorites(
   return newestFirst(
     query,
     ({ before, limit }) =>
-      companyPage(context.db, { scouted: query.scouted, limit }).execute({ before, now, companyId }),
+      companyPage(context.db, { scouted: query.scouted }).execute({ limit, before, now, companyId }),
     (row) => ({
       createdAt: row.createdAt,
       seeker: found(presentSeeker(context.publicUrl, row.seeker, companyVerified)),
@@ -88,7 +88,7 @@ export function listFavoritedBy(context: Context, seekerId: string, query: PageQ
   const now = context.now();
   return newestFirst(
     query,
-    ({ before, limit }) => seekerPage(context.db, limit).execute({ before, now, seekerId }),
+    ({ before, limit }) => seekerPage(context.db).execute({ limit, before, now, seekerId }),
     (row) => ({
       company: withLogoUrl(context.publicUrl, row.company),
       createdAt: row.createdAt,

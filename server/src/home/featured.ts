@@ -5,7 +5,7 @@ import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { hasBlocked } from '../disclosure/gate';
 import { isPublished } from '../events/reading';
 import type { Context } from '../platform/context';
-import { inlineLimit, opaqueParam, param, prepared, type Db } from '../platform/database/queries';
+import { limitParam, opaqueParam, param, prepared, type Db } from '../platform/database/queries';
 
 const canBeFeatured = and(
   companies.verified,
@@ -23,12 +23,12 @@ const nextEventId = (db: Db) =>
     .limit(1);
 
 /** Walks the events from the soonest, and so stops early however many companies there are. */
-const withSoonestEvents = prepared((db, limit: number) => {
+const withSoonestEvents = prepared((db) => {
   const host = db
     .select(companyColumns)
     .from(companies)
     .where(and(eq(companies.id, events.companyId), canBeFeatured, eq(events.id, nextEventId(db))))
-    .limit(inlineLimit(1))
+    .limit(1)
     .as('host');
   return db
     .select(host._.selectedFields)
@@ -36,21 +36,22 @@ const withSoonestEvents = prepared((db, limit: number) => {
     .crossJoinLateral(host)
     .where(isAhead)
     .orderBy(events.startsAt, events.id)
-    .limit(inlineLimit(limit));
+    .limit(limitParam);
 });
 
-const withoutEvents = prepared((db, limit: number) =>
+const withoutEvents = prepared((db) =>
   db
     .select(companyColumns)
     .from(companies)
     .where(and(canBeFeatured, sql`${nextEventId(db)} is null`))
     .orderBy(companies.ordinal)
-    .limit(inlineLimit(limit)),
+    .limit(limitParam),
 );
 
 export async function featuredCompanies({ db, now, publicUrl }: Context, seekerId: string, count: number) {
   const values = { seekerId, now: now() };
-  const rows = await withSoonestEvents(db, count).execute(values);
-  if (rows.length < count) rows.push(...(await withoutEvents(db, count - rows.length).execute(values)));
+  const rows = await withSoonestEvents(db).execute({ ...values, limit: count });
+  if (rows.length < count)
+    rows.push(...(await withoutEvents(db).execute({ ...values, limit: count - rows.length })));
   return rows.map((row) => withLogoUrl(publicUrl, row));
 }

@@ -1,51 +1,51 @@
-import {
-  inboxMessage,
-  type InboxKind,
-  type InboxTarget,
-  type NotificationToggles,
-} from '@job-scouting/contract/inbox';
+import { inboxMessage } from '@job-scouting/contract/inbox';
 import { shift } from '@job-scouting/contract/time';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { inboxMessages } from '../db/inbox';
 import { changed, emit, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
+import { NOTICES, withTitle, type NoticeDefinition, type NoticeType, type NoticeValues } from './notices';
 
-export interface Notice {
-  kind: InboxKind;
-  title: string;
-  url?: string;
-  target?: InboxTarget;
+export interface Notice<Type extends NoticeType> {
+  values: NoticeValues<Type>;
   targetId?: string;
-  /** The toggle that can stop its push. */
-  toggle?: keyof NotificationToggles;
+  url?: string;
   /** Replaces the receiver's earlier notice on this subject. */
   subject?: string;
-  /** A replacement is not pushed for this long after the last push. */
-  quietFor?: number;
 }
 
-/** Who gets a notice, one person or all of a company's recruiters, and what is particular to their copy. */
-export type Delivery = ({ userId: string } | { companyId: string }) &
-  Pick<Notice, 'title' | 'targetId' | 'subject'>;
+export interface PushRules {
+  /** A replacement is not pushed for this long after the last push. */
+  quietFor?: number;
+  /** It goes to the Inbox without a push. */
+  silent?: boolean;
+}
 
-/** Stores any number of notices of one sort in one statement. */
-export async function notifyEach(
+/** A notice for one person, or for all of a company's recruiters. */
+export type Delivery<Type extends NoticeType> = ({ userId: string } | { companyId: string }) & Notice<Type>;
+
+/** Stores any number of notices of one type in one statement. */
+export async function notifyEach<Type extends NoticeType>(
   tx: Transaction,
-  deliveries: Delivery[],
-  { kind, url, target, toggle, quietFor = 0 }: Omit<Notice, 'title'>,
+  type: Type,
+  deliveries: Delivery<Type>[],
+  { quietFor = 0, silent = false }: PushRules = {},
 ): Promise<void> {
   if (deliveries.length === 0) return;
+  const { kind, target, toggle }: NoticeDefinition = NOTICES[type];
   const now = tx.now();
   const pushDue = sql`${inboxMessages.pushedAt} <= ${shift(now, -quietFor)}`;
   const stored = tx.db.$with('stored', getTableColumns(inboxMessages)).as(sql`
-    insert into ${inboxMessages} (user_id, title, target_id, subject, kind, url, target, created_at, pushed_at)
-    select receiver.id, title, "targetId", subject, ${kind}, ${url ?? null}, ${target ?? null}, ${now}, ${now}
+    insert into ${inboxMessages} (user_id, notice_values, target_id, subject, url, type, kind, target, created_at, pushed_at)
+    select receiver.id, "values", "targetId", subject, url, ${type}, ${kind}, ${target ?? null}, ${now}, ${now}
     from json_to_recordset(${JSON.stringify(deliveries)}::text::json)
-        as delivery ("userId" uuid, "companyId" uuid, title text, "targetId" uuid, subject text),
+        as delivery ("userId" uuid, "companyId" uuid, "values" jsonb, "targetId" uuid, subject text, url text),
       lateral (select id from ${users} where id = "userId" union all select id from ${users} where company_id = "companyId" offset 0) as receiver
     order by receiver.id
-    on conflict (user_id, subject) do update set title = excluded.title, ordinal = default, read = false, created_at = excluded.created_at,
+    on conflict (user_id, subject) do update set type = excluded.type, notice_values = excluded.notice_values, title = '',
+      kind = excluded.kind, target = excluded.target, target_id = excluded.target_id,
+      ordinal = default, read = false, created_at = excluded.created_at,
       push_due = ${pushDue}, pushed_at = case when ${pushDue} then excluded.pushed_at else ${inboxMessages.pushedAt} end
     returning *`);
   const toggles = sql`select ${users.notifications} from ${users} where ${eq(users.id, stored.userId)}`;
@@ -55,17 +55,19 @@ export async function notifyEach(
     .select({ ...stored._.selectedFields, isMuted })
     .from(stored);
 
-  const pushed = rows.filter((row) => row.pushDue && !row.isMuted);
-  for (const row of pushed) tx.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(row)));
+  const pushed = rows.filter((row) => !silent && row.pushDue && !row.isMuted);
+  for (const row of pushed)
+    tx.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(withTitle(row))));
   tx.announce(changed([...new Set(rows.map(({ userId }) => rooms.user(userId)))], 'inbox'));
 }
 
-export function notify(tx: Transaction, to: { userIds: string[] } | { companyId: string }, notice: Notice) {
-  const { title, targetId, subject } = notice;
+export function notify<Type extends NoticeType>(
+  tx: Transaction,
+  to: { userIds: string[] } | { companyId: string },
+  type: Type,
+  { quietFor, silent, ...notice }: Notice<Type> & PushRules,
+) {
   const receivers = 'userIds' in to ? [...new Set(to.userIds)].map((userId) => ({ userId })) : [to];
-  return notifyEach(
-    tx,
-    receivers.map((receiver) => ({ ...receiver, title, targetId, subject })),
-    notice,
-  );
+  const deliveries = receivers.map((receiver) => ({ ...receiver, ...notice }));
+  return notifyEach(tx, type, deliveries, { quietFor, silent });
 }

@@ -18,7 +18,7 @@ export function fault(code: keyof typeof FAULT_STATUS, message: string, retryAft
   return new ApiError(FAULT_STATUS[code], { code, message }, retryAfterSeconds);
 }
 
-export function refusal(code: RefusalCode, details?: Pick<ErrorBody, 'findings'>) {
+export function refusal(code: RefusalCode, details?: Partial<Omit<ErrorBody, 'code'>>) {
   return new ApiError(409, { code, message: REFUSALS[code], ...details });
 }
 

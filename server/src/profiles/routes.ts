@@ -1,11 +1,3 @@
-import { pageOf, pageQuery } from '@job-scouting/contract/fields';
-import {
-  disclosure,
-  ownCard,
-  profile,
-  profileInput,
-  publicCodeParams,
-} from '@job-scouting/contract/profiles';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { images } from '../db/images';
@@ -17,94 +9,61 @@ import { transact } from '../platform/context';
 import { found, notFound, only } from '../platform/errors';
 import { cleanImage } from '../platform/images/images';
 import { newestFirst } from '../platform/http/paging';
-import { imageBody, route } from '../platform/http/routes';
+import { route } from '../platform/http/routes';
 import { readProfile, savePhoto, saveProfile } from './profile';
 
 export const profileRoutes = [
-  route(
-    'GET /me/profile',
-    { summary: 'Your profile', access: 'seeker', reply: profile },
-    ({ context, actor }) => readProfile(context, actor.userId),
+  route('GET /me/profile', ({ context, actor }) => readProfile(context, actor.userId)),
+  route('PUT /me/profile', ({ context, actor, body }) =>
+    transact(context, (tx) => saveProfile(tx, actor.userId, body)),
   ),
-  route(
-    'PUT /me/profile',
-    { summary: 'Save your profile', access: 'seeker', body: profileInput, reply: profile },
-    ({ context, actor, body }) => transact(context, (tx) => saveProfile(tx, actor.userId, body)),
+  route('PUT /me/photo', async ({ context, actor, body }) => {
+    const photo = await cleanImage(body, { width: 640, height: 640, fit: 'inside' });
+    return transact(context, (tx) => savePhoto(tx, actor.userId, photo));
+  }),
+  route('DELETE /me/photo', ({ context, actor }) =>
+    transact(context, (tx) => savePhoto(tx, actor.userId, null)),
   ),
-  route(
-    'PUT /me/photo',
-    { summary: 'Set your photo', access: 'seeker', body: imageBody, rate: 'uploads', reply: profile },
-    async ({ context, actor, body }) => {
-      const photo = await cleanImage(body, { width: 640, height: 640, fit: 'inside' });
-      return transact(context, (tx) => savePhoto(tx, actor.userId, photo));
-    },
+  route('GET /me/card', async ({ context, actor }) => {
+    const rows = await context.db
+      .select(publicColumns)
+      .from(profiles)
+      .where(eq(profiles.userId, actor.userId));
+    return { seeker: publicFields(context.publicUrl, only(rows)) };
+  }),
+  route('GET /me/disclosures', ({ context, actor, query }) =>
+    newestFirst(
+      query,
+      ({ before, limit }) =>
+        context.db
+          .select({
+            ordinal: disclosures.ordinal,
+            revealedAt: disclosures.revealedAt,
+            revokedAt: disclosures.revokedAt,
+            company: companyColumns,
+          })
+          .from(disclosures)
+          .innerJoin(companies, eq(companies.id, disclosures.companyId))
+          .where(and(eq(disclosures.seekerId, actor.userId), lt(disclosures.ordinal, before)))
+          .orderBy(desc(disclosures.ordinal))
+          .limit(limit),
+      (row) => ({ ...row, company: withLogoUrl(context.publicUrl, row.company) }),
+    ),
   ),
-  route(
-    'DELETE /me/photo',
-    { summary: 'Remove your photo', access: 'seeker', reply: profile },
-    ({ context, actor }) => transact(context, (tx) => savePhoto(tx, actor.userId, null)),
-  ),
-  route(
-    'GET /me/card',
-    { summary: 'Your card as a verified company gets it', access: 'seeker', reply: ownCard },
-    async ({ context, actor }) => {
-      const rows = await context.db
-        .select(publicColumns)
-        .from(profiles)
-        .where(eq(profiles.userId, actor.userId));
-      return { seeker: publicFields(context.publicUrl, only(rows)) };
-    },
-  ),
-  route(
-    'GET /me/disclosures',
-    {
-      summary: 'Companies that were given your name',
-      access: 'seeker',
-      query: pageQuery,
-      reply: pageOf(disclosure),
-    },
-    ({ context, actor, query }) =>
-      newestFirst(
-        query,
-        ({ before, limit }) =>
-          context.db
-            .select({
-              ordinal: disclosures.ordinal,
-              revealedAt: disclosures.revealedAt,
-              revokedAt: disclosures.revokedAt,
-              company: companyColumns,
-            })
-            .from(disclosures)
-            .innerJoin(companies, eq(companies.id, disclosures.companyId))
-            .where(and(eq(disclosures.seekerId, actor.userId), lt(disclosures.ordinal, before)))
-            .orderBy(desc(disclosures.ordinal))
-            .limit(limit),
-        (row) => ({ ...row, company: withLogoUrl(context.publicUrl, row.company) }),
-      ),
-  ),
-  route(
-    'GET /seekers/:publicCode/photo',
-    {
-      summary: 'A photo, for its owner and for whoever gets it on the card',
-      access: 'party',
-      params: publicCodeParams,
-      reply: 'image',
-    },
-    async ({ context, actor, params }) => {
-      const [row] = await context.db
-        .select({
-          owner: profiles.userId,
-          bytes: images.bytes,
-          seeker: gatedColumns(partyOf(actor).partyId, context.now()),
-        })
-        .from(profiles)
-        .innerJoin(images, eq(images.id, profiles.photoId))
-        .where(eq(profiles.publicCode, params.publicCode));
-      const { owner, bytes, seeker } = found(row);
-      const onCard =
-        actor.companyId && presentSeeker(context.publicUrl, seeker, actor.companyVerified === true)?.photoUrl;
-      if (owner !== actor.userId && !onCard) throw notFound();
-      return bytes;
-    },
-  ),
+  route('GET /seekers/:publicCode/photo', async ({ context, actor, params }) => {
+    const [row] = await context.db
+      .select({
+        owner: profiles.userId,
+        bytes: images.bytes,
+        seeker: gatedColumns(partyOf(actor).partyId, context.now()),
+      })
+      .from(profiles)
+      .innerJoin(images, eq(images.id, profiles.photoId))
+      .where(eq(profiles.publicCode, params.publicCode));
+    const { owner, bytes, seeker } = found(row);
+    const onCard =
+      actor.companyId && presentSeeker(context.publicUrl, seeker, actor.companyVerified === true)?.photoUrl;
+    if (owner !== actor.userId && !onCard) throw notFound();
+    return bytes;
+  }),
 ];

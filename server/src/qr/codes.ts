@@ -1,6 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { inboxMessages } from '../db/inbox';
 import { qrCodes } from '../db/qr';
+import { withTitle } from '../inbox/notices';
 import { notify } from '../inbox/notify';
 import type { Context, Transaction } from '../platform/context';
 import { only } from '../platform/errors';
@@ -21,15 +22,13 @@ export async function deliverLink(
 ) {
   const subject = `qr:${code}`;
   const quietFor = Date.parse(expiresAt) - Date.parse(createdAt);
-  await notify(
-    tx,
-    { userIds: [userId] },
-    { kind: 'qrLink', title: `Your link from ${source}`, url, subject, quietFor },
-  );
-  return only(
-    await tx.db
-      .select()
-      .from(inboxMessages)
-      .where(and(eq(inboxMessages.userId, userId), eq(inboxMessages.subject, subject))),
+  await notify(tx, { userIds: [userId] }, 'qrLink', { values: { source }, url, subject, quietFor });
+  return withTitle(
+    only(
+      await tx.db
+        .select()
+        .from(inboxMessages)
+        .where(and(eq(inboxMessages.userId, userId), eq(inboxMessages.subject, subject))),
+    ),
   );
 }

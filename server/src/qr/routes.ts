@@ -1,7 +1,4 @@
 import { qrLink } from '@job-scouting/contract/addresses';
-import { pageOf, pageQuery } from '@job-scouting/contract/fields';
-import { inboxMessage } from '@job-scouting/contract/inbox';
-import { qrCode, qrCodeInput, qrCodeParams, validQrCode } from '@job-scouting/contract/qr';
 import { desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { qrCodes } from '../db/qr';
@@ -26,61 +23,38 @@ async function requireValidCode(context: Context, code: string) {
 }
 
 export const qrRoutes = [
-  route(
-    'GET /qr/:code',
-    { summary: 'Check a registration code', access: 'public', params: qrCodeParams, reply: validQrCode },
-    ({ context, params }) => requireValidCode(context, params.code),
+  route('GET /qr/:code', ({ context, params }) => requireValidCode(context, params.code)),
+  route('POST /qr/:code/redeem', ({ context, actor, params }) =>
+    transact(context, async (tx) => deliverLink(tx, actor.userId, await requireValidCode(tx, params.code))),
   ),
-  route(
-    'POST /qr/:code/redeem',
-    {
-      summary: "Put a code's link in your Inbox",
-      access: 'account',
-      params: qrCodeParams,
-      reply: inboxMessage,
-    },
-    ({ context, actor, params }) =>
-      transact(context, async (tx) => deliverLink(tx, actor.userId, await requireValidCode(tx, params.code))),
+  route('GET /operator/qr-codes', ({ context, query }) =>
+    newestFirst(
+      query,
+      ({ before, limit }) =>
+        context.db
+          .select(columns)
+          .from(qrCodes)
+          .where(lt(qrCodes.ordinal, before))
+          .orderBy(desc(qrCodes.ordinal))
+          .limit(limit),
+      (row) => withLink(context, row),
+    ),
   ),
-  route(
-    'GET /operator/qr-codes',
-    { summary: 'Registration codes', access: 'operator', query: pageQuery, reply: pageOf(qrCode) },
-    ({ context, query }) =>
-      newestFirst(
-        query,
-        ({ before, limit }) =>
-          context.db
-            .select(columns)
-            .from(qrCodes)
-            .where(lt(qrCodes.ordinal, before))
-            .orderBy(desc(qrCodes.ordinal))
-            .limit(limit),
-        (row) => withLink(context, row),
-      ),
-  ),
-  route(
-    'POST /operator/qr-codes',
-    { summary: 'Create a registration code', access: 'operator', body: qrCodeInput, reply: qrCode },
-    async ({ context, body }) => {
-      const createdAt = context.now();
-      if (body.expiresAt <= createdAt) throw invalid({ expiresAt: 'Choose a time in the future' });
-      const created = await context.db
-        .insert(qrCodes)
-        .values({ ...body, code: readableCode(10), createdAt })
-        .returning(columns);
-      return withLink(context, only(created));
-    },
-  ),
-  route(
-    'POST /operator/qr-codes/:code/deactivate',
-    { summary: 'Deactivate a code', access: 'operator', params: qrCodeParams, reply: qrCode },
-    async ({ context, params }) => {
-      const [row] = await context.db
-        .update(qrCodes)
-        .set({ active: false })
-        .where(eq(qrCodes.code, params.code))
-        .returning(columns);
-      return withLink(context, found(row));
-    },
-  ),
+  route('POST /operator/qr-codes', async ({ context, body }) => {
+    const createdAt = context.now();
+    if (body.expiresAt <= createdAt) throw invalid({ expiresAt: 'Choose a time in the future' });
+    const created = await context.db
+      .insert(qrCodes)
+      .values({ ...body, code: readableCode(10), createdAt })
+      .returning(columns);
+    return withLink(context, only(created));
+  }),
+  route('POST /operator/qr-codes/:code/deactivate', async ({ context, params }) => {
+    const [row] = await context.db
+      .update(qrCodes)
+      .set({ active: false })
+      .where(eq(qrCodes.code, params.code))
+      .returning(columns);
+    return withLink(context, found(row));
+  }),
 ];

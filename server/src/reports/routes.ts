@@ -1,5 +1,3 @@
-import { idParams, pageOf } from '@job-scouting/contract/fields';
-import { report, reportInput, reportQuery } from '@job-scouting/contract/reports';
 import { and, desc, eq, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { companies } from '../db/companies';
@@ -12,77 +10,60 @@ import { route } from '../platform/http/routes';
 import { findReported } from './reported';
 
 export const reportRoutes = [
-  route(
-    'POST /reports',
-    {
-      summary: 'Report a company, a seeker or a message',
-      access: 'party',
-      body: reportInput,
-      rate: 'reports',
-      reply: 'nothing',
-    },
-    async ({ context, actor, body }) => {
-      const reported = await findReported(context, actor, body);
-      await context.db.insert(reports).values({
-        ...reported,
-        target: body.target,
-        reason: body.reason,
-        reporterId: actor.userId,
-        createdAt: context.now(),
-      });
-    },
+  route('POST /reports', async ({ context, actor, body }) => {
+    const reported = await findReported(context, actor, body);
+    await context.db.insert(reports).values({
+      ...reported,
+      target: body.target,
+      reason: body.reason,
+      reporterId: actor.userId,
+      createdAt: context.now(),
+    });
+  }),
+  route('GET /operator/reports', ({ context, query }) =>
+    newestFirst(
+      query,
+      ({ before, limit }) =>
+        context.db
+          .select({
+            ordinal: reports.ordinal,
+            report: reports,
+            reporterRole: users.role,
+            companyName: companies.name,
+            description: companies.description,
+            publicCode: profiles.publicCode,
+            intro: profiles.intro,
+            text: messages.text,
+          })
+          .from(reports)
+          .innerJoin(users, eq(users.id, reports.reporterId))
+          .leftJoin(companies, eq(companies.id, reports.companyId))
+          .leftJoin(profiles, eq(profiles.userId, reports.seekerId))
+          .leftJoin(messages, eq(messages.id, reports.messageId))
+          .where(
+            and(
+              lt(reports.ordinal, before),
+              query.resolved === undefined
+                ? undefined
+                : (query.resolved ? isNotNull : isNull)(reports.resolvedAt),
+            ),
+          )
+          .orderBy(desc(reports.ordinal))
+          .limit(limit),
+      (row) => ({
+        ...row.report,
+        reporterRole: row.reporterRole,
+        subject: row.companyName ?? row.publicCode,
+        content: row.text ?? row.description ?? row.intro ?? '',
+      }),
+    ),
   ),
-  route(
-    'GET /operator/reports',
-    { summary: 'Reports, newest first', access: 'operator', query: reportQuery, reply: pageOf(report) },
-    ({ context, query }) =>
-      newestFirst(
-        query,
-        ({ before, limit }) =>
-          context.db
-            .select({
-              ordinal: reports.ordinal,
-              report: reports,
-              reporterRole: users.role,
-              companyName: companies.name,
-              description: companies.description,
-              publicCode: profiles.publicCode,
-              intro: profiles.intro,
-              text: messages.text,
-            })
-            .from(reports)
-            .innerJoin(users, eq(users.id, reports.reporterId))
-            .leftJoin(companies, eq(companies.id, reports.companyId))
-            .leftJoin(profiles, eq(profiles.userId, reports.seekerId))
-            .leftJoin(messages, eq(messages.id, reports.messageId))
-            .where(
-              and(
-                lt(reports.ordinal, before),
-                query.resolved === undefined
-                  ? undefined
-                  : (query.resolved ? isNotNull : isNull)(reports.resolvedAt),
-              ),
-            )
-            .orderBy(desc(reports.ordinal))
-            .limit(limit),
-        (row) => ({
-          ...row.report,
-          reporterRole: row.reporterRole,
-          subject: row.companyName ?? row.publicCode,
-          content: row.text ?? row.description ?? row.intro ?? '',
-        }),
-      ),
-  ),
-  route(
-    'POST /operator/reports/:id/resolve',
-    { summary: 'Mark a report resolved', access: 'operator', params: idParams, reply: 'nothing' },
-    async ({ context, params }) => {
-      const resolved = await context.db
-        .update(reports)
-        .set({ resolvedAt: sql`coalesce(${reports.resolvedAt}, ${context.now()})` })
-        .where(eq(reports.id, params.id))
-        .returning();
-      if (resolved.length === 0) throw notFound();
-    },
-  ),
+  route('POST /operator/reports/:id/resolve', async ({ context, params }) => {
+    const resolved = await context.db
+      .update(reports)
+      .set({ resolvedAt: sql`coalesce(${reports.resolvedAt}, ${context.now()})` })
+      .where(eq(reports.id, params.id))
+      .returning();
+    if (resolved.length === 0) throw notFound();
+  }),
 ];

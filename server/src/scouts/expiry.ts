@@ -35,6 +35,6 @@ export const warnOfExpiry: Job = (context) =>
     );
     const due = await claim(tx, soon, size);
     await tx.db.update(scouts).set({ expiryWarned: true }).where(isAmong(due));
-    await notifyParty(tx, due, 'seeker', (name) => `The scout from ${name} expires within two days`);
+    await notifyParty(tx, due, 'seeker', 'scoutExpiring');
     return due.length;
   });

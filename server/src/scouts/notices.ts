@@ -11,7 +11,8 @@ import { companies } from '../db/companies';
 import { inboxMessages } from '../db/inbox';
 import { profiles } from '../db/profiles';
 import { scouts, type ScoutRow } from '../db/scouts';
-import { notifyEach, type Notice } from '../inbox/notify';
+import type { NoticeType, NoticeValues, Other } from '../inbox/notices';
+import { notifyEach, type PushRules } from '../inbox/notify';
 import { changed, emit, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
@@ -35,13 +36,15 @@ export function announceScouts(tx: Transaction, changedScouts: Parties[], closed
   tx.announce(changed([...new Set(changedScouts.flatMap(partyRooms))], 'scouts', 'favorites', 'seekers'));
 }
 
+type PartyNotice = { [Type in NoticeType]: Other extends NoticeValues<Type> ? Type : never }[NoticeType];
+
 /** Tells one side of each scout about the other, whom a company's notices name by public code alone. */
 export async function notifyParty(
   tx: Transaction,
   told: Parties[],
   side: Side,
-  title: (other: string) => string,
-  { subject, ...extra }: Partial<Notice> = {},
+  type: PartyNotice,
+  { subject, ...pushRules }: { subject?: string } & PushRules = {},
 ) {
   const rows = await tx.db
     .select({
@@ -56,11 +59,11 @@ export async function notifyParty(
     .where(isAmong(told));
   const deliveries = rows.map(({ id, userId, companyId, other }) => ({
     ...(side === 'seeker' ? { userId } : { companyId }),
-    title: title(other),
+    values: { other },
     targetId: id,
     subject,
   }));
-  await notifyEach(tx, deliveries, { kind: 'scout', target: 'scout', toggle: 'scouts', ...extra });
+  await notifyEach(tx, type, deliveries, pushRules);
 }
 
 /** What a side has now seen for itself stops counting as news in its Inbox, for every colleague. */
@@ -84,15 +87,15 @@ export async function settleNotices(tx: Transaction, scout: Parties, side: Side,
   tx.announce(...settled.map(({ userId }) => changed(rooms.user(userId), 'inbox')));
 }
 
-const TITLES: Record<ScoutMove, (other: string) => string> = {
-  read: (code) => `${code} opened your scout`,
-  accept: (code) => `${code} accepted your scout`,
-  decline: (code) => `${code} declined your scout`,
-  withdraw: (company) => `${company} withdrew its scout`,
-  expire: (code) => `Your scout to ${code} expired`,
+const MOVE_NOTICES: Record<ScoutMove, PartyNotice> = {
+  read: 'scoutOpened',
+  accept: 'scoutAccepted',
+  decline: 'scoutDeclined',
+  withdraw: 'scoutWithdrawn',
+  expire: 'sentScoutExpired',
 };
 
 export function notifyOfMove(tx: Transaction, moved: Parties[], move: ScoutMove): Promise<void> {
   const { by } = SCOUT_MOVES[move];
-  return notifyParty(tx, moved, by === 'clock' ? 'company' : otherSide(by), TITLES[move]);
+  return notifyParty(tx, moved, by === 'clock' ? 'company' : otherSide(by), MOVE_NOTICES[move]);
 }

@@ -9,7 +9,7 @@ import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
 import { gatedColumns, presentSeeker, type GatedRow } from '../disclosure/gate';
 import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, param, prepared, type Db } from '../platform/database/queries';
+import { limitParam, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 
@@ -75,18 +75,17 @@ const scoutById = prepared((db, side: Side) =>
   selectScouts(db, side).where(and(eq(scouts.id, param('id')), eq(partyColumn[side], param('partyId')))),
 );
 
-const scoutPage = prepared(
-  (db, { side, filtered, limit }: { side: Side; filtered: boolean; limit: number }) =>
-    selectScouts(db, side)
-      .where(
-        and(
-          eq(partyColumn[side], param('partyId')),
-          lt(scouts.ordinal, param('before')),
-          filtered ? sql`${currentStatus(param('now'))} = any(${param('status')}::text[])` : undefined,
-        ),
-      )
-      .orderBy(desc(scouts.ordinal))
-      .limit(inlineLimit(limit)),
+const scoutPage = prepared((db, { side, filtered }: { side: Side; filtered: boolean }) =>
+  selectScouts(db, side)
+    .where(
+      and(
+        eq(partyColumn[side], param('partyId')),
+        lt(scouts.ordinal, param('before')),
+        filtered ? sql`${currentStatus(param('now'))} = any(${param('status')}::text[])` : undefined,
+      ),
+    )
+    .orderBy(desc(scouts.ordinal))
+    .limit(limitParam),
 );
 
 type Row = Awaited<ReturnType<ReturnType<typeof scoutById>['execute']>>[number];
@@ -115,7 +114,8 @@ export function listScouts(context: Context, actor: Actor, query: ScoutQuery) {
   return newestFirst(
     query,
     ({ before, limit }) =>
-      scoutPage(context.db, { side, filtered: status.length > 0, limit }).execute({
+      scoutPage(context.db, { side, filtered: status.length > 0 }).execute({
+        limit,
         before,
         partyId,
         now,

@@ -51,6 +51,6 @@ export async function sendScout(tx: Transaction, actor: Recruiter, { publicCode,
       .returning(),
   );
   announceScouts(tx, [scout], null);
-  await notifyParty(tx, [scout], 'seeker', (name) => `${name} sent you a scout`);
+  await notifyParty(tx, [scout], 'seeker', 'scoutSent');
   return readScout(tx, actor, scout.id);
 }

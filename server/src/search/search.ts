@@ -7,7 +7,7 @@ import { canOpenCard, gatedColumns, hasBlocked, presentSeeker } from '../disclos
 import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
 import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { inlineLimit, param, prepared, type Db } from '../platform/database/queries';
+import { limitParam, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 import { matchingOrdinals, matchParams } from './matches';
@@ -33,11 +33,11 @@ const cardByCode = prepared((db) =>
   selectCards(db).where(and(eq(profiles.publicCode, param('publicCode')), isOpenToCompany)),
 );
 
-const cardPage = prepared((db, limit: number) => {
+const cardPage = prepared((db) => {
   const ids = sql`select entry.seeker_id from ${matchingOrdinals} cross join lateral (
     select seeker_id from ${searchEntries}
     where ordinal = hit.ordinal and not ${hasBlocked(searchEntries.seekerId, companyId)} offset 0) as entry
-    limit ${inlineLimit(limit)}`;
+    limit ${limitParam}`;
   return selectCards(db)
     .where(and(sql`${profiles.userId} = any(array(${ids}))`, isOpenToCompany))
     .orderBy(desc(profiles.ordinal));
@@ -64,7 +64,7 @@ export function searchSeekers(context: Context, actor: Recruiter, query: SeekerQ
   return newestFirst(
     query,
     ({ before, limit }) =>
-      cardPage(context.db, limit).execute({ before, now, companyId: actor.companyId, ...matchParams(query) }),
+      cardPage(context.db).execute({ limit, before, now, companyId: actor.companyId, ...matchParams(query) }),
     (row) => present(context, actor, now, row),
   );
 }

@@ -1,4 +1,5 @@
 import type { Role } from '@job-scouting/contract/accounts';
+import type { Access } from '@job-scouting/contract/endpoints/declaration';
 import type { Side } from '@job-scouting/contract/scout-states';
 import { fault } from '../errors';
 
@@ -10,6 +11,8 @@ export interface Actor {
   companyId: string | null;
   companyVerified: boolean | null;
   deletionRequestedAt: string | null;
+  /** The operators have suspended this seeker, or this recruiter's company. */
+  suspended: boolean;
 }
 
 export interface Recruiter extends Actor {
@@ -17,7 +20,6 @@ export interface Recruiter extends Actor {
   companyVerified: boolean;
 }
 
-/** Who may make a call. A `party` is a seeker or a recruiter. */
 export interface ActorByAccess {
   public: undefined;
   account: Actor;
@@ -26,7 +28,6 @@ export interface ActorByAccess {
   recruiter: Recruiter;
   operator: Actor;
 }
-export type Access = keyof ActorByAccess;
 
 const RULES: Record<Exclude<Access, 'public'>, { admits: (actor: Actor) => boolean; who: string }> = {
   account: { admits: () => true, who: 'anyone signed in' },

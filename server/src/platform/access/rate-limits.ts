@@ -18,6 +18,7 @@ const RATES = {
   ...FREQUENT_RATES,
   uploads: { most: 30, window: MINUTE, of: 'pictures a minute' },
   reports: { most: 30, window: HOUR, of: 'reports an hour' },
+  exports: { most: 30, window: HOUR, of: 'exports an hour' },
   favorites: { most: LIMITS.favoritesPerDay, window: DAY, of: 'new favorites a day for a company' },
 };
 export type Rate = keyof typeof RATES;

@@ -6,14 +6,14 @@ import { companies } from '../../db/companies';
 import type { Actor } from './actors';
 import { disconnect, rooms } from '../realtime/announcements';
 import type { Context } from '../context';
-import { opaqueParam, param, perDatabase, prepared } from '../database/queries';
+import { opaqueParam, perDatabase, prepared } from '../database/queries';
 import { fault } from '../errors';
 import { batched } from '../batched';
 import { randomToken, sha256 } from './secrets';
 
 const IDLE_LIFETIME = 90 * DAY;
 /** Use is recorded this coarsely so that reading stays a read. */
-export const USE_PRECISION = HOUR;
+const USE_PRECISION = HOUR;
 
 const sessionsByHash = prepared((db) =>
   db
@@ -26,6 +26,7 @@ const sessionsByHash = prepared((db) =>
       companyId: users.companyId,
       companyVerified: companies.verified,
       deletionRequestedAt: users.deletionRequestedAt,
+      suspended: sql<boolean>`coalesce(${users.suspendedAt}, ${companies.suspendedAt}) is not null`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
@@ -40,11 +41,6 @@ const sessionFinder = perDatabase((db) =>
     return new Map(rows.map((row) => [row.tokenHash, row]));
   }),
 );
-
-/** For a write that checks its caller itself: `sessionId` is live, and may still write for `partyId`. */
-export const sessionMayWrite = sql`exists (select from ${sessions} join ${users} on ${users.id} = ${sessions.userId}
-  where ${sessions.id} = ${param('sessionId')} and ${users.deletionRequestedAt} is null
-    and coalesce(${users.companyId}, ${users.id}) = ${param('partyId')})`;
 
 export function bearerToken(header: string | undefined): string | undefined {
   return header?.match(/^Bearer +(\S+)$/i)?.[1];

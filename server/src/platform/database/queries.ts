@@ -1,4 +1,4 @@
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
 
@@ -21,13 +21,8 @@ export function opaqueParam(name: string, type: 'text[]' | 'int[]' | 'timestampt
   return sql`(select ${param(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 }
 
-/**
- * A page's limit as part of the statement's text. As a parameter it would hide from the planner how few
- * rows are wanted, and PostgreSQL would plan the statement again on every run.
- */
-export function inlineLimit(limit: number): Placeholder {
-  return sql.raw(String(limit)) as unknown as Placeholder;
-}
+/** For `.limit()` in a prepared query. */
+export const limitParam = sql.placeholder('limit');
 
 /** Something that is made once for each database. */
 export function perDatabase<Value>(make: (db: Db) => Value): (db: Db) => Value {

@@ -1,12 +1,14 @@
+import { ENDPOINTS, type Endpoint, type Endpoints } from '@job-scouting/contract/endpoints';
+import type { Declaration } from '@job-scouting/contract/endpoints/declaration';
 import { LIMITS } from '@job-scouting/contract/limits';
 import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { requireAccess, type Access, type Actor, type ActorByAccess } from '../access/actors';
+import { requireAccess, type Actor, type ActorByAccess } from '../access/actors';
 import type { Context } from '../context';
 import { refusal } from '../errors';
 import { parseInput } from './input';
-import { spend, type Rate } from '../access/rate-limits';
+import { spend } from '../access/rate-limits';
 import { bearerToken, findActor, unauthenticated } from '../access/sessions';
 
 declare module 'fastify' {
@@ -15,49 +17,55 @@ declare module 'fastify' {
   }
 }
 
-/** The body of an upload: the bytes of a picture, whatever its content type claims. */
-export const imageBody = z.custom<Buffer>(Buffer.isBuffer, 'Send the bytes of a picture');
-
-type ReplyKind = z.ZodType | 'nothing' | 'image' | 'redirect';
-type Result<Kind> = Kind extends z.ZodType
-  ? z.output<Kind>
-  : Kind extends 'image'
-    ? Uint8Array
-    : Kind extends 'redirect'
-      ? string
-      : void;
-
-interface Declaration<Who, Params, Query, Body, Kind> {
-  summary: string;
-  access: Who;
-  params?: z.ZodType<Params>;
-  query?: z.ZodType<Query>;
-  body?: z.ZodType<Body>;
-  /** Only the keys that this schema names are ever sent. */
-  reply: Kind;
-  /** A limit of its own, beside the account's. `none` is for the health check. */
-  rate?: Rate | 'none';
-  /** A write that belongs to reading or leaving, so it works while a deletion is pending. */
-  whileDeleting?: true;
+/** A text file for the caller to save. */
+export interface Download {
+  /** Never made of users' text, since it goes into a header. */
+  name: string;
+  content: string;
 }
 
-interface Call<Who extends Access, Params, Query, Body> {
+type Parsed<Declared, Part extends string> =
+  Declared extends Record<Part, infer Schema>
+    ? Schema extends 'image'
+      ? Buffer
+      : z.output<Schema>
+    : undefined;
+
+type Result<Kind> = Kind extends z.ZodType
+  ? z.output<Kind>
+  : Kind extends { file: string }
+    ? Download
+    : Kind extends 'image'
+      ? Uint8Array
+      : Kind extends 'redirect'
+        ? string
+        : void;
+
+interface Call<Declared extends Declaration> {
   context: Context;
-  actor: ActorByAccess[Who];
-  params: Params;
-  query: Query;
-  body: Body;
+  actor: ActorByAccess[Declared['access']];
+  params: Parsed<Declared, 'params'>;
+  query: Parsed<Declared, 'query'>;
+  body: Parsed<Declared, 'body'>;
   response: FastifyReply;
 }
 
+type HandlerOf<Declared extends Declaration> = (
+  call: Call<Declared>,
+) => Result<Declared['reply']> | Promise<Result<Declared['reply']>>;
+
+export type Handler<E extends Endpoint> = HandlerOf<Endpoints[E]>;
+
 export type Route = (app: FastifyInstance, context: Context) => void;
 
+const imageBytes = z.custom<Buffer>(Buffer.isBuffer, 'Send the bytes of a picture');
 const errorReply = z.object({ code: z.string(), message: z.string() });
 
-function documentedReply(kind: ReplyKind) {
+function documentedReply(kind: Declaration['reply']) {
   if (kind === 'nothing') return { 204: z.null() };
   if (kind === 'redirect') return { 302: z.null() };
-  return { 200: kind === 'image' ? { content: { 'image/webp': { schema: z.string() } } } : kind };
+  if (kind instanceof z.ZodType) return { 200: kind };
+  return { 200: { content: { [kind === 'image' ? 'image/webp' : kind.file]: { schema: z.string() } } } };
 }
 
 /** Compiled on first use, which keeps it out of start-up. */
@@ -69,16 +77,19 @@ function serializerOf(schema: z.ZodType) {
   };
 }
 
-export function route<Who extends Access, Kind extends ReplyKind, Params, Query, Body>(
-  line: `${'GET' | 'POST' | 'PUT' | 'DELETE'} /${string}`,
-  declared: Declaration<Who, Params, Query, Body, Kind>,
-  handle: (call: Call<Who, Params, Query, Body>) => Result<Kind> | Promise<Result<Kind>>,
-): Route {
-  const [method = '', url = ''] = line.split(' ');
-  const access: Access = declared.access;
-  const kind: ReplyKind = declared.reply;
-  const isUpload = declared.body === (imageBody as z.ZodType);
-  const serialize = typeof kind === 'string' ? undefined : serializerOf(kind);
+function requireWritable(actor: Actor, { whileDeleting, whileSuspended }: Declaration): void {
+  if (whileDeleting) return;
+  if (actor.deletionRequestedAt) throw refusal('DELETION_PENDING');
+  if (actor.suspended && !whileSuspended) throw refusal('SUSPENDED');
+}
+
+/** Binds a handler to an endpoint of the contract. */
+export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E>>): Route {
+  const [method = '', url = ''] = endpoint.split(' ');
+  const declared: Declaration = ENDPOINTS[endpoint];
+  const { access, reply: kind } = declared;
+  const isUpload = declared.body === 'image';
+  const serialize = kind instanceof z.ZodType ? serializerOf(kind) : undefined;
 
   /** Runs before the body is read, so a stranger cannot make the server hold an upload. */
   async function admit(context: Context, request: FastifyRequest) {
@@ -89,24 +100,27 @@ export function route<Who extends Access, Kind extends ReplyKind, Params, Query,
     if (access === 'public') return;
     if (!actor) throw unauthenticated();
     requireAccess(actor, access);
-    if (actor.deletionRequestedAt && method !== 'GET' && !declared.whileDeleting)
-      throw refusal('DELETION_PENDING');
+    if (method !== 'GET') requireWritable(actor, declared);
     if (declared.rate) await spend(context, declared.rate, actor.userId);
     request.actor = actor;
   }
 
   async function answer(context: Context, request: FastifyRequest, response: FastifyReply) {
-    const parse = <Input>(schema: z.ZodType<Input> | undefined, input: unknown) =>
-      (schema && parseInput(schema, input)) as Input;
+    const parse = (schema: z.ZodType | undefined, input: unknown) => schema && parseInput(schema, input);
     const result: unknown = await handle({
       context,
-      actor: request.actor as ActorByAccess[Who],
+      actor: request.actor,
       params: parse(declared.params, request.params),
       query: parse(declared.query, request.query),
-      body: parse(declared.body, request.body),
+      body: parse(declared.body === 'image' ? imageBytes : declared.body, request.body),
       response: response.header('cache-control', 'no-store'),
-    });
+    } as Call<Endpoints[E]>);
     if (serialize) return response.type('application/json; charset=utf-8').send(serialize(result));
+    if (typeof kind === 'object' && 'file' in kind) {
+      const { name, content } = result as Download;
+      response.header('content-disposition', `attachment; filename="${name}"`);
+      return response.type(`${kind.file}; charset=utf-8`).send(content);
+    }
     if (kind === 'redirect') return response.redirect(String(result));
     return kind === 'image' ? response.type('image/webp').send(result) : response.code(204).send();
   }

@@ -11,7 +11,7 @@ import { fault, found, invalid } from '../errors';
 import { parseInput } from '../http/input';
 import { spend } from '../access/rate-limits';
 import type { Realtime } from './sockets';
-import { bearerToken, findActor, unauthenticated, USE_PRECISION } from '../access/sessions';
+import { bearerToken, findActor, unauthenticated } from '../access/sessions';
 
 export interface Caller {
   context: Context;
@@ -23,26 +23,16 @@ export interface Caller {
 export interface SocketCall {
   name: string;
   run: (caller: Caller, payload: unknown) => Promise<object>;
-  shortcut?: (caller: Caller, payload: unknown) => Promise<object | undefined>;
 }
 
-/**
- * A `shortcut` is tried first, and saves a query: its actor is from an earlier call, so its statement must
- * include `sessionMayWrite`. It returns nothing to leave the call to `handle`.
- */
 export function socketCall<Name extends keyof ClientCalls>(
   name: Name,
   schema: z.ZodType<ClientCalls[Name]['payload']>,
   handle: (caller: Caller, input: ClientCalls[Name]['payload']) => Promise<ClientCalls[Name]['reply']>,
-  shortcut?: (
-    caller: Caller,
-    input: ClientCalls[Name]['payload'],
-  ) => Promise<ClientCalls[Name]['reply'] | undefined>,
 ): SocketCall {
   return {
     name,
     run: (caller, payload) => handle(caller, parseInput(schema, payload)),
-    shortcut: shortcut && ((caller, payload) => shortcut(caller, parseInput(schema, payload))),
   };
 }
 
@@ -50,7 +40,7 @@ const MOST_WAITING_CALLS = 500;
 const SWEEP_BATCH = 1000;
 
 /** Kept beside the socket, not in `socket.data`, which the adapter sends between processes. */
-const connectedAs = new WeakMap<Socket, Actor & { checkedAt: number }>();
+const connectedAs = new WeakMap<Socket, Actor>();
 
 function tokenOf({ handshake }: Socket): string | undefined {
   const token: unknown = handshake.auth.token;
@@ -63,20 +53,14 @@ export function serveSocketCalls(context: Context, realtime: Realtime, calls: So
   async function identify(socket: Socket): Promise<Actor> {
     const actor = await findActor(context, tokenOf(socket));
     if (!actor) throw unauthenticated();
-    connectedAs.set(socket, { ...actor, checkedAt: Date.parse(context.now()) });
+    connectedAs.set(socket, actor);
     return actor;
   }
 
   async function answer(socket: Socket, name: unknown, payload: unknown) {
-    const earlier = found(connectedAs.get(socket));
-    await spend(context, 'socketCalls', earlier.userId);
+    await spend(context, 'socketCalls', found(connectedAs.get(socket)).userId);
     const call = calls.find((known) => known.name === name);
     if (!call) throw invalid({ event: 'There is no such event' });
-    // Only the full check records that the session is in use.
-    const isRecent = Date.parse(context.now()) - earlier.checkedAt < USE_PRECISION;
-    const reply = isRecent && (await call.shortcut?.({ context, actor: earlier, socket, realtime }, payload));
-    if (reply) return { ok: true, ...reply };
-
     // Checked again for every call, so a revocation holds even if its announcement was lost.
     const actor = await identify(socket);
     requireAccess(actor, 'party');

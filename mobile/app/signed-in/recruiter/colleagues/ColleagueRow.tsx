@@ -10,7 +10,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { colleagueTexts } from '@/constants/texts/colleagues';
 import { useLargeText } from '@/hooks/useLargeText';
-import { useRemoveMemberMutation } from '@/store/api/ownCompany';
+import { useRemoveMemberMutation } from '@/store/api/colleagues';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/session';
 import { formatDate } from '@/utils/dates';

@@ -7,7 +7,7 @@ import { ActionBar } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { colleagueTexts as texts } from '@/constants/texts/colleagues';
-import { useCreateInviteMutation, useMembersInfiniteQuery } from '@/store/api/ownCompany';
+import { useCreateInviteMutation, useMembersInfiniteQuery } from '@/store/api/colleagues';
 import { copyText } from '@/utils/clipboard';
 import { formatDateTime } from '@/utils/dates';
 import { ColleagueRow } from './ColleagueRow';

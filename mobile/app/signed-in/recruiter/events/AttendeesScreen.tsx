@@ -12,7 +12,12 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { eventTexts as texts } from '@/constants/texts/events';
 import { useDebounced } from '@/hooks/useDebounced';
-import { useAttendeesInfiniteQuery, useEventQuery, useMarkAttendedMutation } from '@/store/api/events';
+import {
+  useAttendeesInfiniteQuery,
+  useEventQuery,
+  useMarkAttendedMutation,
+  useUnmarkAttendedMutation,
+} from '@/store/api/events';
 
 const renderTicket = (ticket: Ticket) => <TicketRow ticket={ticket} />;
 
@@ -22,7 +27,7 @@ export default function AttendeesScreen({ route: { params } }: ScreenProps<'Atte
   const q = useDebounced(code.trim()) || undefined;
   return (
     <PagedList
-      query={useAttendeesInfiniteQuery({ eventId: params.id, q })}
+      query={useAttendeesInfiniteQuery({ id: params.id, q })}
       renderItem={renderTicket}
       keyOf={byId}
       empty={
@@ -50,7 +55,8 @@ export default function AttendeesScreen({ route: { params } }: ScreenProps<'Atte
 }
 
 function TicketRow({ ticket: { id, ticketCode, status } }: { ticket: Ticket }) {
-  const [markAttended, { isLoading }] = useMarkAttendedMutation();
+  const [mark, marking] = useMarkAttendedMutation();
+  const [unmark, unmarking] = useUnmarkAttendedMutation();
   const attended = status === 'attended';
   const label = attended ? texts.undoAttended : texts.markAttended;
   return (
@@ -69,8 +75,8 @@ function TicketRow({ ticket: { id, ticketCode, status } }: { ticket: Ticket }) {
             variant={attended ? 'link' : 'secondary'}
             label={label}
             aria-label={`${label}: ${ticketCode}`}
-            busy={isLoading}
-            onPress={() => markAttended({ id, attended: !attended })}
+            busy={marking.isLoading || unmarking.isLoading}
+            onPress={() => (attended ? unmark : mark)(id)}
           />
         )}
       </Row>

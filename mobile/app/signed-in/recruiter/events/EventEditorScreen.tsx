@@ -18,7 +18,8 @@ import {
   useCancelEventMutation,
   useEventQuery,
   usePublishEventMutation,
-  useSaveEventMutation,
+  useCreateEventMutation,
+  useEditEventMutation,
 } from '@/store/api/events';
 import { now } from '@/utils/dates';
 import { showToast } from '@/utils/toast';
@@ -40,7 +41,8 @@ function EventForm({ event }: { event?: CompanyEvent }) {
   const navigation = useNavigation();
   const form = useSchemaForm(eventForm, draftOf(event), { followsServer: !!event });
   const { isDirty, isSubmitting } = form.formState;
-  const [saveEvent] = useSaveEventMutation();
+  const [createEvent] = useCreateEventMutation();
+  const [editEvent] = useEditEventMutation();
   const [publishEvent] = usePublishEventMutation();
   const [cancelEvent] = useCancelEventMutation();
   // If publishing is refused, the next try must not create a second draft.
@@ -52,7 +54,7 @@ function EventForm({ event }: { event?: CompanyEvent }) {
 
   const save = (publish: boolean) =>
     form.submit(async (input) => {
-      const saved = await saveEvent({ id, input }).unwrap();
+      const saved = await (id ? editEvent({ ...input, id }) : createEvent(input)).unwrap();
       setId(saved.id);
       if (publish) await publishEvent(saved.id).unwrap();
       showToast('success', publish ? texts.published : texts.saved);

@@ -12,7 +12,7 @@ import { useSkillsQuery } from '@/store/api/search';
 export function SkillSearch({ chosen, onAdd }: { chosen: string[]; onAdd: (skill: string) => void }) {
   const [text, setText] = useState('');
   const typed = useDebounced(text.trim());
-  const { currentData } = useSkillsQuery(typed, { skip: isBlank(typed) });
+  const { currentData } = useSkillsQuery({ q: typed }, { skip: isBlank(typed) });
   const taken = chosen.map(matchKey);
   const isNew = (skill: string) => !isBlank(skill) && !taken.includes(matchKey(skill));
   const suggestions = isBlank(text) ? [] : (currentData?.items.filter(isNew) ?? []);

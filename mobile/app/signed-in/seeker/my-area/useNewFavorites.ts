@@ -31,7 +31,7 @@ export function useNewFavorites(favorites: readonly FavoritedBy[]): readonly str
   // The list may be a saved copy, so whatever came after its newest favorite stays new.
   const newest = favorites.find(({ isNew }) => isNew)?.createdAt;
   useEffect(() => {
-    if (watching && online && newest) void markSeen(newest);
+    if (watching && online && newest) void markSeen({ until: newest });
   }, [watching, online, newest, markSeen]);
 
   return marked;

@@ -1,0 +1,61 @@
+import {
+  companyDetail,
+  companyInput,
+  companyQuery,
+  companyRecord,
+  listedCompany,
+  operatorCompanyQuery,
+  verifyInput,
+} from '../companies';
+import { idParams, pageOf } from '../fields';
+import type { Declarations } from './declaration';
+
+export const companyEndpoints = {
+  'GET /operator/companies': {
+    summary: 'Companies, unverified first',
+    access: 'operator',
+    query: operatorCompanyQuery,
+    reply: pageOf(companyRecord),
+  },
+  'POST /operator/companies/:id/verify': {
+    summary: 'Verify a company',
+    access: 'operator',
+    params: idParams,
+    body: verifyInput,
+    reply: companyRecord,
+  },
+  'POST /operator/companies/:id/unverify': {
+    summary: 'Take back a verification',
+    access: 'operator',
+    params: idParams,
+    body: verifyInput,
+    reply: companyRecord,
+  },
+  'GET /companies': {
+    summary: 'Companies by name',
+    access: 'party',
+    query: companyQuery,
+    reply: pageOf(listedCompany),
+  },
+  'GET /companies/:id': {
+    summary: "A company's page",
+    access: 'party',
+    params: idParams,
+    reply: companyDetail,
+  },
+  'GET /logos/:id': { summary: "A company's logo", access: 'public', params: idParams, reply: 'image' },
+  'GET /company': { summary: 'Your company', access: 'recruiter', reply: companyRecord },
+  'PUT /company': {
+    summary: 'Edit your company; a new name needs verifying again',
+    access: 'recruiter',
+    body: companyInput,
+    reply: companyRecord,
+  },
+  'PUT /company/logo': {
+    summary: 'Set the logo',
+    access: 'recruiter',
+    body: 'image',
+    rate: 'uploads',
+    reply: companyRecord,
+  },
+} satisfies Declarations;

@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { deletionRequest, user } from '../accounts';
+import { id, pageOf, pageQuery } from '../fields';
+import type { Declarations } from './declaration';
+
+export const deletionEndpoints = {
+  'POST /me/deletion': {
+    summary: 'Request deletion of your data',
+    access: 'account',
+    reply: user,
+    whileDeleting: true,
+  },
+  'GET /operator/deletions': {
+    summary: 'Pending deletions, oldest first',
+    access: 'operator',
+    query: pageQuery,
+    reply: pageOf(deletionRequest),
+  },
+  'POST /operator/deletions/:userId/purge': {
+    summary: 'Erase an account that asked for it',
+    access: 'operator',
+    params: z.object({ userId: id }),
+    reply: 'nothing',
+  },
+} satisfies Declarations;

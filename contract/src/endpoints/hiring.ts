@@ -1,0 +1,3 @@
+import type { Declarations } from './declaration';
+
+export const hiringEndpoints = {} satisfies Declarations;
