@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+import { companyKey, companyTerms, namesCompany, withoutCompanyNames } from './company-names';
+
+// All names are fictional.
+
+test.each([
+  ['Larkfield Robotics', 'Larkfield Robotics, Inc.'],
+  ['Tester at LARKFIELD ROBOTICS since 2020', 'Larkfield Robotics Co., Ltd.'],
+  ['Larkfield', 'Larkfield Robotics'],
+  ['Larkfield GmbH & Co. KG', 'Larkfield Robotics'],
+  ['Larkfield K.K.', 'The Larkfield Group'],
+  ['Lark Field Robotics', 'Larkfield-Robotics L.L.C.'],
+  ['ｌａｒｋｆｉｅｌｄ\u200b　ｒｏｂｏｔｉｃｓ', 'Larkfield Robotics S.p.A.'],
+  ["Larkfield's design team", 'Larkfield AG'],
+  ['Paralegal, Voss and Imber', 'Voss & Imber LLP'],
+  ['OBrannock Haulage', 'O’Brannock Haulage'],
+  ['Cremerie Lune', 'Crèmerie Lune S.A.'],
+  ['株式会社タヌキ 営業部', 'タヌキ(株)'],
+  ['元ﾀﾇｷ電機の営業', '㈱タヌキ電機'],
+  ['タヌキ', '東京タヌキ電機株式会社'],
+  ['Larkfieldで営業', 'Larkfield'],
+  ['너구리전자에서 근무', '(주)너구리전자'],
+  ['Limited', 'Limited'],
+  ['🦝', '🦝'],
+])('"%s" names %s', (text, name) => expect(namesCompany(text, name)).toBe(true));
+
+test.each([
+  ['Marlow Robotics', 'Larkfield Robotics'],
+  ['Robotics', 'Larkfield Robotics'],
+  ['Larkfield University', 'Larkfield Robotics'],
+  ['Lark', 'Larkfield Robotics'],
+  ['Soraya Street School', 'Sora'],
+  ['Marlow Inc.', 'Larkfield Inc.'],
+  ['Testing lead', 'AB Testing'],
+  ['株式会社', '株式会社タヌキ'],
+  ['株式会社イタチ', '株式会社タヌキ'],
+  ['C# Works', 'C++ Works'],
+  ['', 'Larkfield'],
+  [' - ', 'Larkfield'],
+  ['Larkfield', '🦝'],
+])('"%s" does not name %s', (text, name) => expect(namesCompany(text, name)).toBe(false));
+
+test('a name keeps its key under another legal form, spacing or case', () => {
+  const spellings = ['Voss & Imber', 'VOSS AND IMBER, Ltd', 'VossImber Inc.', '株式会社 Voss＆Imber'];
+  expect(new Set(spellings.map(companyKey))).toEqual(new Set(['vossimber']));
+});
+
+test('search terms leave out the legal form, and keep unspaced words whole', () => {
+  expect(companyTerms('Larkfield Robotics, Ltd')).toEqual(['larkfield', 'robotics']);
+  expect(companyTerms('(株)山猫 電機')).toEqual(['山猫', '電機']);
+});
+
+test.each([
+  ['I led C++ at Lark-field Robotics, Inc.', ['Larkfield Robotics Ltd'], 'i led c++ at \n, inc.'],
+  ['Voss and Imber, then Vossberg', ['Voss & Imber', 'Voss'], '\n, then vossberg'],
+  ['元山猫電機営業', ['株式会社山猫電機'], '元\n営業'],
+])('"%s" without %j', (text, names, rest) => expect(withoutCompanyNames(text, names)).toBe(rest));

@@ -1,0 +1,94 @@
+import { fold } from './text';
+
+/** Scripts that do not part a name from its neighbours with a space. Each of their letters counts as a word. */
+const UNSPACED = String.raw`[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\u{20000}-\u{3ffff}]`;
+const LETTER = String.raw`[\p{L}\p{N}]`;
+const SPACED_WORD = String.raw`[a-z][+#]+(?!${LETTER})|(?:(?!${UNSPACED})${LETTER}\p{M}*)+`;
+const UNSPACED_LETTER = String.raw`(?=${LETTER})${UNSPACED}\p{M}*`;
+const WORD = new RegExp(`${SPACED_WORD}|${UNSPACED_LETTER}`, 'gu');
+const TERM = new RegExp(`${SPACED_WORD}|(?:${UNSPACED_LETTER})+`, 'gu');
+const ALL_UNSPACED = new RegExp(`^${UNSPACED}{2,}$`, 'u');
+
+const UNSPACED_FORMS =
+  /(?:株式|有限|合同|合資|合名|相互)[会會]社|(?:(?:一般|公益)?(?:社団|財団)|特定非営利活動|npo|医療|学校|社会福祉|独立行政)法人|(?:股份)?有限(?:[责責]任)?公司|주식회사|유한회사|\( ?[株有同資名社財주] ?\)/g;
+/** `kk` also stands for "K.K.", whose dots have become spaces by then. */
+const anyOf = (forms: string) =>
+  forms
+    .split(' ')
+    .map((form) => [...form].join(' ?'))
+    .join('|');
+const FORMS_ANYWHERE = anyOf('and inc incorporated ltd llc llp plc gmbh corp corporation pty pte pvt ооо');
+/** These are also words or initials, as in "AB Testing", so they count only at the end of a name. */
+const FORMS_AT_END = anyOf(
+  'co limited kk gk kabushikikaisha kabushikigaisha godokaisha ag kg ug se sa sas sarl srl sl ltda bv nv ab as asa aps oy oyj lp sdn bhd',
+);
+const SPACED_FORMS = [
+  new RegExp(` (?:${FORMS_ANYWHERE})(?= )`, 'g'),
+  new RegExp(`(?: (?:${FORMS_AT_END}|s p a)){1,3}(?= $)`),
+  /^ (?:the|k k)(?= )/,
+];
+
+/** Folding can make a name many times longer, and its key must fit an index entry and a cursor. */
+const LONGEST_KEY = 400;
+
+const plain = (text: string) => fold(text).normalize('NFC');
+
+/** What a search for a company looks for in `companyKey`: each word as typed, legal forms and "and" aside. */
+export function companyTerms(text: string): string[] {
+  const folded = plain(text);
+  const spaced = ` ${folded.replace(UNSPACED_FORMS, ' ').match(TERM)?.join(' ') ?? ''} `;
+  const bare = SPACED_FORMS.reduce((rest, forms) => rest.replace(forms, ''), spaced);
+  // A name may be nothing but a legal form, or nothing but symbols.
+  return bare.match(TERM) ?? folded.match(TERM) ?? folded.match(/\S+/g) ?? [];
+}
+
+export function companyWords(text: string): string[] {
+  return companyTerms(text).flatMap((term) => term.match(WORD) ?? term);
+}
+
+/** Two companies have the same name when their keys are the same. */
+export function companyKey(name: string): string {
+  return Array.from(companyTerms(name).join('')).slice(0, LONGEST_KEY).join('');
+}
+
+/** How many of the words, from `start` on, spell the key. Spacing is free: "Heron Wick" spells "heronwick". */
+function wordsSpelling(key: string, words: string[], start: number): number {
+  let spelled = 0;
+  for (let index = start; index < words.length; index++) {
+    const word = words[index] ?? '';
+    if (!key.startsWith(word, spelled)) break;
+    spelled += word.length;
+    if (spelled === key.length) return index - start + 1;
+  }
+  return 0;
+}
+
+const holds = (words: string[], key: string) =>
+  words.some((_, start) => wordsSpelling(key, words, start) > 0);
+
+/** Whether the text holds the name as whole words, or is its first words. */
+export function namesCompany(text: string, name: string): boolean {
+  const [textWords, nameWords] = [companyWords(text), companyWords(name)];
+  const textKey = textWords.join('');
+  return (
+    holds(textWords, nameWords.join('')) ||
+    (ALL_UNSPACED.test(textKey) ? holds(nameWords, textKey) : wordsSpelling(textKey, nameWords, 0) > 0)
+  );
+}
+
+/** The text, folded, with a line break in the place of each of these names. */
+export function withoutCompanyNames(text: string, names: readonly string[]): string {
+  const folded = plain(text);
+  const keys = names.map((name) => companyWords(name).join(''));
+  const found = [...folded.matchAll(WORD)].filter(([word]) => word !== 'and');
+  const words = found.map(([word]) => word);
+  let [kept, from] = ['', 0];
+  for (const [start, { index }] of found.entries()) {
+    const length = Math.max(0, ...keys.map((key) => wordsSpelling(key, words, start)));
+    const last = length > 0 && found[start + length - 1];
+    if (!last) continue;
+    kept += `${folded.slice(from, index)}\n`;
+    from = Math.max(from, last.index + last[0].length);
+  }
+  return kept + folded.slice(from);
+}
