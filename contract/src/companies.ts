@@ -12,6 +12,8 @@ export const companySummary = z.object({
   /** Needs no token. */
   logoUrl: z.string().nullable(),
   verified: z.boolean(),
+  /** Its last recruiter has left, or it is suspended. Such a company is never shown as verified. */
+  gone: z.boolean(),
 });
 export type CompanySummary = z.output<typeof companySummary>;
 
@@ -26,7 +28,7 @@ export const companyDetail = listedCompany.extend({ favoritedMe: z.boolean() });
 export type CompanyDetail = z.output<typeof companyDetail>;
 
 /** For its own recruiters and for operators. */
-export const companyRecord = company.extend({
+export const companyRecord = company.omit({ gone: true }).extend({
   website: z.string(),
   workEmail: z.string(),
   createdAt: instant,

@@ -4,6 +4,14 @@ import { eventSummary } from './events';
 import { flag, instant, instantInput, pageQuery } from './fields';
 import { seeker } from './profiles';
 import { scoutSummary } from './scouts';
+import { DAY } from './time';
+
+export const FAVORITE_ANSWERS = ['interested', 'dismissed'] as const;
+
+export const REACH_WEEKS = 4;
+export const WEEK = 7 * DAY;
+/** How far back "Your reach" looks, and so how long card views are kept. */
+export const REACH_PERIOD = REACH_WEEKS * WEEK;
 
 /** A row of the company's list. */
 export const favorite = z.object({ seeker, createdAt: instant, scout: scoutSummary.nullable() });

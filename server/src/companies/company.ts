@@ -2,6 +2,7 @@ import type { CompanyInput } from '@job-scouting/contract/companies';
 import { matchKey } from '@job-scouting/contract/text';
 import { eq } from 'drizzle-orm';
 import { companies, lockCompany } from '../db/companies';
+import { formerNames } from '../db/former-names';
 import { withLogoUrl } from '../disclosure/companies';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { requireListed } from '../platform/config/catalog';
@@ -34,7 +35,10 @@ export async function editCompany(tx: Transaction, id: string, input: CompanyInp
   const before = only(await lockCompany(tx.db, id));
   requireListed(tx.catalog.industries, 'industry', input.industry, before.industry);
   requireListed(tx.catalog.areas, 'area', input.area, before.area);
+  const renamed = input.name !== before.name;
+  if (renamed)
+    await tx.db.insert(formerNames).values({ companyId: id, name: before.name, renamedAt: tx.now() });
   // The operator vouched for the old name only.
-  const verified = before.verified && input.name === before.name;
+  const verified = before.verified && !renamed;
   return updateCompany(tx, id, { ...input, nameKey: keyOf(input.name), verified });
 }

@@ -3,7 +3,7 @@ import { matchKey } from '@job-scouting/contract/text';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { companies } from '../db/companies';
-import { withLogoUrl } from '../disclosure/companies';
+import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { hasBlocked } from '../disclosure/gate';
 import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
@@ -35,7 +35,11 @@ export async function listCompanies(
 ) {
   const after = readCursor(search.cursor, z.tuple([SORT_KEYS[sortKey], ordinalKey]));
   const rows = await context.db
-    .select({ ...getTableColumns(companies), blocked: hasBlocked(actor.userId, companies.id) })
+    .select({
+      ...getTableColumns(companies),
+      ...companyColumns,
+      blocked: hasBlocked(actor.userId, companies.id),
+    })
     .from(companies)
     .where(
       and(

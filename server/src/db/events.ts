@@ -1,5 +1,5 @@
 import { BOOKING_STATUSES, EVENT_KINDS, EVENT_MODES, EVENT_STATUSES } from '@job-scouting/contract/events';
-import { sql } from 'drizzle-orm';
+import { not, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { formerUserRef } from './accounts';
 import { instant, isOneOf, ordinal, randomId } from './columns';
@@ -24,12 +24,21 @@ export const events = pgTable(
     status: text('status', { enum: EVENT_STATUSES }).notNull().default('draft'),
     /** A draft that was cancelled stays the company's own business. */
     wasPublished: boolean('was_published').notNull().default(false),
+    /** Rises with each change, so that a calendar replaces its entry. */
+    revision: integer('revision').notNull().default(0),
+    /** Chosen by the app, so that a repeated request makes no second draft. */
+    clientId: text('client_id'),
   },
   (table) => [
     index()
       .on(table.startsAt, table.id)
       .where(isOneOf(table.status, ['published'])),
     index().on(table.companyId, table.startsAt, table.id),
+    index('events_published_by_company')
+      .on(table.companyId, table.startsAt, table.id)
+      .where(isOneOf(table.status, ['published'])),
+    index('events_drafts_by_company').on(table.companyId).where(not(table.wasPublished)),
+    uniqueIndex('events_client_id').on(table.companyId, table.clientId),
     check('events_status', isOneOf(table.status, EVENT_STATUSES)),
     check('events_seats', sql`${table.bookedCount} between 0 and ${table.capacity}`),
     check('events_times', sql`${table.endsAt} > ${table.startsAt}`),

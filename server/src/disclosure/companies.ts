@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { companies } from '../db/companies';
 
 /** What anyone signed in may see of a company. */
@@ -7,7 +8,8 @@ export const companySummaryColumns = {
   industry: companies.industry,
   area: companies.area,
   logoId: companies.logoId,
-  verified: companies.verified,
+  verified: sql<boolean>`${companies.verified} and ${companies.listed}`.as('is_verified'),
+  gone: sql<boolean>`not ${companies.listed}`.as('is_gone'),
 };
 
 export const companyColumns = {

@@ -6,7 +6,7 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
 import { readableCode } from '../platform/access/secrets';
-import { lockEvents, requireChangeable } from './hosting';
+import { lockEvents, requireChangeable } from './changing';
 import { holdsSeat } from './reading';
 
 async function lockSeat(tx: Transaction, seekerId: string, eventId: string) {

@@ -108,7 +108,7 @@ test('a change of time or place tells every guest, and other edits only refresh 
   ];
   for (const move of moves) event = (await edit(event, move)).body;
   const notice = { title: 'The time or place has changed: Tour', target: 'event', targetId: event.id };
-  for (const guest of [first, second]) expect(await noticesOf(guest)).toMatchObject(moves.map(() => notice));
+  for (const guest of [first, second]) expect(await noticesOf(guest)).toMatchObject([notice]);
   expect(await noticesOf(leaver)).toEqual([]);
 });
 

@@ -4,7 +4,9 @@ import { transact, type Context, type Transaction } from '../platform/context';
 import { route, type Handler } from '../platform/http/routes';
 import { listTickets, markAttendance } from './attendance';
 import { book, cancelBooking } from './booking';
-import { cancelEvent, createEvent, editEvent, lockOwnEvent, publishEvent } from './hosting';
+import { cancelOwnEvent } from './cancelling';
+import { lockOwnEvent } from './changing';
+import { createEvent, editEvent, publishEvent } from './hosting';
 import { listBookings, listEvents, listOwnEvents, readEvent } from './reading';
 
 function changeEvent(
@@ -45,7 +47,7 @@ export const eventRoutes = [
     changeEvent(context, actor, params.id, publishEvent),
   ),
   route('POST /events/:id/cancel', ({ context, actor, params }) =>
-    changeEvent(context, actor, params.id, cancelEvent),
+    changeEvent(context, actor, params.id, cancelOwnEvent),
   ),
   route('GET /events/:id/bookings', ({ context, actor, params, query }) =>
     listTickets(context, actor, params.id, query),
