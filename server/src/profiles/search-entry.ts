@@ -64,3 +64,7 @@ export async function syncSearchEntries(db: Db, which: SQL): Promise<void> {
       where ${and(which, profiles.visible.getSQL())} on conflict (seeker_id) do nothing`,
   );
 }
+
+/** Follows any change to a profile's public fields, its visibility or the names that it hides from. */
+export const indexProfile = ({ db }: { db: Db }, userId: string) =>
+  syncSearchEntries(db, eq(profiles.userId, userId));
