@@ -1,23 +1,10 @@
+import type { Changed } from './changes';
 import type { ConversationRef, Message, ReadInput, SendInput } from './chat';
 import type { ErrorBody } from './errors';
 import type { InboxMessage } from './inbox';
 import type { CloseReason, Side } from './scout-states';
 
-/** The lists that a `changed` event can mark as stale. */
-export const TOPICS = [
-  'me',
-  'profile',
-  'seekers',
-  'favorites',
-  'scouts',
-  'inbox',
-  'events',
-  'company',
-  'members',
-  'blocks',
-  'disclosures',
-] as const;
-export type Topic = (typeof TOPICS)[number];
+export { TOPICS, type Topic } from './changes';
 
 export type Acknowledgement<Reply = object> = ({ ok: true } & Reply) | ({ ok: false } & ErrorBody);
 
@@ -35,5 +22,5 @@ export interface ServerPayloads {
   'conversation:closed': { conversationId: string; reason: CloseReason };
   /** The push: sent only when the receiver's toggles allow it. `changed` with `inbox` always is. */
   'inbox:new': InboxMessage;
-  changed: { topics: Topic[] };
+  changed: Changed;
 }

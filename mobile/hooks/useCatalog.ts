@@ -1,12 +1,13 @@
 import type { Catalog } from '@job-scouting/contract/catalog';
 import { useMemo } from 'react';
-import { useCatalogQuery } from '@/store/api/reference';
+import { referenceApi } from '@/store/api/reference';
 
 const EMPTY: Catalog = { jobTypes: [], areas: [], industries: [] };
 
 /** The job types, areas and industries to choose from, and `label(list, id)` to show one. */
 export function useCatalog() {
-  const { catalog } = useCatalogQuery(undefined, {
+  // The session keeps it fresh, so each card that shows a label need not follow its screen's focus.
+  const { catalog } = referenceApi.endpoints.catalog.useQuery(undefined, {
     selectFromResult: ({ data }) => ({ catalog: data ?? EMPTY }),
   });
   return useMemo(

@@ -1,48 +1,115 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type * as z from 'zod';
 import { commonTexts } from '@/constants/texts/common';
 import { isApiError } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
+import { labelOf } from './useField';
+import { editsOf, useFormDraft } from './useFormDraft';
 
 interface Options {
+  /** The name under which unsaved edits outlive the screen and a restart, such as `event:${id}`. */
+  draft?: string | null;
   /** For an editor of a stored record. A save replaces it whole, so an untouched field must never be stale. */
   followsServer?: boolean;
 }
 
+interface Outcome<Input, Reply> {
+  toast?: string;
+  /** What the form holds after the save. Without it, what was sent. */
+  values?: (reply: Reply) => Input;
+  /** Closes or leaves. It waits until this screen is in front, and is skipped if more was typed meanwhile. */
+  leave?: (reply: Reply) => void;
+}
+
 /**
- * A form checked by one of the contract's schemas. `submit(save)` gives the press handler. Let `save`
- * throw the server's refusal (`.unwrap()`): its `fields` appear beside the inputs, and the input stays.
+ * The one way to save a form, which one of the contract's schemas checks. `submit(save, outcome)` gives the press
+ * handler. Let `save` throw the server's refusal (`.unwrap()`): its `fields` appear beside the inputs, and the
+ * input stays. A `save` that creates something sends the `clientId`, which is the same until it has succeeded.
  */
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
-  defaultValues: NoInfer<DefaultValues<Input>>,
-  { followsServer }: Options = {},
+  stored: NoInfer<DefaultValues<Input>>,
+  { draft: draftName, followsServer }: Options = {},
 ) {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
-    defaultValues,
-    values: followsServer ? (defaultValues as Input) : undefined,
-    resetOptions: { keepDirtyValues: true, keepErrors: true, keepTouched: true, keepIsSubmitted: true },
+    defaultValues: stored,
     mode: 'onTouched',
   });
+  const draft = useFormDraft(form, stored as Input, draftName);
+  const [saving, setSaving] = useState(false);
+  const pressed = useRef(false);
 
-  function submit(save: (values: Output) => unknown) {
-    return form.handleSubmit(
-      async (values) => {
-        try {
-          await save(values);
-        } catch (error) {
-          if (!isApiError(error)) throw error;
-          for (const [path, message] of Object.entries(error.fields ?? {})) {
-            // One bad entry of a list is reported at the list's own field.
-            form.setError(path.replace(/\.\d+$/, '') as Path<Input>, { message }, { shouldFocus: true });
-          }
-        }
-      },
-      () => showToast('danger', commonTexts.checkFields),
-    );
+  const storedJson = followsServer ? JSON.stringify(stored) : '';
+  const followed = useRef(storedJson);
+  const justSaved = useRef(false);
+  useEffect(() => {
+    if (saving) return;
+    // What was fetched during a save may be older than the save's own reply.
+    if (storedJson !== followed.current && !justSaved.current) draft.rebase(JSON.parse(storedJson) as Input);
+    followed.current = storedJson;
+    justSaved.current = false;
+  });
+
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const [exit, setExit] = useState<() => void>();
+  const taken = useRef(exit);
+  useEffect(() => {
+    // Asked again, since a Back that waited for the save has just been let through.
+    if (saving || taken.current === exit || !navigation.isFocused()) return;
+    taken.current = exit;
+    exit?.();
+  }, [exit, focused, navigation, saving]);
+
+  function showProblems(fields: Record<string, string> = {}) {
+    // Backwards, so that the first field keeps the focus and the toast.
+    for (const [name, message] of Object.entries(fields).reverse()) {
+      form.setError(name as Path<Input>, { message }, { shouldFocus: true });
+      const label = labelOf(form.control, name);
+      if (label) showToast('danger', commonTexts.fieldProblem(label, message));
+    }
   }
 
-  return { ...form, submit };
+  /** A press handler for a step before the save, such as a question: it checks the form, and saves nothing. */
+  const check = (next: (values: Output) => unknown) =>
+    form.handleSubmit(next, () => showToast('danger', commonTexts.checkFields));
+
+  function submit<Reply>(
+    save: (values: Output, clientId: string) => Reply | Promise<Reply>,
+    { toast, values, leave }: Outcome<Input, NoInfer<Reply>> = {},
+  ) {
+    async function send(checked: Output, sent: Input) {
+      const reply = await save(checked, draft.clientId());
+      const typedSince = editsOf(form.getValues(), sent);
+      const isWhole = Object.keys(typedSince).length === 0;
+      justSaved.current = !!values;
+      draft.saved(values?.(reply) ?? sent, typedSince);
+      if (toast) showToast('success', isWhole ? toast : `${toast}. ${commonTexts.editedSinceSave}`);
+      if (leave && isWhole) setExit(() => () => leave(reply));
+    }
+
+    return async () => {
+      if (pressed.current) return;
+      pressed.current = true;
+      const sent = structuredClone(form.getValues());
+      const press = check(async (checked) => {
+        setSaving(true);
+        try {
+          await send(checked, sent);
+        } catch (error) {
+          if (!isApiError(error)) throw error;
+          showProblems(error.fields);
+        } finally {
+          setSaving(false);
+        }
+      });
+      await press().finally(() => (pressed.current = false));
+    };
+  }
+
+  return { ...form, saving, submit, check, discard: draft.discard };
 }

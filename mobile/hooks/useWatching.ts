@@ -7,8 +7,10 @@ function onAppStateChange(listener: () => void) {
   return () => subscription.remove();
 }
 
+const isForeground = () => !['background', 'inactive'].includes(AppState.currentState);
+
 /** Whether the person can see this screen: it is on top, and the app is in the foreground. */
 export function useWatching(): boolean {
-  const foreground = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
+  const foreground = useSyncExternalStore(onAppStateChange, isForeground);
   return useIsFocused() && foreground;
 }

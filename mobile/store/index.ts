@@ -12,6 +12,7 @@ import { api } from './api/base';
 import { connectionSlice, selectOnline } from './connection';
 import { draftsSlice } from './drafts';
 import { heartTapsSlice } from './heartTaps';
+import { staleSlice } from './live/stale';
 import { withOfflineCache } from './offlineCache';
 import { preferencesSlice } from './preferences';
 import { refreshEverything } from './refresh';
@@ -26,6 +27,7 @@ const slices = combineSlices(
   heartTapsSlice,
   preferencesSlice,
   savedListsSlice,
+  staleSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;

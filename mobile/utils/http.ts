@@ -24,5 +24,8 @@ export function toApiError(failure: unknown): ApiError {
   if (isAxiosError(failure) && (!response || DOWN_STATUSES.includes(response.status))) {
     return { code: 'UNAVAILABLE', message: commonTexts.unreachable };
   }
-  return isApiError(response?.data) ? response.data : { code: 'INTERNAL', message: commonTexts.unexpected };
+  if (!isApiError(response?.data)) return { code: 'INTERNAL', message: commonTexts.unexpected };
+  const { fields, message } = response.data;
+  // The server's own sentence names fields by their keys, which mean nothing to people.
+  return { ...response.data, message: Object.values(fields ?? {})[0] ?? message };
 }

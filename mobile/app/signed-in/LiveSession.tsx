@@ -5,9 +5,10 @@ import { SERVER_URL } from '@/constants/server';
 import { useOnline } from '@/hooks/useOnline';
 import { TransportContext } from '@/hooks/useTransport';
 import { useMeQuery } from '@/store/api/account';
-import { api } from '@/store/api/base';
 import { useCatalogQuery } from '@/store/api/reference';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { applyPatch } from '@/store/live/patches';
+import { markChanged } from '@/store/live/stale';
 import { probeServer, refreshEverything } from '@/store/refresh';
 import { resumeSending } from '@/store/threads';
 import { createSocketTransport } from '@/utils/realtime/socketTransport';
@@ -26,12 +27,16 @@ export function LiveSession({ children }: { children: ReactNode }) {
     if (!token) return;
     const link = createSocketTransport(SERVER_URL, token);
     const stops = [
-      link.on('changed', ({ topics }) => dispatch(api.util.invalidateTags(topics))),
+      // A server that is still on 0.2.0 sends `topics` alone.
+      link.on('changed', ({ topics, changes = topics.map((type) => ({ type })), patches = [] }) => {
+        for (const patch of patches) dispatch(applyPatch(patch));
+        dispatch(markChanged(changes));
+      }),
       link.on('connection', ({ connected }) =>
         connected ? dispatch(refreshEverything()) : dispatch(probeServer()),
       ),
       // Asking for the user again meets the 401 that ends the session.
-      link.on('unauthenticated', () => dispatch(api.util.invalidateTags(['me']))),
+      link.on('unauthenticated', () => dispatch(markChanged(['me']))),
     ];
     dispatch(resumeSending(link));
     const foreground = AppState.addEventListener(

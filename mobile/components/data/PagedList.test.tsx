@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { api } from '@/store/api/base';
+import { markChanged } from '@/store/live/stale';
 import { useInboxInfiniteQuery } from '@/store/api/inbox';
 import { page, refuse } from '@/testing/fakeServer';
 import { renderPart } from '@/testing/render';
@@ -15,7 +15,7 @@ function List() {
 }
 
 const renderList = (reply) => renderPart(<List />, { replies: { 'GET /inbox': reply } });
-const refresh = (store) => act(async () => store.dispatch(api.util.invalidateTags(['inbox'])));
+const refresh = (store) => act(async () => store.dispatch(markChanged(['inbox'])));
 
 test('a failed list says why, and Retry loads it', async () => {
   const { server } = await renderList(refuse(500, 'INTERNAL', 'The server failed'));

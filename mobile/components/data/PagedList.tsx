@@ -7,6 +7,7 @@ import { pageStyles } from '@/components/ui/Screen';
 import { commonTexts } from '@/constants/texts/common';
 import { SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useOnline } from '@/hooks/useOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Missing, shownData, type QueryState } from './QueryView';
 
@@ -88,10 +89,11 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pro
 
 /** The button covers a page that failed, and serves people who do not scroll by touch. */
 function ListEnd({ query }: { query: PagedQuery<unknown> }) {
+  const online = useOnline();
   if (query.isFetchingNextPage) return <Loading />;
   if (!query.hasNextPage || !shownData(query)) return null;
   const label = query.isFetchNextPageError ? commonTexts.retry : commonTexts.showMore;
-  return <Button variant="link" label={label} onPress={query.fetchNextPage} needsConnection />;
+  return <Button variant="link" label={label} onPress={query.fetchNextPage} disabled={!online} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,33 +3,46 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { commonTexts } from '@/constants/texts/common';
+import { showToast } from '@/utils/toast';
 
-/**
- * Asks before leaving with unsaved changes. Pass `isDirty && !isSubmitting`, so that a save can itself
- * leave the screen.
- */
-export function LeaveGuard({ when }: { when: boolean }) {
+interface GuardedForm {
+  saving: boolean;
+  formState: { isDirty: boolean };
+  discard: () => void;
+}
+
+/** Leaving waits for a save that is under way, and asks if anything is unsaved. */
+export function LeaveGuard({ form, when = false }: { form?: GuardedForm; when?: boolean }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  const saving = !!form?.saving;
+  const holds = when || saving || !!form?.formState.isDirty;
+  usePreventRemove(holds, ({ data }) => {
+    setLeaving(data.action);
+    if (saving) showToast('info', commonTexts.waitingForSave);
+  });
 
   useEffect(() => {
-    if (!when || Platform.OS !== 'web') return;
+    if (leaving && !holds) navigation.dispatch(leaving);
+  }, [holds, leaving, navigation]);
+
+  useEffect(() => {
+    if (!holds || Platform.OS !== 'web') return;
     const ask = (event: Event) => event.preventDefault();
     window.addEventListener('beforeunload', ask);
     return () => window.removeEventListener('beforeunload', ask);
-  }, [when]);
+  }, [holds]);
 
-  const discard = () => {
-    setLeaving(null);
-    if (leaving) navigation.dispatch(leaving);
-  };
   return (
     <ConfirmSheet
-      visible={leaving !== null}
+      visible={leaving !== null && holds && !saving}
       title={commonTexts.discardTitle}
       text={commonTexts.discardBody}
-      confirm={{ label: commonTexts.discard, variant: 'danger', onPress: discard }}
+      confirm={{
+        label: commonTexts.discard,
+        variant: 'danger',
+        onPress: form?.discard ?? (() => leaving && navigation.dispatch(leaving)),
+      }}
       cancelLabel={commonTexts.keepEditing}
       onClose={() => setLeaving(null)}
     />

@@ -1,9 +1,10 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Chip } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
 import { commonTexts } from '@/constants/texts/common';
+import { useField } from '@/hooks/useField';
 import { Chooser, type Option } from './Chooser';
 import { Field, messageOf, useInputStyles, type FieldProps } from './Field';
 
@@ -41,7 +42,7 @@ export function SelectField<Values extends FieldValues, Output>({
   options,
   placeholder = commonTexts.choose,
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useField({ control, name, label });
   const value = String(field.value ?? '');
   const choose = (id: string) => {
     field.onChange(id);
@@ -69,7 +70,7 @@ export function MultiSelectField<Values extends FieldValues, Output>({
   options,
   placeholder = commonTexts.add,
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useField({ control, name, label });
   const chosen: string[] = field.value;
   return (
     <Field label={label} hint={hint} error={messageOf(fieldState.error)}>

@@ -1,8 +1,9 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
+import { useField } from '@/hooks/useField';
 import type { FieldProps } from './Field';
 
 export function SwitchField<Values extends FieldValues, Output>({
@@ -11,7 +12,7 @@ export function SwitchField<Values extends FieldValues, Output>({
   label,
   hint,
 }: FieldProps<Values, Output>) {
-  const { field } = useController({ control, name });
+  const { field } = useField({ control, name, label });
   const on = Boolean(field.value);
   return (
     <Touchable

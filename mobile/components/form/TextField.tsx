@@ -1,8 +1,9 @@
 import { countCharacters } from '@job-scouting/contract/text';
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useField } from '@/hooks/useField';
 import { Field, type FieldProps } from './Field';
 import { Input } from './Input';
 
@@ -25,7 +26,7 @@ export function TextField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useField({ control, name, label });
   const text = String(value ?? '');
   return (
     <Field

@@ -1,10 +1,9 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, TARGET, type Ink } from '@/constants/theme';
-import { useOnline } from '@/hooks/useOnline';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type WriteProps } from './Touchable';
 
 const INKS = {
   primary: 'onAction',
@@ -15,7 +14,7 @@ const INKS = {
   provider: 'onProvider',
 } as const satisfies Record<string, Ink>;
 
-export interface ButtonProps {
+export interface ButtonProps extends WriteProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof INKS;
@@ -24,8 +23,6 @@ export interface ButtonProps {
   compact?: boolean;
   busy?: boolean;
   disabled?: boolean;
-  /** Disables the button while offline. */
-  needsConnection?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -38,19 +35,19 @@ export function Button({
   compact,
   busy,
   disabled,
-  needsConnection,
   style,
   'aria-label': spoken = label,
+  ...write
 }: ButtonProps) {
   const styles = useStyles();
   const colors = useTheme();
-  const online = useOnline();
   const ink = INKS[variant];
   return (
     <Touchable
       aria-label={spoken}
       aria-busy={busy}
-      disabled={disabled || busy || (needsConnection && !online)}
+      disabled={disabled || busy}
+      {...write}
       onPress={() => onPress()}
       style={[styles.button, compact && styles.compact, styles[variant], style]}
     >

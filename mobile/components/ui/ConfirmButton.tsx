@@ -35,6 +35,7 @@ export function ConfirmButton({ texts, act, onDone, ...button }: Props) {
           variant: 'danger',
           busy: step === 'acting',
           needsConnection: true,
+          allowed: button.allowed,
           onPress: confirm,
         }}
         cancelLabel={texts.keep}

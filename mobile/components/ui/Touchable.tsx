@@ -8,8 +8,16 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TARGET } from '@/constants/theme';
+import { useWriteObstacle, type WriteException } from '@/hooks/useWriteObstacle';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface WriteProps {
+  /** For a control that writes: it is disabled offline, while a deletion is pending and while suspended. */
+  needsConnection?: boolean;
+  /** The exception that the write's endpoint declares. */
+  allowed?: WriteException;
+}
+
+export interface TouchableProps extends Omit<PressableProps, 'style'>, WriteProps {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,12 +34,16 @@ function pressOnSpace({ role = 'button' }: TouchableProps) {
 }
 
 /** The base of every control: a button role, a thumb-sized target and a pressed state. */
-export function Touchable({ style, disabled, ...props }: TouchableProps) {
+export function Touchable({ style, needsConnection, allowed, ...props }: TouchableProps) {
+  const obstacle = useWriteObstacle(allowed);
+  const reason = needsConnection ? obstacle : undefined;
+  const disabled = props.disabled || !!reason;
   return (
     <Pressable
       role="button"
       {...props}
       {...pressOnSpace(props)}
+      accessibilityHint={reason ?? props.accessibilityHint}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />

@@ -1,6 +1,6 @@
 import type { HttpRequest } from '@job-scouting/contract/calls';
 import type { ErrorCode } from '@job-scouting/contract/errors';
-import { MINUTE } from '@job-scouting/contract/time';
+import { MINUTE, SECOND } from '@job-scouting/contract/time';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { commonTexts } from '@/constants/texts/common';
 import type { ApiError } from '@/utils/apiError';
@@ -11,15 +11,20 @@ import { serverHeard, SLOW } from '../connection';
 import { signedOut, type Session } from '../session';
 
 const UPLOAD_TIMEOUT = 2 * MINUTE;
+const REPEAT_PAUSE = SECOND / 2;
 
 export interface Call extends HttpRequest {
   /** The address of a local file whose bytes are the body. */
   file?: string;
 }
 
-interface CallOptions {
+export interface CallOptions {
   /** Failures that the screen shows itself. Any other failed write becomes a toast. */
   quiet?: ErrorCode[] | true;
+  /** A POST whose repeat changes nothing. So is any PUT, DELETE, or call with a `clientId`. */
+  repeatable?: true;
+  /** A query whose every change is announced, so that its age is no reason to fetch it again. */
+  ageless?: true;
 }
 
 async function send({ file, body, ...call }: Call, token: string | undefined) {
@@ -31,16 +36,34 @@ async function send({ file, body, ...call }: Call, token: string | undefined) {
   return http.request<unknown>({ ...call, data, headers, timeout: UPLOAD_TIMEOUT });
 }
 
+function isRepeatable({ method, body = {}, file }: Call): boolean {
+  return !file && (method === 'PUT' || method === 'DELETE' || 'clientId' in body);
+}
+
+/** A write that got no answer may well have happened, and its repeat finds out. */
+async function sendOrRepeat(call: Call, token: string | undefined) {
+  try {
+    return await send(call, token);
+  } catch (failure) {
+    if (toApiError(failure).code !== 'UNAVAILABLE') throw failure;
+  }
+  await new Promise((resolve) => setTimeout(resolve, REPEAT_PAUSE));
+  return send(call, token).catch((failure: unknown) => {
+    if (call.method === 'DELETE' && toApiError(failure).code === 'NOT_FOUND') return { data: '' };
+    throw failure;
+  });
+}
+
 export const baseQuery: BaseQueryFn<Call, unknown, ApiError, CallOptions> = async (
   call,
   { dispatch, getState, type, endpoint },
-  { quiet = [] } = {},
+  { quiet = [], repeatable } = {},
 ) => {
   const currentToken = () => (getState() as { session: Session | null }).session?.token;
   const token = currentToken();
   const slow = call.file ? undefined : setTimeout(() => dispatch(serverHeard(false)), SLOW);
   try {
-    const { data } = await send(call, token);
+    const { data } = await (repeatable || isRepeatable(call) ? sendOrRepeat : send)(call, token);
     dispatch(serverHeard(true));
     return { data };
   } catch (failure) {

@@ -1,11 +1,13 @@
 import { call } from '@job-scouting/contract/calls';
 import { api } from './base';
 
-const referenceApi = api.injectEndpoints({
+const REFERENCE = { providesTags: ['reference'], extraOptions: { ageless: true } } as const;
+
+export const referenceApi = api.injectEndpoints({
   endpoints: (build) => ({
-    catalog: build.query({ ...call('GET /catalog'), providesTags: ['reference'] }),
-    about: build.query({ ...call('GET /about'), providesTags: ['reference'] }),
-    providers: build.query({ ...call('GET /auth/providers'), providesTags: ['reference'] }),
+    catalog: build.query({ ...call('GET /catalog'), ...REFERENCE }),
+    about: build.query({ ...call('GET /about'), ...REFERENCE }),
+    providers: build.query({ ...call('GET /auth/providers'), ...REFERENCE }),
   }),
 });
 

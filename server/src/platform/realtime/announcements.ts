@@ -1,5 +1,6 @@
+import { describeChanges, type Change, type Patch, type Topic } from '@job-scouting/contract/changes';
 import type { Side } from '@job-scouting/contract/scout-states';
-import type { ServerPayloads, Topic } from '@job-scouting/contract/socket';
+import type { ServerPayloads } from '@job-scouting/contract/socket';
 
 export const rooms = {
   session: (id: string) => `session:${id}`,
@@ -24,8 +25,9 @@ export function emit<Event extends keyof ServerPayloads>(
   return { to: [to].flat(), action: 'emit', event, payload };
 }
 
-export function changed(to: string | string[], ...topics: Topic[]): Announcement {
-  return emit(to, 'changed', { topics });
+/** Name the thing where you can, as in `one('scouts', id)`: a bare topic has every query of it fetched again. */
+export function changed(to: string | string[], ...what: (Topic | Change | Patch)[]): Announcement {
+  return emit(to, 'changed', describeChanges(...what));
 }
 
 export function join(to: string, room: string): Announcement {
