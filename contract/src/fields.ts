@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { isEmail, parsePhone, tidyEmail, tidyPhone } from './contacts';
 import { LIMITS } from './limits';
-import { countCharacters, isBlank } from './text';
+import { countCharacters, isBlank, narrow, withPlainDigits } from './text';
 
 /** The cap behind a length limit: room for a family emoji, but not for endless combining marks. */
 const UNITS_PER_CHARACTER = 16;
@@ -25,33 +26,25 @@ export function requiredText(limit: number) {
   return text(limit).refine((value) => !isBlank(value), REQUIRED);
 }
 
-/** Text that is ASCII by nature, as typed on any keyboard. */
-function narrowText(limit: number) {
-  return text(limit).overwrite((value) => value.normalize('NFKC').trim());
-}
-
 /** A form sends "" for a field left empty, and a program may send null or nothing. */
 export function orNull<Schema extends z.ZodType<string, string>>(schema: Schema) {
   return schema.nullish().transform((value) => value || null);
 }
 
-export const emailOrEmpty = narrowText(LIMITS.email).refine(
-  (value) => value === '' || /^[^\s@<>?,;]+@[^\s@<>?,;.]+(\.[^\s@<>?,;.]+)+$/.test(value),
-  'Enter an e-mail address such as name@example.com',
-);
+export const emailOrEmpty = text(LIMITS.email)
+  .overwrite(tidyEmail)
+  .refine((value) => value === '' || isEmail(value), 'Enter an e-mail address such as name@example.com');
 
-export const phoneOrEmpty = narrowText(LIMITS.phone)
-  .overwrite((value) => value.replace(/[‐-―−ー]/g, '-'))
-  .refine(
-    (value) => value === '' || /^\(?\+?(?:[\s()./-]*\d){6,15}\)?$/.test(value),
-    'Enter a phone number of 6 to 15 digits',
-  );
+export const phoneOrEmpty = text(LIMITS.phone)
+  .overwrite(tidyPhone)
+  .refine((value) => value === '' || parsePhone(value) !== null, 'Enter a phone number of 6 to 15 digits');
 
 const httpsAddress = z.url({ protocol: /^https$/ });
 /** A link as people type it, such as `example.com/jobs`. */
 const BARE_HOST = /^(?:[\p{L}\d-]+\.)+\p{L}{2,}(?:[/?#]|$)/u;
 
-export const httpsUrlOrEmpty = narrowText(LIMITS.url)
+export const httpsUrlOrEmpty = text(LIMITS.url)
+  .overwrite(narrow)
   .overwrite((value) => value.replace(/^https:/i, 'https:').replace(BARE_HOST, 'https://$&'))
   .refine(
     (value) => value === '' || (value.startsWith('https://') && httpsAddress.safeParse(value).success),
@@ -65,7 +58,7 @@ export function wholeNumber(least: number, most: number) {
   const error = `Enter a whole number from ${least} to ${most}`;
   const digits = z
     .string()
-    .overwrite((value) => value.normalize('NFKC').trim())
+    .overwrite((value) => withPlainDigits(narrow(value)))
     .regex(/^\d{1,15}$/, error);
   return z
     .union([z.number(), digits], { error })
@@ -77,7 +70,7 @@ export const id = z.guid('Expected an id').toLowerCase();
 
 /** A code that people may read out or type: public codes, invites and QR codes. */
 export const typedCode = requiredText(64).overwrite((value) =>
-  value.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase(),
+  narrow(value).replace(/[\s-]/g, '').toUpperCase(),
 );
 
 /** The id of a job type, area or industry in the catalogue. */

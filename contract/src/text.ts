@@ -5,33 +5,67 @@ export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
 
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-// Latin, Greek and Cyrillic accents only: kana voicing and Indic vowel marks change the word.
-const ACCENTS = /[\u0300-\u036f]/g;
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  ø: 'o',
-  đ: 'd',
-  ł: 'l',
-  æ: 'ae',
-  œ: 'oe',
-  ı: 'i',
-  ς: 'σ',
-};
-
-/** Drops differences of case, width and accent, and keeps spaces. */
-export function fold(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(INVISIBLE, '')
-    .replace(ACCENTS, '')
-    .replace(/[ßøđłæœıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+/** Direction marks, zero-width spaces and the like, which come along with pasted text. */
+function withoutInvisible(text: string): string {
+  return text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
 }
 
-/** Two skills or names are the same when their keys are. */
+/** No language stacks more, and normalising takes quadratic time over a longer pile. */
+const PILED_MARKS = /([\p{M}\uff9e\uff9f]{8})[\p{M}\uff9e\uff9f]+/gu;
+
+/** For text that is ASCII by nature, as typed on any keyboard or pasted. */
+export function narrow(typed: string): string {
+  return withoutInvisible(typed).replace(PILED_MARKS, '$1').normalize('NFKC').trim();
+}
+
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode encodes every script's digits in order, from zero. */
+export function withPlainDigits(text: string): string {
+  return text.replace(/(?!\d)\p{Nd}/gu, (digit) => {
+    const point = digit.codePointAt(0) ?? 0;
+    let before = 0;
+    while (DIGIT.test(String.fromCodePoint(point - before - 1))) before++;
+    return String(before % 10);
+  });
+}
+
+const NOT_ASCII = /[^\0-~]/;
+const TRADE_MARKS = /[™®©℠]/g;
+/** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowels, and keycaps. Kana voicing and Indic vowels change the word. */
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\u20e3]|\u0640/g;
+const KATAKANA = /[ァ-ヶ]/g;
+const KATAKANA_TO_HIRAGANA = 0x60;
+const PLAIN_LETTERS: Record<string, string> = {
+  ...{ ß: 'ss', ø: 'o', đ: 'd', ð: 'd', þ: 'th', ħ: 'h', ł: 'l', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ', '♯': '#' },
+  // Arabic: ta marbuta, alef maqsura, and the Persian forms of yeh and kaf.
+  ...{ '\u0629': '\u0647', '\u0649': '\u064a', '\u06cc': '\u064a', '\u06a9': '\u0643' },
+};
+const LETTER_VARIANTS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Drops differences of case, width, accent, kana and digits, and keeps spaces and punctuation. The result is in NFC. */
+export function fold(text: string): string {
+  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  const letters = withoutInvisible(text)
+    .replace(TRADE_MARKS, '')
+    .replace(PILED_MARKS, '$1')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(PILED_MARKS, '$1')
+    .replace(LETTER_VARIANTS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+  return withPlainDigits(letters).normalize('NFC');
+}
+
+/** Letters and digits, and the signs that tell C from C++ and C#, .NET from a net, and 6.5 from 65. */
+const TELLING = /[\p{L}\p{M}\p{N}]+(?:\+\+|#|\+(?!\p{L}))?|^\.(?=[a-z])|(?<=\d)\.(?=\d)/gu;
+
+/** Two skills or names are the same when their keys are: `fold`, less spacing and punctuation, with "&" read as "and". */
 export function matchKey(text: string): string {
-  return fold(text).replace(/\s+/g, '').normalize('NFC');
+  const unspaced = fold(text).replace(/\s+/g, '');
+  // A name of nothing but signs is still a name.
+  return unspaced.replaceAll('&', 'and').match(TELLING)?.join('') ?? unspaced;
 }
 
 /** Keeps the first spelling of each. */
@@ -41,5 +75,5 @@ export function withoutRepeats(labels: readonly string[]): string[] {
 }
 
 export function isBlank(text: string): boolean {
-  return text.replace(INVISIBLE, '').trim() === '';
+  return withoutInvisible(text).trim() === '';
 }

@@ -5,25 +5,6 @@ export interface Span {
   end: number;
 }
 
-const DIGIT = /\p{Nd}/u;
-/** What turns a digit into its emoji. */
-const KEYCAP = /\ufe0f|\u20e3/;
-
-/** Unicode encodes every script's digits in order, from zero. */
-function digitValue(point: number): number {
-  let before = 0;
-  while (DIGIT.test(String.fromCodePoint(point - before - 1))) before++;
-  return before % 10;
-}
-
-function foldCharacter(character: string): string {
-  if (character <= '~') return character.toLowerCase();
-  if (DIGIT.test(character)) return String(digitValue(character.codePointAt(0) ?? 0));
-  if (KEYCAP.test(character)) return '';
-  // Katakana to hiragana: a name is the same in both.
-  return fold(character).replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
-}
-
 /** Folding changes lengths, so it keeps the way back to the text that the person wrote. */
 export function foldWithPositions(text: string) {
   let folded = '';
@@ -31,7 +12,7 @@ export function foldWithPositions(text: string) {
   const origins: Span[] = [];
   for (const character of text) {
     const origin = { start, end: start + character.length };
-    folded += foldCharacter(character);
+    folded += fold(character).normalize('NFD');
     while (origins.length < folded.length) origins.push(origin);
     start = origin.end;
   }
