@@ -16,6 +16,7 @@ export const settingsTexts = {
   privacy: 'Privacy policy',
   contact: 'Contact us',
   writeTo: (address: string) => `Our address is ${address}`,
+  fileNotSaved: 'The file could not be saved. Free some space on this device, then try again.',
   noApp: (address: string) => `No app on this device opens ${address}`,
   account: 'Account',
   deletion: {
