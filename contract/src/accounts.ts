@@ -11,6 +11,8 @@ export const user = z.object({
   /** Null for a recruiter who has left or was removed: they create or join a company again. */
   companyId: id.nullable(),
   deletionRequestedAt: instant.nullable(),
+  /** The operators have suspended this seeker, or this recruiter's company. */
+  suspended: z.boolean(),
 });
 export type User = z.output<typeof user>;
 
@@ -52,6 +54,8 @@ export const signedIn = z.object({
   qrRefused: z.boolean(),
 });
 export type SignedIn = z.output<typeof signedIn>;
+
+export const signOutInput = z.object({ everywhere: z.boolean().optional() }).nullish();
 
 export const newCompany = z.object({ name: requiredText(LIMITS.name), industry: catalogId, area: catalogId });
 

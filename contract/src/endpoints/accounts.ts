@@ -6,6 +6,7 @@ import {
   signInInput,
   signInStart,
   signedIn,
+  signOutInput,
   user,
 } from '../accounts';
 import { pageOf } from '../fields';
@@ -48,8 +49,9 @@ export const accountEndpoints = {
     reply: user,
   },
   'POST /auth/sign-out': {
-    summary: 'Revoke this token, its sockets and its push token',
+    summary: 'Revoke this token, its sockets and its push token, or those of every session',
     access: 'account',
+    body: signOutInput,
     reply: 'nothing',
     whileDeleting: true,
   },

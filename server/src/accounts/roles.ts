@@ -1,4 +1,4 @@
-import type { RoleChoice } from '@job-scouting/contract/accounts';
+import type { RoleChoice, User } from '@job-scouting/contract/accounts';
 import { eq } from 'drizzle-orm';
 import { takeInvite } from '../colleagues/membership';
 import { createCompany } from '../companies/company';
@@ -7,8 +7,9 @@ import { changed, join, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
 import { createProfile } from '../profiles/profile';
+import { readUser } from './user';
 
-export async function chooseRole(tx: Transaction, userId: string, choice: RoleChoice) {
+export async function chooseRole(tx: Transaction, userId: string, choice: RoleChoice): Promise<User> {
   const me = eq(users.id, userId);
   const before = only(await tx.db.select().from(users).where(me).for('no key update'));
   if (before.deletionRequestedAt) throw refusal('DELETION_PENDING');
@@ -18,7 +19,8 @@ export async function chooseRole(tx: Transaction, userId: string, choice: RoleCh
 
   if (choice.role === 'seeker') {
     await createProfile(tx, userId);
-    return only(await tx.db.update(users).set({ role: 'seeker' }).where(me).returning());
+    await tx.db.update(users).set({ role: 'seeker' }).where(me);
+    return readUser(tx, userId);
   }
   const companyId = await (choice.invite
     ? takeInvite(tx, choice.invite)
@@ -27,11 +29,9 @@ export async function chooseRole(tx: Transaction, userId: string, choice: RoleCh
     join(rooms.user(userId), rooms.company(companyId)),
     changed(rooms.company(companyId), 'members'),
   );
-  return only(
-    await tx.db
-      .update(users)
-      .set({ role: 'recruiter', companyId, recruiterName: choice.name, joinedCompanyAt: tx.now() })
-      .where(me)
-      .returning(),
-  );
+  await tx.db
+    .update(users)
+    .set({ role: 'recruiter', companyId, recruiterName: choice.name, joinedCompanyAt: tx.now() })
+    .where(me);
+  return readUser(tx, userId);
 }

@@ -15,7 +15,10 @@ export const accountRoutes = [
   route('POST /me/role', ({ context, actor, body }) =>
     transact(context, (tx) => chooseRole(tx, actor.userId, body)),
   ),
-  route('POST /auth/sign-out', ({ context, actor }) =>
-    revokeSessions(context, eq(sessions.id, actor.sessionId)),
+  route('POST /auth/sign-out', ({ context, actor, body }) =>
+    revokeSessions(
+      context,
+      body?.everywhere ? eq(sessions.userId, actor.userId) : eq(sessions.id, actor.sessionId),
+    ),
   ),
 ];

@@ -9,6 +9,7 @@ import { randomToken, sha256 } from '../platform/access/secrets';
 import { openSession } from '../platform/access/sessions';
 import { deliverLink, findValidCode } from '../qr/codes';
 import { keepGrant } from './grants';
+import { readUser } from './user';
 
 const CODE_LIFETIME = MINUTE;
 
@@ -44,7 +45,11 @@ export async function tradeCode(context: Context, { code, verifier, qrCode }: Si
     );
     await keepGrant(tx, user.id, granted);
     if (qr) await deliverLink(tx, user.id, qr);
-    return { token: await openSession(tx, user.id), user, qrRefused: Boolean(qrCode && !qr) };
+    return {
+      token: await openSession(tx, user.id),
+      user: await readUser(tx, user.id),
+      qrRefused: Boolean(qrCode && !qr),
+    };
   });
 }
 

@@ -14,7 +14,8 @@ export const deletionRoutes = [
   route('POST /me/deletion', ({ context, actor }) =>
     transact(context, async (tx) => {
       await requestDeletion(tx, actor.userId);
-      return only(await tx.db.select().from(users).where(eq(users.id, actor.userId)));
+      const user = only(await tx.db.select().from(users).where(eq(users.id, actor.userId)));
+      return { ...user, suspended: actor.suspended };
     }),
   ),
   route('GET /operator/deletions', async ({ context, query }) => {
