@@ -1,3 +1,4 @@
+import { isEmail } from './contacts';
 import { countCharacters, isBlank } from './text';
 
 export const FULL_INTRO_LENGTH = 200;
@@ -19,7 +20,7 @@ export interface CompletenessFacts {
 const PARTS = {
   photo: (facts) => facts.hasPhoto,
   fullName: (facts) => !isBlank(facts.fullName),
-  email: (facts) => !isBlank(facts.email),
+  email: (facts) => isEmail(facts.email),
   gradYear: (facts) => facts.gradYear !== null,
   schoolOrEmployer: (facts) => !isBlank(facts.schoolOrEmployer),
   jobTypes: (facts) => facts.jobTypes.length > 0,

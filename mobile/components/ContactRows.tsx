@@ -1,3 +1,4 @@
+import { dialString } from '@job-scouting/contract/contacts';
 import type { Seeker } from '@job-scouting/contract/profiles';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,7 +13,7 @@ import { openOutside } from '@/utils/openOutside';
 const KINDS: Record<keyof typeof contactTexts, { icon: IconName; link: (value: string) => string }> = {
   // Encoded, so that an address cannot add a subject or a second recipient.
   email: { icon: 'mail-outline', link: (email) => `mailto:${encodeURIComponent(email).replace('%40', '@')}` },
-  phone: { icon: 'call-outline', link: (phone) => `tel:${phone.replace(/[^\d+]/g, '')}` },
+  phone: { icon: 'call-outline', link: (phone) => `tel:${dialString(phone)}` },
 };
 
 interface Props {

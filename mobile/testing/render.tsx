@@ -17,6 +17,7 @@ const account = (role, companyId = null) => ({
   role,
   companyId,
   deletionRequestedAt: null,
+  suspended: false,
 });
 
 export const USERS = {
