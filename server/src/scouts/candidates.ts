@@ -1,0 +1,43 @@
+import type { Hiring } from '@job-scouting/contract/hiring';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { users } from '../db/accounts';
+import { candidates } from '../db/hiring';
+import { scouts, type ScoutRow } from '../db/scouts';
+import type { Transaction } from '../platform/context';
+import { changed, rooms } from '../platform/realtime/announcements';
+
+const ofScout = eq(candidates.scoutId, scouts.id);
+const selectOwner = sql`select ${candidates.ownerId} from ${candidates} where ${ofScout}`;
+const selectHiring = sql`select json_build_object('stage', ${candidates.stage}, 'ownerId', ${users.id}, 'ownerName', ${users.recruiterName})
+  from ${candidates} left join ${users} on ${users.id} = ${candidates.ownerId} where ${ofScout}`;
+
+/** These two are for a query that has `scouts` in it. */
+export const ownerColumn = sql<string | null>`(${selectOwner})`;
+export const hiringColumn = sql<Hiring | null>`(${selectHiring})`;
+
+/** Needs the company's lock, which orders it against a departure. */
+export async function canOwn(tx: Transaction, companyId: string, userId: string): Promise<boolean> {
+  const isActive = and(
+    eq(users.id, userId),
+    eq(users.companyId, companyId),
+    isNull(users.deletionRequestedAt),
+  );
+  return (await tx.db.$count(users, isActive)) > 0;
+}
+
+export async function startHiring(tx: Transaction, { id, companyId, recruiterId }: ScoutRow): Promise<void> {
+  const ownerId = recruiterId && (await canOwn(tx, companyId, recruiterId)) ? recruiterId : null;
+  await tx.db.insert(candidates).values({ scoutId: id, ownerId });
+}
+
+export async function changeOwner(tx: Transaction, which: SQL, ownerId: string | null): Promise<void> {
+  const handedOver = tx.db.select({ id: candidates.scoutId }).from(candidates).where(which);
+  // The one alert for unread messages went to the former owner.
+  await tx.db.update(scouts).set({ companyNotified: false }).where(inArray(scouts.id, handedOver));
+  await tx.db.update(candidates).set({ ownerId }).where(which);
+}
+
+export async function releaseScouts(tx: Transaction, companyId: string, userId: string): Promise<void> {
+  await changeOwner(tx, eq(candidates.ownerId, userId), null);
+  tx.announce(changed(rooms.company(companyId), 'scouts'));
+}

@@ -1,0 +1,40 @@
+import type { CompanyScoutFilters } from '@job-scouting/contract/hiring';
+import { and, eq, gt, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { candidates } from '../db/hiring';
+import { messages, scouts } from '../db/scouts';
+import { isKnownAs } from '../disclosure/find-scouted';
+import type { Actor } from '../platform/access/actors';
+import type { Context } from '../platform/context';
+
+const hasCandidate = (which: SQL) =>
+  sql`exists (select from ${candidates} where ${and(eq(candidates.scoutId, scouts.id), which)})`;
+
+const isOwnedBy = (userId: string) => hasCandidate(eq(candidates.ownerId, userId));
+
+function awaitsReply(now: string) {
+  const seekerWroteLast = eq(messages.from, 'seeker');
+  const silentSinceAcceptance = or(isNull(messages.seq), gt(scouts.respondedAt, messages.createdAt));
+  return and(
+    isNull(scouts.closedAt),
+    or(
+      and(eq(scouts.status, 'accepted'), or(seekerWroteLast, silentSinceAcceptance)),
+      and(eq(scouts.status, 'read'), gt(scouts.expiresAt, now), seekerWroteLast),
+    ),
+  );
+}
+
+/** For the list of scouts, which joins `profiles` and the last message. A seeker's list is never narrowed. */
+export async function companyFilter(context: Context, actor: Actor, filters: CompanyScoutFilters) {
+  const { companyId, userId } = actor;
+  if (!companyId) return undefined;
+  const { stage, ownerId, mine, waiting, q } = filters;
+  return and(
+    stage.length > 0 ? hasCandidate(inArray(candidates.stage, stage)) : undefined,
+    ownerId ? isOwnedBy(ownerId) : undefined,
+    mine
+      ? or(isOwnedBy(userId), and(eq(scouts.recruiterId, userId), ne(scouts.status, 'accepted')))
+      : undefined,
+    waiting ? awaitsReply(context.now()) : undefined,
+    q ? await isKnownAs(context, companyId, q) : undefined,
+  );
+}
