@@ -17,6 +17,7 @@ type OfEvent = { event: string };
 
 const scout = { kind: 'scout', target: 'scout', toggle: 'scouts' } as const;
 const chat = { kind: 'scout', target: 'chat', toggle: 'messages' } as const;
+const hiring = { kind: 'scout', target: 'chat', toggle: 'scouts' } as const;
 const event = { kind: 'system', target: 'event', toggle: 'events' } as const;
 
 /** The wording of every notice. Rows store the key and the values, so neither may be renamed. */
@@ -30,6 +31,13 @@ export const NOTICES = {
   sentScoutExpired: { ...scout, title: ({ other }: Other) => `Your scout to ${other} expired` },
 
   newMessage: { ...chat, title: ({ other }: Other) => `New message from ${other}` },
+
+  interviewProposed: { ...hiring, title: ({ other }: Other) => `${other} proposed times for an interview` },
+  interviewConfirmed: { ...hiring, title: ({ other }: Other) => `${other} chose a time for the interview` },
+  interviewCancelled: { ...hiring, title: ({ other }: Other) => `The interview with ${other} is cancelled` },
+  interviewInADay: { ...hiring, title: ({ other }: Other) => `Within 24 hours: interview with ${other}` },
+  interviewInAnHour: { ...hiring, title: ({ other }: Other) => `Within an hour: interview with ${other}` },
+  candidateAssigned: { ...hiring, title: ({ other }: Other) => `A colleague made you the owner of ${other}` },
 
   favorited: {
     kind: 'favorite',
