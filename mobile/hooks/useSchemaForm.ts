@@ -92,14 +92,17 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       if (leave && isWhole) setExit(() => () => leave(reply));
     }
 
+    /** Resolves to whether it was saved. */
     return async () => {
-      if (pressed.current) return;
+      if (pressed.current) return false;
+      let isSaved = false;
       pressed.current = true;
       const sent = structuredClone(form.getValues());
       const press = check(async (checked) => {
         setSaving(true);
         try {
           await send(checked, sent);
+          isSaved = true;
         } catch (error) {
           if (!isApiError(error)) throw error;
           showProblems(error.fields);
@@ -108,6 +111,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
         }
       });
       await press().finally(() => (pressed.current = false));
+      return isSaved;
     };
   }
 

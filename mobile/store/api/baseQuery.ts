@@ -25,6 +25,8 @@ export interface CallOptions {
   repeatable?: true;
   /** A query whose every change is announced, so that its age is no reason to fetch it again. */
   ageless?: true;
+  /** A query that the app acts on without showing it, so it is kept fresh behind other screens too. */
+  offScreen?: true;
 }
 
 async function send({ file, body, ...call }: Call, token: string | undefined) {

@@ -21,10 +21,10 @@ declare module '@reduxjs/toolkit/query' {
 type QueryHook = (args: unknown, options?: { skip?: boolean }) => { refetch: () => unknown };
 type Write = MutationDefinition<unknown, BaseQueryFn, Extract<Tag, string>, unknown>;
 
-function keptFresh(useQuery: QueryHook, keyOf: (args: unknown) => string, ageless: boolean): QueryHook {
+function keptFresh(useQuery: QueryHook, keyOf: (args: unknown) => string, rules: CallOptions): QueryHook {
   return function useFreshQuery(args, options) {
     const query = useQuery(args, options);
-    useFreshOnScreen(args === skipToken || options?.skip ? '' : keyOf(args), query.refetch, ageless);
+    useFreshOnScreen(args === skipToken || options?.skip ? '' : keyOf(args), query.refetch, rules);
     return query;
   };
 }
@@ -51,12 +51,12 @@ export const onScreenModule = (): Module<typeof name> => ({
   init: (api) => ({
     injectEndpoint(endpointName, endpointDefinition) {
       const hooks = api as unknown as Partial<Record<string, QueryHook>>;
-      const { ageless = false } = (endpointDefinition.extraOptions ?? {}) as CallOptions;
+      const rules = (endpointDefinition.extraOptions ?? {}) as CallOptions;
       const keyOf = (queryArgs: unknown) =>
         defaultSerializeQueryArgs({ endpointName, endpointDefinition, queryArgs });
       const stem = `use${endpointName.charAt(0).toUpperCase()}${endpointName.slice(1)}`;
       for (const hook of [`${stem}Query`, `${stem}InfiniteQuery`]) {
-        if (hooks[hook]) hooks[hook] = keptFresh(hooks[hook], keyOf, ageless);
+        if (hooks[hook]) hooks[hook] = keptFresh(hooks[hook], keyOf, rules);
       }
       markInsteadOfFetching(endpointDefinition as Write);
     },

@@ -2,6 +2,7 @@ import { SECOND } from '@job-scouting/contract/time';
 import { useCallback, useEffect, useRef } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useWatching } from '@/hooks/useWatching';
+import type { CallOptions } from '../api/baseQuery';
 import { refetchStarted, selectStale, type LiveState } from './stale';
 
 const MAX_AGE = 30 * SECOND;
@@ -13,9 +14,9 @@ const isSettled = ({ api }: LiveState, key: string) =>
   ['fulfilled', 'rejected'].includes(api.queries[key]?.status ?? '');
 
 /** Fetches a query again while its screen can be seen: when it is stale, and when it comes into view old. */
-export function useFreshOnScreen(key: string, refetch: () => unknown, ageless: boolean) {
+export function useFreshOnScreen(key: string, refetch: () => unknown, { ageless, offScreen }: CallOptions) {
   const store = useStore<LiveState>();
-  const watching = useWatching();
+  const watching = useWatching() || offScreen;
   const staleRequest = useSelector(
     (state: LiveState) =>
       watching && isSettled(state, key) && selectStale(state, key) && state.api.queries[key]?.requestId,
