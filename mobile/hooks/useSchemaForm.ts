@@ -115,5 +115,11 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     };
   }
 
-  return { ...form, saving, submit, check, discard: draft.discard };
+  /** Drops the edits and leaves without a question, as when the record itself has just been deleted. */
+  function abandon(leave: () => void) {
+    draft.discard();
+    setExit(() => leave);
+  }
+
+  return { ...form, saving, submit, check, abandon, discard: draft.discard };
 }
