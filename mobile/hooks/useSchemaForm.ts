@@ -80,7 +80,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 
   function submit<Reply>(
     save: (values: Output, clientId: string) => Reply | Promise<Reply>,
-    { toast, values, leave }: Outcome<Input, NoInfer<Reply>> = {},
+    { toast, values, leave }: Outcome<Input, Reply> = {},
   ) {
     async function send(checked: Output, sent: Input) {
       const reply = await save(checked, draft.clientId());
