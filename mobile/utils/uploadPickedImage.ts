@@ -1,24 +1,49 @@
 import { LIMITS } from '@job-scouting/contract/limits';
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { pictureTexts } from '@/constants/texts/pictures';
 import { discardFile } from './discardFile';
 import { showToast } from './toast';
 
 type Upload = (uri: string) => Promise<{ error?: unknown }>;
 
-/** Lets the user choose an image, and sends it. The system's picker asks for no permission. */
+/** Twice what the server keeps, so that its own shrinking stays sharp. */
+const LONGEST_SIDE = 1280;
+
+async function shrink({ uri, width, height, mimeType = '' }: ImagePickerAsset): Promise<string> {
+  const image = ImageManipulator.manipulate(uri).resize(
+    width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE },
+  );
+  // A JPEG would lose a logo's transparency.
+  const format = /jpe?g|hei[cf]/.test(mimeType) ? SaveFormat.JPEG : SaveFormat.PNG;
+  return (await (await image.renderAsync()).saveAsync({ format, compress: 0.9 })).uri;
+}
+
+/**
+ * Lets the user choose an image, and gives the address of a small copy, which the caller must discard. The
+ * system's picker asks for no permission.
+ */
+export async function pickImage(): Promise<string | undefined> {
+  try {
+    const original = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+    if (!original) return undefined;
+    // A browser cannot measure a HEIC, so that goes to the server as it is.
+    const isLarge = Math.max(original.width, original.height) > LONGEST_SIDE;
+    if (!isLarge && (original.fileSize ?? 0) <= LIMITS.imageBytes) return original.uri;
+    // The picker made a copy in the app's cache, which would outlast a sign-out.
+    if (isLarge) return await shrink(original).finally(() => discardFile(original.uri));
+    discardFile(original.uri);
+    // The server would cut the upload short, which looks like a lost connection.
+    showToast('danger', pictureTexts.tooLarge);
+  } catch {
+    showToast('danger', pictureTexts.unreadable);
+  }
+  return undefined;
+}
+
 export async function uploadPickedImage(upload: Upload, savedText: string): Promise<void> {
-  const result = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    // With these two, a phone hands over a JPEG in place of a HEIC original.
-    quality: 0.9,
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  }).catch(() => showToast('danger', pictureTexts.unreadable));
-  const image = result?.assets?.[0];
-  if (!image) return;
-  // The server would cut the upload short, which looks like a lost connection.
-  if ((image.fileSize ?? 0) > LIMITS.imageBytes) showToast('danger', pictureTexts.tooLarge);
-  else if (!(await upload(image.uri)).error) showToast('success', savedText);
-  // The picker made a copy in the app's cache, which would outlast a sign-out.
-  discardFile(image.uri);
+  const uri = await pickImage();
+  if (!uri) return;
+  if (!(await upload(uri)).error) showToast('success', savedText);
+  discardFile(uri);
 }

@@ -11,4 +11,5 @@ ALTER TABLE "users" ADD COLUMN "suspended_at" timestamp(3) with time zone;--> st
 ALTER TABLE "companies" ADD COLUMN "suspended_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "inbox_messages" ADD COLUMN "type" text;--> statement-breakpoint
 ALTER TABLE "inbox_messages" ADD COLUMN "notice_values" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
-ALTER TABLE "profiles" ADD COLUMN "suspended" boolean DEFAULT false NOT NULL;
+ALTER TABLE "profiles" ADD COLUMN "suspended" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "images" ADD COLUMN "small" "bytea";

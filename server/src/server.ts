@@ -19,7 +19,8 @@ import { clearRateWindows } from './platform/access/rate-limits';
 import { createRealtime } from './platform/realtime/sockets';
 import { revokeIdleSessions } from './platform/access/sessions';
 import type { Settings } from './platform/config/settings';
-import { dropRevokedSockets, serveSocketCalls } from './platform/realtime/socket-calls';
+import { dropStaleSockets, resyncClients } from './platform/realtime/resync';
+import { serveSocketCalls } from './platform/realtime/socket-calls';
 import { serveWebSurface } from './platform/http/web-surfaces';
 
 export interface ServerOptions {
@@ -48,7 +49,9 @@ export async function startServer({
   const listener = await listen(settings);
   const database = await open(settings);
   const app = await createApp(settings, () => listener.server, logStream);
-  const realtime = createRealtime(listener.server, database.pool, app.log);
+  const realtime = createRealtime(listener.server, database.pool, app.log, (): Promise<void> =>
+    resyncClients(context, realtime.io),
+  );
   const context: Context = {
     settings,
     catalog,
@@ -76,7 +79,7 @@ export async function startServer({
     clearSignIns,
     clearRateWindows,
     revokeIdleSessions,
-    dropRevokedSockets: () => dropRevokedSockets(context, realtime),
+    dropStaleSockets: () => dropStaleSockets(context, realtime.io),
     revokeGrants: () => revokeGrants(context, providers),
   });
 

@@ -14,8 +14,8 @@ export interface Declaration {
   body?: z.ZodType | 'image';
   /** Only the keys that a schema names are ever sent. `file` is the media type of a text file to save. */
   reply: z.ZodType | 'nothing' | 'image' | 'redirect' | { file: string };
-  /** A limit of its own, beside the account's. `none` is for a call that costs next to nothing. */
-  rate?: 'uploads' | 'reports' | 'exports' | 'none';
+  /** A limit of its own, beside the account's or in place of the address's. `none` is for a call that costs next to nothing. */
+  rate?: 'uploads' | 'reports' | 'exports' | 'logos' | 'none';
   /** A write that belongs to reading or leaving, so it works while a deletion is pending, and while suspended. */
   whileDeleting?: true;
   /** A write by which people protect themselves, so it works while they are suspended. */

@@ -61,6 +61,14 @@ export function CompanyLogo({
   );
 }
 
+const SMALL_PHOTO_POINTS = 64;
+
+function smallSizeOf(photoUrl: string): string {
+  const url = new URL(photoUrl, SERVER_URL);
+  url.searchParams.set('size', 'small');
+  return url.href;
+}
+
 /** A seeker's photo is guarded like their card, so it needs the token and never reaches the disk. */
 export function SeekerPhoto({ photoUrl, size = 56 }: { photoUrl: string | null | undefined; size?: number }) {
   const styles = useStyles();
@@ -68,7 +76,13 @@ export function SeekerPhoto({ photoUrl, size = 56 }: { photoUrl: string | null |
   return (
     <View aria-hidden style={[styles.photo, { width: size, height: size }]}>
       <IconDisc name="person" size={size} />
-      {photoUrl && token ? <Picture url={photoUrl} token={token} cachePolicy="memory" /> : null}
+      {photoUrl && token ? (
+        <Picture
+          url={size > SMALL_PHOTO_POINTS ? photoUrl : smallSizeOf(photoUrl)}
+          token={token}
+          cachePolicy="memory"
+        />
+      ) : null}
     </View>
   );
 }

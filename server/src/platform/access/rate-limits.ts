@@ -11,6 +11,7 @@ const FREQUENT_RATES = {
   requests: { most: 1200, window: MINUTE, of: 'requests a minute for an account' },
   // High, since a whole job fair signs up from one address.
   anonymous: { most: 6000, window: MINUTE, of: 'requests a minute without signing in' },
+  logos: { most: 60_000, window: MINUTE, of: 'logos a minute for an address' },
   socketCalls: { most: 1200, window: MINUTE, of: 'chat events a minute' },
 };
 

@@ -52,6 +52,24 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
   };
 }
 
+/**
+ * `query_timeout` only stops the waiting, so PostgreSQL gets limits within it. A frozen process loses its
+ * locks well before those who wait for them give up.
+ */
+function sessionSettings(queryTimeout: number): string {
+  const share = (part: number) => Math.round(queryTimeout * part);
+  return Object.entries({
+    idle_in_transaction_session_timeout: share(1 / 3),
+    lock_timeout: share(0.8),
+    statement_timeout: share(0.9),
+    // Compiling costs more than any query here saves by it.
+    jit: 'off',
+    timezone: 'UTC',
+  })
+    .map(([name, value]) => `set ${name} = '${value}'`)
+    .join('; ');
+}
+
 export async function openPostgres(url: string, migrationsFolder: string): Promise<Database> {
   const connection = {
     connectionString: url,
@@ -60,13 +78,12 @@ export async function openPostgres(url: string, migrationsFolder: string): Promi
     keepAliveInitialDelayMillis: 10 * SECOND,
   };
   await migrateInTurn(connection, migrationsFolder);
+  const patience = Number(/[?&]query_timeout=(\d+)/.exec(url)?.[1] ?? 15 * SECOND);
   const pool = createPool({
     ...connection,
     // A database that goes silent must not hold callers for ever.
-    query_timeout: 15 * SECOND,
-    // Compiling costs more than any query here saves by it. And a frozen server must not keep its row locks.
-    onConnect: (client) =>
-      client.query(`set jit = off; set idle_in_transaction_session_timeout = '30s'; set time zone 'UTC'`),
+    query_timeout: patience,
+    onConnect: (client) => client.query(sessionSettings(patience)),
   });
   const db: Db = drizzle(pool);
   db.transaction = transactionsOn(pool);

@@ -2,7 +2,7 @@ import type { RequestListener, Server } from 'node:http';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { replyToErrors } from './error-replies';
+import { refuseUnreadable, replyToErrors } from './error-replies';
 import { invalid } from '../errors';
 import type { Settings } from '../config/settings';
 
@@ -22,10 +22,12 @@ export async function createApp(
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     exposeHeadRoutes: false,
     routerOptions: { maxParamLength: 500 },
+    clientErrorHandler: refuseUnreadable,
     frameworkErrors: (_error, _request, reply: FastifyReply) =>
       void reply.code(400).send(invalid({ url: 'This address is malformed or too long' }).body),
   });
   app.decorateRequest('actor');
+  app.decorateRequest('answering');
   replyToErrors(app);
 
   // Clients send the JSON content type on calls that have no body.

@@ -1,3 +1,5 @@
+import { maxHeaderSize } from 'node:http';
+import type { Socket } from 'node:net';
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
@@ -22,6 +24,26 @@ function requestFault(error: unknown, bodyLimit: number): ApiError | undefined {
   }
   if (error.statusCode === 403 || error.statusCode === 404) return notFound();
   return invalid({ body: 'Send valid JSON, with the content type application/json' });
+}
+
+/** What Node's own parser refuses. There is no response object yet, only the connection. */
+export function refuseUnreadable(error: unknown, socket: Socket): void {
+  if (!socket.writable) return;
+  const { body } = invalid(
+    errorCode(error) === 'HPE_HEADER_OVERFLOW'
+      ? {
+          url: `The address and headers are over the limit of ${maxHeaderSize / 1024} KB. Use fewer or shorter filters.`,
+        }
+      : { request: 'Send one whole, valid HTTP request' },
+  );
+  const json = JSON.stringify(body);
+  const head = [
+    'HTTP/1.1 400 Bad Request',
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(json)}`,
+  ];
+  socket.end([...head, '', json].join('\r\n'), () => socket.destroy());
 }
 
 export function replyToErrors(app: FastifyInstance): void {

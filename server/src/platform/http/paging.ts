@@ -8,7 +8,7 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   try {
     return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalid({ cursor: "Use the previous page's nextCursor" });
+    throw invalid({ cursor: "This is not a cursor of this list. Use the previous page's nextCursor" });
   }
 }
 

@@ -1,19 +1,21 @@
+import { finished } from 'node:stream';
 import { ENDPOINTS, type Endpoint, type Endpoints } from '@job-scouting/contract/endpoints';
 import type { Declaration } from '@job-scouting/contract/endpoints/declaration';
 import { LIMITS } from '@job-scouting/contract/limits';
 import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { requireAccess, type Actor, type ActorByAccess } from '../access/actors';
+import { type Actor, type ActorByAccess } from '../access/actors';
 import type { Context } from '../context';
-import { refusal } from '../errors';
 import { parseInput } from './input';
 import { spend } from '../access/rate-limits';
-import { bearerToken, findActor, unauthenticated } from '../access/sessions';
+import { takeTurn } from '../access/concurrency';
+import { admit, currentActor, strangerOf } from './admission';
 
 declare module 'fastify' {
   interface FastifyRequest {
     actor: Actor | undefined;
+    answering: Promise<unknown> | undefined;
   }
 }
 
@@ -77,12 +79,6 @@ function serializerOf(schema: z.ZodType) {
   };
 }
 
-function requireWritable(actor: Actor, { whileDeleting, whileSuspended }: Declaration): void {
-  if (whileDeleting) return;
-  if (actor.deletionRequestedAt) throw refusal('DELETION_PENDING');
-  if (actor.suspended && !whileSuspended) throw refusal('SUSPENDED');
-}
-
 /** Binds a handler to an endpoint of the contract. */
 export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E>>): Route {
   const [method = '', url = ''] = endpoint.split(' ');
@@ -91,25 +87,24 @@ export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E
   const isUpload = declared.body === 'image';
   const serialize = kind instanceof z.ZodType ? serializerOf(kind) : undefined;
 
-  /** Runs before the body is read, so a stranger cannot make the server hold an upload. */
-  async function admit(context: Context, request: FastifyRequest) {
-    if (declared.rate === 'none') return;
-    const actor =
-      access === 'public' ? undefined : await findActor(context, bearerToken(request.headers.authorization));
-    await (actor ? spend(context, 'requests', actor.userId) : spend(context, 'anonymous', request.ip));
-    if (access === 'public') return;
-    if (!actor) throw unauthenticated();
-    requireAccess(actor, access);
-    if (method !== 'GET') requireWritable(actor, declared);
-    if (declared.rate) await spend(context, declared.rate, actor.userId);
-    request.actor = actor;
+  /** Waits its turn before the body is read, so that calls which wait hold no memory. */
+  async function begin(context: Context, request: FastifyRequest, response: FastifyReply) {
+    const actor = (request.actor = await admit(context, declared, request));
+    // Of calls with no token only logos queue: a slow sender or provider would hold up all at its address.
+    if (!actor && kind !== 'image') return;
+    const endTurn = await takeTurn(context, actor?.userId ?? strangerOf(request));
+    // A caller who hangs up keeps the turn until the work has ended.
+    finished(response.raw, () => void Promise.resolve(request.answering).then(endTurn, endTurn));
+    if (response.raw.destroyed) response.hijack();
+    else if (actor && declared.rate && declared.rate !== 'none')
+      await spend(context, declared.rate, actor.userId);
   }
 
   async function answer(context: Context, request: FastifyRequest, response: FastifyReply) {
     const parse = (schema: z.ZodType | undefined, input: unknown) => schema && parseInput(schema, input);
     const result: unknown = await handle({
       context,
-      actor: request.actor,
+      actor: await currentActor(context, declared, response),
       params: parse(declared.params, request.params),
       query: parse(declared.query, request.query),
       body: parse(declared.body === 'image' ? imageBytes : declared.body, request.body),
@@ -143,8 +138,8 @@ export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E
       },
       validatorCompiler: () => () => true,
       serializerCompiler: () => JSON.stringify,
-      onRequest: (request) => admit(context, request),
-      handler: (request, response) => answer(context, request, response),
+      onRequest: (request, response) => begin(context, request, response),
+      handler: (request, response) => (request.answering = answer(context, request, response)),
     });
 
   if (!isUpload) return register;

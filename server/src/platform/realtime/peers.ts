@@ -52,7 +52,7 @@ function adapterConnections(config: pg.PoolConfig) {
 interface Reactions {
   deliver: (announcements: Announcement[]) => void;
   /** This process's clients may have missed something. */
-  resync: () => void;
+  resync: () => Promise<void>;
 }
 
 /** The link to the other server processes on the same PostgreSQL. */
@@ -103,8 +103,8 @@ export function linkPeers(io: Server, pool: pg.Pool, log: FastifyBaseLogger, { d
   const beats = setInterval(() => {
     send('beat');
     if (!peers.missedAny()) return;
-    log.warn('announcements may have been lost, so clients must reconnect');
-    resync();
+    log.warn('announcements may have been lost, so clients must fetch again');
+    resync().catch(errorHandler);
   }, BEAT).unref();
 
   return {

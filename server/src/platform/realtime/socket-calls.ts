@@ -1,8 +1,7 @@
 import type { ClientCalls } from '@job-scouting/contract/socket';
-import { inArray } from 'drizzle-orm';
 import type { Socket } from 'socket.io';
 import type * as z from 'zod';
-import { sessions } from '../../db/accounts';
+import { inTurn } from '../access/concurrency';
 import { requireAccess, type Actor } from '../access/actors';
 import { rooms } from './announcements';
 import type { Context } from '../context';
@@ -37,10 +36,10 @@ export function socketCall<Name extends keyof ClientCalls>(
 }
 
 const MOST_WAITING_CALLS = 500;
-const SWEEP_BATCH = 1000;
+const MOST_SOCKETS = 50;
 
 /** Kept beside the socket, not in `socket.data`, which the adapter sends between processes. */
-const connectedAs = new WeakMap<Socket, Actor>();
+export const connectedAs = new WeakMap<Socket, Actor>();
 
 function tokenOf({ handshake }: Socket): string | undefined {
   const token: unknown = handshake.auth.token;
@@ -67,7 +66,13 @@ export function serveSocketCalls(context: Context, realtime: Realtime, calls: So
     return { ok: true, ...(await call.run({ context, actor, socket, realtime }, payload)) };
   }
 
-  const admit = async (socket: Socket) => spend(context, 'requests', (await identify(socket)).userId);
+  async function admit(socket: Socket) {
+    const { userId } = await identify(socket);
+    await spend(context, 'requests', userId);
+    const open = realtime.io.sockets.adapter.rooms.get(rooms.user(userId))?.size ?? 0;
+    if (context.settings.RATE_LIMITS && open >= MOST_SOCKETS)
+      throw fault('RATE_LIMITED', `An account may have ${MOST_SOCKETS} connections open. Close some.`);
+  }
 
   realtime.io.use((socket, next) => {
     admit(socket).then(
@@ -97,24 +102,9 @@ export function serveSocketCalls(context: Context, realtime: Realtime, calls: So
       }
       waiting++;
       queue = queue.then(async () => {
-        acknowledge(await answer(socket, name, sent[0]).catch(failure));
+        acknowledge(await inTurn(context, actor.userId, () => answer(socket, name, sent[0])).catch(failure));
         waiting--;
       });
     });
   });
-}
-
-/** Catches a revocation that this process missed while its link to the others was down. */
-export async function dropRevokedSockets(context: Context, realtime: Realtime): Promise<void> {
-  const sockets = [...realtime.io.sockets.sockets.values()];
-  const sessionOf = (socket: Socket) => connectedAs.get(socket)?.sessionId ?? '';
-  for (let start = 0; start < sockets.length; start += SWEEP_BATCH) {
-    const batch = sockets.slice(start, start + SWEEP_BATCH);
-    const live = await context.db
-      .select({ id: sessions.id })
-      .from(sessions)
-      .where(inArray(sessions.id, batch.map(sessionOf)));
-    const liveIds = new Set(live.map(({ id }) => id));
-    for (const socket of batch) if (!liveIds.has(sessionOf(socket))) socket.disconnect(true);
-  }
 }

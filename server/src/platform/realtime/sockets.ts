@@ -9,7 +9,12 @@ import { linkPeers } from './peers';
 /** Above the stated limit, so that an oversized event gets an error rather than a dropped connection. */
 const LARGEST_FRAME = 8 * LIMITS.bodyBytes;
 
-export function createRealtime(httpServer: HttpServer, pool: Pool | undefined, log: FastifyBaseLogger) {
+export function createRealtime(
+  httpServer: HttpServer,
+  pool: Pool | undefined,
+  log: FastifyBaseLogger,
+  resync: () => Promise<void>,
+) {
   const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: LARGEST_FRAME });
 
   function deliver(announcements: Announcement[]) {
@@ -23,12 +28,7 @@ export function createRealtime(httpServer: HttpServer, pool: Pool | undefined, l
     }
   }
 
-  /** Looks like a lost link, so every client reconnects, shows its token again and fetches what it missed. */
-  function dropClients() {
-    for (const socket of io.sockets.sockets.values()) socket.conn.close(true);
-  }
-
-  const peers = pool && linkPeers(io, pool, log, { deliver, resync: dropClients });
+  const peers = pool && linkPeers(io, pool, log, { deliver, resync });
 
   return {
     io,

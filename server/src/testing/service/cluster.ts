@@ -54,6 +54,7 @@ export function clusterOn(databaseUrl: string, shared: Environment = {}) {
       health,
       /** Resolves with the exit code. */
       stop,
+      signal: (signal: NodeJS.Signals) => child.kill(signal),
       /** The same account, calling this process. */
       as: ({ token }: { token?: string }) => clientFor(url, token),
     };

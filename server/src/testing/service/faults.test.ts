@@ -4,8 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as rest } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { TOPICS } from '@job-scouting/contract/socket';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { CALLS_AT_ONCE } from '../../platform/access/concurrency';
 import { createDatabase, queryAt, readTables } from '../database';
+import { PROFILE } from '../server';
 import { openSocket } from '../socket';
 import { startPostgres } from '../throwaway-postgres';
 import { ADMIN_URL, clusterOn, eventually } from './cluster';
@@ -78,6 +81,11 @@ describe.skipIf(!ADMIN_URL)('faults', () => {
     }).toMatchObject({ text: 'Hello' });
   }
 
+  async function expectResync(socket) {
+    await socket.waitFor('changed', ({ topics }) => topics.length === TOPICS.length);
+    expect(socket.raw.connected).toBe(true);
+  }
+
   test.each(['fast', 'immediate'])('PostgreSQL stops (%s) under load, and starts again', async (mode) => {
     const load = keepWriting([operator, two.as(operator)]);
     const { seeker, conversationId } = await conversationAt(one);
@@ -121,17 +129,49 @@ describe.skipIf(!ADMIN_URL)('faults', () => {
   });
 
   test('a database that stops answering gives 503, and the write that timed out stays undone', async () => {
-    const impatient = await cluster.start({ DATABASE_URL: `${databaseUrl}?query_timeout=3000` });
+    const impatient = await cluster.start({ DATABASE_URL: `${databaseUrl}?query_timeout=6000` });
     const seeker = await one.seeker();
     const profile = await seeker.get('/me/profile');
     const gate = await cluster.hold(`select from profiles where user_id = '${seeker.id}' for update`);
     const reply = await impatient.as(seeker).call('PUT', '/me/profile', { ...profile, intro: 'Too late' });
     expect(reply.status).toBe(503);
+    expect(await cluster.query(`select from pg_stat_activity where wait_event_type = 'Lock'`)).toEqual([]);
     await gate.release();
     await impatient.as(seeker).put('/me/notifications', { events: false });
     expect(await impatient.stop('SIGTERM')).toBe(0);
     expect(await seeker.get('/me/profile')).toEqual(profile);
     expect((await seeker.get('/me/notifications')).events).toBe(false);
+  });
+
+  test('a process that is paused while it holds a lock loses it, and the other carries on', async () => {
+    const [seeker, company] = [await one.seeker(), await one.recruiter()];
+    const gate = await cluster.hold('lock table favorites in share mode');
+    const frozen = two.as(company).call('PUT', `/favorites/${seeker.publicCode}`);
+    await gate.untilWaiting(1);
+    two.signal('SIGSTOP');
+    await gate.release();
+
+    const saving = seeker.call('PUT', '/me/profile', { ...PROFILE, intro: 'Saved meanwhile' });
+    expect((await saving.finally(() => two.signal('SIGCONT'))).status).toBe(200);
+    expect((await frozen).status).toBe(503);
+    expect((await two.as(seeker).get('/me/favorited-by')).items).toEqual([]);
+  });
+
+  test("one account's flood takes a few connections, and the rest serve everyone else", async () => {
+    const [flooder, bystander] = [await one.seeker(), await one.seeker()];
+    const gate = await cluster.hold(`select from profiles where user_id = '${flooder.id}' for update`);
+    const flood = Array.from({ length: 50 }, () => flooder.call('PUT', '/me/profile', PROFILE));
+    await gate.untilWaiting(1);
+    await bystander.put('/me/profile', PROFILE);
+    const waiting = () => cluster.query(`select from pg_stat_activity where wait_event_type = 'Lock'`);
+    await eventually(waiting).toHaveLength(CALLS_AT_ONCE);
+
+    // Those that still wait must not outlive the session.
+    await two.as(flooder).post('/auth/sign-out');
+    await rest(600);
+    await gate.release();
+    const statuses = (await Promise.all(flood)).map(({ status }) => status);
+    expect(statuses.sort()).toEqual(statuses.map((_, index) => (index < CALLS_AT_ONCE ? 200 : 401)));
   });
 
   test('SIGTERM answers the request in flight, and the other process hears of it', async () => {
@@ -151,7 +191,7 @@ describe.skipIf(!ADMIN_URL)('faults', () => {
     expect(await far.waitFor('inbox:new')).toMatchObject({ kind: 'favorite' });
   });
 
-  test('a process that missed announcements drops its clients, so they catch up or find they are out', async () => {
+  test('a process that missed announcements drops revoked sockets, and has the others catch up', async () => {
     const seeker = await one.seeker();
     const socket = await openSocket(two.url, seeker);
     const bystander = await openSocket(two.url, await one.seeker());
@@ -169,7 +209,7 @@ describe.skipIf(!ADMIN_URL)('faults', () => {
 
     // The sweep of revoked sockets may get to the first one sooner, but leaves the bystander alone.
     await socket.dropped;
-    expect(await bystander.dropped).toBe('transport close');
+    await expectResync(bystander);
     await expect(openSocket(two.url, seeker)).rejects.toThrow('UNAUTHENTICATED');
   });
 
@@ -196,7 +236,7 @@ describe.skipIf(!ADMIN_URL)('faults', () => {
     await two.as(company).put(path);
     expect((await seeker.get('/inbox')).items).toMatchObject([{ kind: 'favorite' }]);
     // The dead process may have committed something that it never announced.
-    expect(await bystander.dropped).toBe('transport close');
+    await expectResync(bystander);
   });
 
   test('a backup taken under load restores whole, and the service runs on it', async () => {

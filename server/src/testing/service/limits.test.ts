@@ -50,6 +50,17 @@ test('a long list is refused by its own limit, and a huge one before its items a
   expect(await search('limit=51')).toMatchObject(refusal(400, 'from 1 to 50'));
 });
 
+test('an address too long to read is refused by name', async () => {
+  const skills = many(50, (n) => `skill=${'簿'.repeat(38)}${n}`).join('&');
+  expect(await company.call('GET', `/seekers?${skills}`)).toMatchObject(refusal(400, 'limit of 16 KB'));
+});
+
+test('a cursor that the list did not give is refused by name', async () => {
+  const farOff = Buffer.from(JSON.stringify(['3000-01-01T00:00:00.000Z', seeker.id])).toString('base64url');
+  for (const list of ['/events', '/me/bookings', '/inbox', '/scouts'])
+    expect(await seeker.call('GET', `${list}?cursor=${farOff}`)).toMatchObject(refusal(400, 'not a cursor'));
+});
+
 test('deep nesting is refused, in a body and in a socket event', async () => {
   const brackets = (depth) => '['.repeat(depth) + ']'.repeat(depth);
   const reply = await seeker.call('PUT', '/me/notifications', Buffer.from(`{"a":${brackets(200_000)}}`));
@@ -85,7 +96,7 @@ test('requests count by account, whatever the token or address, and are allowed 
   await busy.get('/me');
 });
 
-test('requests with no token count by address, which holds back neither accounts nor the health check', async () => {
+test('requests with no token count by address, which holds back no other call', async () => {
   const { allowed, answer } = await untilRefused(
     () => server.stranger.call('GET', '/about'),
     ({ status }) => status !== 200,
@@ -94,6 +105,8 @@ test('requests with no token count by address, which holds back neither accounts
   expect(answer).toMatchObject(refusal(429, '6,000 requests a minute'));
   await seeker.get('/me');
   await server.stranger.get('/health');
+  await server.account();
+  expect((await server.stranger.call('GET', `/logos/${crypto.randomUUID()}`)).status).toBe(404);
   server.clock.advance(MINUTE);
 });
 

@@ -1,0 +1,34 @@
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { images } from '../../db/images';
+import type { Context, Transaction } from '../context';
+import { param, prepared } from '../database/queries';
+import { found, only } from '../errors';
+
+/** A list's avatar, on a screen with three pixels to the point. */
+const SMALL_SIDE = 168;
+
+const storedBytes = prepared((db, column: 'bytes' | 'small') =>
+  db
+    .select({ bytes: images[column] })
+    .from(images)
+    .where(eq(images.id, param('id'))),
+);
+
+/** The small size is made when it is first asked for, and kept. */
+export async function readImage(context: Context, id: string, size?: 'small'): Promise<Uint8Array> {
+  const { bytes } = found((await storedBytes(context.db, size ?? 'bytes').execute({ id }))[0]);
+  if (bytes) return bytes;
+  const small = await sharp(await readImage(context, id))
+    .resize({ width: SMALL_SIDE, height: SMALL_SIDE, withoutEnlargement: true })
+    .webp()
+    .toBuffer();
+  await context.db.update(images).set({ small }).where(eq(images.id, id));
+  return small;
+}
+
+/** Stores the new picture, if any, in place of the old one, and returns its id. */
+export async function replaceImage(tx: Transaction, oldId: string | null, bytes: Buffer | null) {
+  if (oldId) await tx.db.delete(images).where(eq(images.id, oldId));
+  return bytes && only(await tx.db.insert(images).values({ bytes }).returning({ id: images.id })).id;
+}
