@@ -43,7 +43,13 @@ export const companyEndpoints = {
     params: idParams,
     reply: companyDetail,
   },
-  'GET /logos/:id': { summary: "A company's logo", access: 'public', params: idParams, reply: 'image' },
+  'GET /logos/:id': {
+    summary: "A company's logo",
+    access: 'public',
+    params: idParams,
+    rate: 'logos',
+    reply: 'image',
+  },
   'GET /company': { summary: 'Your company', access: 'recruiter', reply: companyRecord },
   'PUT /company': {
     summary: 'Edit your company; a new name needs verifying again',

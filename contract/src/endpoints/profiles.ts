@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { pageOf, pageQuery } from '../fields';
 import { disclosure, ownCard, profile, profileInput, publicCodeParams } from '../profiles';
 import type { Declarations } from './declaration';
@@ -24,6 +25,7 @@ export const profileEndpoints = {
     summary: 'A photo, for its owner and for whoever gets it on the card',
     access: 'party',
     params: publicCodeParams,
+    query: z.object({ size: z.enum(['small']).optional() }),
     reply: 'image',
   },
 } satisfies Declarations;

@@ -6,7 +6,8 @@ import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { hasBlocked } from '../disclosure/gate';
 import { transact } from '../platform/context';
 import { found, only } from '../platform/errors';
-import { cleanImage, replaceImage } from '../platform/images/images';
+import { cleanLogo } from '../platform/images/clean';
+import { replaceImage } from '../platform/images/store';
 import { route } from '../platform/http/routes';
 import { editCompany, updateCompany } from './company';
 import { listCompanies } from './listing';
@@ -44,7 +45,7 @@ export const companyRoutes = [
     transact(context, (tx) => editCompany(tx, actor.companyId, body)),
   ),
   route('PUT /company/logo', async ({ context, actor, body }) => {
-    const logo = await cleanImage(body, { width: 256, height: 256, fit: 'inside' });
+    const logo = await cleanLogo(body);
     return transact(context, async (tx) => {
       const { logoId } = only(await lockCompany(tx.db, actor.companyId));
       return updateCompany(tx, actor.companyId, { logoId: await replaceImage(tx, logoId, logo) });

@@ -8,7 +8,7 @@ import { messages, scouts, type ScoutRow } from '../db/scouts';
 import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { only } from '../platform/errors';
-import { replaceImage } from '../platform/images/images';
+import { replaceImage } from '../platform/images/store';
 import { redactorFor } from './redact';
 
 async function renameInNotices(

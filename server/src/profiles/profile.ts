@@ -15,7 +15,7 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import { requireListed } from '../platform/config/catalog';
 import type { Context, Transaction } from '../platform/context';
 import { only, refusal } from '../platform/errors';
-import { replaceImage } from '../platform/images/images';
+import { replaceImage } from '../platform/images/store';
 import { readableCode } from '../platform/access/secrets';
 import { rememberIfRevealed } from './former-identities';
 import { syncSearchEntries } from './search-entry';

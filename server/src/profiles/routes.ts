@@ -1,13 +1,13 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { companies } from '../db/companies';
-import { images } from '../db/images';
 import { disclosures, profiles } from '../db/profiles';
 import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { gatedColumns, presentSeeker, publicColumns, publicFields } from '../disclosure/gate';
 import { partyOf } from '../platform/access/actors';
 import { transact } from '../platform/context';
 import { found, notFound, only } from '../platform/errors';
-import { cleanImage } from '../platform/images/images';
+import { cleanPhoto } from '../platform/images/clean';
+import { readImage } from '../platform/images/store';
 import { newestFirst } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
 import { readProfile, savePhoto, saveProfile } from './profile';
@@ -18,7 +18,7 @@ export const profileRoutes = [
     transact(context, (tx) => saveProfile(tx, actor.userId, body)),
   ),
   route('PUT /me/photo', async ({ context, actor, body }) => {
-    const photo = await cleanImage(body, { width: 640, height: 640, fit: 'inside' });
+    const photo = await cleanPhoto(body);
     return transact(context, (tx) => savePhoto(tx, actor.userId, photo));
   }),
   route('DELETE /me/photo', ({ context, actor }) =>
@@ -50,20 +50,18 @@ export const profileRoutes = [
       (row) => ({ ...row, company: withLogoUrl(context.publicUrl, row.company) }),
     ),
   ),
-  route('GET /seekers/:publicCode/photo', async ({ context, actor, params }) => {
+  route('GET /seekers/:publicCode/photo', async ({ context, actor, params, query }) => {
     const [row] = await context.db
       .select({
         owner: profiles.userId,
-        bytes: images.bytes,
         seeker: gatedColumns(partyOf(actor).partyId, context.now()),
       })
       .from(profiles)
-      .innerJoin(images, eq(images.id, profiles.photoId))
       .where(eq(profiles.publicCode, params.publicCode));
-    const { owner, bytes, seeker } = found(row);
+    const { owner, seeker } = found(row);
     const onCard =
       actor.companyId && presentSeeker(context.publicUrl, seeker, actor.companyVerified === true)?.photoUrl;
     if (owner !== actor.userId && !onCard) throw notFound();
-    return bytes;
+    return readImage(context, found(seeker.photoId), query.size);
   }),
 ];
