@@ -1,7 +1,9 @@
 import * as z from 'zod';
+import { clientId } from './client-id';
 import { id, instant, pageSize, requiredText, wholeNumber } from './fields';
 import { LIMITS } from './limits';
 import { CLOSE_REASONS, SIDES } from './scout-states';
+import { signature } from './signatures';
 
 const seq = wholeNumber(0, Number.MAX_SAFE_INTEGER);
 
@@ -14,6 +16,10 @@ export const message = z.object({
   /** Empty once its writer's data has been purged. */
   text: z.string(),
   createdAt: instant,
+  /** The signature that a recruiter wrote it under. */
+  sender: signature.nullable(),
+  /** Which colleague wrote it, if that is known. A seeker never gets this key. */
+  author: z.object({ id, name: z.string() }).nullish(),
 });
 export type Message = z.output<typeof message>;
 
@@ -35,8 +41,7 @@ export type ConversationRef = z.output<typeof conversationRef>;
 
 export const sendInput = conversationRef.extend({
   text: requiredText(LIMITS.chatMessage),
-  // Capped in code units too, since it goes into an index.
-  clientId: requiredText(100).max(400, 'Use a shorter id').optional(),
+  clientId,
 });
 export type SendInput = z.output<typeof sendInput>;
 

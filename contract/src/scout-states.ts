@@ -40,12 +40,20 @@ export function outcomeOf(move: ScoutMove, status: ScoutStatus): 'moves' | 'unch
   return move === 'read' || to === status ? 'unchanged' : 'refused';
 }
 
-/** `ended` stands for both a block and a deletion, so a company cannot tell them apart. */
-export const CLOSE_REASONS = ['declined', 'expired', 'withdrawn', 'ended'] as const;
+export const DECLINE_REASONS = ['pay', 'role', 'place', 'timing', 'other'] as const;
+export type DeclineReason = (typeof DECLINE_REASONS)[number];
+
+/**
+ * What closes a thread besides its scout's state. `ended` stands for both a block and a deletion, so a company
+ * cannot tell them apart. `finished` is either side's "End conversation".
+ */
+export const ENDINGS = ['ended', 'finished', 'companyGone'] as const;
+export type Ending = (typeof ENDINGS)[number];
+
+export const CLOSE_REASONS = ['declined', 'expired', 'withdrawn', ...ENDINGS] as const;
 export type CloseReason = (typeof CLOSE_REASONS)[number];
 
 /** Why the scout's thread is read-only, or null while it is open. */
-export function closeReason(status: ScoutStatus, ended: boolean): CloseReason | null {
-  if (ended) return 'ended';
-  return CLOSE_REASONS.find((reason) => reason === status) ?? null;
+export function closeReason(status: ScoutStatus, ending: Ending | null = null): CloseReason | null {
+  return ending ?? CLOSE_REASONS.find((reason) => reason === status) ?? null;
 }

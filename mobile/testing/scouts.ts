@@ -20,7 +20,13 @@ export const scoutOf = (changes = {}) => ({
   createdAt: new Date().toISOString(),
   expiresAt: new Date(Date.now() + 14 * DAY).toISOString(),
   respondedAt: null,
+  terms: null,
+  sender: null,
+  declineReason: null,
   closeReason: null,
+  closedAt: null,
+  closedBy: null,
+  formerNames: [],
   unreadCount: 0,
   lastMessage: null,
   company: {

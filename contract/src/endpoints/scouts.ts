@@ -1,5 +1,6 @@
 import { idParams, pageOf } from '../fields';
-import { scout, scoutInput, scoutQuery, scoutQuota } from '../scouts';
+import { declineInput, endInput, scout, scoutInput, scoutQuery, scoutQuota } from '../scouts';
+import { signature, signatureInput } from '../signatures';
 import type { Declarations } from './declaration';
 
 export const scoutEndpoints = {
@@ -20,9 +21,10 @@ export const scoutEndpoints = {
     reply: scout,
   },
   'POST /scouts/:id/decline': {
-    summary: 'Decline a scout',
+    summary: 'Decline a scout, with a reason for the company if you wish',
     access: 'seeker',
     params: idParams,
+    body: declineInput,
     reply: scout,
   },
   'POST /scouts/:id/withdraw': {
@@ -30,5 +32,20 @@ export const scoutEndpoints = {
     access: 'recruiter',
     params: idParams,
     reply: scout,
+  },
+  'POST /scouts/:id/end': {
+    summary: "End an accepted scout's conversation. A seeker can also take their name back",
+    access: 'party',
+    params: idParams,
+    body: endInput,
+    reply: scout,
+    whileSuspended: true,
+  },
+  'GET /me/signature': { summary: 'How seekers see you', access: 'recruiter', reply: signature },
+  'PUT /me/signature': {
+    summary: 'Sign your scouts and messages from now on',
+    access: 'recruiter',
+    body: signatureInput,
+    reply: signature,
   },
 } satisfies Declarations;

@@ -33,6 +33,8 @@ export const chatTexts = {
     expired: 'The scout expired without an answer.',
     withdrawn: 'The company withdrew the scout.',
     ended: 'This conversation was ended.',
+    finished: 'This conversation was ended.',
+    companyGone: 'The company is no longer recruiting here.',
   } satisfies Record<CloseReason, string>,
 
   resend: 'Retry sending',

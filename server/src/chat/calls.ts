@@ -1,33 +1,13 @@
 import { conversationRef, readInput, sendInput } from '@job-scouting/contract/chat';
-import { otherSide, type Side } from '@job-scouting/contract/scout-states';
-import { and, eq, gt, not } from 'drizzle-orm';
-import { scouts } from '../db/scouts';
+import { otherSide } from '@job-scouting/contract/scout-states';
 import { partyOf } from '../platform/access/actors';
 import { rooms } from '../platform/realtime/announcements';
 import { transact } from '../platform/context';
 import { loggable } from '../platform/errors';
 import { socketCall, type Caller } from '../platform/realtime/socket-calls';
-import { notifyParty, type Parties } from '../scouts/notices';
 import { sendMessage, type Sent } from './sending';
 import { findThread, markRead } from './thread';
-
-/** One notice for a burst, and none for a side that has the thread on screen. */
-async function noticeIfAway({ context, realtime }: Caller, scout: Parties, side: Side): Promise<void> {
-  const notified = `${side}Notified` as const;
-  if (await realtime.isAnyoneIn(rooms.thread(scout.conversationId, side))) return;
-  await transact(context, async (tx) => {
-    const stillDue = and(eq(scouts.id, scout.id), not(scouts[notified]), gt(scouts[`${side}Unread`], 0));
-    const claimed = await tx.db
-      .update(scouts)
-      .set({ [notified]: true })
-      .where(stillDue)
-      .returning({ id: scouts.id });
-    if (claimed.length === 0) return;
-    await notifyParty(tx, [scout], side, 'newMessage', {
-      subject: `chat:${scout.id}`,
-    });
-  });
-}
+import { noticeIfAway } from './unread-notices';
 
 function acknowledge(caller: Caller, { message, unnoticed }: Sent) {
   if (!unnoticed) return { message };

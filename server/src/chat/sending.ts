@@ -1,51 +1,61 @@
 import { randomUUID } from 'node:crypto';
+import { one } from '@job-scouting/contract/changes';
 import type { Message, SendInput } from '@job-scouting/contract/chat';
-import { closeReason, otherSide, SCOUT_STATUSES, type Side } from '@job-scouting/contract/scout-states';
-import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
-import { isOneOf, NEXT_ORDINAL } from '../db/columns';
+import { LIMITS } from '@job-scouting/contract/limits';
+import { otherSide, type Side } from '@job-scouting/contract/scout-states';
+import { DAY, shift } from '@job-scouting/contract/time';
+import { and, eq, ne, notExists, sql } from 'drizzle-orm';
+import { NEXT_ORDINAL } from '../db/columns';
 import { messages, scouts } from '../db/scouts';
 import { partyOf, type Actor } from '../platform/access/actors';
-import { changed, emit } from '../platform/realtime/announcements';
+import { changed, emit, rooms } from '../platform/realtime/announcements';
 import type { Context } from '../platform/context';
-import { param, prepared, type Db } from '../platform/database/queries';
-import { errorCode, refusal } from '../platform/errors';
-import { partyRooms, type Parties } from '../scouts/notices';
-import { closeReasonAt, currentStatus } from '../scouts/reading';
-import { findThread, isOwnThread, threadRooms } from './thread';
+import { param, prepared } from '../platform/database/queries';
+import { errorCode, fault, refusal } from '../platform/errors';
+import { sideRooms, type Parties } from '../scouts/notices';
+import { authorOf, signatureInUse, signatureOf } from '../scouts/senders';
+import { closeReasonAt, hasOpenThread } from '../scouts/state';
+import { findThread, isOwnThread, messageColumns } from './thread';
 
 const UNIQUE_VIOLATION = '23505';
 
-const selectEarlierCopy = (db: Db) =>
-  db
-    .select()
-    .from(messages)
-    .where(
-      and(
-        eq(messages.conversationId, param('conversationId')),
-        eq(messages.from, param('from')),
-        eq(messages.clientId, param('clientId')),
-      ),
-    );
+const isEarlierCopy = and(
+  eq(messages.conversationId, param('conversationId')),
+  eq(messages.from, param('from')),
+  eq(messages.clientId, param('clientId')),
+);
 
-const earlierCopy = prepared(selectEarlierCopy);
+const earlierCopy = prepared((db, from: Side) =>
+  db.select(messageColumns(from)).from(messages).where(isEarlierCopy),
+);
+
+/** The other side has not written since this one last did, and the day's count is still running. */
+const isUnanswered = sql`coalesce(${scouts.unansweredFrom} = ${param('from')} and ${scouts.unansweredSince} > ${param('dayAgo')}, false)`;
 
 /** One statement, whose lock on the scout's row gives out `seq` and orders the message against a close. */
-const append = prepared((db, from: Side) => {
+const append = prepared((db, { from, limited }: { from: Side; limited: boolean }) => {
   const unread = `${otherSide(from)}Unread` as const;
-  const writable = SCOUT_STATUSES.filter(
-    (status) => !closeReason(status, false) && !(from === 'seeker' && status === 'sent'),
-  );
-  const { id, companyId, seekerId, conversationId, lastSeq } = scouts;
+  const { id, companyId, seekerId, conversationId, lastSeq, unanswered } = scouts;
   const thread = db.$with('thread').as(
     db
       .update(scouts)
-      .set({ lastSeq: sql`${lastSeq} + 1`, ordinal: NEXT_ORDINAL, [unread]: sql`${scouts[unread]} + 1` })
+      .set({
+        lastSeq: sql`${lastSeq} + 1`,
+        ordinal: NEXT_ORDINAL,
+        [unread]: sql`${scouts[unread]} + 1`,
+        unanswered: sql`case when ${isUnanswered} then ${unanswered} + 1 else 1 end`,
+        unansweredFrom: from,
+        unansweredSince: sql`case when ${isUnanswered} then ${scouts.unansweredSince} else ${param('createdAt')} end`,
+      })
       .where(
         and(
           isOwnThread(from),
-          isNull(scouts.closedAt),
-          isOneOf(currentStatus(param('createdAt')), writable),
-          notExists(selectEarlierCopy(db)),
+          hasOpenThread(param('createdAt')),
+          from === 'seeker' ? ne(scouts.status, 'sent') : undefined,
+          limited
+            ? sql`not (${isUnanswered} and ${unanswered} >= ${LIMITS.unansweredMessagesPerDay})`
+            : undefined,
+          notExists(db.select({ id: messages.id }).from(messages).where(isEarlierCopy)),
         ),
       )
       .returning({
@@ -54,14 +64,32 @@ const append = prepared((db, from: Side) => {
         seekerId,
         conversationId,
         seq: lastSeq,
+        unreadCount: scouts[unread],
         notified: scouts[`${otherSide(from)}Notified`],
       }),
   );
+  const signatureId = signatureInUse(param('authorId'));
   const stored = db.$with('stored', {}).as(sql`
-    insert into ${messages} (id, conversation_id, seq, client_id, sender, text, created_at)
-    select ${param('id')}, conversation_id, last_seq, ${param('clientId')}, ${param('from')}, ${param('text')}, ${param('createdAt')}
+    insert into ${messages} (id, conversation_id, seq, client_id, sender, author_id, signature_id, text, created_at)
+    select ${param('id')}, conversation_id, last_seq, ${param('clientId')}, ${param('from')},
+      ${param('authorId')}, ${signatureId}, ${param('text')}, ${param('createdAt')}
     from thread`);
-  return db.with(thread, stored).select().from(thread);
+  return db
+    .with(thread, stored)
+    .select({
+      scout: {
+        id: thread.id,
+        companyId: thread.companyId,
+        seekerId: thread.seekerId,
+        conversationId: thread.conversationId,
+      },
+      seq: thread.seq,
+      unreadCount: thread.unreadCount,
+      notified: thread.notified,
+      sender: signatureOf(signatureId),
+      author: authorOf(param('authorId')),
+    })
+    .from(thread);
 });
 
 export interface Sent {
@@ -77,28 +105,31 @@ async function appendMessage(
   { conversationId, text, clientId }: SendInput,
 ): Promise<Sent | undefined> {
   const { side: from, partyId } = partyOf(actor);
-  const draft = {
-    id: randomUUID(),
-    conversationId,
-    clientId: clientId ?? null,
-    from,
-    text,
-    createdAt: context.now(),
-  };
-  const [thread] = await append(context.db, from)
-    .execute({ partyId, ...draft })
+  const createdAt = context.now();
+  const draft = { id: randomUUID(), conversationId, clientId: clientId ?? null, from, text, createdAt };
+  const authorId = from === 'company' ? actor.userId : null;
+  const [appended] = await append(context.db, { from, limited: context.settings.RATE_LIMITS })
+    .execute({ partyId, authorId, dayAgo: shift(createdAt, -DAY), ...draft })
     .catch((error: unknown) => {
       // A retry that ran beside its first copy.
       if (errorCode(error) === UNIQUE_VIOLATION) return [];
       throw error;
     });
-  if (!thread) return undefined;
-  const message = { seq: thread.seq, ...draft };
+  if (!appended) return undefined;
+  const { scout, seq, unreadCount, notified, sender, author } = appended;
+  const seenBy = { seeker: { ...draft, seq, sender }, company: { ...draft, seq, sender, author } };
   context.announce(
-    emit(threadRooms(conversationId), 'message:new', message),
-    changed(partyRooms(thread), 'scouts'),
+    emit(rooms.thread(conversationId, 'seeker'), 'message:new', seenBy.seeker),
+    emit(rooms.thread(conversationId, 'company'), 'message:new', seenBy.company),
+    changed(sideRooms(scout, from), one('messages', scout.id)),
+    changed(sideRooms(scout, otherSide(from)), one('messages', scout.id), {
+      patch: 'chat',
+      scoutId: scout.id,
+      unreadBefore: unreadCount - 1,
+      unreadCount,
+    }),
   );
-  return { message, unnoticed: thread.notified ? undefined : thread };
+  return { message: seenBy[from], unnoticed: notified ? undefined : scout };
 }
 
 export async function sendMessage(context: Context, actor: Actor, input: SendInput): Promise<Sent> {
@@ -110,9 +141,14 @@ export async function sendMessage(context: Context, actor: Actor, input: SendInp
   const { conversationId, clientId = null } = input;
   const thread = await findThread(context, actor, conversationId);
   // Before the refusals: a retry of a stored message succeeds even if the thread has closed since.
-  const [message] = await earlierCopy(context.db).execute({ conversationId, from, clientId });
+  const [message] = await earlierCopy(context.db, from).execute({ conversationId, from, clientId });
   if (message) return { message };
+  if (actor.suspended) throw refusal('SUSPENDED');
   if (closeReasonAt(thread, context.now())) throw refusal('CONVERSATION_CLOSED');
   if (actor.deletionRequestedAt) throw refusal('DELETION_PENDING');
-  throw refusal(actor.suspended ? 'SUSPENDED' : 'SCOUT_NOT_OPENED');
+  if (from === 'seeker' && thread.unansweredFrom !== from) throw refusal('SCOUT_NOT_OPENED');
+  throw fault(
+    'RATE_LIMITED',
+    `The limit is ${LIMITS.unansweredMessagesPerDay} unanswered messages a day in a conversation. Wait for a reply, or until tomorrow.`,
+  );
 }

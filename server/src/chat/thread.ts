@@ -9,21 +9,27 @@ import type { Context, Transaction } from '../platform/context';
 import { limitParam, param, prepared } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { rowsToFetch } from '../platform/http/paging';
-import { lockScouts } from '../scouts/moves';
-import { partyRooms, settleNotices } from '../scouts/notices';
-import { closeReasonAt, isPartyTo, partyColumn } from '../scouts/reading';
+import { settleNotices, sideRooms } from '../scouts/notices';
+import { isPartyTo, partyColumn } from '../scouts/reading';
+import { authorOf, signatureOf } from '../scouts/senders';
+import { closeReasonAt, lockScouts } from '../scouts/state';
 
-export const threadRooms = (conversationId: string) =>
-  SIDES.map((side) => rooms.thread(conversationId, side));
+const threadRooms = (conversationId: string) => SIDES.map((side) => rooms.thread(conversationId, side));
 
 /** Takes the parameters `conversationId` and `partyId`. */
 export const isOwnThread = (side: Side) =>
   and(eq(scouts.conversationId, param('conversationId')), eq(partyColumn[side], param('partyId')));
 
 const threadState = prepared((db, side: Side) => {
-  const { status, expiresAt, closedAt, seekerReadSeq, companyReadSeq } = scouts;
+  const { status, expiresAt, ending, unansweredFrom, seekerReadSeq, companyReadSeq } = scouts;
   return db
-    .select({ status, expiresAt, closedAt, readSeq: { seeker: seekerReadSeq, company: companyReadSeq } })
+    .select({
+      status,
+      expiresAt,
+      ending,
+      unansweredFrom,
+      readSeq: { seeker: seekerReadSeq, company: companyReadSeq },
+    })
     .from(scouts)
     .where(isOwnThread(side));
 });
@@ -33,9 +39,25 @@ export async function findThread(context: Context, actor: Actor, conversationId:
   return found((await threadState(context.db, side).execute({ conversationId, partyId }))[0]);
 }
 
-const messagePage = prepared((db, { forwards }: { forwards: boolean }) =>
+/** A message as one side may see it. */
+export function messageColumns(side: Side) {
+  const { id, conversationId, seq, clientId, from, text, createdAt } = messages;
+  const shared = {
+    id,
+    conversationId,
+    seq,
+    clientId,
+    from,
+    text,
+    createdAt,
+    sender: signatureOf(messages.signatureId),
+  };
+  return side === 'company' ? { ...shared, author: authorOf(messages.authorId) } : shared;
+}
+
+const messagePage = prepared((db, { side, forwards }: { side: Side; forwards: boolean }) =>
   db
-    .select()
+    .select(messageColumns(side))
     .from(messages)
     .where(
       and(
@@ -55,7 +77,7 @@ export async function readMessages(
 ): Promise<MessagePage> {
   const thread = await findThread(context, actor, conversationId);
   const { after = 0, before = Number.MAX_SAFE_INTEGER } = query;
-  const page = messagePage(context.db, { forwards: query.after !== undefined });
+  const page = messagePage(context.db, { side: partyOf(actor).side, forwards: query.after !== undefined });
   const rows = await page.execute({ limit: rowsToFetch(query), conversationId, after, before });
   const closeReason = closeReasonAt(thread, context.now());
   return {
@@ -83,22 +105,27 @@ export async function markRead(
     messages,
     and(eq(messages.conversationId, conversationId), gt(messages.seq, seq), eq(messages.from, otherSide(by))),
   );
+  const unreadBefore = scout[`${by}Unread`];
+  const unreadCount = Math.min(unread, unreadBefore);
   // A read mark would show the company that its "Deleted user" is still here.
   const isPrivate =
     by === 'seeker' &&
     closeReasonAt(scout, tx.now()) !== null &&
-    (scout.closedAt !== null || (await isGoneFrom(tx, actor.userId, scout.companyId)));
+    (scout.ending === 'ended' || (await isGoneFrom(tx, actor.userId, scout.companyId)));
   await tx.db
     .update(scouts)
     .set({
       [`${by}ReadSeq`]: isPrivate ? undefined : seq,
-      [`${by}Unread`]: Math.min(unread, scout[`${by}Unread`]),
-      [`${by}Notified`]: false,
+      [`${by}Unread`]: unreadCount,
+      // A notice stands for as long as anything is left unread.
+      [`${by}Notified`]: unreadCount > 0 && scout[`${by}Notified`],
     })
     .where(eq(scouts.id, scout.id));
-  if (scout[`${by}Notified`]) await settleNotices(tx, scout, by, 'chat');
-  const told = isPrivate ? [rooms.user(actor.userId)] : partyRooms(scout);
+  if (unreadCount === 0 && scout[`${by}Notified`]) await settleNotices(tx, scout, by, 'chat');
   const watching = isPrivate ? rooms.thread(conversationId, by) : threadRooms(conversationId);
-  tx.announce(emit(watching, 'message:read', { conversationId, by, seq }), changed(told, 'scouts'));
+  tx.announce(
+    emit(watching, 'message:read', { conversationId, by, seq }),
+    changed(sideRooms(scout, by), { patch: 'chat', scoutId: scout.id, unreadBefore, unreadCount }),
+  );
   return { seq };
 }

@@ -5,12 +5,12 @@ import type { Transaction } from '../platform/context';
 import { inBatches, type Job } from '../platform/jobs';
 import { applyMove } from './moves';
 import { isAmong, notifyParty } from './notices';
-import { storedOpen } from './reading';
+import { storedOpen } from './state';
 
 function claim(tx: Transaction, which: SQL | undefined, size: number) {
-  const { id, companyId, seekerId, conversationId } = scouts;
+  const { id, companyId, seekerId, conversationId, opened } = scouts;
   return tx.db
-    .select({ id, companyId, seekerId, conversationId })
+    .select({ id, companyId, seekerId, conversationId, opened })
     .from(scouts)
     .where(and(storedOpen, which))
     .orderBy(scouts.expiresAt)

@@ -1,10 +1,5 @@
-import {
-  otherSide,
-  SCOUT_MOVES,
-  type CloseReason,
-  type ScoutMove,
-  type Side,
-} from '@job-scouting/contract/scout-states';
+import { one } from '@job-scouting/contract/changes';
+import { SIDES, type Side } from '@job-scouting/contract/scout-states';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { companies } from '../db/companies';
@@ -13,7 +8,7 @@ import { profiles } from '../db/profiles';
 import { scouts, type ScoutRow } from '../db/scouts';
 import type { NoticeType, NoticeValues, Other } from '../inbox/notices';
 import { notifyEach, type PushRules } from '../inbox/notify';
-import { changed, emit, rooms } from '../platform/realtime/announcements';
+import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
 
@@ -23,22 +18,41 @@ export function isAmong(some: Parties[]) {
   return sql`${scouts.id} = any(${sql.param(some.map(({ id }) => id))}::uuid[])`;
 }
 
-export function partyRooms({ companyId, seekerId }: Parties): string[] {
-  return [rooms.company(companyId), ...(seekerId ? [rooms.user(seekerId)] : [])];
+export function sideRooms({ companyId, seekerId }: Parties, side: Side): string[] {
+  if (side === 'company') return [rooms.company(companyId)];
+  return seekerId ? [rooms.user(seekerId)] : [];
 }
 
-export function announceScouts(tx: Transaction, changedScouts: Parties[], closed: CloseReason | null): void {
-  for (const scout of changedScouts) {
-    const { conversationId } = scout;
-    if (closed)
-      tx.announce(emit(partyRooms(scout), 'conversation:closed', { conversationId, reason: closed }));
+export const partyRooms = (scout: Parties) => SIDES.flatMap((side) => sideRooms(scout, side));
+
+/** Each scout, and the cards that show its state. */
+export async function announceScouts(tx: Transaction, changedScouts: Parties[]): Promise<void> {
+  const rows = await tx.db
+    .select({
+      id: scouts.id,
+      companyId: scouts.companyId,
+      userId: profiles.userId,
+      code: profiles.publicCode,
+    })
+    .from(scouts)
+    .innerJoin(profiles, eq(profiles.userId, scouts.seekerId))
+    .where(isAmong(changedScouts));
+  for (const { id, companyId, userId, code } of rows) {
+    tx.announce(
+      changed(rooms.company(companyId), one('scouts', id), one('favorites', code), one('seekers', code)),
+      changed(rooms.user(userId), one('scouts', id), one('favorites', companyId)),
+    );
   }
-  tx.announce(changed([...new Set(changedScouts.flatMap(partyRooms))], 'scouts', 'favorites', 'seekers'));
 }
 
-type PartyNotice = { [Type in NoticeType]: Other extends NoticeValues<Type> ? Type : never }[NoticeType];
+export type PartyNotice = {
+  [Type in NoticeType]: Other extends NoticeValues<Type> ? Type : never;
+}[NoticeType];
 
-/** Tells one side of each scout about the other, whom a company's notices name by public code alone. */
+/**
+ * Tells one side of each scout about the other, whom a company's notices name by public code alone.
+ * With a `subject`, it replaces that scout's earlier notice on the same one.
+ */
 export async function notifyParty(
   tx: Transaction,
   told: Parties[],
@@ -61,13 +75,13 @@ export async function notifyParty(
     ...(side === 'seeker' ? { userId } : { companyId }),
     values: { other },
     targetId: id,
-    subject,
+    subject: subject && `${subject}:${id}`,
   }));
   await notifyEach(tx, type, deliveries, pushRules);
 }
 
-/** What a side has now seen for itself stops counting as news in its Inbox, for every colleague. */
-export async function settleNotices(tx: Transaction, scout: Parties, side: Side, target: 'scout' | 'chat') {
+/** What a side has seen for itself, or need no longer see, stops counting as news in its Inbox, for every colleague. */
+export async function settleNotices(tx: Transaction, scout: Parties, side: Side, target?: 'scout' | 'chat') {
   const members = tx.db
     .select({ id: users.id })
     .from(users)
@@ -79,23 +93,10 @@ export async function settleNotices(tx: Transaction, scout: Parties, side: Side,
       and(
         inArray(inboxMessages.userId, members),
         not(inboxMessages.read),
-        eq(inboxMessages.target, target),
+        target && eq(inboxMessages.target, target),
         eq(inboxMessages.targetId, scout.id),
       ),
     )
     .returning({ userId: inboxMessages.userId });
-  tx.announce(...settled.map(({ userId }) => changed(rooms.user(userId), 'inbox')));
-}
-
-const MOVE_NOTICES: Record<ScoutMove, PartyNotice> = {
-  read: 'scoutOpened',
-  accept: 'scoutAccepted',
-  decline: 'scoutDeclined',
-  withdraw: 'scoutWithdrawn',
-  expire: 'sentScoutExpired',
-};
-
-export function notifyOfMove(tx: Transaction, moved: Parties[], move: ScoutMove): Promise<void> {
-  const { by } = SCOUT_MOVES[move];
-  return notifyParty(tx, moved, by === 'clock' ? 'company' : otherSide(by), MOVE_NOTICES[move]);
+  tx.announce(changed([...new Set(settled.map(({ userId }) => rooms.user(userId)))], 'inbox'));
 }

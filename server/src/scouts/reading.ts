@@ -1,10 +1,10 @@
-import { closeReason, isOpen, OPEN_STATUSES, statusAt, type Side } from '@job-scouting/contract/scout-states';
+import { statusAt, type Side } from '@job-scouting/contract/scout-states';
 import type { Scout, ScoutQuery } from '@job-scouting/contract/scouts';
-import { and, desc, eq, lt, sql, type SQLWrapper } from 'drizzle-orm';
-import { isOneOf } from '../db/columns';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { companies } from '../db/companies';
+import { formerNames } from '../db/former-names';
 import { profiles } from '../db/profiles';
-import { messages, scouts, type ScoutRow } from '../db/scouts';
+import { messages, scouts } from '../db/scouts';
 import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
 import { gatedColumns, presentSeeker, type GatedRow } from '../disclosure/gate';
 import { partyOf, type Actor } from '../platform/access/actors';
@@ -12,6 +12,8 @@ import type { Context } from '../platform/context';
 import { limitParam, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
+import { authorOf, signatureOf } from './senders';
+import { closingOf, currentStatus } from './state';
 
 export const partyColumn = { seeker: scouts.seekerId, company: scouts.companyId };
 
@@ -20,22 +22,11 @@ export function isPartyTo(actor: Actor) {
   return eq(partyColumn[side], partyId);
 }
 
-export const storedOpen = isOneOf(scouts.status, OPEN_STATUSES);
-
-/** `statusAt` for a query. */
-export function currentStatus(now: SQLWrapper | string) {
-  return sql<
-    Scout['status']
-  >`case when ${storedOpen} and ${scouts.expiresAt} <= ${now} then 'expired' else ${scouts.status} end`;
-}
-
-export function closeReasonAt(scout: Pick<ScoutRow, 'status' | 'expiresAt' | 'closedAt'>, now: string) {
-  return closeReason(statusAt(scout, now), scout.closedAt !== null);
-}
-
-export function isOpenAt(scout: ScoutRow, now: string): boolean {
-  return isOpen(statusAt(scout, now));
-}
+/** A few are warning enough, and they begin with the name that sent the scout. */
+const namesSinceSent = sql`select coalesce(json_agg(renamed), '[]') from (
+  select ${formerNames.name}, to_char(${formerNames.renamedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "renamedAt"
+  from ${formerNames} where ${formerNames.companyId} = ${scouts.companyId} and ${formerNames.renamedAt} >= ${scouts.createdAt}
+  order by ${formerNames.ordinal} limit 5) as renamed`;
 
 function selectScouts(db: Db, side: Side) {
   return db
@@ -46,11 +37,18 @@ function selectScouts(db: Db, side: Side) {
         status: scouts.status,
         position: scouts.position,
         message: scouts.message,
+        terms: scouts.terms,
+        sender: signatureOf(scouts.signatureId),
         conversationId: scouts.conversationId,
         createdAt: scouts.createdAt,
         expiresAt: scouts.expiresAt,
         respondedAt: scouts.respondedAt,
+        declineReason: scouts.declineReason,
+        withdrawnAt: scouts.withdrawnAt,
+        ending: scouts.ending,
         closedAt: scouts.closedAt,
+        closedBy: scouts.closedBy,
+        formerNames: sql<Scout['formerNames']>`(${namesSinceSent})`,
         unreadCount: scouts[`${side}Unread`],
       },
       company: companySummaryColumns,
@@ -59,6 +57,7 @@ function selectScouts(db: Db, side: Side) {
         from: messages.from,
         text: messages.text,
         createdAt: messages.createdAt,
+        ...(side === 'company' && { author: authorOf(messages.authorId) }),
       },
       seeker: gatedColumns(companies.id, param('now')),
     })
@@ -91,9 +90,8 @@ const scoutPage = prepared((db, { side, filtered }: { side: Side; filtered: bool
 type Row = Awaited<ReturnType<ReturnType<typeof scoutById>['execute']>>[number];
 
 function present({ publicUrl }: Context, now: string, { scout, company, lastMessage, seeker }: Row): Scout {
-  return Object.assign(scout, {
+  return Object.assign(scout, closingOf(scout, now), {
     status: statusAt(scout, now),
-    closeReason: closeReasonAt(scout, now),
     lastMessage,
     company: withLogoUrl(publicUrl, company),
     seeker: presentSeeker(publicUrl, seeker as GatedRow | null, company.verified),

@@ -3,17 +3,24 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import type { ScoutInput, ScoutQuota } from '@job-scouting/contract/scouts';
 import { DAY, shift } from '@job-scouting/contract/time';
 import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gt, gte, not } from 'drizzle-orm';
 import { lockCompany } from '../db/companies';
 import { scouts } from '../db/scouts';
+import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
 import { lockSeeker } from '../disclosure/seekers';
 import { requireStaffed, type Recruiter } from '../platform/access/actors';
 import type { Context, Transaction } from '../platform/context';
 import { notFound, only, refusal } from '../platform/errors';
-import { applyMove, lockScouts } from './moves';
+import { applyMove } from './moves';
 import { announceScouts, notifyParty } from './notices';
-import { isOpenAt, readScout, storedOpen } from './reading';
+import { readScout } from './reading';
+import { signatureInUse } from './senders';
+import { isOpenAt, lockScouts, storedOpen } from './state';
+
+/** After this many scouts to one seeker were withdrawn unopened in a day, the next comes without a push. */
+const PUSHED_RESENDS = 3;
 
 export async function readQuota(context: Context, companyId: string): Promise<ScoutQuota> {
   const month = startOfMonth(context.now(), { in: tz(context.settings.TIME_ZONE) });
@@ -26,7 +33,22 @@ export async function readQuota(context: Context, companyId: string): Promise<Sc
   return { limit, left: Math.max(0, limit - sent), resetsAt: inUtc(addMonths(month, 1)) };
 }
 
-export async function sendScout(tx: Transaction, actor: Recruiter, { publicCode, ...text }: ScoutInput) {
+async function requireNoWait(tx: Transaction, companyId: string, seekerId: string): Promise<void> {
+  const { table, columns } = latestScout(tx.db, companyId, seekerId);
+  const [latest = null] = await tx.db.select(columns).from(table);
+  const until = presentScoutSummary(latest, tx.now())?.waitUntil;
+  if (!until) return;
+  const day = format(until, 'yyyy-MM-dd', { in: tz(tx.settings.TIME_ZONE) });
+  const message = `This person has declined your company twice. You can scout them again from ${day}.`;
+  throw refusal('SCOUT_WAIT', { until, message });
+}
+
+export async function sendScout(
+  tx: Transaction,
+  actor: Recruiter,
+  { publicCode, ...offer }: ScoutInput,
+  id?: string,
+) {
   const { companyId } = actor;
   const company = only(await lockCompany(tx.db, companyId));
   requireStaffed(company);
@@ -34,12 +56,11 @@ export async function sendScout(tx: Transaction, actor: Recruiter, { publicCode,
   const { seekerId, visible } = await lockSeeker(tx, companyId, publicCode);
   const now = tx.now();
 
-  const [earlier] = await lockScouts(
-    tx,
-    and(eq(scouts.companyId, companyId), eq(scouts.seekerId, seekerId), storedOpen),
-  );
+  const ofPair = and(eq(scouts.companyId, companyId), eq(scouts.seekerId, seekerId));
+  const [earlier] = await lockScouts(tx, and(ofPair, storedOpen));
   if (earlier && isOpenAt(earlier, now)) throw refusal('SCOUT_OPEN');
   if (!visible) throw notFound();
+  await requireNoWait(tx, companyId, seekerId);
   if ((await readQuota(tx, companyId)).left === 0) throw refusal('SCOUT_QUOTA');
   if (earlier) await applyMove(tx, [earlier], 'expire');
 
@@ -47,10 +68,22 @@ export async function sendScout(tx: Transaction, actor: Recruiter, { publicCode,
   const scout = only(
     await tx.db
       .insert(scouts)
-      .values({ ...text, ...times, companyId, seekerId, recruiterId: actor.userId })
+      .values({
+        ...offer,
+        ...times,
+        id,
+        companyId,
+        seekerId,
+        recruiterId: actor.userId,
+        signatureId: signatureInUse(actor.userId),
+      })
       .returning(),
   );
-  announceScouts(tx, [scout], null);
-  await notifyParty(tx, [scout], 'seeker', 'scoutSent');
+  await announceScouts(tx, [scout]);
+  const takenBack = await tx.db.$count(
+    scouts,
+    and(ofPair, not(scouts.opened), gt(scouts.withdrawnAt, shift(now, -DAY))),
+  );
+  await notifyParty(tx, [scout], 'seeker', 'scoutSent', { silent: takenBack >= PUSHED_RESENDS });
   return readScout(tx, actor, scout.id);
 }

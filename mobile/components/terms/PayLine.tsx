@@ -1,0 +1,18 @@
+import type { Terms } from '@job-scouting/contract/terms';
+import { LineIcon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { formatPay, statesPay } from './formatPay';
+
+/** Pay at a glance, for a row in a list. */
+export function PayLine({ terms }: { terms: Terms | null }) {
+  const stated = statesPay(terms);
+  return (
+    <Row style={{ alignItems: 'flex-start' }}>
+      <LineIcon name="cash-outline" size={16} color={stated ? 'action' : 'secondary'} />
+      <Text variant={stated ? 'label' : 'small'} color={stated ? 'heading' : 'secondary'}>
+        {formatPay(terms)}
+      </Text>
+    </Row>
+  );
+}

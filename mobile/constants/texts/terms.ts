@@ -1,0 +1,26 @@
+export const termsTexts = {
+  title: 'Terms',
+  noPay: 'Pay not stated',
+  from: (amount: string) => `From ${amount}`,
+  upTo: (amount: string) => `Up to ${amount}`,
+  range: (least: string, most: string) => `${least} – ${most}`,
+  perPeriod: { year: 'a\u00a0year', month: 'a\u00a0month', hour: 'an\u00a0hour' },
+  payPeriods: { year: 'Year', month: 'Month', hour: 'Hour' },
+  employments: {
+    fullTime: 'Full-time',
+    partTime: 'Part-time',
+    contract: 'Contract',
+    internship: 'Internship',
+  },
+  workStyles: { onSite: 'On site', hybrid: 'Hybrid', remote: 'Remote' },
+  fields: {
+    payMin: 'Pay from',
+    payMax: 'Pay up to',
+    currency: 'Currency',
+    payPeriod: 'Per',
+    employment: 'Employment',
+    workStyle: 'Work style',
+    place: 'Place',
+  },
+  notStated: 'Not stated',
+};

@@ -1,0 +1,59 @@
+import type { Message } from '@job-scouting/contract/chat';
+import type { Signature, SignatureInput } from '@job-scouting/contract/signatures';
+import { isBlank } from '@job-scouting/contract/text';
+import { and, eq, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { users } from '../db/accounts';
+import { messages, scouts } from '../db/scouts';
+import { signatures } from '../db/signatures';
+import type { Context, Transaction } from '../platform/context';
+import { invalid } from '../platform/errors';
+
+const inUseBy = (userId: SQLWrapper | string) =>
+  sql`${signatures.userId} = ${userId} and ${signatures.inUse}`;
+
+/** Wrapped once more, because Drizzle drops table names at the top level of a selection. */
+const column = <Value>(query: SQL) => sql<Value>`(${query})`;
+
+/** The id of the signature that a recruiter now writes under. */
+export const signatureInUse = (userId: SQLWrapper | string) =>
+  column<string | null>(sql`select ${signatures.id} from ${signatures} where ${inUseBy(userId)}`);
+
+export const signatureOf = (id: SQLWrapper) =>
+  column<Signature | null>(
+    sql`select json_build_object('name', ${signatures.name}, 'title', ${signatures.title}) from ${signatures} where ${signatures.id} = ${id}`,
+  );
+
+/** The name that a recruiter gave their colleagues. Select it for the company alone. */
+export const authorOf = (userId: SQLWrapper) =>
+  column<Message['author']>(
+    sql`select json_build_object('id', ${users.id}, 'name', ${users.recruiterName}) from ${users} where ${users.id} = ${userId}`,
+  );
+
+export async function readSignature({ db }: Context, userId: string): Promise<Signature> {
+  const [row] = await db.select().from(signatures).where(inUseBy(userId));
+  return row ?? { name: '', title: '' };
+}
+
+/** It stays on what was sent with it, and is forgotten if nothing was. */
+export async function retireSignature({ db }: Transaction, userId: string): Promise<void> {
+  const unused = [scouts, messages].map((signed) =>
+    notExists(db.select({ id: signed.id }).from(signed).where(eq(signed.signatureId, signatures.id))),
+  );
+  await db.delete(signatures).where(and(inUseBy(userId), ...unused));
+  await db.update(signatures).set({ inUse: false }).where(inUseBy(userId));
+}
+
+export async function saveSignature(
+  tx: Transaction,
+  userId: string,
+  input: SignatureInput,
+): Promise<Signature> {
+  await tx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  const before = await readSignature(tx, userId);
+  const { name = before.name, title = before.title } = input;
+  if (name === before.name && title === before.title) return before;
+  if (isBlank(name) && !isBlank(title)) throw invalid({ name: 'A title needs a name to go with it' });
+  await retireSignature(tx, userId);
+  if (!isBlank(name)) await tx.db.insert(signatures).values({ userId, name, title });
+  return readSignature(tx, userId);
+}
