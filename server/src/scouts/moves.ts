@@ -84,3 +84,5 @@ export async function moveScout(
   }
   return readScout(tx, actor, id);
 }
+
+export { endThreads } from './endings';

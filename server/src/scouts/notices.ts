@@ -6,6 +6,7 @@ import { companies } from '../db/companies';
 import { inboxMessages } from '../db/inbox';
 import { profiles } from '../db/profiles';
 import { scouts, type ScoutRow } from '../db/scouts';
+import { announceReadNotices } from '../inbox/announce';
 import type { NoticeType, NoticeValues, Other } from '../inbox/notices';
 import { notifyEach, type PushRules } from '../inbox/notify';
 import { changed, rooms } from '../platform/realtime/announcements';
@@ -97,6 +98,6 @@ export async function settleNotices(tx: Transaction, scout: Parties, side: Side,
         eq(inboxMessages.targetId, scout.id),
       ),
     )
-    .returning({ userId: inboxMessages.userId });
-  tx.announce(changed([...new Set(settled.map(({ userId }) => rooms.user(userId)))], 'inbox'));
+    .returning({ id: inboxMessages.id, userId: inboxMessages.userId });
+  await announceReadNotices(tx, settled);
 }

@@ -122,3 +122,5 @@ export function listScouts(context: Context, actor: Actor, query: ScoutQuery) {
     (row) => present(context, now, row),
   );
 }
+
+export { currentStatus };
