@@ -28,6 +28,8 @@ export const REFUSALS = {
   NAME_TAKEN: 'A verified company already has this name. Verify this one only if it is a true namesake.',
   SCOUT_WAIT: 'This person has declined your company twice. Wait before you scout them again.',
   SCOUT_NOT_ACCEPTED: 'This scout has not been accepted. Try again once it is.',
+  POSITION_LIMIT: `A company keeps at most ${LIMITS.positions} positions. Delete one first.`,
+  INVITE_LIMIT: `Your company has ${LIMITS.openInvites} unused invites. Use one of those, or wait until one expires.`,
   SUSPENDED: 'This account is suspended, so nothing can be changed. Your Inbox says why, and how to appeal.',
   EVENT_LIMIT: 'Your company has as many published events as it may. Cancel one, or wait until one ends.',
   DELETION_PENDING:

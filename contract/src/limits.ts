@@ -32,7 +32,12 @@ export const LIMITS = {
   bodyBytes: MEGABYTE / 2,
   scoutsPerMonth: 50,
   scoutDays: 14,
+  scoutWaitDays: 90,
+  unansweredMessagesPerDay: 30,
+  positions: 50,
+  pay: 1_000_000_000_000,
   favoritesPerDay: 1000,
   inviteDays: 7,
+  openInvites: 100,
   deletionDays: 30,
 } as const;

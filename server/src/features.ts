@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes';
 import { blockRoutes } from './blocks/routes';
 import { chatRoutes } from './chat/routes';
+import { noticeUnreadMessages } from './chat/unread-notices';
 import { colleagueRoutes } from './colleagues/routes';
 import { operatorCompanyRoutes } from './companies/operator-routes';
 import { companyRoutes } from './companies/routes';
@@ -20,6 +21,7 @@ import { positionRoutes } from './positions/routes';
 import { profileRoutes } from './profiles/routes';
 import { qrRoutes } from './qr/routes';
 import { reportRoutes } from './reports/routes';
+import { closeOrphanedThreads } from './scouts/endings';
 import { expireScouts, warnOfExpiry } from './scouts/expiry';
 import { scoutRoutes } from './scouts/routes';
 import { searchRoutes } from './search/routes';
@@ -47,7 +49,14 @@ export const featureRoutes = [
   deletionRoutes,
 ].flat();
 
-export const featureJobs = { expireScouts, warnOfExpiry, remindGuests, endEvents, purgeOverdue };
+export const featureJobs = {
+  expireScouts,
+  warnOfExpiry,
+  noticeUnreadMessages,
+  remindGuests,
+  endEvents,
+  purgeOverdue,
+};
 
 /** Run in this order, before the first request. */
-export const featureBackfills: Backfill[] = [];
+export const featureBackfills: Backfill[] = [closeOrphanedThreads];

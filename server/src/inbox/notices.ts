@@ -29,7 +29,13 @@ export const NOTICES = {
   scoutWithdrawn: { ...scout, title: ({ other }: Other) => `${other} withdrew its scout` },
   scoutExpiring: { ...scout, title: ({ other }: Other) => `The scout from ${other} expires within two days` },
   sentScoutExpired: { ...scout, title: ({ other }: Other) => `Your scout to ${other} expired` },
+  scoutExpired: { ...scout, title: ({ other }: Other) => `The scout from ${other} has expired` },
 
+  conversationFinished: { ...chat, title: ({ other }: Other) => `${other} ended the conversation` },
+  companyGone: {
+    ...chat,
+    title: ({ other }: Other) => `${other} is no longer recruiting here, so your conversation is closed`,
+  },
   newMessage: { ...chat, title: ({ other }: Other) => `New message from ${other}` },
 
   interviewProposed: { ...hiring, title: ({ other }: Other) => `${other} proposed times for an interview` },

@@ -54,7 +54,7 @@ export function createGuards(settings: Settings, publicUrl: string): Record<'htt
     if (CORS_ORIGINS.length > 0) response.setHeader('vary', 'origin');
     if (!headers.origin || !CORS_ORIGINS.includes(headers.origin)) return next();
     response.setHeader('access-control-allow-origin', headers.origin);
-    response.setHeader('access-control-expose-headers', 'content-disposition');
+    response.setHeader('access-control-expose-headers', 'content-disposition, date');
     if (method !== 'OPTIONS') return next();
     response.writeHead(204, PREFLIGHT);
     response.end();

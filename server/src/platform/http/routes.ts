@@ -108,7 +108,10 @@ export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E
       params: parse(declared.params, request.params),
       query: parse(declared.query, request.query),
       body: parse(declared.body === 'image' ? imageBytes : declared.body, request.body),
-      response: response.header('cache-control', 'no-store'),
+      response: response.headers({
+        'cache-control': 'no-store',
+        date: new Date(context.now()).toUTCString(),
+      }),
     } as Call<Endpoints[E]>);
     if (serialize) return response.type('application/json; charset=utf-8').send(serialize(result));
     if (typeof kind === 'object' && 'file' in kind) {
