@@ -5,10 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Sheet } from '@/components/ui/Sheet';
 import { reportTexts } from '@/constants/texts/reports';
-import { useDraft } from '@/hooks/useDraft';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useReportMutation } from '@/store/api/reports';
-import { showToast } from '@/utils/toast';
 
 interface Props extends Omit<ReportInput, 'reason'> {
   onClose: () => void;
@@ -22,13 +20,14 @@ export function ReportSheet({ visible, ...props }: Props & { visible: boolean })
 function OpenReportSheet({ target, targetId, onClose }: Props) {
   const [report] = useReportMutation();
   // A stray tap on the scrim closes the sheet, and must not cost the text.
-  const [reason, keepReason] = useDraft(`report:${targetId}`);
-  const { control, submit, formState } = useSchemaForm(reportInput, { target, targetId, reason });
-  const send = submit(async (input) => {
-    await report(input).unwrap();
-    keepReason('');
-    showToast('success', reportTexts.sent);
-    onClose();
+  const { control, submit, saving } = useSchemaForm(
+    reportInput,
+    { target, targetId, reason: '' },
+    { draft: `report:${targetId}` },
+  );
+  const send = submit((input, clientId) => report({ ...input, ...{ clientId } }).unwrap(), {
+    toast: reportTexts.sent,
+    leave: onClose,
   });
 
   return (
@@ -36,15 +35,7 @@ function OpenReportSheet({ target, targetId, onClose }: Props) {
       visible
       title={reportTexts.titles[target]}
       onClose={onClose}
-      footer={
-        <Button
-          label={reportTexts.send}
-          icon="flag"
-          busy={formState.isSubmitting}
-          needsConnection
-          onPress={send}
-        />
-      }
+      footer={<Button label={reportTexts.send} icon="flag" busy={saving} needsConnection onPress={send} />}
     >
       <Callout text={reportTexts.privacy} />
       <TextField
@@ -53,7 +44,6 @@ function OpenReportSheet({ target, targetId, onClose }: Props) {
         label={reportTexts.reason}
         limit={LIMITS.reportReason}
         multiline
-        onChangeText={keepReason}
       />
     </Sheet>
   );

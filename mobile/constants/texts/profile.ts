@@ -32,6 +32,7 @@ export const profileTexts = {
     text: 'Companies cannot find you in search. To receive scouts, turn on "Visible to companies" and save.',
   },
   willShow: 'Save to become visible.',
+  onlyHidden: 'You are hidden now. The rest is not saved yet.',
   willHide: 'Save to hide your profile.',
   blockFirst: 'Block your employer',
 

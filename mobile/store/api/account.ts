@@ -1,6 +1,6 @@
 import { call } from '@job-scouting/contract/calls';
 import type { User } from '@job-scouting/contract/accounts';
-import { TOPICS } from '@job-scouting/contract/socket';
+import { TOPICS } from '@job-scouting/contract/changes';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { userLoaded } from '../session';
 import { api } from './base';
@@ -17,8 +17,16 @@ async function keepUser<Input>(
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     exchangeCode: build.mutation({ ...call('POST /auth/social'), extraOptions: { quiet: true } }),
-    me: build.query({ ...call('GET /me'), providesTags: ['me'], onQueryStarted: keepUser }),
-    counts: build.query({ ...call('GET /me/counts'), providesTags: TOPICS }),
+    me: build.query({
+      ...call('GET /me'),
+      providesTags: ['me'],
+      extraOptions: { ageless: true },
+      onQueryStarted: keepUser,
+    }),
+    counts: build.query({
+      ...call('GET /me/counts'),
+      providesTags: ['inbox', 'scouts', 'favorites', 'events'],
+    }),
     chooseRole: build.mutation({
       ...call('POST /me/role'),
       onQueryStarted: keepUser,

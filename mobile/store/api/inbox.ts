@@ -3,13 +3,17 @@ import { api } from './base';
 
 export const inboxApi = api.injectEndpoints({
   endpoints: (build) => ({
-    inbox: build.infiniteQuery({ ...pagedCall('GET /inbox'), providesTags: ['inbox'] }),
+    inbox: build.infiniteQuery({ ...pagedCall('GET /inbox'), providesTags: ['inbox', 'notices'] }),
     markInboxRead: build.mutation({
       ...call('POST /inbox/:id/read'),
       extraOptions: { quiet: true },
       invalidatesTags: ['inbox'],
     }),
-    toggles: build.query({ ...call('GET /me/notifications'), providesTags: ['me'] }),
+    toggles: build.query({
+      ...call('GET /me/notifications'),
+      providesTags: ['me'],
+      extraOptions: { ageless: true },
+    }),
     setToggles: build.mutation({
       ...call('PUT /me/notifications'),
       // Shown at once. The fetch that follows puts it back if the server refused.

@@ -3,8 +3,9 @@ import { shift } from '@job-scouting/contract/time';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { inboxMessages } from '../db/inbox';
-import { changed, emit, rooms } from '../platform/realtime/announcements';
+import { emit, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
+import { announceNewNotices } from './announce';
 import { NOTICES, withTitle, type NoticeDefinition, type NoticeType, type NoticeValues } from './notices';
 
 export interface Notice<Type extends NoticeType> {
@@ -58,7 +59,7 @@ export async function notifyEach<Type extends NoticeType>(
   const pushed = rows.filter((row) => !silent && row.pushDue && !row.isMuted);
   for (const row of pushed)
     tx.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(withTitle(row))));
-  tx.announce(changed([...new Set(rows.map(({ userId }) => rooms.user(userId)))], 'inbox'));
+  await announceNewNotices(tx, rows);
 }
 
 export function notify<Type extends NoticeType>(

@@ -22,7 +22,7 @@ export default function RoleCheckScreen() {
   const hasRole = user?.role === 'recruiter';
   const [chooseRole, { isLoading }] = useChooseRoleMutation();
   const [confirming, setConfirming] = useState(false);
-  const form = useSchemaForm(roleForm, { ...BLANK, way: hasRole ? 'create' : undefined });
+  const form = useSchemaForm(roleForm, { ...BLANK, way: hasRole ? 'create' : undefined }, { draft: 'role' });
   const way = useWatch({ control: form.control, name: 'way' });
   const recruiting = way === 'create' || way === 'join';
 
@@ -31,7 +31,7 @@ export default function RoleCheckScreen() {
       .unwrap()
       .finally(() => setConfirming(false)),
   );
-  const next = hasRole ? save : form.submit(() => setConfirming(true));
+  const next = hasRole ? save : form.check(() => setConfirming(true));
 
   if (user?.deletionRequestedAt) {
     return (

@@ -15,7 +15,6 @@ import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useOwnCompanyQuery, useSaveCompanyMutation } from '@/store/api/ownCompany';
-import { showToast } from '@/utils/toast';
 import { LogoPicker } from './LogoPicker';
 
 const PROSE = { multiline: true, limit: LIMITS.description };
@@ -28,21 +27,20 @@ export default function CompanyEditorScreen() {
 function CompanyForm({ company }: { company: CompanyRecord }) {
   const navigation = useNavigation();
   const { industries, areas } = useCatalog();
-  const { control, formState, submit } = useSchemaForm(companyInput, company, { followsServer: true });
-  const { isDirty, isSubmitting } = formState;
+  const form = useSchemaForm(companyInput, company, { draft: `company:${company.id}`, followsServer: true });
+  const { control } = form;
   const [saveCompany] = useSaveCompanyMutation();
   const losesVerification = useWatch({ control, name: 'name' }).trim() !== company.name && company.verified;
-  const save = submit(async (input) => {
-    await saveCompany(input).unwrap();
-    showToast('success', texts.saved);
-    navigation.goBack();
+  const save = form.submit((input) => saveCompany(input).unwrap(), {
+    toast: texts.saved,
+    leave: () => navigation.goBack(),
   });
   return (
     <Screen
       action={
         <Button
           label={losesVerification ? texts.saveRenamed : texts.save}
-          busy={isSubmitting}
+          busy={form.saving}
           needsConnection
           onPress={save}
         />
@@ -70,7 +68,7 @@ function CompanyForm({ company }: { company: CompanyRecord }) {
           inputMode="email"
         />
       </FormSection>
-      <LeaveGuard when={isDirty && !isSubmitting} />
+      <LeaveGuard form={form} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { eventRefusal } from '@job-scouting/contract/event-rules';
 import type { CompanyEvent } from '@job-scouting/contract/events';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryView } from '@/components/data/QueryView';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
@@ -39,27 +39,28 @@ export default function EventEditorScreen({ route, navigation }: ScreenProps<'Ev
 
 function EventForm({ event }: { event?: CompanyEvent }) {
   const navigation = useNavigation();
-  const form = useSchemaForm(eventForm, draftOf(event), { followsServer: !!event });
-  const { isDirty, isSubmitting } = form.formState;
+  const form = useSchemaForm(eventForm, draftOf(event), {
+    draft: `event:${event?.id ?? 'new'}`,
+    followsServer: !!event,
+  });
   const [createEvent] = useCreateEventMutation();
   const [editEvent] = useEditEventMutation();
   const [publishEvent] = usePublishEventMutation();
   const [cancelEvent] = useCancelEventMutation();
-  // If publishing is refused, the next try must not create a second draft.
+  // The form stays open if more is typed during a save, and the next save must reach the same event.
   const [id, setId] = useState(event?.id);
-  const [finished, setFinished] = useState(false);
-  useEffect(() => {
-    if (finished) navigation.goBack();
-  }, [finished, navigation]);
 
   const save = (publish: boolean) =>
-    form.submit(async (input) => {
-      const saved = await (id ? editEvent({ ...input, id }) : createEvent(input)).unwrap();
-      setId(saved.id);
-      if (publish) await publishEvent(saved.id).unwrap();
-      showToast('success', publish ? texts.published : texts.saved);
-      setFinished(true);
-    });
+    form.submit(
+      async (input, clientId) => {
+        const saved = await (
+          id ? editEvent({ ...input, id }) : createEvent({ ...input, ...{ clientId } })
+        ).unwrap();
+        setId(saved.id);
+        if (publish) await publishEvent(saved.id).unwrap();
+      },
+      { toast: publish ? texts.published : texts.saved, leave: () => navigation.goBack() },
+    );
 
   if (event && eventRefusal(event, now())) {
     return <EmptyState icon="calendar-outline" title={texts.lockedTitle} text={texts.locked} />;
@@ -70,7 +71,7 @@ function EventForm({ event }: { event?: CompanyEvent }) {
       action={
         <Button
           label={isDraft ? texts.publish : texts.save}
-          busy={isSubmitting}
+          busy={form.saving}
           needsConnection
           onPress={save(isDraft)}
         />
@@ -82,7 +83,7 @@ function EventForm({ event }: { event?: CompanyEvent }) {
         <Button
           label={texts.saveDraft}
           variant="secondary"
-          disabled={isSubmitting}
+          disabled={form.saving}
           needsConnection
           onPress={save(false)}
         />
@@ -92,10 +93,10 @@ function EventForm({ event }: { event?: CompanyEvent }) {
           label={texts.cancel}
           texts={texts.cancelling}
           act={() => cancelEvent(event.id)}
-          onDone={() => setFinished(true)}
+          onDone={() => form.abandon(() => navigation.goBack())}
         />
       )}
-      <LeaveGuard when={isDirty && !finished} />
+      <LeaveGuard form={form} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
 import { eventTexts } from '@/constants/texts/events';
+import { useField } from '@/hooks/useField';
 import { deviceZone } from './eventDraft';
 
 const KINDS = EVENT_KINDS.map((id) => ({ id, label: eventTexts.kinds[id] }));
@@ -61,8 +62,12 @@ export function EventFields({ control }: Props) {
 }
 
 function TimeFields({ control }: Props) {
-  const { field: start, fieldState: startState } = useController({ control, name: 'startsAt' });
-  const { field: end, fieldState: endState } = useController({ control, name: 'endsAt' });
+  const { field: start, fieldState: startState } = useField({
+    control,
+    name: 'startsAt',
+    label: texts.startsAt,
+  });
+  const { field: end, fieldState: endState } = useField({ control, name: 'endsAt', label: texts.endsAt });
   // The event keeps its length.
   const moveStart = (instant: Instant) => {
     start.onChange(instant);

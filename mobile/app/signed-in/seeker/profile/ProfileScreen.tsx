@@ -25,20 +25,28 @@ export default function ProfileScreen() {
 function ProfileEditor({ profile }: { profile: Profile }) {
   const [saveProfile] = useSaveProfileMutation();
   const [findings, setFindings] = useState<ProfileFinding[]>([]);
-  const { control, submit, reset, setError, formState } = useSchemaForm(profileForm, draftOf(profile), {
-    followsServer: true,
-  });
-  const { isDirty, isSubmitting } = formState;
+  const form = useSchemaForm(profileForm, draftOf(profile), { draft: 'profile', followsServer: true });
+  const { control, setError } = form;
 
-  const save = (acknowledged: boolean) =>
-    submit(async (values) => {
-      setFindings([]);
-      const saving = saveProfile({ ...values, acknowledged });
-      const { error } = await saving;
-      if (isApiError(error) && error.findings) return setFindings(error.findings);
-      reset(draftOf(await saving.unwrap()), { keepDirtyValues: false });
-      showToast('success', profileTexts.saved);
-    });
+  const saveWhole = (acknowledged: boolean) =>
+    form.submit(
+      async (values) => {
+        setFindings([]);
+        const saving = saveProfile({ ...values, acknowledged });
+        const { error } = await saving;
+        if (isApiError(error) && error.findings) setFindings(error.findings);
+        return saving.unwrap();
+      },
+      { toast: profileTexts.saved, values: draftOf },
+    );
+
+  /** Hiding takes effect whatever else in the form is refused. */
+  const save = (acknowledged: boolean) => async () => {
+    const hides = profile.visible && !form.getValues('visible');
+    if ((await saveWhole(acknowledged)()) || !hides) return;
+    const { error } = await saveProfile({ ...draftOf(profile), visible: false });
+    if (!error) showToast('info', profileTexts.onlyHidden);
+  };
 
   function editFindings() {
     setFindings([]);
@@ -57,7 +65,7 @@ function ProfileEditor({ profile }: { profile: Profile }) {
       action={
         <>
           <CompletenessStrip {...scored} />
-          <Button label={profileTexts.save} busy={isSubmitting} needsConnection onPress={save(false)} />
+          <Button label={profileTexts.save} busy={form.saving} needsConnection onPress={save(false)} />
         </>
       }
     >
@@ -67,7 +75,7 @@ function ProfileEditor({ profile }: { profile: Profile }) {
       <ProfileFields control={control} />
       <PrivacyLinks />
       <FindingsSheet findings={findings} onEdit={editFindings} onSave={save(true)} />
-      <LeaveGuard when={isDirty && !isSubmitting} />
+      <LeaveGuard form={form} />
     </Screen>
   );
 }
