@@ -1,19 +1,16 @@
-import { join } from 'node:path';
-import { ensureBuilt } from './lib/builds.js';
-import { announce, ROOT } from './lib/run.js';
-import { tool } from './lib/tools.js';
-import { withWorkers } from './lib/workers.js';
+import { ensureInstalled } from './lib/install.js';
+import { announce, npm } from './lib/run.js';
 
-await ensureBuilt(['server']);
+await ensureInstalled();
 
 const { tsImport } = await import('tsx/esm/api');
 /** @type {typeof import('../server/src/testing/throwaway-postgres')} */
 const { startPostgres } = await tsImport('../server/src/testing/throwaway-postgres.ts', import.meta.url);
 
-announce('Running the server tests on a throwaway PostgreSQL');
-const postgres = await startPostgres({ settings: { fsync: 'off' } });
-await tool('vitest', ['run', ...withWorkers(process.argv.slice(2))], {
-  cwd: join(ROOT, 'server'),
-  env: { TEST_DATABASE_URL: postgres.url },
-});
+const args = process.argv.slice(2);
+const suites = args[0] === 'all' ? [] : ['server', '--', ...args];
+
+announce('Starting a throwaway PostgreSQL');
+const postgres = await startPostgres({ settings: { fsync: 'off', max_connections: '300' } });
+await npm(['test', ...suites], { env: { TEST_DATABASE_URL: postgres.url } });
 postgres.remove();

@@ -52,8 +52,9 @@ export function errorCode(error: unknown): string | undefined {
   return 'code' in error && typeof error.code === 'string' ? error.code : errorCode(error.cause);
 }
 
-/** The network, or a database that is stopping, starting, out of resources or no longer the primary. */
-const DOWN_CODES = /^(E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|53|57|25006|25P03)/;
+/** The network, or a database that is stopping, starting, out of time or resources, or no longer the primary. */
+const DOWN_CODES =
+  /^(E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|53|57|25006|25P03|55P03)/;
 /** The driver gives these no code. */
 const DOWN_MESSAGES =
   /^(Connection terminated|Client .* not queryable|timeout exceeded|Query read timeout|Cannot use a pool)/;
