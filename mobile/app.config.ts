@@ -62,10 +62,15 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission: false }],
-    // Notifee's core is a Maven repository inside its package. The path is from android/app.
+    'expo-background-task',
     [
       'expo-build-properties',
-      { android: { extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        // Notifee's core is a Maven repository inside its package. The path is from android/app.
+        android: { extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'] },
+        // Without the scene life cycle, an app built with the iOS 27 SDK crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
     ],
   ],
 };

@@ -46,6 +46,11 @@ describe('the Android project', () => {
     );
   });
 
+  test('leaves what the background task and the reminders need, also after a restart', () => {
+    for (const needed of ['ACCESS_NETWORK_STATE', 'RECEIVE_BOOT_COMPLETED', 'WAKE_LOCK'])
+      expect(captures(manifest(), REMOVED)).not.toContain(needed);
+  });
+
   test('takes the return from sign-in, and allows neither backups nor plain http', () => {
     expect(manifest()).toContain('<data android:scheme="app.jobscouting"/>');
     expect(manifest()).toContain('android:allowBackup="false"');
@@ -79,6 +84,19 @@ describe('the iOS project', () => {
   test('takes the return from sign-in, and keeps App Transport Security on', () => {
     expect(info()).toContain('<string>app.jobscouting</string>');
     expect(info()).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  });
+
+  test('uses the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(info()).toMatch(/UIApplicationSceneManifest[^]*UISceneDelegateClassName/);
+    expect(read('ios/JobScouting/AppDelegate.swift')).not.toContain('UIWindow(frame');
+  });
+
+  test('may run the background task, and leaves its files readable while the phone is locked', () => {
+    expect(info()).toMatch(/UIBackgroundModes<\/key>\s*<array>((?!<\/array>)[^])*<string>processing</);
+    expect(info()).toMatch(
+      /BGTaskSchedulerPermittedIdentifiers<\/key>\s*<array>\s*<string>com\.expo\.modules\.backgroundtask/,
+    );
+    expect(read('ios/JobScouting/JobScouting.entitlements')).not.toContain('NSFileProtectionComplete');
   });
 
   test('has our icon, with no transparency', async () => {
