@@ -1,10 +1,11 @@
 import { idParams, pageOf } from '../fields';
-import { report, reportInput, reportQuery } from '../reports';
+import { report, reportQuery, resolveInput } from '../moderation/reports';
+import { reportInput } from '../reports';
 import type { Declarations } from './declaration';
 
 export const reportEndpoints = {
   'POST /reports': {
-    summary: 'Report a company, a seeker or a message',
+    summary: 'Report a company, a seeker, a message, a scout or an event',
     access: 'party',
     body: reportInput,
     rate: 'reports',
@@ -17,9 +18,10 @@ export const reportEndpoints = {
     reply: pageOf(report),
   },
   'POST /operator/reports/:id/resolve': {
-    summary: 'Mark a report resolved',
+    summary: 'Resolve a report, and tell its author the outcome',
     access: 'operator',
     params: idParams,
+    body: resolveInput,
     reply: 'nothing',
   },
 } satisfies Declarations;

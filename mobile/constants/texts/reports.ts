@@ -5,9 +5,12 @@ export const reportTexts = {
     company: 'Report company',
     seeker: 'Report seeker',
     message: 'Report message',
+    scout: 'Report scout',
+    event: 'Report event',
   } satisfies Record<ReportTarget, string>,
-  privacy: 'Only the operators read your report. The other side is not told.',
+  privacy:
+    'Only the operators read your report, with a copy of the text as it is now. The other side is not told.',
   reason: 'What is wrong?',
   send: 'Send report',
-  sent: 'Report sent. The operators will look into it.',
+  sent: 'Report sent. The outcome will come to your Inbox.',
 };

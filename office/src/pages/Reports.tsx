@@ -1,4 +1,4 @@
-import type { Report } from '@job-scouting/contract/reports';
+import type { Report } from '@job-scouting/contract/moderation/reports';
 import { useState } from 'react';
 import { operatorApi } from '../api/operator';
 import { ConfirmButton } from '../components/ConfirmButton';
@@ -8,7 +8,13 @@ import { PagedTable } from '../components/PagedTable';
 import { Status } from '../components/Status';
 import { Time } from '../components/Time';
 
-const TARGET_NAMES = { company: 'Company page', seeker: 'Seeker profile', message: 'Chat message' };
+const TARGET_NAMES = {
+  company: 'Company page',
+  seeker: 'Seeker profile',
+  message: 'Chat message',
+  scout: 'Scout',
+  event: 'Event',
+};
 
 const subjectOf = (report: Report) => report.subject ?? 'Deleted user';
 

@@ -1,3 +1,59 @@
-import type { Route } from '../platform/http/routes';
+import type { Actor } from '../platform/access/actors';
+import { transact, type Context, type Transaction } from '../platform/context';
+import { route } from '../platform/http/routes';
+import { removeEvent, removeLogo, restoreCompany, suspendCompany } from './company-sanctions';
+import { listForOperators, listPublishedEvents, listRecruiters, readCompanyFile } from './company-files';
+import type { Decision } from './decision';
+import { readFigures } from './figures';
+import { listLog } from './log';
+import { readPhoto, readSeekerFile } from './seeker-files';
+import { removePhoto, restoreSeeker, suspendSeeker } from './seeker-sanctions';
+import { unverifyCompany, verifyCompany } from './verification';
 
-export const moderationRoutes: Route[] = [];
+interface DecidingCall {
+  context: Context;
+  actor: Actor;
+  params: { id: string } | { publicCode: string };
+  body: { reason: string };
+}
+
+function deciding<Result>(apply: (tx: Transaction, subject: string, decision: Decision) => Promise<Result>) {
+  return ({ context, actor, params, body }: DecidingCall) => {
+    const subject = 'id' in params ? params.id : params.publicCode;
+    return transact(context, (tx) => apply(tx, subject, { operatorId: actor.userId, reason: body.reason }));
+  };
+}
+
+export const moderationRoutes = [
+  route('GET /operator/figures', ({ context }) => readFigures(context)),
+  route('GET /operator/log', ({ context, query }) => listLog(context, query)),
+
+  route('GET /operator/companies', ({ context, query }) => listForOperators(context, query)),
+  route('GET /operator/companies/:id', ({ context, params }) => readCompanyFile(context, params.id)),
+  route('GET /operator/companies/:id/recruiters', ({ context, params, query }) =>
+    listRecruiters(context, params.id, query),
+  ),
+  route('GET /operator/companies/:id/events', ({ context, params, query }) =>
+    listPublishedEvents(context, params.id, query),
+  ),
+  route('POST /operator/companies/:id/verify', ({ context, actor, params, body }) =>
+    transact(context, (tx) => verifyCompany(tx, actor.userId, params.id, body)),
+  ),
+  route('POST /operator/companies/:id/unverify', ({ context, actor, params }) =>
+    transact(context, (tx) => unverifyCompany(tx, actor.userId, params.id)),
+  ),
+  route('POST /operator/companies/:id/suspend', deciding(suspendCompany)),
+  route('POST /operator/companies/:id/restore', deciding(restoreCompany)),
+  route('POST /operator/companies/:id/remove-logo', deciding(removeLogo)),
+  route('POST /operator/events/:id/cancel', deciding(removeEvent)),
+
+  route('GET /operator/seekers/:publicCode', ({ context, params }) =>
+    readSeekerFile(context, params.publicCode),
+  ),
+  route('GET /operator/seekers/:publicCode/photo', ({ context, params }) =>
+    readPhoto(context, params.publicCode),
+  ),
+  route('POST /operator/seekers/:publicCode/suspend', deciding(suspendSeeker)),
+  route('POST /operator/seekers/:publicCode/restore', deciding(restoreSeeker)),
+  route('POST /operator/seekers/:publicCode/remove-photo', deciding(removePhoto)),
+];

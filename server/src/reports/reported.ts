@@ -2,7 +2,9 @@ import { id, typedCode } from '@job-scouting/contract/fields';
 import type { ReportInput, ReportTarget } from '@job-scouting/contract/reports';
 import { and, eq, exists, not, or } from 'drizzle-orm';
 import { companies } from '../db/companies';
+import { events } from '../db/events';
 import { profiles } from '../db/profiles';
+import type { reports } from '../db/reports';
 import { messages, scouts } from '../db/scouts';
 import { canOpenCard, isGone } from '../disclosure/gate';
 import type { Actor } from '../platform/access/actors';
@@ -10,21 +12,21 @@ import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { isPartyTo } from '../scouts/reading';
 
-type Finder = (
-  context: Context,
-  actor: Actor,
-  targetId: string,
-) => Promise<{ companyId?: string; seekerId?: string | null; messageId?: string } | undefined>;
+type Reported = Pick<
+  typeof reports.$inferInsert,
+  'companyId' | 'seekerId' | 'scoutId' | 'messageId' | 'eventId' | 'content' | 'details'
+>;
+type Finder = (context: Context, actor: Actor, targetId: string) => Promise<Reported>;
 
 const asId = (targetId: string) => found(id.safeParse(targetId).data);
+const lines = (...texts: (string | null)[]) => texts.filter(Boolean).join('\n');
 
 const FINDERS: Record<ReportTarget, Finder> = {
   async company({ db }, _actor, targetId) {
-    const [row] = await db
-      .select({ companyId: companies.id })
-      .from(companies)
-      .where(eq(companies.id, asId(targetId)));
-    return row;
+    const companyId = asId(targetId);
+    const [row] = await db.select().from(companies).where(eq(companies.id, companyId));
+    const { name, description, culture, website } = found(row);
+    return { companyId, content: description, details: lines(name, culture, website) };
   },
 
   async seeker({ db, now }, actor, targetId) {
@@ -36,29 +38,47 @@ const FINDERS: Record<ReportTarget, Finder> = {
       .where(and(eq(scouts.seekerId, profiles.userId), isPartyTo(actor)));
     const known = or(canOpenCard(companyId, now()), and(exists(ownScouts), not(isGone(companyId))));
     const [row] = await db
-      .select({ seekerId: profiles.userId })
+      .select()
       .from(profiles)
       .where(and(eq(profiles.publicCode, publicCode), known));
-    return row;
+    const { userId, intro, schoolOrEmployer, skills } = found(row);
+    return { seekerId: userId, content: intro, details: lines(schoolOrEmployer, skills.join(', ')) };
   },
 
   async message({ db }, actor, targetId) {
     const messageId = asId(targetId);
     const [row] = await db
-      .select({ from: messages.from, seekerId: scouts.seekerId, companyId: scouts.companyId })
+      .select({ from: messages.from, content: messages.text, scout: scouts })
       .from(messages)
       .innerJoin(scouts, eq(scouts.conversationId, messages.conversationId))
       .where(and(eq(messages.id, messageId), isPartyTo(actor)));
-    return (
-      row &&
-      (row.from === 'seeker'
-        ? { messageId, seekerId: row.seekerId }
-        : { messageId, companyId: row.companyId })
-    );
+    const { from, content, scout } = found(row);
+    const author = from === 'seeker' ? { seekerId: scout.seekerId } : { companyId: scout.companyId };
+    return { ...author, scoutId: scout.id, messageId, content };
+  },
+
+  async scout({ db }, actor, targetId) {
+    const scoutId = asId(targetId);
+    const [row] = await db
+      .select()
+      .from(scouts)
+      .where(and(eq(scouts.id, scoutId), isPartyTo(actor)));
+    const { companyId, position, message } = found(row);
+    return { companyId, scoutId, content: lines(position, message) };
+  },
+
+  async event({ db }, _actor, targetId) {
+    const eventId = asId(targetId);
+    const [row] = await db
+      .select()
+      .from(events)
+      .where(and(eq(events.id, eventId), events.wasPublished));
+    const { companyId, title, description, place, onlineUrl } = found(row);
+    return { companyId, eventId, content: lines(title, description), details: lines(place, onlineUrl) };
   },
 };
 
 /** Only what the reporter can see, so a report is no way to learn that something exists. */
-export async function findReported(context: Context, actor: Actor, { target, targetId }: ReportInput) {
-  return found(await FINDERS[target](context, actor, targetId));
+export function findReported(context: Context, actor: Actor, { target, targetId }: ReportInput) {
+  return FINDERS[target](context, actor, targetId);
 }

@@ -1,0 +1,107 @@
+import { id, instantInput, type PageQuery } from '@job-scouting/contract/fields';
+import { LIMITS } from '@job-scouting/contract/limits';
+import type { CompanyFile, OperatorCompanyQuery } from '@job-scouting/contract/moderation/subjects';
+import { matchKey } from '@job-scouting/contract/text';
+import { and, count, desc, eq, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { users } from '../db/accounts';
+import { companies } from '../db/companies';
+import { events } from '../db/events';
+import { formerNames } from '../db/former-names';
+import { blocks } from '../db/profiles';
+import { scouts } from '../db/scouts';
+import { withLogoUrl } from '../disclosure/companies';
+import type { Context } from '../platform/context';
+import { found, only } from '../platform/errors';
+import { newestFirst, ordinalKey, readCursor, rowsToFetch, toPage } from '../platform/http/paging';
+
+function matching({ q, verified, suspended }: OperatorCompanyQuery) {
+  return and(
+    q
+      ? sql`strpos(${companies.nameKey}, ${matchKey(q)}) > 0`
+      : or(companies.listed, isNotNull(companies.suspendedAt)),
+    verified === undefined ? undefined : eq(companies.verified, verified),
+    suspended === undefined ? undefined : (suspended ? isNotNull : isNull)(companies.suspendedAt),
+  );
+}
+
+export async function listForOperators({ db, publicUrl }: Context, query: OperatorCompanyQuery) {
+  const after = readCursor(query.cursor, z.tuple([z.boolean(), ordinalKey]));
+  const rows = await db
+    .select()
+    .from(companies)
+    .where(
+      and(
+        matching(query),
+        after && sql`(${companies.verified}, ${companies.ordinal}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(companies.verified, companies.ordinal)
+    .limit(rowsToFetch(query));
+  return toPage(
+    rows,
+    query,
+    (row) => [row.verified, row.ordinal],
+    (row) => withLogoUrl(publicUrl, row),
+  );
+}
+
+export async function readCompanyFile({ db, publicUrl }: Context, companyId: string): Promise<CompanyFile> {
+  const company = found((await db.select().from(companies).where(eq(companies.id, companyId)))[0]);
+  const scoutCounts = await db
+    .select({
+      scoutsSent: count(),
+      scoutsAccepted: sql<number>`count(*) filter (where ${eq(scouts.status, 'accepted')})::int`,
+      scoutsDeclined: sql<number>`count(*) filter (where ${eq(scouts.status, 'declined')})::int`,
+    })
+    .from(scouts)
+    .where(eq(scouts.companyId, companyId));
+  return {
+    ...withLogoUrl(publicUrl, company),
+    ...only(scoutCounts),
+    blocks: await db.$count(blocks, eq(blocks.companyId, companyId)),
+    formerNames: await db
+      .select()
+      .from(formerNames)
+      .where(eq(formerNames.companyId, companyId))
+      .orderBy(desc(formerNames.ordinal))
+      .limit(LIMITS.largestPage),
+  };
+}
+
+export function listRecruiters({ db }: Context, companyId: string, query: PageQuery) {
+  return newestFirst(
+    query,
+    ({ before, limit }) =>
+      db
+        .select()
+        .from(users)
+        .where(and(eq(users.companyId, companyId), lt(users.ordinal, before)))
+        .orderBy(desc(users.ordinal))
+        .limit(limit),
+    (row) => ({ ...row, joinedAt: row.joinedCompanyAt ?? row.createdAt }),
+  );
+}
+
+/** A draft stays the company's own business. */
+export async function listPublishedEvents({ db }: Context, companyId: string, query: PageQuery) {
+  const before = readCursor(query.cursor, z.tuple([instantInput, id]));
+  const rows = await db
+    .select()
+    .from(events)
+    .where(
+      and(
+        eq(events.companyId, companyId),
+        events.wasPublished,
+        before && sql`(${events.startsAt}, ${events.id}) < (${before[0]}::timestamptz, ${before[1]}::uuid)`,
+      ),
+    )
+    .orderBy(desc(events.startsAt), desc(events.id))
+    .limit(rowsToFetch(query));
+  return toPage(
+    rows,
+    query,
+    (row) => [row.startsAt, row.id],
+    (row) => row,
+  );
+}

@@ -1,0 +1,70 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { updateCompany } from '../companies/company';
+import { users } from '../db/accounts';
+import { lockCompany } from '../db/companies';
+import { events } from '../db/events';
+import { withLogoUrl } from '../disclosure/companies';
+import { cancelCompanyEvents, cancelEvent } from '../events/cancelling';
+import { lockEvents } from '../events/changing';
+import { notify } from '../inbox/notify';
+import type { Transaction } from '../platform/context';
+import { found, only, refusal } from '../platform/errors';
+import { replaceImage } from '../platform/images/images';
+import { logAction } from '../platform/operator-log';
+import { changed, rooms } from '../platform/realtime/announcements';
+import { withdrawOpenScouts } from '../scouts/moves';
+import { explanation, type Decision } from './decision';
+
+export async function suspendCompany(tx: Transaction, companyId: string, decision: Decision) {
+  const company = found((await lockCompany(tx.db, companyId))[0]);
+  if (company.suspendedAt) return withLogoUrl(tx.publicUrl, company);
+
+  const suspended = await updateCompany(tx, companyId, { suspendedAt: tx.now(), listed: false });
+  await withdrawOpenScouts(tx, companyId);
+  await cancelCompanyEvents(tx, companyId);
+
+  tx.announce(changed(rooms.company(companyId), 'me'));
+  await notify(tx, { companyId }, 'companySuspended', { values: explanation(tx, decision) });
+  await logAction(tx, 'suspendCompany', { ...decision, companyId, label: company.name });
+  return suspended;
+}
+
+export async function restoreCompany(tx: Transaction, companyId: string, decision: Decision) {
+  const company = found((await lockCompany(tx.db, companyId))[0]);
+  if (!company.suspendedAt) return withLogoUrl(tx.publicUrl, company);
+
+  const staff = await tx.db.$count(
+    users,
+    and(eq(users.companyId, companyId), isNull(users.deletionRequestedAt)),
+  );
+  tx.announce(changed(rooms.company(companyId), 'me'));
+  await notify(tx, { companyId }, 'suspensionLifted', { values: explanation(tx, decision) });
+  await logAction(tx, 'restoreCompany', { ...decision, companyId, label: company.name });
+  return updateCompany(tx, companyId, { suspendedAt: null, listed: staff > 0 });
+}
+
+export async function removeLogo(tx: Transaction, companyId: string, decision: Decision) {
+  const company = found((await lockCompany(tx.db, companyId))[0]);
+  if (!company.logoId) return withLogoUrl(tx.publicUrl, company);
+
+  await notify(tx, { companyId }, 'logoRemoved', { values: explanation(tx, decision) });
+  await logAction(tx, 'removeLogo', { ...decision, companyId, label: company.name });
+  return updateCompany(tx, companyId, { logoId: await replaceImage(tx, company.logoId, null) });
+}
+
+export async function removeEvent(tx: Transaction, eventId: string, decision: Decision) {
+  const isThisEvent = and(eq(events.id, eventId), events.wasPublished);
+  const event = found((await lockEvents(tx, isThisEvent))[0]);
+  if (event.status === 'cancelled') return event;
+  if (event.endsAt <= tx.now())
+    throw refusal('EVENT_STARTED', { message: 'This event is over, so there is nothing to cancel.' });
+
+  const { companyId, title } = event;
+  await cancelEvent(tx, event);
+  await notify(tx, { companyId }, 'eventRemoved', {
+    values: { ...explanation(tx, decision), event: title },
+    targetId: eventId,
+  });
+  await logAction(tx, 'cancelEvent', { ...decision, companyId, itemId: eventId, label: title });
+  return only(await tx.db.select().from(events).where(isThisEvent));
+}
