@@ -1,19 +1,38 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { Icon } from './components/Icon';
+import { type ComponentType, useEffect, useSyncExternalStore } from 'react';
+import { Icon, type IconName } from './components/Icon';
 import { SignOutButton } from './components/SignOutButton';
 import { Toast } from './components/Toast';
+import { DialogHost } from './dialogs/DialogHost';
 import logo from './logo.svg';
-import { Companies } from './pages/Companies';
-import { Deletions } from './pages/Deletions';
-import { QrCodes } from './pages/QrCodes';
-import { Reports } from './pages/Reports';
+import { Companies } from './pages/companies/Companies';
+import { Company } from './pages/companies/Company';
+import { Deletions } from './pages/deletions/Deletions';
+import { Log } from './pages/log/Log';
+import { Overview } from './pages/overview/Overview';
+import { QrCodes } from './pages/qr-codes/QrCodes';
+import { Reports } from './pages/reports/Reports';
+import { Seeker } from './pages/seekers/Seeker';
+import { Seekers } from './pages/seekers/Seekers';
 
-const PAGES = [
-  { hash: '#companies', title: 'Companies', icon: 'business-outline', Page: Companies },
+interface Entry {
+  hash: string;
+  title: string;
+  icon: IconName;
+  Page: ComponentType;
+  /** At `HASH/ID`. */
+  Detail?: ComponentType<{ id: string }>;
+}
+
+const OVERVIEW: Entry = { hash: '#overview', title: 'Overview', icon: 'stats-chart-outline', Page: Overview };
+const PAGES: Entry[] = [
+  OVERVIEW,
+  { hash: '#reports', title: 'Reports', icon: 'flag-outline', Page: Reports },
+  { hash: '#companies', title: 'Companies', icon: 'business-outline', Page: Companies, Detail: Company },
+  { hash: '#seekers', title: 'Seekers', icon: 'person-outline', Page: Seekers, Detail: Seeker },
   { hash: '#qr-codes', title: 'QR codes', icon: 'qr-code-outline', Page: QrCodes },
   { hash: '#deletions', title: 'Deletions', icon: 'trash-outline', Page: Deletions },
-  { hash: '#reports', title: 'Reports', icon: 'flag-outline', Page: Reports },
-] as const;
+  { hash: '#log', title: 'Log', icon: 'receipt-outline', Page: Log },
+];
 
 function onHashChange(listener: () => void) {
   addEventListener('hashchange', listener);
@@ -22,8 +41,8 @@ function onHashChange(listener: () => void) {
 
 /** The navy side bar, and the page that the address names. */
 export function Layout() {
-  const hash = useSyncExternalStore(onHashChange, () => location.hash);
-  const current = PAGES.find((page) => page.hash === hash) ?? PAGES[0];
+  const [hash, id] = useSyncExternalStore(onHashChange, () => location.hash).split('/');
+  const current = PAGES.find((page) => page.hash === hash) ?? OVERVIEW;
 
   useEffect(() => {
     document.title = `${current.title} · Job Scouting back office`;
@@ -48,7 +67,8 @@ export function Layout() {
         <SignOutButton />
       </header>
       <main>
-        <current.Page />
+        {id && current.Detail ? <current.Detail key={id} id={id} /> : <current.Page />}
+        <DialogHost />
       </main>
       <Toast />
     </div>

@@ -8,7 +8,9 @@ import { store } from './store';
 import './styles/theme.css';
 import './styles/layout.css';
 import './styles/parts.css';
+import './styles/forms.css';
 import './styles/table.css';
+import './styles/records.css';
 
 const signInProblem = await finishSignIn(store.dispatch);
 

@@ -1,8 +1,9 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { api } from './api/base';
+import { dialog, DIALOG_KEY } from './dialogs/state';
 import { toast } from './toast';
-import { session, signedIn, signedOut, TOKEN_KEY } from './session/session';
+import { session, sessionEnded, signedIn, signedOut, TOKEN_KEY } from './session/session';
 
 const effects = createListenerMiddleware();
 
@@ -12,7 +13,7 @@ effects.startListening({
 });
 
 effects.startListening({
-  actionCreator: signedOut,
+  matcher: isAnyOf(signedOut, sessionEnded),
   effect: (_action, { dispatch }) => {
     sessionStorage.removeItem(TOKEN_KEY);
     dispatch(api.util.resetApiState());
@@ -20,9 +21,11 @@ effects.startListening({
 });
 
 export const store = configureStore({
-  reducer: { session: session.reducer, toast: toast.reducer, api: api.reducer },
+  reducer: { session: session.reducer, dialog: dialog.reducer, toast: toast.reducer, api: api.reducer },
   middleware: (defaults) => defaults().prepend(effects.middleware).concat(api.middleware),
 });
+
+store.subscribe(() => sessionStorage.setItem(DIALOG_KEY, JSON.stringify(store.getState().dialog)));
 
 setupListeners(store.dispatch);
 

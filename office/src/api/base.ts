@@ -2,7 +2,7 @@ import type { ErrorBody } from '@job-scouting/contract/errors';
 import { SECOND } from '@job-scouting/contract/time';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { createApi, fetchBaseQuery, type FetchBaseQueryError } from '@reduxjs/toolkit/query/react';
-import { selectToken, signedOut } from '../session/session';
+import { selectToken, sessionEnded } from '../session/session';
 
 export type Problem = FetchBaseQueryError | SerializedError;
 
@@ -17,19 +17,23 @@ const send = fetchBaseQuery({
 
 const sendOrSignOut: typeof send = async (request, context, options) => {
   const result = await send(request, context, options);
-  if (result.error?.status === 401 && context.endpoint !== 'signIn') context.dispatch(signedOut());
+  if (result.error?.status === 401 && context.endpoint !== 'signIn') context.dispatch(sessionEnded());
   return result;
 };
 
 export const api = createApi({
   baseQuery: sendOrSignOut,
-  tagTypes: ['companies', 'qr-codes', 'deletions', 'reports'],
+  tagTypes: ['records'],
   // Operators share these queues, so what was cached may have been dealt with.
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** One action shows in several lists, the figures and the log, so each write refreshes all that is on screen. */
+export const READS = { providesTags: ['records'] } as const;
+export const WRITES = { invalidatesTags: ['records'] } as const;
 
 /** What the server said, if the request got that far. */
 export function refusalIn(problem: Problem | undefined): ErrorBody | undefined {

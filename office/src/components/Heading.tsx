@@ -1,13 +1,24 @@
 import type { ReactNode } from 'react';
 
-export function Heading({ title, about, children }: { title: string; about: string; children?: ReactNode }) {
+interface Props {
+  title: string;
+  status?: ReactNode;
+  about: string;
+  /** The page's buttons. */
+  children?: ReactNode;
+}
+
+export function Heading({ title, status, about, children }: Props) {
   return (
     <div className="heading">
       <div>
-        <h1>{title}</h1>
+        <div className="titled">
+          <h1>{title}</h1>
+          {status}
+        </div>
         <p>{about}</p>
       </div>
-      {children}
+      {children && <div className="actions">{children}</div>}
     </div>
   );
 }

@@ -1,43 +1,16 @@
-import type { Page } from '@job-scouting/contract/fields';
 import type { ReactNode } from 'react';
-import { type Problem, problemText } from '../api/base';
-import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { PagedList, type PagedListProps } from './PagedList';
 
-interface Props<Item> {
-  list: {
-    data?: { pages: Page<Item>[] };
-    error?: Problem;
-    isFetching: boolean;
-    hasNextPage: boolean;
-    fetchNextPage: () => unknown;
-    refetch: () => unknown;
-  };
+interface Props<Item> extends Omit<PagedListProps<Item>, 'children'> {
   /** Each cell by its column's heading. */
   columns: Record<string, (item: Item) => ReactNode>;
   keyOf: (item: Item) => string;
-  empty: { icon: IconName; title: string; hint: string };
 }
 
-/** A list from the server: loading, failed, empty, or rows with more to fetch. */
-export function PagedTable<Item>({ list, columns, keyOf, empty }: Props<Item>) {
-  const items = list.data?.pages.flatMap((page) => page.items);
+export function PagedTable<Item>({ columns, keyOf, ...list }: Props<Item>) {
   return (
-    <div className="list" aria-busy={list.isFetching}>
-      {list.error && (
-        <div role="alert">
-          {problemText(list.error)} <Button onClick={() => list.refetch()}>Try again</Button>
-        </div>
-      )}
-      {!items && !list.error && <p className="card empty">Loading…</p>}
-      {items?.length === 0 && (
-        <div className="card empty">
-          <Icon name={empty.icon} />
-          <h2>{empty.title}</h2>
-          <p>{empty.hint}</p>
-        </div>
-      )}
-      {!!items?.length && (
+    <PagedList {...list}>
+      {(items) => (
         <div className="card">
           <table>
             <thead>
@@ -63,11 +36,6 @@ export function PagedTable<Item>({ list, columns, keyOf, empty }: Props<Item>) {
           </table>
         </div>
       )}
-      {list.hasNextPage && (
-        <Button busy={list.isFetching} onClick={() => list.fetchNextPage()}>
-          Show more
-        </Button>
-      )}
-    </div>
+    </PagedList>
   );
 }

@@ -5,13 +5,15 @@ export const TOKEN_KEY = 'office.token';
 
 export const session = createSlice({
   name: 'session',
-  initialState: () => ({ token: sessionStorage.getItem(TOKEN_KEY) }),
+  initialState: () => ({ token: sessionStorage.getItem(TOKEN_KEY), ended: false }),
   reducers: {
-    signedIn: (_state, { payload: token }: PayloadAction<string>) => ({ token }),
-    signedOut: () => ({ token: null }),
+    signedIn: (_state, { payload: token }: PayloadAction<string>) => ({ token, ended: false }),
+    signedOut: () => ({ token: null, ended: false }),
+    /** The server no longer takes the token. */
+    sessionEnded: () => ({ token: null, ended: true }),
   },
-  selectors: { selectToken: (state) => state.token },
+  selectors: { selectToken: (state) => state.token, selectEnded: (state) => state.ended },
 });
 
-export const { signedIn, signedOut } = session.actions;
-export const { selectToken } = session.selectors;
+export const { signedIn, signedOut, sessionEnded } = session.actions;
+export const { selectToken, selectEnded } = session.selectors;

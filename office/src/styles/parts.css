@@ -53,42 +53,30 @@ dialog {
 .filter,
 .actions {
   display: flex;
+  align-items: center;
   justify-content: end;
   gap: 8px;
 }
 
+.filter,
+.heading .actions {
+  flex-wrap: wrap;
+  justify-content: start;
+}
+
+.link {
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--heading);
+  font: inherit;
+  font-weight: 600;
+  text-decoration: underline;
+  cursor: pointer;
+}
+
 .filter .button {
   border-radius: 22px;
-}
-
-input {
-  min-height: 44px;
-  padding: 0 12px;
-  border: 1px solid var(--secondary);
-  border-radius: 8px;
-  background: var(--card);
-  color: inherit;
-  font: inherit;
-
-  &::placeholder {
-    color: var(--secondary);
-  }
-
-  &[aria-invalid='true'],
-  &[aria-invalid='true'] + small {
-    border-color: var(--danger);
-    color: var(--danger);
-  }
-}
-
-.field {
-  display: grid;
-  gap: 4px;
-
-  label {
-    font-size: 0.875rem;
-    font-weight: 600;
-  }
 }
 
 .status {

@@ -1,5 +1,6 @@
 .list {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 16px;
 
   .card {
@@ -20,7 +21,7 @@ table {
 th,
 td {
   max-width: 24rem;
-  padding: 12px 20px;
+  padding: 12px 16px;
   text-align: start;
 
   &:last-child {
@@ -29,11 +30,16 @@ td {
   }
 }
 
-th {
+th,
+.caption {
   color: var(--secondary);
   font-size: 0.75rem;
+  font-weight: 700;
   letter-spacing: 0.04em;
   text-transform: uppercase;
+}
+
+th {
   white-space: nowrap;
 }
 
@@ -49,8 +55,12 @@ td {
   }
 }
 
-tr:has(.written) {
-  vertical-align: top;
+/* A link can be 2,000 characters long. */
+.clipped {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .evidence {
@@ -59,16 +69,21 @@ tr:has(.written) {
   gap: 4px;
 }
 
-.written,
-blockquote {
+.written {
   white-space: pre-wrap;
 }
 
 blockquote {
-  margin-top: 8px;
+  display: grid;
+  gap: 8px;
   padding: 8px 12px;
   border-radius: 8px;
   background: var(--grey);
+}
+
+.nothing {
+  padding: 16px 20px;
+  color: var(--secondary);
 }
 
 .empty {

@@ -21,6 +21,7 @@
   --danger: light-dark(#b91c1c, #f87171);
   --on-action: light-dark(#ffffff, #0b0f0c);
   --focus: light-dark(#2563eb, #93c5fd);
+  --chart: light-dark(#1e3a8a, #4285f4);
   --green: light-dark(#d1fae5, #12351f);
   --on-green: light-dark(#065f46, #a7f3d0);
   --amber: light-dark(#fef3c7, #3f2d0a);
@@ -79,7 +80,14 @@ a {
   color: var(--action);
 }
 
-time {
+strong a {
+  color: inherit;
+  text-decoration-color: var(--secondary);
+  text-underline-offset: 3px;
+}
+
+time,
+.unbroken {
   white-space: nowrap;
 }
 

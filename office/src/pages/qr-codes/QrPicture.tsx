@@ -1,14 +1,14 @@
-import type { QrCode } from '@job-scouting/contract/qr';
 import { toCanvas } from 'qrcode';
 import { useEffect, useRef } from 'react';
-import { Button } from '../components/Button';
-import { Dialog } from '../components/Dialog';
-import { Time } from '../components/Time';
+import { Button } from '../../components/Button';
+import { Time } from '../../components/Time';
+import { Dialog } from '../../dialogs/Dialog';
+import type { DialogProps } from '../../dialogs/state';
 
 /** Large enough for a poster, and with the redundancy to survive a crease. */
 const PICTURE = { scale: 24, errorCorrectionLevel: 'Q' } as const;
 
-export function QrPicture({ code, onClose }: { code: QrCode; onClose: () => void }) {
+export function QrPicture({ subject: code }: DialogProps<'showQrCode'>) {
   const canvas = useRef<HTMLCanvasElement>(null);
   useEffect(() => void toCanvas(canvas.current, code.link, PICTURE), [code.link]);
 
@@ -23,7 +23,6 @@ export function QrPicture({ code, onClose }: { code: QrCode; onClose: () => void
     <Dialog
       title={code.source}
       closeLabel="Close"
-      onClose={onClose}
       actions={
         <>
           <Button icon="print-outline" onClick={() => print()}>

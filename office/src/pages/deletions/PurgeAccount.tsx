@@ -1,0 +1,25 @@
+import { deletionsApi } from '../../api/deletions';
+import { FormDialog, NO_FIELDS } from '../../dialogs/FormDialog';
+import type { DialogProps } from '../../dialogs/state';
+import { shortId } from '../../short-id';
+
+export function PurgeAccount({ subject: { userId, role } }: DialogProps<'purgeAccount'>) {
+  const [purge] = deletionsApi.usePurgeMutation();
+  return (
+    <FormDialog
+      title={`Purge account ${shortId(userId)}?`}
+      verb="Purge"
+      look="danger"
+      schema={NO_FIELDS}
+      act={() => purge(userId)}
+      done="The account is purged."
+    >
+      <p>
+        {role === 'recruiter'
+          ? 'This erases the account. The scouts and messages that it sent stay with its company.'
+          : 'This erases the account, its profile, its photo and its messages. Companies see “Deleted user”.'}{' '}
+        It cannot be undone.
+      </p>
+    </FormDialog>
+  );
+}
