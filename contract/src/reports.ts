@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { clientId } from './client-id';
 import { requiredText } from './fields';
 import { LIMITS } from './limits';
 
@@ -10,5 +11,6 @@ export const reportInput = z.object({
   /** The seeker's public code, or else the id. */
   targetId: requiredText(64),
   reason: requiredText(LIMITS.reportReason),
+  clientId,
 });
 export type ReportInput = z.output<typeof reportInput>;

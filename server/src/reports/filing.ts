@@ -7,7 +7,12 @@ import type { Context } from '../platform/context';
 import { fault } from '../platform/errors';
 import { findReported } from './reported';
 
-export async function fileReport(context: Context, actor: Actor, input: ReportInput): Promise<void> {
+export async function fileReport(
+  context: Context,
+  actor: Actor,
+  id: string,
+  input: ReportInput,
+): Promise<void> {
   const reporterId = actor.userId;
   const open = await context.db.$count(
     reports,
@@ -22,5 +27,5 @@ export async function fileReport(context: Context, actor: Actor, input: ReportIn
   const reported = await findReported(context, actor, input);
   await context.db
     .insert(reports)
-    .values({ ...reported, target, reason, reporterId, createdAt: context.now() });
+    .values({ ...reported, id, target, reason, reporterId, createdAt: context.now() });
 }
