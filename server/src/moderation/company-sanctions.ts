@@ -9,7 +9,7 @@ import { lockEvents } from '../events/changing';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
-import { replaceImage } from '../platform/images/images';
+import { replaceImage } from '../platform/images/store';
 import { logAction } from '../platform/operator-log';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { withdrawOpenScouts } from '../scouts/moves';
