@@ -12,7 +12,7 @@ import { found, only, refusal } from '../platform/errors';
 import { replaceImage } from '../platform/images/store';
 import { logAction } from '../platform/operator-log';
 import { changed, rooms } from '../platform/realtime/announcements';
-import { withdrawOpenScouts } from '../scouts/moves';
+import { closeCompanyThreads } from '../scouts/endings';
 import { explanation, type Decision } from './decision';
 
 export async function suspendCompany(tx: Transaction, companyId: string, decision: Decision) {
@@ -20,7 +20,7 @@ export async function suspendCompany(tx: Transaction, companyId: string, decisio
   if (company.suspendedAt) return withLogoUrl(tx.publicUrl, company);
 
   const suspended = await updateCompany(tx, companyId, { suspendedAt: tx.now(), listed: false });
-  await withdrawOpenScouts(tx, companyId);
+  await closeCompanyThreads(tx, companyId);
   await cancelCompanyEvents(tx, companyId);
 
   tx.announce(changed(rooms.company(companyId), 'me'));
