@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { newCompany } from './accounts';
-import { catalogId, emailOrEmpty, flag, httpsUrlOrEmpty, id, instant, pageQuery, text } from './fields';
+import { catalogId, emailOrEmpty, httpsUrlOrEmpty, id, instant, pageQuery, text } from './fields';
 import { LIMITS } from './limits';
 
 /** Enough to draw a company on a card of something else. */
@@ -48,9 +48,3 @@ const nameSearch = pageQuery.extend({ q: text(LIMITS.searchText).optional() });
 
 export const companyQuery = nameSearch.extend({ industry: catalogId.optional(), area: catalogId.optional() });
 export type CompanyQuery = z.output<typeof companyQuery>;
-
-export const operatorCompanyQuery = nameSearch.extend({ verified: flag.optional() });
-export type OperatorCompanyQuery = z.output<typeof operatorCompanyQuery>;
-
-/** With `name`, verifying is refused if the company was renamed after the operator looked at it. */
-export const verifyInput = z.object({ name: text(LIMITS.name).optional() }).nullish();

@@ -18,6 +18,7 @@ export const LIMITS = {
   interviewSlots: 5,
   interviewMinutes: 480,
   interviewsPerScout: 30,
+  openReports: 200,
   searchText: 100,
   skill: 40,
   skills: 30,

@@ -3,7 +3,6 @@ import { blockRoutes } from './blocks/routes';
 import { chatRoutes } from './chat/routes';
 import { noticeUnreadMessages } from './chat/unread-notices';
 import { colleagueRoutes } from './colleagues/routes';
-import { operatorCompanyRoutes } from './companies/operator-routes';
 import { companyRoutes } from './companies/routes';
 import { purgeOverdue } from './deletion/deletion';
 import { deletionRoutes } from './deletion/routes';
@@ -33,7 +32,6 @@ export const featureRoutes = [
   profileRoutes,
   blockRoutes,
   companyRoutes,
-  operatorCompanyRoutes,
   colleagueRoutes,
   searchRoutes,
   favoriteRoutes,

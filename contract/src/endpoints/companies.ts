@@ -1,36 +1,8 @@
-import {
-  companyDetail,
-  companyInput,
-  companyQuery,
-  companyRecord,
-  listedCompany,
-  operatorCompanyQuery,
-  verifyInput,
-} from '../companies';
+import { companyDetail, companyInput, companyQuery, companyRecord, listedCompany } from '../companies';
 import { idParams, pageOf } from '../fields';
 import type { Declarations } from './declaration';
 
 export const companyEndpoints = {
-  'GET /operator/companies': {
-    summary: 'Companies, unverified first',
-    access: 'operator',
-    query: operatorCompanyQuery,
-    reply: pageOf(companyRecord),
-  },
-  'POST /operator/companies/:id/verify': {
-    summary: 'Verify a company',
-    access: 'operator',
-    params: idParams,
-    body: verifyInput,
-    reply: companyRecord,
-  },
-  'POST /operator/companies/:id/unverify': {
-    summary: 'Take back a verification',
-    access: 'operator',
-    params: idParams,
-    body: verifyInput,
-    reply: companyRecord,
-  },
   'GET /companies': {
     summary: 'Companies by name',
     access: 'party',

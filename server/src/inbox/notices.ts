@@ -1,5 +1,6 @@
 import type { InboxKind, InboxTarget, NotificationToggles } from '@job-scouting/contract/inbox';
 import type { inboxMessages } from '../db/inbox';
+import { MODERATION_NOTICES } from './moderation-notices';
 
 export interface NoticeDefinition {
   kind: InboxKind;
@@ -64,6 +65,7 @@ export const NOTICES = {
 
   companyVerified: { kind: 'system', title: () => 'Your company is verified. You can now send scouts.' },
   companyUnverified: { kind: 'system', title: () => 'Your company is no longer verified.' },
+  ...MODERATION_NOTICES,
 } satisfies Record<string, NoticeDefinition>;
 
 export type NoticeType = keyof typeof NOTICES;

@@ -41,7 +41,8 @@ export function accountsAt(url: string) {
       role: 'recruiter',
       company: { name, industry: 'software', area: 'tokyo' },
     });
-    if (verified) await (await operator()).post(`/operator/companies/${companyId}/verify`);
+    if (verified)
+      await (await operator()).post(`/operator/companies/${companyId}/verify`, { namesake: true });
     return { ...client, id, companyId };
   }
 
