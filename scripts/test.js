@@ -23,7 +23,8 @@ const SUITES = {
   async browser() {
     await ensureChromium();
     await ensureBuilt();
-    await tool('playwright', ['test', ...args], { cwd: join(ROOT, 'e2e') });
+    // On the demo's database, so that one run of every suite covers both.
+    await tool('playwright', ['test', ...args], { cwd: join(ROOT, 'e2e'), env: { TEST_DATABASE_URL: '' } });
   },
 };
 

@@ -43,7 +43,7 @@ function launch(line, environment = {}) {
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
   return {
     ended,
-    stop: () => (child.kill('SIGTERM'), ended),
+    stop: (signal = 'SIGTERM') => (child.kill(signal), ended),
     async address() {
       await expect.poll(() => output, { timeout: 90_000 }).toContain('ready');
       return /https:\/\/127\.0\.0\.1:\d+/.exec(output)[0];
@@ -87,6 +87,17 @@ test.each([
   const result = await run('serve', { ...PRODUCTION, ...settings });
   expect(result).toEqual(saying(1, `${name}: `));
   expect(result.output).not.toMatch(/^\s+at /m);
+});
+
+test('a demo that was killed while it made its database starts the next time', async () => {
+  const settings = { ...CERTIFICATE, DATA_DIR: mkdtempSync(join(cwd, 'killed-')) };
+  const first = launch('demo', settings);
+  const files = () => readdirSync(settings.DATA_DIR, { recursive: true }).length;
+  await expect.poll(files, { interval: 5, timeout: 90_000 }).toBeGreaterThan(50);
+  await first.stop('SIGKILL');
+
+  const { status } = await getSecurely(`${await launch('demo', settings).address()}/health`);
+  expect(status).toBe(200);
 });
 
 describe.skipIf(!ADMIN_URL)('on PostgreSQL', () => {

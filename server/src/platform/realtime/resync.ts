@@ -1,4 +1,4 @@
-import { TOPICS } from '@job-scouting/contract/socket';
+import { describeChanges, TOPICS } from '@job-scouting/contract/changes';
 import { eq, inArray } from 'drizzle-orm';
 import type { Server } from 'socket.io';
 import { sessions, users } from '../../db/accounts';
@@ -34,7 +34,7 @@ export async function dropStaleSockets(context: Context, io: Server): Promise<vo
 /** After announcements may have been lost. Clients are told one after another, so that their reads are no stampede. */
 export async function resyncClients(context: Context, io: Server): Promise<void> {
   [...io.sockets.sockets.values()].forEach((socket, place) => {
-    const tell = () => socket.emit('changed', { topics: TOPICS });
+    const tell = () => socket.emit('changed', describeChanges(...TOPICS));
     setTimeout(tell, (1000 * place) / RESYNCS_A_SECOND).unref();
   });
   await dropStaleSockets(context, io);

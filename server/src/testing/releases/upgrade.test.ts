@@ -14,9 +14,9 @@ import { openSocket } from '../socket';
 const read = (release, name) => readFileSync(new URL(`${release}/${name}`, import.meta.url), 'utf8');
 
 /** The fixture as it was left, and the way that a server opens it. */
-async function loadFixture(release) {
+async function loadFixture(release, engine) {
   const dump = read(release, 'database.sql');
-  if (process.env.TEST_DATABASE_URL) {
+  if (engine === 'PostgreSQL') {
     const url = await createDatabase(process.env.TEST_DATABASE_URL);
     await queryAt(url, dump);
     return { query: (text) => queryAt(url, text), open: () => openPostgres(url, PACKAGE_FILES.migrations) };
@@ -29,12 +29,15 @@ async function loadFixture(release) {
   };
 }
 
-describe.each(['0.1.0', '0.2.0'])('a database made by %s', (release) => {
+const ENGINES = process.env.TEST_DATABASE_URL ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
+const UPGRADES = ['0.1.0', '0.2.0'].flatMap((release) => ENGINES.map((engine) => [release, engine]));
+
+describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
   let server, recorded, before, after;
   const as = (who) => clientFor(server.url, recorded.tokens[who]);
 
   beforeAll(async () => {
-    const { query, open } = await loadFixture(release);
+    const { query, open } = await loadFixture(release, engine);
     before = await readTables(query);
     server = await startTestServer({ open });
     after = await readTables(query);

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as rest } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import { TOPICS } from '@job-scouting/contract/socket';
+import { TOPICS } from '@job-scouting/contract/changes';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { CALLS_AT_ONCE } from '../../platform/access/concurrency';
 import { createDatabase, queryAt, readTables } from '../database';
@@ -82,7 +82,7 @@ describe.skipIf(!ADMIN_URL)('faults', () => {
   }
 
   async function expectResync(socket) {
-    await socket.waitFor('changed', ({ topics }) => topics.length === TOPICS.length);
+    await socket.waitFor('changed', ({ changes }) => changes.length === TOPICS.length);
     expect(socket.raw.connected).toBe(true);
   }
 
