@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useChosenPalette } from '@/hooks/useChosenPalette';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
@@ -21,12 +22,14 @@ function Themed({ children }: { children: ReactNode }) {
   );
 }
 
-/** What every screen can count on: the store, safe areas, the theme and toasts. */
+/** What every screen can count on: the store, safe areas, the keyboard, the theme and toasts. */
 export function Providers({ store, children }: { store: AppStore; children: ReactNode }) {
   return (
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Themed>{children}</Themed>
+        <KeyboardProvider>
+          <Themed>{children}</Themed>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </Provider>
   );

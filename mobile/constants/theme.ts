@@ -99,8 +99,12 @@ export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 20, round: 999 } as const;
 
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 44;
-/** On tablets and in wide windows, content stays this wide. */
+/** A chat, a sheet and a toast are at most this wide. */
 export const CONTENT_WIDTH = 640;
+/** A page of cards is at most this wide. */
+export const PAGE_WIDTH = 880;
+/** From this width the tabs are a side rail, and a list can stand beside what it opens. */
+export const WIDE = { from: 1000, rail: 96, list: 420 } as const;
 
 /** The system's text size at most doubles running text. */
 export const MOST_TEXT_SCALE = 2;

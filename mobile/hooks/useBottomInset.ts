@@ -5,5 +5,5 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** The room to leave for the home bar. On a tab, the tab bar has left it already. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return useContext(BottomTabBarHeightContext) ? 0 : bottom;
 }

@@ -1,14 +1,3 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { useKeyboardState } from '@/components/ui/keyboard';
 
-function onKeyboardChange(listener: () => void) {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
-export function useKeyboardVisible(): boolean {
-  return useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
-}
+export const useKeyboardVisible = () => useKeyboardState(({ isVisible }) => isVisible);

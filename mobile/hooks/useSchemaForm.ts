@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type * as z from 'zod';
 import { commonTexts } from '@/constants/texts/common';
@@ -8,6 +8,7 @@ import { isApiError } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
 import { labelOf } from './useField';
 import { editsOf, useFormDraft } from './useFormDraft';
+import { BesideContext } from './useInView';
 
 interface Options {
   /** The name under which unsaved edits outlive the screen and a restart, such as `event:${id}`. */
@@ -56,14 +57,15 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 
   const navigation = useNavigation();
   const focused = useIsFocused();
+  const beside = useContext(BesideContext);
   const [exit, setExit] = useState<() => void>();
   const taken = useRef(exit);
   useEffect(() => {
     // Asked again, since a Back that waited for the save has just been let through.
-    if (saving || taken.current === exit || !navigation.isFocused()) return;
+    if (saving || taken.current === exit || !(beside || navigation.isFocused())) return;
     taken.current = exit;
     exit?.();
-  }, [exit, focused, navigation, saving]);
+  }, [beside, exit, focused, navigation, saving]);
 
   function showProblems(fields: Record<string, string> = {}) {
     // Backwards, so that the first field keeps the focus and the toast.

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useInView } from './useInView';
 
 function onAppStateChange(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);
@@ -9,8 +9,8 @@ function onAppStateChange(listener: () => void) {
 
 const isForeground = () => !['background', 'inactive'].includes(AppState.currentState);
 
-/** Whether the person can see this screen: it is on top, and the app is in the foreground. */
+/** Whether the person can see this screen: it is in view, and the app is in the foreground. */
 export function useWatching(): boolean {
   const foreground = useSyncExternalStore(onAppStateChange, isForeground);
-  return useIsFocused() && foreground;
+  return useInView() && foreground;
 }

@@ -12,6 +12,7 @@ import { api } from './api/base';
 import { connectionSlice, selectOnline } from './connection';
 import { draftsSlice } from './drafts';
 import { heartTapsSlice } from './heartTaps';
+import { failedRefreshesSlice } from './live/failedRefreshes';
 import { staleSlice } from './live/stale';
 import { withOfflineCache } from './offlineCache';
 import { preferencesSlice } from './preferences';
@@ -28,6 +29,7 @@ const slices = combineSlices(
   preferencesSlice,
   savedListsSlice,
   staleSlice,
+  failedRefreshesSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;

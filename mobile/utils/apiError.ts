@@ -12,3 +12,8 @@ export function errorText(error: unknown): string {
   if (!isApiError(error)) return commonTexts.unexpected;
   return error.message;
 }
+
+/** A link with a mistyped id leads nowhere too, and no retry would help. */
+export function isGone(error: unknown): boolean {
+  return isApiError(error) && (['NOT_FOUND', 'FORBIDDEN'].includes(error.code) || !!error.fields?.id);
+}

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '@/components/data/OfflineBanner';
+import { Banners } from '@/components/data/Banners';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { commonTexts } from '@/constants/texts/common';
@@ -17,14 +17,23 @@ interface Props {
 
 const NARROW = 360;
 
+/** The navy band alone, which runs on across the panes of a wide window. */
+export function HeaderBar({ children }: { children?: ReactNode }) {
+  const paddingTop = useSafeAreaInsets().top + SPACE.sm;
+  return (
+    <View style={[useStyles().bar, { paddingTop, minHeight: paddingTop + TARGET + SPACE.sm }]}>
+      {children}
+    </View>
+  );
+}
+
 export function Header({ title, onBack, right }: Props) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const narrow = useWindowDimensions().width < NARROW;
   const focused = useIsFocused();
   return (
     <View>
-      <View style={[styles.bar, { paddingTop: top + SPACE.sm }]}>
+      <HeaderBar>
         <View style={styles.side}>
           {onBack && (
             <IconButton icon="arrow-back" color="onBrand" label={commonTexts.back} onPress={onBack} />
@@ -42,8 +51,8 @@ export function Header({ title, onBack, right }: Props) {
           {title}
         </Text>
         <View style={styles.side}>{right}</View>
-      </View>
-      {focused && <OfflineBanner />}
+      </HeaderBar>
+      {focused && <Banners />}
     </View>
   );
 }
@@ -52,6 +61,7 @@ const useStyles = makeStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingBottom: SPACE.sm,

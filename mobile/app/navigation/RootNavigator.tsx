@@ -5,7 +5,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { lazy, useMemo, useState } from 'react';
-import { commonTexts } from '@/constants/texts/common';
 import type { Palette } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useUser } from '@/hooks/useUser';
@@ -20,9 +19,6 @@ import { ScreenStack } from './ScreenStack';
 const SignedInApp = lazy(() => import('../signed-in/SignedInApp'));
 
 const NEW_SEEKER_START = { routes: [{ name: 'Tabs' }, { name: 'Profile' }] };
-
-// The tab's title ends up in the browser's history, so it never holds a name.
-const DOCUMENT_TITLE = { formatter: () => commonTexts.appName };
 
 function navigationTheme({ dark, action, page, card, heading, border }: Palette) {
   return {
@@ -51,7 +47,7 @@ export function RootNavigator() {
       linking={linking}
       theme={useMemo(() => navigationTheme(colors), [colors])}
       initialState={audience === 'seeker' && isNew ? NEW_SEEKER_START : undefined}
-      documentTitle={DOCUMENT_TITLE}
+      documentTitle={{ enabled: false }}
     >
       <ScreenBoundary>
         {audience === 'signedOut' ? (

@@ -1,12 +1,12 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { Header } from './Header';
+import { createPaneNavigator } from './PaneNavigator';
 import type { StackParams } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
 import type { ScreenTable } from './tables';
 
-const Stack = createNativeStackNavigator<StackParams>();
+const Stack = createPaneNavigator<StackParams>();
 
 const WITHOUT_HEADER: (keyof StackParams)[] = ['Welcome', 'SignInReturn', 'Tabs'];
 
@@ -18,13 +18,16 @@ export function ScreenStack({ screens, headerRight }: { screens: ScreenTable; he
       screenOptions={({ route }) => ({
         title: navigationTexts.titles[route.name],
         headerShown: !WITHOUT_HEADER.includes(route.name),
-        header: ({ options, back, navigation }) => (
-          <Header
-            title={options.title}
-            onBack={back && (() => navigation.goBack())}
-            right={options.headerRight ? options.headerRight({}) : !back && headerRight}
-          />
-        ),
+        header: ({ options, navigation }) => {
+          const isFirst = navigation.getState().routes[0]?.key === route.key;
+          return (
+            <Header
+              title={options.title}
+              onBack={isFirst ? undefined : () => navigation.goBack()}
+              right={options.headerRight ? options.headerRight({}) : isFirst && headerRight}
+            />
+          );
+        },
       })}
     >
       {Object.entries(screens).map(([name, screen]) => (

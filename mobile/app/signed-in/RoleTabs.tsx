@@ -1,30 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { ComponentType, ReactNode } from 'react';
+import { useContext, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountPill, shortCount } from '@/components/ui/Badges';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { navigationTexts as texts } from '@/constants/texts/navigation';
+import { useDocumentTitle } from '@/hooks/useDocumentTitle';
+import { BesideContext } from '@/hooks/useInView';
+import { useWide } from '@/hooks/useWide';
 import { useCountsQuery } from '@/store/api/account';
-import { Header } from '../navigation/Header';
+import { homeListOf } from '../navigation/listTabs';
+import { PanesContext } from '../navigation/PaneNavigator';
 import type { TabParams } from '../navigation/routes';
-import { ScreenBoundary } from '../navigation/ScreenBoundary';
 import type { RoleRoutes } from '../navigation/tables';
 import { AccountMenu } from './AccountMenu';
 import { usePush } from './inbox/usePush';
+import { SideRail } from './SideRail';
+import { TabFrame } from './TabFrame';
 import { useKeptLink } from './useKeptLink';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const BAR_HEIGHT = 60;
-
-/** A browser would otherwise let the keyboard reach the controls of a tab that lies behind. */
-function WhileFocused({ children, grow }: { children: ReactNode; grow?: boolean }) {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
-  return <View style={[grow && { flex: 1 }, hidden && { display: 'none' }]}>{children}</View>;
-}
 
 /** The badge lies over the icon but follows the title, so that what is shown and what is spoken agree. */
 function TabLabel({ title, news, focused }: { title: string; news: number | undefined; focused: boolean }) {
@@ -46,27 +44,29 @@ function TabLabel({ title, news, focused }: { title: string; news: number | unde
   );
 }
 
-/** The bottom tabs of a role's table, with their live badges. */
+/** The tabs of a role's table, with their live badges: at the bottom, or at the side of a wide window. */
 export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
-  return function RoleTabs() {
+  function RoleTabs() {
     usePush();
     useKeptLink();
     const { bottom } = useSafeAreaInsets();
     const counts = useCountsQuery().data;
     const accountMenu = <AccountMenu name={useDisplayName()} entries={menu} />;
+    useDocumentTitle(counts?.unreadInbox);
+    const wide = useWide();
+    const linkedList = homeListOf(useContext(PanesContext).opened?.name);
     return (
       <Tabs.Navigator
-        screenLayout={({ children }) => (
-          <WhileFocused grow>
-            <ScreenBoundary>{children}</ScreenBoundary>
-          </WhileFocused>
+        initialRouteName={linkedList && linkedList in tabs ? linkedList : undefined}
+        tabBar={wide ? (bar) => <SideRail {...bar} menu={accountMenu} /> : undefined}
+        screenLayout={({ route, children }) => (
+          <TabFrame name={route.name} headerRight={!wide && accountMenu}>
+            {children}
+          </TabFrame>
         )}
         screenOptions={{
-          header: ({ options }) => (
-            <WhileFocused>
-              <Header title={options.title} right={accountMenu} />
-            </WhileFocused>
-          ),
+          headerShown: false,
+          tabBarPosition: wide ? 'left' : 'bottom',
           tabBarLabelPosition: 'below-icon',
           tabBarHideOnKeyboard: Platform.OS === 'android',
           tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
@@ -97,6 +97,15 @@ export function createRoleTabs({ tabs, menu, useDisplayName }: RoleRoutes) {
           );
         })}
       </Tabs.Navigator>
+    );
+  }
+
+  // A rail's badges stay in view, and so stay fresh, whatever is open.
+  return function TabsInView() {
+    return (
+      <BesideContext value={useWide()}>
+        <RoleTabs />
+      </BesideContext>
     );
   };
 }

@@ -9,6 +9,7 @@ import { SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useOnline } from '@/hooks/useOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { ListRow } from './ListRow';
 import { Missing, shownData, type QueryState } from './QueryView';
 
 // Without a deadline, a list on the web draws more rows only in idle time, and a turning wheel leaves none.
@@ -31,8 +32,12 @@ interface Props<Item> {
   header?: ReactNode;
 }
 
-function PlainRow<Item>({ item, renderItem }: { item: Item } & Pick<Props<Item>, 'renderItem'>) {
-  return <View style={styles.row}>{renderItem(item)}</View>;
+function PlainRow<Item>({
+  item,
+  renderItem,
+  keyOf,
+}: { item: Item } & Pick<Props<Item>, 'renderItem' | 'keyOf'>) {
+  return <ListRow rowKey={keyOf(item)}>{renderItem(item)}</ListRow>;
 }
 const Row = memo(PlainRow) as typeof PlainRow;
 
@@ -60,8 +65,8 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pro
     [pages, keyOf],
   );
   const renderRow = useCallback(
-    ({ item }: { item: Item }) => <Row item={item} renderItem={renderItem} />,
-    [renderItem],
+    ({ item }: { item: Item }) => <Row item={item} renderItem={renderItem} keyOf={keyOf} />,
+    [renderItem, keyOf],
   );
 
   return (
@@ -99,5 +104,4 @@ function ListEnd({ query }: { query: PagedQuery<unknown> }) {
 const styles = StyleSheet.create({
   list: { gap: 0 },
   header: { gap: SPACE.md, paddingBottom: SPACE.lg },
-  row: { paddingBottom: SPACE.md },
 });

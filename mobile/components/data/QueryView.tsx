@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { EmptyState, Loading } from '@/components/ui/EmptyState';
 import { commonTexts } from '@/constants/texts/common';
 import { useOnline } from '@/hooks/useOnline';
-import { errorText, isApiError } from '@/utils/apiError';
+import { errorText, isGone } from '@/utils/apiError';
 
 export interface QueryState<Data> {
   currentData?: Data;
@@ -10,10 +10,6 @@ export interface QueryState<Data> {
   isFetching: boolean;
   refetch: () => unknown;
 }
-
-/** A link with a mistyped id leads nowhere too, and no retry would help. */
-const isGone = (error: unknown) =>
-  isApiError(error) && (['NOT_FOUND', 'FORBIDDEN'].includes(error.code) || !!error.fields?.id);
 
 /** What was loaded, unless the server has since said that it is no longer ours to see. */
 export function shownData<Data>(query: QueryState<Data>): Data | undefined {

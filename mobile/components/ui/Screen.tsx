@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
-import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { PAGE_WIDTH, SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useOnline } from '@/hooks/useOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { makeStyles } from '@/hooks/useTheme';
-import { InputScroller } from './InputScroller';
-import { KeyboardSpace } from './KeyboardSpace';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Text } from './Text';
 
 interface Props {
@@ -20,20 +19,35 @@ interface Props {
   textOnly?: boolean;
 }
 
+/** Room for an input's error or hint below it. */
+const INPUT_MARGIN = 2 * SPACE.xxl;
+
 /** The frame of a detail screen or form: it scrolls, and stays clear of the keyboard and the home bar. */
 export function Screen({ children, action, onRefresh, textOnly }: Props) {
   const bottom = useBottomInset();
+  const [barHeight, setBarHeight] = useState(bottom);
   return (
-    <KeyboardSpace spare={action ? bottom : 0}>
-      <InputScroller
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={INPUT_MARGIN + (action ? barHeight - bottom : 0)}
+        extraKeyboardSpace={-bottom}
+        keyboardShouldPersistTaps="handled"
         tabIndex={textOnly ? 0 : undefined}
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerStyle={[pageStyles.page, { paddingBottom: SPACE.xxl + (action ? 0 : bottom) }]}
       >
         {children}
-      </InputScroller>
-      {action ? <ActionBar>{action}</ActionBar> : null}
-    </KeyboardSpace>
+      </KeyboardAwareScrollView>
+      {action ? (
+        // The keyboard covers the room that the bar leaves for the home bar.
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+        >
+          <ActionBar>{action}</ActionBar>
+        </KeyboardStickyView>
+      ) : null}
+    </>
   );
 }
 
@@ -55,7 +69,7 @@ export function ActionBar({ children }: { children: ReactNode }) {
   );
 }
 
-const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' } as const;
+const column = { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center' } as const;
 
 export const pageStyles = StyleSheet.create({
   page: { ...column, flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },

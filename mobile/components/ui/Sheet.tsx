@@ -1,16 +1,21 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '@/constants/texts/common';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
+import { useWide } from '@/hooks/useWide';
 import { IconButton } from './IconButton';
-import { InputScroller } from './InputScroller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { Row } from './Layout';
 import { SheetGrip } from './SheetGrip';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useSheetTurn } from './useSheetTurn';
+
+/** Two buttons, which a focused input stays above. */
+const FOOTER_ROOM = 160;
 
 export interface SheetProps {
   visible: boolean;
@@ -22,12 +27,17 @@ export interface SheetProps {
 }
 
 export function Sheet({ visible, ...props }: SheetProps) {
-  return visible ? <OpenSheet {...props} /> : null;
+  return visible ? <SheetInTurn {...props} /> : null;
+}
+
+function SheetInTurn(props: Omit<SheetProps, 'visible'>) {
+  return useSheetTurn() ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visible'>) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const wide = useWide();
   const [translateY] = useState(() => new Animated.Value(80));
   useEffect(() => {
     const rise = Animated.timing(translateY, {
@@ -53,12 +63,16 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
-        style={[styles.scrim, { paddingTop: top + SPACE.xxl }]}
+        style={[styles.scrim, wide && styles.middle, { paddingTop: top + SPACE.xxl }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: bottom + SPACE.lg, transform: [{ translateY }] }]}
+          style={[
+            styles.sheet,
+            wide && styles.dialog,
+            { paddingBottom: bottom + SPACE.lg, transform: [{ translateY }] },
+          ]}
         >
           <SheetGrip translateY={translateY} onClose={onClose}>
             <Row spread style={styles.heading}>
@@ -69,12 +83,14 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
             </Row>
           </SheetGrip>
           {/* It may hold no control, and arrow keys must still scroll it. */}
-          <InputScroller
+          <KeyboardAwareScrollView
+            bottomOffset={footer ? FOOTER_ROOM : SPACE.xxl}
+            keyboardShouldPersistTaps="handled"
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             contentContainerStyle={styles.content}
           >
             {children}
-          </InputScroller>
+          </KeyboardAwareScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -93,6 +109,8 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: 24,
     backgroundColor: colors.card,
   },
+  middle: { justifyContent: 'center' },
+  dialog: { maxWidth: 560, marginBottom: SPACE.xxl, borderRadius: 24 },
   heading: { paddingTop: SPACE.md, paddingLeft: SPACE.xl, paddingRight: SPACE.sm },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.sm },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingTop: SPACE.md },

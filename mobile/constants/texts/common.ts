@@ -19,6 +19,7 @@ export const commonTexts = {
   any: 'Any',
   deletedUser: 'Deleted user',
   offline: 'Offline',
+  notRefreshed: 'Could not refresh',
   offlineDetail: 'Showing what was saved',
   offlineAction: 'This needs a connection.',
   restrictions: {

@@ -2,7 +2,9 @@ import { SECOND } from '@job-scouting/contract/time';
 import { useCallback, useEffect, useRef } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useWatching } from '@/hooks/useWatching';
+import { isGone } from '@/utils/apiError';
 import type { CallOptions } from '../api/baseQuery';
+import { useFailedRefresh } from './failedRefreshes';
 import { refetchStarted, selectStale, type LiveState } from './stale';
 
 const MAX_AGE = 30 * SECOND;
@@ -12,6 +14,13 @@ const BURST_GAP = SECOND;
 
 const isSettled = ({ api }: LiveState, key: string) =>
   ['fulfilled', 'rejected'].includes(api.queries[key]?.status ?? '');
+
+/** A next page that failed has its own Retry, at the end of its list. */
+function showsOldData({ api }: LiveState, key: string): boolean {
+  const query = api.queries[key];
+  if (query?.status !== 'rejected' || query.data === undefined) return false;
+  return !isGone(query.error) && !('direction' in query && query.direction);
+}
 
 /** Fetches a query again while its screen can be seen: when it is stale, and when it comes into view old. */
 export function useFreshOnScreen(key: string, refetch: () => unknown, { ageless, offScreen }: CallOptions) {
@@ -29,6 +38,9 @@ export function useFreshOnScreen(key: string, refetch: () => unknown, { ageless,
     store.dispatch(refetchStarted(key));
     refetch();
   }, [key, refetch, store]);
+
+  const failed = useSelector((state: LiveState) => showsOldData(state, key));
+  useFailedRefresh(failed && !!watching && !offScreen, fetchAgain);
 
   useEffect(() => {
     if (!watching) return;
