@@ -66,7 +66,7 @@ test('a link waits through sign-up, and a screen left by signing out does not', 
 test('a screen whose code cannot be fetched says so, and Retry opens it', async ({ server, phone }) => {
   const { recruiter, detail } = await scouted(server);
   const page = await phone(recruiter, detail);
-  await page.route('**/ChatScreen-*.js', (route) => route.abort(), { times: 1 });
+  await page.route('**/chatLibrary-*.js', (route) => route.abort(), { times: 1 });
   await button(page, /^Chat/).click();
   await expect(heading(page, 'This screen stopped')).toBeVisible();
   await expectAccessible(page);

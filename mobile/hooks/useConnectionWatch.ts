@@ -1,7 +1,7 @@
 import { SECOND } from '@job-scouting/contract/time';
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { useAppDispatch } from '@/store/hooks';
 import { probeServer, refreshEverything } from '@/store/refresh';
 import { useOnline } from './useOnline';
@@ -15,14 +15,16 @@ export function useConnectionWatch() {
 
   useEffect(() => {
     if (online) return;
-    const timer = setInterval(() => dispatch(probeServer()), PROBE_INTERVAL);
+    // Apps that lost the server together must not all find it again together.
+    const timer = setInterval(() => dispatch(probeServer()), PROBE_INTERVAL * (0.5 + Math.random()));
     return () => clearInterval(timer);
   }, [dispatch, online]);
 
   useEffect(() => {
     const network = addNetworkStateListener(() => dispatch(probeServer()));
     const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') dispatch(refreshEverything());
+      // A browser's socket listens on in the background, and a phone's does not.
+      if (state === 'active' && Platform.OS !== 'web') dispatch(refreshEverything());
     });
     return () => {
       network.remove();

@@ -1,43 +1,33 @@
-import { Suspense, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { Loading } from '@/components/ui/EmptyState';
 import { SERVER_URL } from '@/constants/server';
 import { useOnline } from '@/hooks/useOnline';
 import { TransportContext } from '@/hooks/useTransport';
 import { useMeQuery } from '@/store/api/account';
 import { useCatalogQuery } from '@/store/api/reference';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { applyPatch } from '@/store/live/patches';
-import { markChanged } from '@/store/live/stale';
-import { probeServer, refreshEverything } from '@/store/refresh';
+import { listenTo } from '@/store/live/listen';
 import { resumeSending } from '@/store/threads';
 import { createSocketTransport } from '@/utils/realtime/socketTransport';
 import type { Transport } from '@/utils/realtime/transport';
 
-/** Holds the session's socket, and turns what it hears into refreshed lists. */
+function SessionQueries() {
+  useMeQuery();
+  useCatalogQuery();
+  return null;
+}
+
+/** Holds the session's socket, and the queries that every screen relies on. */
 export function LiveSession({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const token = useAppSelector((state) => state.session?.token);
   const online = useOnline();
   const [transport, setTransport] = useState<Transport | null>(null);
-  useMeQuery();
-  useCatalogQuery();
 
   useEffect(() => {
     if (!token) return;
     const link = createSocketTransport(SERVER_URL, token);
-    const stops = [
-      // A server that is still on 0.2.0 sends `topics` alone.
-      link.on('changed', ({ topics, changes = topics.map((type) => ({ type })), patches = [] }) => {
-        for (const patch of patches) dispatch(applyPatch(patch));
-        dispatch(markChanged(changes));
-      }),
-      link.on('connection', ({ connected }) =>
-        connected ? dispatch(refreshEverything()) : dispatch(probeServer()),
-      ),
-      // Asking for the user again meets the 401 that ends the session.
-      link.on('unauthenticated', () => dispatch(markChanged(['me']))),
-    ];
+    const stopListening = dispatch(listenTo(link));
     dispatch(resumeSending(link));
     const foreground = AppState.addEventListener(
       'change',
@@ -46,7 +36,7 @@ export function LiveSession({ children }: { children: ReactNode }) {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- the socket lives exactly as long as this effect
     setTransport(link);
     return () => {
-      for (const stop of stops) stop();
+      stopListening();
       foreground.remove();
       link.close();
     };
@@ -59,7 +49,8 @@ export function LiveSession({ children }: { children: ReactNode }) {
   if (!transport) return null;
   return (
     <TransportContext value={transport}>
-      <Suspense fallback={<Loading />}>{children}</Suspense>
+      <SessionQueries />
+      {children}
     </TransportContext>
   );
 }

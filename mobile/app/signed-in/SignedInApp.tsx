@@ -1,4 +1,4 @@
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { Audience } from '../navigation/audience';
 import { ScreenStack } from '../navigation/ScreenStack';
 import type { RoleRoutes } from '../navigation/tables';
@@ -6,16 +6,16 @@ import { AccountMenu } from './AccountMenu';
 import { LiveSession } from './LiveSession';
 import OperatorScreen from './onboarding/OperatorScreen';
 import RoleCheckScreen from './onboarding/RoleCheckScreen';
+import recruiterRoutes from './recruiter/routes';
 import { createRoleTabs } from './RoleTabs';
 import { accountScreens, memberScreens } from './routes';
+import seekerRoutes from './seeker/routes';
 
-/** A role's screens load when it signs in. */
-function lazyRole(load: () => Promise<{ default: RoleRoutes }>) {
-  return lazy(async () => {
-    const role = (await load()).default;
-    const screens = { Tabs: createRoleTabs(role), ...memberScreens, ...role.screens };
-    return { default: () => <ScreenStack screens={screens} /> };
-  });
+function roleStack(role: RoleRoutes) {
+  const screens = { Tabs: createRoleTabs(role), ...memberScreens, ...role.screens };
+  return function RoleStack() {
+    return <ScreenStack screens={screens} />;
+  };
 }
 
 const STACKS: Record<Exclude<Audience, 'signedOut'>, ComponentType> = {
@@ -25,8 +25,8 @@ const STACKS: Record<Exclude<Audience, 'signedOut'>, ComponentType> = {
   operator: () => (
     <ScreenStack screens={{ Operator: OperatorScreen, ...accountScreens }} headerRight={<AccountMenu />} />
   ),
-  seeker: lazyRole(() => import('./seeker/routes')),
-  recruiter: lazyRole(() => import('./recruiter/routes')),
+  seeker: roleStack(seekerRoutes),
+  recruiter: roleStack(recruiterRoutes),
 };
 
 export default function SignedInApp({ audience }: { audience: keyof typeof STACKS }) {

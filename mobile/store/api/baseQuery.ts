@@ -9,6 +9,7 @@ import { bearer, http, toApiError } from '@/utils/http';
 import { showToast } from '@/utils/toast';
 import { serverHeard, SLOW } from '../connection';
 import { signedOut, type Session } from '../session';
+import { queriesReleased } from './queryHold';
 
 const UPLOAD_TIMEOUT = 2 * MINUTE;
 const REPEAT_PAUSE = SECOND / 2;
@@ -63,6 +64,7 @@ export const baseQuery: BaseQueryFn<Call, unknown, ApiError, CallOptions> = asyn
 ) => {
   const currentToken = () => (getState() as { session: Session | null }).session?.token;
   const token = currentToken();
+  if (type === 'query') await queriesReleased();
   const slow = call.file ? undefined : setTimeout(() => dispatch(serverHeard(false)), SLOW);
   try {
     const { data } = await (repeatable || isRepeatable(call) ? sendOrRepeat : send)(call, token);

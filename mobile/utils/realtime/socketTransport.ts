@@ -6,7 +6,7 @@ import { Emitter } from './emitter';
 import { NO_ANSWER, type Transport, type TransportEvents } from './transport';
 
 const CALL_TIMEOUT = 10 * SECOND;
-const FIRST_DELAY = SECOND / 2;
+const FIRST_DELAY = 2 * SECOND;
 const LONGEST_DELAY = 15 * SECOND;
 
 /** Connects at once, and keeps reconnecting until it is closed or its token is refused. */
@@ -30,7 +30,7 @@ export function createSocketTransport(serverUrl: string, token: string): Transpo
     const delay = Math.min(FIRST_DELAY * 2 ** failures++, LONGEST_DELAY);
     clearTimeout(retry);
     // The jitter keeps every phone from returning at once after a restart of the server.
-    retry = setTimeout(reconnectNow, delay * (0.5 + Math.random() / 2));
+    retry = setTimeout(reconnectNow, delay * (0.1 + Math.random() * 0.9));
   }
 
   function reconnectNow() {

@@ -1,0 +1,1 @@
+export { GiftedChat as default } from 'react-native-gifted-chat';
