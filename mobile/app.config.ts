@@ -27,7 +27,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: appId, buildNumber, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: appId,
     versionCode: Number(buildNumber),

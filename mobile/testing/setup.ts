@@ -22,6 +22,7 @@ jest.mock('expo-haptics', () => ({
 require('react-native-gesture-handler/jestSetup');
 // Gesture Handler works without it. The chat's tests bring a fuller stand-in.
 jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');

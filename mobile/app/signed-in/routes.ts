@@ -1,6 +1,6 @@
-import { lazy } from 'react';
 import type { ScreenTable } from '../navigation/tables';
 import { qrScreens } from '../qr/routes';
+import ChatScreen from './chat/ChatScreen';
 import CompanyScreen from './companies/CompanyScreen';
 import EventScreen from './events/EventScreen';
 import BrowserScreen from './inbox/BrowserScreen';
@@ -10,11 +10,11 @@ import SettingsScreen from './settings/SettingsScreen';
 /** For every account, with a role or without. */
 export const accountScreens: ScreenTable = { Settings: SettingsScreen, Browser: BrowserScreen, ...qrScreens };
 
-/** For seekers and recruiters alike. The chat's libraries are large, so it loads when first opened. */
+/** For seekers and recruiters alike. */
 export const memberScreens: ScreenTable = {
   ...accountScreens,
   Company: CompanyScreen,
   Event: EventScreen,
   Scout: ScoutScreen,
-  Chat: lazy(() => import('./chat/ChatScreen')),
+  Chat: ChatScreen,
 };

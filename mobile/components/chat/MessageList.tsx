@@ -1,7 +1,7 @@
 import type { Scout } from '@job-scouting/contract/scouts';
 import { memo, useCallback, useMemo, useRef, useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import type { IMessage } from 'react-native-gifted-chat';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { chatTexts } from '@/constants/texts/chat';
@@ -14,6 +14,7 @@ import { rowsOf, type Row } from '@/utils/chat/rows';
 import type { Thread } from '@/utils/chat/thread';
 import { formatDay } from '@/utils/dates';
 import { Composer } from './Composer';
+import { GiftedChat } from './GiftedChat';
 import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
 import { ThreadStart } from './ThreadStart';

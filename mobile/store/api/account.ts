@@ -20,7 +20,7 @@ export const accountApi = api.injectEndpoints({
     me: build.query({
       ...call('GET /me'),
       providesTags: ['me'],
-      extraOptions: { ageless: true },
+      extraOptions: { ageless: true, offScreen: true },
       onQueryStarted: keepUser,
     }),
     counts: build.query({
