@@ -41,3 +41,11 @@ export function dialString(phone: string): string {
   const { number = '', extension } = parsePhone(phone) ?? {};
   return extension ? `${number};ext=${extension}` : number;
 }
+
+const COUNTRY_CODE = /^(?:\+|00)(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
+const NATIONAL_NUMBER = /[1-9]\d{4,9}$/;
+
+/** The digits that stay the same from wherever the number is dialled. */
+export function nationalDigits(phone: string): string | undefined {
+  return parsePhone(phone)?.number.replace(COUNTRY_CODE, '').match(NATIONAL_NUMBER)?.[0];
+}

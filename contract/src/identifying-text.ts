@@ -1,7 +1,7 @@
 import { findEmails, findLinks } from './identifying/addresses';
-import { findName } from './identifying/names';
-import { findPhones } from './identifying/phones';
-import { foldWithPositions, type Span } from './identifying/spans';
+import { nameFinder } from './identifying/names';
+import { findPhones, ownPhoneFinder } from './identifying/phones';
+import { foldWithPositions, withoutOverlaps, type Span } from './identifying/spans';
 
 export type FindingKind = 'email' | 'link' | 'phone' | 'name';
 
@@ -15,36 +15,45 @@ export interface ProfileFinding extends Finding {
   field: 'intro' | 'skills' | 'schoolOrEmployer';
 }
 
-/** The parts of `text` that could tell a reader who `fullName` is, or how to reach them. */
-export function findIdentifyingText(text: string, fullName: string): Finding[] {
-  const { folded, toOriginal } = foldWithPositions(text);
-  // In this order, so an address that holds a name or digits counts once, as an address.
-  const spansByKind: [FindingKind, Span[]][] = [
-    ['email', findEmails(folded)],
-    ['link', findLinks(folded)],
-    ['phone', findPhones(folded)],
-    ['name', findName(folded, fullName, (span) => text.slice(toOriginal(span).start, toOriginal(span).end))],
-  ];
-  const findings: Finding[] = [];
-  const taken = new Uint8Array(text.length);
-  for (const [kind, spans] of spansByKind) {
-    for (const { start, end } of spans.map(toOriginal)) {
-      if (taken.subarray(start, end).includes(1)) continue;
-      taken.fill(1, start, end);
-      findings.push({ kind, start, end, text: text.slice(start, end) });
-    }
-  }
-  return findings.sort((a, b) => a.start - b.start);
+/** What only the writer's own profile can tell: any e-mail address or link is found without it. */
+export interface OwnDetails {
+  fullName: string;
+  phone?: string | null;
 }
 
-export function findInProfile(profile: {
-  fullName: string;
-  intro: string;
-  skills: readonly string[];
-  schoolOrEmployer: string;
-}): ProfileFinding[] {
+function scannerFor({ fullName, phone }: OwnDetails) {
+  const [findName, findOwnPhone] = [nameFinder(fullName), ownPhoneFinder(phone ?? '')];
+  return (text: string): Finding[] => {
+    const scanned = foldWithPositions(text);
+    const { folded, toOriginal } = scanned;
+    // In this order, so an address that holds a name or digits counts once, as an address.
+    const spansByKind: [FindingKind, Span[]][] = [
+      ['email', findEmails(folded)],
+      ['link', findLinks(folded)],
+      ['phone', [...findPhones(folded), ...findOwnPhone(folded)]],
+      ['name', findName(scanned).filter(({ reading }) => reading === 'name')],
+    ];
+    const found = spansByKind.flatMap(([kind, spans]) =>
+      spans.map((span) => ({ kind, ...toOriginal(span) })),
+    );
+    return withoutOverlaps(found, text.length).map((span) => ({
+      ...span,
+      text: text.slice(span.start, span.end),
+    }));
+  };
+}
+
+/** The parts of `text` that could tell a reader who wrote it, or how to reach them. */
+export function findIdentifyingText(text: string, own: OwnDetails): Finding[] {
+  return scannerFor(own)(text);
+}
+
+export function findInProfile(
+  profile: OwnDetails & { intro: string; skills: readonly string[]; schoolOrEmployer: string },
+): ProfileFinding[] {
+  const find = scannerFor(profile);
   const scan = (field: ProfileFinding['field'], text: string) =>
-    findIdentifyingText(text, profile.fullName).map((finding) => ({ ...finding, field }));
+    find(text).map((finding) => ({ ...finding, field }));
   return [
     ...scan('schoolOrEmployer', profile.schoolOrEmployer),
     ...profile.skills.flatMap((skill) => scan('skills', skill)),

@@ -5,7 +5,7 @@ const LOCAL = '[a-z0-9][a-z0-9._+-]{0,63}';
 const LABEL = '[a-z0-9][a-z0-9-]{0,62}';
 const bracketed = (words: string) => ` ?[[({<【] ?(?:${words}) ?[\\])}>】] ?`;
 const AT = `(?:@|${bracketed('at|@|あっと')}|_at_|[★☆]|あっと(?:まーく)?)`;
-const DOT = `(?:[.。]|${bracketed('dot|\\.')}| dot |_dot_|と\u3099っと)`;
+const DOT = `(?:[.。]|${bracketed('dot|\\.')}| dot |_dot_|どっと)`;
 const MAIL_HOSTS = 'gmail|googlemail|outlook|hotmail|icloud|protonmail';
 const ENDINGS = 'com|net|org|edu|io|dev|me|co|jp|uk|de|fr|ac|ne|info';
 
@@ -17,7 +17,8 @@ const EMAILS = [
   `${LOCAL}(?:@| at (?=[a-z]{5,10}\\.))(?:${MAIL_HOSTS})\\b(?:\\.[a-z]{2,3}){0,2}`,
 ].map((source) => new RegExp(source, 'g'));
 
-const ANY_SCRIPT_EMAIL = /[\p{L}\p{M}\d._+-]{1,64}@(?:[\p{L}\p{M}\d-]{1,63}\.){1,4}\p{L}{2,24}/gu;
+const ANY_SCRIPT_EMAIL =
+  /(?<![\p{L}\p{M}\d._+-])[\p{L}\p{M}\d._+-]{1,64}@(?:[\p{L}\p{M}\d-]{1,63}\.){1,4}\p{L}{2,24}/gu;
 
 export function findEmails(folded: string): Span[] {
   return [...EMAILS, ANY_SCRIPT_EMAIL].flatMap((pattern) => spansOf(folded, pattern));

@@ -1,3 +1,4 @@
+import { nationalDigits } from '../contacts';
 import { spansOf, type Span } from './spans';
 
 const YEAR = '(?:19|20)\\d\\d';
@@ -42,12 +43,12 @@ const SPELLED_OUT =
   /\b(?:(?:zero|oh|one|two|three|four|five|six|seven|eight|nine)\b[ ,-]{0,2}){7,}(?<=[a-z])/g;
 const KANJI_DIGITS = '〇一二三四五六七八九';
 
-const NORTH_AMERICAN = /(?<!\d)[2-9]\d\d(?:[-. ]|\) ?)[2-9]\d\d[-. ]\d{4}(?!\d)/;
+const NORTH_AMERICAN = /(?<!\d)[2-9]\d\d(?:[-. ]| ?\/ ?|\) ?)[2-9]\d\d(?:[-. ]|\/(?!\d\d00))\d{4}(?!\d)/;
 /** Less whatever ends like a round figure or a year. */
 const SEVEN_DIGITS = /^[2-9]\d\d[ -](?!19|20)\d{4}(?<![05]0)$/;
 const PHONE_LABEL = /\b(?:tel|(?:tele)?phone)[ .:]{1,3}$/;
 const PHONE_WORD =
-  /(?:\b(?:tel|(?:tele)?phone|telefono?|call|mobile|cell|whatsapp|sms|(?:text|reach|ring|contact) me)\b|電話|携帯|电话|手机|\u110c\u1165\u11ab\u1112\u116a|тел)[^\d\n]{0,12}$/;
+  /(?:\b(?:tel|(?:tele)?phone|telefono?|call|mobile|cell|whatsapp|sms|(?:text|reach|ring|contact) me)\b|電話|携帯|电话|手机|전화|тел)[^\d\n]{0,12}$/;
 const OTHER_WORD =
   /(?:[$€£¥₹〒]|\b(?:isbn|iso|iec|ieee|nist|rfc|jis|cve|patent|version|v|build|doi|zip|scores?|grades?|usd|eur|jpy))[ :#-]{0,2}$/;
 const UNIT =
@@ -70,13 +71,29 @@ function looksLikePhone(run: string, before: string, after: string): boolean {
   return !OTHER_FIGURES.test(run);
 }
 
+/** Keeps the length, and so every position. */
+function withoutKanjiDigits(folded: string): string {
+  return folded.replace(/[零〇一二三四五六七八九]{2,}/g, (run) =>
+    Array.from(run, (kanji) => Math.max(0, KANJI_DIGITS.indexOf(kanji))).join(''),
+  );
+}
+
+const ANY_GROUPING = `(?:[\\s()*,./_'’|·・、。の]|${DASH}){0,3}`;
+const DIALLING_PREFIX = `\\(?(?:(?:\\+|00)\\d{1,3}${ANY_GROUPING}|\\d{1,3})?(?:0${ANY_GROUPING})?`;
+
+/** Finds one known number however it is grouped, also where it looks like years or an amount. */
+export function ownPhoneFinder(phone: string): (folded: string) => Span[] {
+  const digits = nationalDigits(phone);
+  if (!digits) return () => [];
+  const pattern = new RegExp(
+    `(?<!\\d)${DIALLING_PREFIX}${Array.from(digits).join(ANY_GROUPING)}(?!\\d)`,
+    'g',
+  );
+  return (folded) => spansOf(withoutKanjiDigits(folded), pattern);
+}
+
 export function findPhones(folded: string): Span[] {
-  // Both replacements keep the length, and so every position.
-  const text = folded
-    .replace(/[零〇一二三四五六七八九]{2,}/g, (run) =>
-      Array.from(run, (kanji) => Math.max(0, KANJI_DIGITS.indexOf(kanji))).join(''),
-    )
-    .replace(NEIGHBOURS, (figure) => '#'.repeat(figure.length));
+  const text = withoutKanjiDigits(folded).replace(NEIGHBOURS, (figure) => '#'.repeat(figure.length));
   const runs = spansOf(text, DIGIT_RUN).filter(({ start, end }) =>
     looksLikePhone(
       text.slice(start, end),

@@ -5,22 +5,35 @@ export interface Span {
   end: number;
 }
 
-/** Folding changes lengths, so it keeps the way back to the text that the person wrote. */
-export function foldWithPositions(text: string) {
+export interface FoldedText {
+  original: string;
+  folded: string;
+  /** Folding changes lengths, so this is the way back to the text that the person wrote. */
+  toOriginal: (span: Span) => Span;
+}
+
+/** What folds together with the character before it: marks, narrow kana voicing and the rest of a Hangul syllable. */
+const ATTACHED = String.raw`[\p{M}\uff9e\uff9f\u1160-\u11ff]`;
+/** Most text keeps its length when folded, so it is taken in runs, and only the rest letter by letter. */
+const PIECE = new RegExp(`([\\0-~、。ぁ-ゖァ-ヶー一-鿿가-힣！-～]+)(?!${ATTACHED})|[^]${ATTACHED}*`, 'gu');
+
+export function foldWithPositions(original: string): FoldedText {
   let folded = '';
-  let start = 0;
-  const origins: Span[] = [];
-  for (const character of text) {
-    const origin = { start, end: start + character.length };
-    folded += fold(character).normalize('NFD');
-    while (origins.length < folded.length) origins.push(origin);
-    start = origin.end;
+  const starts: number[] = [];
+  const ends: number[] = [];
+  for (const { 0: piece, 1: run, index } of original.matchAll(PIECE)) {
+    const plain = fold(piece);
+    folded += plain;
+    for (let offset = 0; offset < plain.length; offset++) {
+      starts.push(run ? index + offset : index);
+      ends.push(run ? index + offset + 1 : index + piece.length);
+    }
   }
-  const toOriginal = (span: Span): Span => ({
-    start: origins[span.start]?.start ?? 0,
-    end: origins[span.end - 1]?.end ?? text.length,
+  const toOriginal = ({ start, end }: Span) => ({
+    start: starts[start] ?? 0,
+    end: ends[end - 1] ?? original.length,
   });
-  return { folded, toOriginal };
+  return { original, folded, toOriginal };
 }
 
 export function spansOf(text: string, pattern: RegExp): Span[] {
@@ -28,4 +41,16 @@ export function spansOf(text: string, pattern: RegExp): Span[] {
     start: match.index,
     end: match.index + match[0].length,
   }));
+}
+
+/** In reading order. Of two that overlap, the one given first stays. */
+export function withoutOverlaps<Found extends Span>(spans: Found[], textLength: number): Found[] {
+  const taken = new Uint8Array(textLength);
+  const kept: Found[] = [];
+  for (const span of spans) {
+    if (taken.subarray(span.start, span.end).includes(1)) continue;
+    taken.fill(1, span.start, span.end);
+    kept.push(span);
+  }
+  return kept.sort((a, b) => a.start - b.start);
 }
