@@ -9,6 +9,7 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { only } from '../platform/errors';
 import { replaceImage } from '../platform/images/store';
+import { contactKeysIn } from './contacts';
 import { redactorFor } from './redact';
 
 async function renameInNotices(
@@ -42,10 +43,8 @@ export async function anonymizeSeeker(tx: Transaction, userId: string): Promise<
   );
   const written = await db.select().from(messages).where(inThreads);
   const ownTexts = written.filter(({ from }) => from === 'seeker').map(({ text }) => text);
-  const redactors = [identity, ...former].map((known) =>
-    redactorFor({ ...known, publicCode }, [intro, ...ownTexts]),
-  );
-  const redact = (text: string) => redactors.reduce((rest, redactor) => redactor(rest), text);
+  const contacts = new Set([intro, ...ownTexts].flatMap(contactKeysIn));
+  const redact = redactorFor({ identities: [identity, ...former], publicCode, contacts });
 
   await db
     .update(messages)
