@@ -57,7 +57,7 @@ export function Composer({ scout, thread, onSend }: Props) {
 
   function checkAndSend() {
     if (!sendable) return;
-    const found = anonymous && profile ? findIdentifyingText(text, profile.fullName) : [];
+    const found = anonymous && profile ? findIdentifyingText(text, profile) : [];
     if (found.length > 0) return setFindings(found);
     send();
     input.current?.focus();
