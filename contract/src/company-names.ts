@@ -31,11 +31,9 @@ const SPACED_FORMS = [
 /** Folding can make a name many times longer, and its key must fit an index entry and a cursor. */
 const LONGEST_KEY = 400;
 
-const plain = (text: string) => fold(text).normalize('NFC');
-
 /** What a search for a company looks for in `companyKey`: each word as typed, legal forms and "and" aside. */
 export function companyTerms(text: string): string[] {
-  const folded = plain(text);
+  const folded = fold(text);
   const spaced = ` ${folded.replace(UNSPACED_FORMS, ' ').match(TERM)?.join(' ') ?? ''} `;
   const bare = SPACED_FORMS.reduce((rest, forms) => rest.replace(forms, ''), spaced);
   // A name may be nothing but a legal form, or nothing but symbols.
@@ -78,7 +76,7 @@ export function namesCompany(text: string, name: string): boolean {
 
 /** The text, folded, with a line break in the place of each of these names. */
 export function withoutCompanyNames(text: string, names: readonly string[]): string {
-  const folded = plain(text);
+  const folded = fold(text);
   const keys = names.map((name) => companyWords(name).join(''));
   const found = [...folded.matchAll(WORD)].filter(([word]) => word !== 'and');
   const words = found.map(([word]) => word);

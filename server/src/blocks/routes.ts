@@ -1,26 +1,43 @@
+import { LIMITS } from '@job-scouting/contract/limits';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { companies } from '../db/companies';
-import { blocks } from '../db/profiles';
+import { blocks, frozenCards } from '../db/profiles';
 import { scouts } from '../db/scouts';
 import { companyColumns, withLogoUrl } from '../disclosure/companies';
+import { thawCards } from '../disclosure/frozen-cards';
+import { rebuildHidings } from '../disclosure/hidings';
 import { lockOwnProfile, revoke } from '../disclosure/seekers';
 import { favoriteOf, removeFavorites } from '../favorites/favorites';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { transact, type Transaction } from '../platform/context';
-import { notFound } from '../platform/errors';
+import { found, invalid } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
 import { endThreads } from '../scouts/moves';
 
 /** A company that had no favorite or scout hears nothing, so blocking one's employer is silent. */
 async function blockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
-  if (!(await tx.db.$count(companies, eq(companies.id, companyId)))) throw notFound();
+  const { name } = found((await tx.db.select().from(companies).where(eq(companies.id, companyId)))[0]);
   await lockOwnProfile(tx, seekerId);
-  await tx.db.insert(blocks).values({ seekerId, companyId, createdAt: tx.now() }).onConflictDoNothing();
-  await revoke(tx, seekerId, companyId);
+  await tx.db
+    .insert(blocks)
+    .values({ seekerId, companyId, companyName: name, createdAt: tx.now() })
+    .onConflictDoNothing();
+  if ((await tx.db.$count(blocks, eq(blocks.seekerId, seekerId))) > LIMITS.blocks)
+    throw invalid({ companyId: `You can block at most ${LIMITS.blocks} companies. Unblock one first.` });
+  await rebuildHidings(tx, seekerId, 'namesake');
+  await revoke(tx, { seekerId, companyId }, 'block');
   await removeFavorites(tx, favoriteOf(companyId, seekerId));
   await endThreads(tx, and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId)));
-  tx.announce(changed(rooms.user(seekerId), 'blocks', 'disclosures'));
+  await thawCards(tx, eq(frozenCards.seekerId, seekerId));
+  tx.announce(changed(rooms.user(seekerId), 'blocks'));
+}
+
+async function unblockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
+  await lockOwnProfile(tx, seekerId);
+  await tx.db.delete(blocks).where(and(eq(blocks.seekerId, seekerId), eq(blocks.companyId, companyId)));
+  await rebuildHidings(tx, seekerId, 'namesake');
+  tx.announce(changed(rooms.user(seekerId), 'blocks'));
 }
 
 export const blockRoutes = [
@@ -41,10 +58,7 @@ export const blockRoutes = [
   route('PUT /me/blocks/:companyId', ({ context, actor, params: { companyId } }) =>
     transact(context, (tx) => blockCompany(tx, actor.userId, companyId)),
   ),
-  route('DELETE /me/blocks/:companyId', async ({ context, actor, params: { companyId } }) => {
-    await context.db
-      .delete(blocks)
-      .where(and(eq(blocks.seekerId, actor.userId), eq(blocks.companyId, companyId)));
-    context.announce(changed(rooms.user(actor.userId), 'blocks'));
-  }),
+  route('DELETE /me/blocks/:companyId', ({ context, actor, params: { companyId } }) =>
+    transact(context, (tx) => unblockCompany(tx, actor.userId, companyId)),
+  ),
 ];

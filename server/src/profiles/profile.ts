@@ -1,24 +1,22 @@
-import { isDeepStrictEqual } from 'node:util';
 import { completeness } from '@job-scouting/contract/completeness';
 import { findInProfile } from '@job-scouting/contract/identifying-text';
-import type { Profile, ProfileValues } from '@job-scouting/contract/profiles';
+import { hidingIn, type Identity, type Profile, type ProfileValues } from '@job-scouting/contract/profiles';
 import { matchKey } from '@job-scouting/contract/text';
-import { and, eq, not } from 'drizzle-orm';
-import { NEXT_ORDINAL } from '../db/columns';
-import { favorites } from '../db/favorites';
+import { eq } from 'drizzle-orm';
 import { identities, identityColumns } from '../db/identity';
-import { profiles } from '../db/profiles';
-import { scouts } from '../db/scouts';
-import { hasBlocked, publicFields } from '../disclosure/gate';
-import { announceIdentity, lockOwnProfile } from '../disclosure/seekers';
-import { changed, rooms } from '../platform/realtime/announcements';
+import { profiles, type ProfileRow } from '../db/profiles';
+import { CARD_FIELDS, photoUrlOf } from '../disclosure/gate';
+import { announceIdentity } from '../disclosure/seekers';
 import { requireListed } from '../platform/config/catalog';
 import type { Context, Transaction } from '../platform/context';
-import { only, refusal } from '../platform/errors';
-import { replaceImage } from '../platform/images/store';
+import { param, prepared } from '../platform/database/queries';
+import { found, refusal } from '../platform/errors';
 import { readableCode } from '../platform/access/secrets';
 import { rememberIfRevealed } from './former-identities';
-import { syncSearchEntries } from './search-entry';
+import { differ, updateProfile } from './updating';
+
+const IDENTITY_FIELDS = ['fullName', 'email', 'phone'] as const;
+const SCANNED_FIELDS = ['fullName', 'phone', 'intro', 'skills', 'schoolOrEmployer'] as const;
 
 export async function createProfile(tx: Transaction, userId: string): Promise<void> {
   const taken = await tx.db
@@ -30,83 +28,67 @@ export async function createProfile(tx: Transaction, userId: string): Promise<vo
   await tx.db.insert(identities).values({ userId });
 }
 
+const profileById = prepared((db, { lock }: { lock: boolean }) => {
+  const query = db
+    .select({ profile: profiles, identity: identityColumns })
+    .from(profiles)
+    .innerJoin(identities, eq(identities.userId, profiles.userId))
+    .where(eq(profiles.userId, param('userId')));
+  return lock ? query.for('no key update') : query;
+});
+
+type WholeProfile = ProfileRow & Identity;
+
+async function load({ db }: Context, userId: string, { lock = false } = {}): Promise<WholeProfile> {
+  const { profile, identity } = found((await profileById(db, { lock }).execute({ userId }))[0]);
+  if (lock && profile.deletionRequested) throw refusal('DELETION_PENDING');
+  return { ...profile, ...identity };
+}
+
+function present({ publicUrl }: Context, row: WholeProfile): Profile {
+  const { score } = completeness({ ...row, hasPhoto: row.photoId !== null });
+  return { ...row, photoUrl: photoUrlOf(publicUrl, row), completeness: score };
+}
+
 export async function readProfile(context: Context, userId: string): Promise<Profile> {
-  const { profile, identity } = only(
-    await context.db
-      .select({ profile: profiles, identity: identityColumns })
-      .from(profiles)
-      .innerJoin(identities, eq(identities.userId, profiles.userId))
-      .where(eq(profiles.userId, userId)),
-  );
-  const { score } = completeness({ ...profile, ...identity, hasPhoto: profile.photoId !== null });
-  const { visible, updatedAt } = profile;
-  return {
-    ...publicFields(context.publicUrl, profile),
-    ...identity,
-    userId,
-    visible,
-    updatedAt,
-    completeness: score,
-  };
+  return present(context, await load(context, userId));
 }
 
-export async function updateProfile(
-  tx: Transaction,
-  userId: string,
-  values: Partial<typeof profiles.$inferInsert>,
-  isPublicChange: boolean,
-) {
-  await tx.db
-    .update(profiles)
-    .set({ ...values, updatedAt: tx.now(), ...(isPublicChange && { ordinal: NEXT_ORDINAL }) })
-    .where(eq(profiles.userId, userId));
-  await syncSearchEntries(tx.db, eq(profiles.userId, userId));
-  tx.announce(changed(rooms.user(userId), 'profile'));
+/** Applies only those switches of the edit that show less. */
+export async function hideProfile(tx: Transaction, userId: string, edit: Partial<ProfileValues>) {
+  const before = await load(tx, userId, { lock: true });
+  const hiding = hidingIn(edit, before);
+  return present(tx, { ...before, ...(hiding && (await updateProfile(tx, before, hiding))) });
 }
 
-/** A company that has this seeker in a list drops or regains the card at once. A blocked one hears nothing. */
-async function announceVisibility(tx: Transaction, userId: string): Promise<void> {
-  const interested = await tx.db
-    .select({ id: favorites.companyId })
-    .from(favorites)
-    .where(eq(favorites.seekerId, userId))
-    .union(
-      tx.db
-        .select({ id: scouts.companyId })
-        .from(scouts)
-        .where(and(eq(scouts.seekerId, userId), not(hasBlocked(userId, scouts.companyId)))),
-    );
-  const companyRooms = interested.map(({ id }) => rooms.company(id));
-  tx.announce(changed(companyRooms, 'favorites', 'seekers', 'scouts'));
+function onlyHides(before: WholeProfile, after: WholeProfile): boolean {
+  const hiding = hidingIn(after, before);
+  const doesMore = differ({ ...before, ...hiding }, after, [
+    ...CARD_FIELDS,
+    ...IDENTITY_FIELDS,
+    'visible',
+    'hideFromEmployer',
+  ]);
+  return !doesMore && (hiding !== undefined || !after.visible);
 }
 
 export async function saveProfile(tx: Transaction, userId: string, input: ProfileValues): Promise<Profile> {
-  await lockOwnProfile(tx, userId);
-  const before = await readProfile(tx, userId);
-  const differs = (...fields: (keyof ProfileValues & keyof Profile)[]) =>
-    fields.some((field) => !isDeepStrictEqual(input[field], before[field]));
+  const before = await load(tx, userId, { lock: true });
+  const after = { ...before, ...input };
+  if (before.suspended && !onlyHides(before, after)) throw refusal('SUSPENDED');
   requireListed(tx.catalog.jobTypes, 'jobTypes', input.jobTypes, before.jobTypes);
   requireListed(tx.catalog.areas, 'areas', input.areas, before.areas);
 
   const { fullName, email, phone, acknowledged, ...shown } = input;
-  if (!acknowledged && differs('fullName', 'intro', 'skills', 'schoolOrEmployer')) {
+  if (!acknowledged && differ(before, after, SCANNED_FIELDS)) {
     const findings = findInProfile(input);
     if (findings.length > 0) throw refusal('CONTACT_IN_PROFILE', { findings });
   }
-  if (differs('fullName', 'email', 'phone')) {
+  if (differ(before, after, IDENTITY_FIELDS)) {
     await rememberIfRevealed(tx, userId);
     await announceIdentity(tx, userId);
+    await tx.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
   }
-  await tx.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
-  const isPublicChange = differs('gradYear', 'schoolOrEmployer', 'jobTypes', 'areas', 'skills', 'intro');
-  await updateProfile(tx, userId, { ...shown, skillKeys: shown.skills.map(matchKey) }, isPublicChange);
-  if (differs('visible')) await announceVisibility(tx, userId);
-  return readProfile(tx, userId);
-}
-
-export async function savePhoto(tx: Transaction, userId: string, photo: Buffer | null): Promise<Profile> {
-  const before = await lockOwnProfile(tx, userId);
-  const photoId = await replaceImage(tx, before.photoId, photo);
-  await updateProfile(tx, userId, { photoId }, photoId !== before.photoId);
-  return readProfile(tx, userId);
+  const saved = await updateProfile(tx, before, { ...shown, skillKeys: shown.skills.map(matchKey) });
+  return present(tx, { ...saved, fullName, email, phone });
 }

@@ -1,0 +1,80 @@
+import { and, eq, inArray, isNotNull, not, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { images } from '../db/images';
+import { disclosures, frozenCards, profiles } from '../db/profiles';
+import { scouts } from '../db/scouts';
+import type { Transaction } from '../platform/context';
+import { param, prepared } from '../platform/database/queries';
+import { cardColumnsOf, hasRevealed, hidesFrom, isOpenScout, type Value } from './gate';
+
+/** The ids of the companies that the seeker hides from, and that hold an open scout or a reveal all the same. */
+export function keepersOf(seekerId: Value, now: Value) {
+  return sql`select id from (
+      select ${scouts.companyId} from ${scouts} where ${scouts.seekerId} = ${seekerId} and ${isOpenScout(now)}
+      union
+      select ${disclosures.companyId} from ${disclosures} where ${disclosures.seekerId} = ${seekerId} and ${disclosures.revokedAt} is null
+    ) as holder (id) where ${hidesFrom(seekerId, sql`holder.id`)}`;
+}
+
+const freeze = prepared((db) =>
+  db
+    .insert(frozenCards)
+    .select(
+      db
+        .select({
+          seekerId: profiles.userId,
+          companyId: sql<string>`keeper.id`.as('company_id'),
+          ...cardColumnsOf(profiles),
+        })
+        .from(profiles)
+        .crossJoin(sql`(${keepersOf(param('seekerId'), param('now'))}) as keeper`)
+        .where(eq(profiles.userId, param('seekerId'))),
+    )
+    .onConflictDoNothing(),
+);
+
+/** Just before a public field changes. Until the first such change, the live card is what a company last saw. */
+export async function freezeCards(tx: Transaction, seekerId: string): Promise<void> {
+  await freeze(tx.db).execute({ seekerId, now: tx.now() });
+}
+
+/** Deletes each of these photos that no profile has and no frozen card shows. */
+export async function dropUnusedPhotos({ db }: Transaction, ids: (string | null)[]): Promise<void> {
+  const photoIds = ids.filter((id) => id !== null);
+  if (photoIds.length === 0) return;
+  const isShown = or(
+    not(frozenCards.photoAfterAccept),
+    hasRevealed(frozenCards.seekerId, frozenCards.companyId),
+  );
+  await db.delete(images).where(
+    and(
+      inArray(images.id, photoIds),
+      notExists(db.select().from(profiles).where(eq(profiles.photoId, images.id))),
+      notExists(
+        db
+          .select()
+          .from(frozenCards)
+          .where(and(eq(frozenCards.photoId, images.id), isShown)),
+      ),
+    ),
+  );
+}
+
+export async function dropFrozenCards(tx: Transaction, which: SQL | undefined): Promise<void> {
+  const dropped = await tx.db.delete(frozenCards).where(which).returning({ photoId: frozenCards.photoId });
+  const photoIds = dropped.map(({ photoId }) => photoId);
+  await dropUnusedPhotos(tx, photoIds);
+}
+
+/** After a change that may have ended a hiding, or a company's hold on the card. */
+export function thawCards(tx: Transaction, which: SQL): Promise<void> {
+  const isOver = sql`${frozenCards.companyId} not in (${keepersOf(frozenCards.seekerId, tx.now())})`;
+  return dropFrozenCards(tx, and(which, isOver));
+}
+
+export async function dropFrozenPhotos({ db }: Transaction, seekerId: string): Promise<void> {
+  const photos = db
+    .select({ id: frozenCards.photoId })
+    .from(frozenCards)
+    .where(and(eq(frozenCards.seekerId, seekerId), isNotNull(frozenCards.photoId)));
+  await db.delete(images).where(inArray(images.id, photos));
+}

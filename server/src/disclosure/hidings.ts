@@ -1,0 +1,89 @@
+import { companyKey, namesCompany } from '@job-scouting/contract/company-names';
+import type { HidingReason } from '@job-scouting/contract/privacy';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { checkedNames, hidings, hidingTexts } from '../db/hiding';
+import { blocks, frozenCards, type ProfileRow } from '../db/profiles';
+import type { Transaction } from '../platform/context';
+import { only } from '../platform/errors';
+import { changed, rooms } from '../platform/realtime/announcements';
+import { thawCards } from './frozen-cards';
+import { mayMatch } from './name-index';
+
+type Hiding = typeof hidings.$inferSelect;
+
+const NAMES_LOCK = sql`hashtext('checked names')`;
+
+/** A seeker's new text and a company's new checked name must not each miss the other, still uncommitted. */
+export const namesLock = {
+  forSeeker: sql`pg_advisory_xact_lock_shared(${NAMES_LOCK})`,
+  forVerification: sql`pg_advisory_xact_lock(${NAMES_LOCK})`,
+};
+
+/** The text by which a profile hides from its employer, or none. */
+export function employerOf(profile: Pick<ProfileRow, 'hideFromEmployer' | 'schoolOrEmployer'>): string {
+  return profile.hideFromEmployer ? profile.schoolOrEmployer : '';
+}
+
+export async function addHidings({ db }: Transaction, rows: Hiding[]): Promise<void> {
+  if (rows.length === 0) return;
+  await db
+    .insert(hidings)
+    .select(
+      sql`select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as added ("seekerId" uuid, "nameKey" text, because text)`,
+    )
+    .onConflictDoNothing();
+}
+
+export async function hidingsOfTexts({ db }: Transaction, which: SQL | undefined): Promise<Hiding[]> {
+  const candidates = sql`select distinct ${checkedNames.name} from ${checkedNames} where ${mayMatch(checkedNames, hidingTexts)}`;
+  const { seekerId, because, text } = hidingTexts;
+  const rows = await db
+    .select({ seekerId, because, text, candidates: sql<string[]>`array(${candidates})` })
+    .from(hidingTexts)
+    .where(which);
+  return rows.flatMap(({ text, candidates, ...row }) => {
+    const named = candidates.filter((name) => namesCompany(text, name));
+    return (row.because === 'name' ? [text, ...named] : named).map((name) => ({
+      ...row,
+      nameKey: companyKey(name),
+    }));
+  });
+}
+
+/** A block covers the name that the seeker saw, and every name that the company has had checked. */
+export async function hidingsOfBlocks({ db }: Transaction, which: SQL | undefined): Promise<Hiding[]> {
+  const checked = sql`select ${checkedNames.nameKey} from ${checkedNames} where ${checkedNames.companyId} = ${blocks.companyId}`;
+  const rows = await db
+    .select({
+      seekerId: blocks.seekerId,
+      seen: blocks.companyName,
+      checked: sql<string[]>`array(${checked})`,
+    })
+    .from(blocks)
+    .where(which);
+  return rows.flatMap(({ seekerId, seen, checked }) =>
+    [companyKey(seen), ...checked].map((nameKey): Hiding => ({ seekerId, nameKey, because: 'namesake' })),
+  );
+}
+
+/** After a change to the seeker's texts or blocks of this kind. The caller holds their profile's lock. */
+export async function rebuildHidings(tx: Transaction, seekerId: string, because: HidingReason) {
+  const dropped = tx.db.$with('dropped').as(
+    tx.db
+      .delete(hidings)
+      .where(and(eq(hidings.seekerId, seekerId), eq(hidings.because, because)))
+      .returning(),
+  );
+  const { hadAny } = only(
+    await tx.db
+      .with(dropped)
+      .select({ hadAny: sql<boolean>`count(*) > 0`, lock: namesLock.forSeeker })
+      .from(dropped),
+  );
+  const rows = await (because === 'namesake'
+    ? hidingsOfBlocks(tx, eq(blocks.seekerId, seekerId))
+    : hidingsOfTexts(tx, and(eq(hidingTexts.seekerId, seekerId), eq(hidingTexts.because, because))));
+  await addHidings(tx, rows);
+  if (hadAny) await thawCards(tx, eq(frozenCards.seekerId, seekerId));
+  tx.announce(changed(rooms.user(seekerId), 'hiddenFrom', 'favorites'));
+}

@@ -1,0 +1,25 @@
+import { lockOwnProfile } from '../disclosure/seekers';
+import { transact } from '../platform/context';
+import { route } from '../platform/http/routes';
+import { readHiddenFrom, readNamedCompanies } from './hidden-from';
+import { addHiddenName, removeHiddenName } from './hiding';
+import { updateProfile } from './updating';
+
+export const hidingRoutes = [
+  route('GET /me/hidden-from', ({ context, actor }) => readHiddenFrom(context, actor.userId)),
+  route('POST /me/hidden-from', ({ context, actor, body }) =>
+    transact(context, (tx) => addHiddenName(tx, actor.userId, body.name)),
+  ),
+  route('DELETE /me/hidden-from/:id', ({ context, actor, params }) =>
+    transact(context, (tx) => removeHiddenName(tx, actor.userId, params.id)),
+  ),
+  route('POST /me/workplace', ({ context, actor: { userId }, body: { name } }) =>
+    transact(context, async (tx) => {
+      await updateProfile(tx, await lockOwnProfile(tx, userId), { workplaceAnswered: true });
+      if (name !== null) await addHiddenName(tx, userId, name);
+    }),
+  ),
+  route('POST /me/named-companies', ({ context, actor, body }) =>
+    readNamedCompanies(context, actor.userId, body),
+  ),
+];
