@@ -28,16 +28,22 @@ export const hiddenFrom = z.object({
 });
 export type HiddenFrom = z.output<typeof hiddenFrom>;
 
-export const namedCompaniesInput = z.object({
+/** Half-typed values pass, so only lengths are checked. */
+export const profileCheckInput = z.object({
+  fullName: text(LIMITS.name).default(''),
+  phone: text(LIMITS.phone).nullable().default(null),
   schoolOrEmployer: text(LIMITS.title).default(''),
+  skills: z.array(text(LIMITS.skill)).max(LIMITS.skills).default([]),
   intro: text(LIMITS.intro).default(''),
 });
-export type NamedCompaniesInput = z.output<typeof namedCompaniesInput>;
+export type ProfileCheckInput = z.output<typeof profileCheckInput>;
 
-export const namedCompanies = z.object({
-  /** The verified companies that this text would hide the seeker from. */
-  schoolOrEmployer: z.array(companySummary),
-  /** The listed companies whose whole name the text holds, and that nothing hides the seeker from by name yet. */
-  intro: z.array(companySummary),
+export const profileCheck = z.object({
+  /** The verified companies that `schoolOrEmployer` would hide the seeker from. */
+  employers: z.array(companySummary),
+  /** The listed companies whose whole name the intro holds, and that the seeker does not hide from yet. */
+  namedInIntro: z.array(companySummary),
+  /** The parts that could identify the seeker. */
+  findings: z.array(z.object({ field: z.enum(['schoolOrEmployer', 'skills', 'intro']), text: z.string() })),
 });
-export type NamedCompanies = z.output<typeof namedCompanies>;
+export type ProfileCheck = z.output<typeof profileCheck>;

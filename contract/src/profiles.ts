@@ -113,6 +113,8 @@ export const disclosure = z.object({
   revokeReason: z.enum(REVOKE_REASONS).nullable(),
   /** When the company last downloaded the name in a file. */
   exportedAt: instant.nullable(),
+  /** The company's latest accepted scout, through which the name can be taken back. */
+  scoutId: id.nullable(),
 });
 export type Disclosure = z.output<typeof disclosure>;
 

@@ -3,8 +3,8 @@ import {
   hiddenFrom,
   hiddenName,
   hiddenNameInput,
-  namedCompanies,
-  namedCompaniesInput,
+  profileCheck,
+  profileCheckInput,
   workplaceInput,
 } from '../privacy';
 import { block } from '../profiles';
@@ -55,11 +55,11 @@ export const privacyEndpoints = {
     reply: 'nothing',
     whileSuspended: true,
   },
-  'POST /me/named-companies': {
-    summary: 'The companies that an unsaved text names; nothing is stored',
+  'POST /me/profile/check': {
+    summary: 'The companies that an unsaved profile names, and what in it could identify you',
     access: 'seeker',
-    body: namedCompaniesInput,
-    reply: namedCompanies,
+    body: profileCheckInput,
+    reply: profileCheck,
     whileDeleting: true,
   },
 } satisfies Declarations;

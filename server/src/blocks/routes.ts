@@ -13,12 +13,13 @@ import { transact, type Transaction } from '../platform/context';
 import { found, invalid } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
-import { endThreads } from '../scouts/moves';
+import { endThreads } from '../scouts/endings';
 
 /** A company that had no favorite or scout hears nothing, so blocking one's employer is silent. */
 async function blockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
   const { name } = found((await tx.db.select().from(companies).where(eq(companies.id, companyId)))[0]);
   await lockOwnProfile(tx, seekerId);
+  await removeFavorites(tx, favoriteOf(companyId, seekerId));
   await tx.db
     .insert(blocks)
     .values({ seekerId, companyId, companyName: name, createdAt: tx.now() })
@@ -27,7 +28,6 @@ async function blockCompany(tx: Transaction, seekerId: string, companyId: string
     throw invalid({ companyId: `You can block at most ${LIMITS.blocks} companies. Unblock one first.` });
   await rebuildHidings(tx, seekerId, 'namesake');
   await revoke(tx, { seekerId, companyId }, 'block');
-  await removeFavorites(tx, favoriteOf(companyId, seekerId));
   await endThreads(tx, and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId)));
   await thawCards(tx, eq(frozenCards.seekerId, seekerId));
   tx.announce(changed(rooms.user(seekerId), 'blocks'));

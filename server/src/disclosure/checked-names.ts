@@ -47,7 +47,7 @@ async function hideThoseNaming({ db }: Transaction, name: string): Promise<void>
  * Verifies a company, whose row the caller has locked. Everyone who hides from its name is hidden in the
  * same commit, so it never sees a card that then vanishes.
  */
-export async function verifyCompany(tx: Transaction, company: Named, { namesake = false } = {}) {
+export async function recordVerification(tx: Transaction, company: Named, { namesake = false } = {}) {
   const { id, name } = company;
   await tx.db.execute(sql`select ${namesLock.forVerification}`);
   if (!namesake && (await hasVerifiedNamesake(tx, company))) throw refusal('NAME_TAKEN');

@@ -40,8 +40,8 @@ test.each([
   const isListed = ({ publicCode }) => items.some(({ seeker }) => seeker.publicCode === publicCode);
   expect([earlier, later, bystander].map(isListed)).toEqual([false, false, true]);
   expect(await reasons(earlier)).toEqual([`${name}: employer`]);
-  const named = await bystander.post('/me/named-companies', { schoolOrEmployer });
-  expect(named.schoolOrEmployer).toMatchObject([{ name }]);
+  const named = await bystander.post('/me/profile/check', { schoolOrEmployer });
+  expect(named.employers).toMatchObject([{ name }]);
 });
 
 test('the switch undoes it, and a save that leaves the switch out keeps it', async () => {
@@ -149,7 +149,7 @@ test('"Where do you work now?" is answered once, with a name or with nowhere', a
 test('an intro that names a listed company is offered it, until the seeker hides from it', async () => {
   await server.recruiter({ name: 'Brackwater Labs Inc.', verified: false });
   const seeker = await server.seeker();
-  const offered = async (intro) => (await seeker.post('/me/named-companies', { intro })).intro;
+  const offered = async (intro) => (await seeker.post('/me/profile/check', { intro })).namedInIntro;
   const intro = 'Six years at BRACKWATER LABS, mostly on billing.';
   expect(await offered(intro)).toMatchObject([{ name: 'Brackwater Labs Inc.' }]);
   expect(await offered('I studied brackwater fish in labs.')).toEqual([]);

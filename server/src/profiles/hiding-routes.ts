@@ -1,7 +1,8 @@
 import { lockOwnProfile } from '../disclosure/seekers';
 import { transact } from '../platform/context';
 import { route } from '../platform/http/routes';
-import { readHiddenFrom, readNamedCompanies } from './hidden-from';
+import { checkProfile } from './checking';
+import { readHiddenFrom } from './hidden-from';
 import { addHiddenName, removeHiddenName } from './hiding';
 import { updateProfile } from './updating';
 
@@ -19,7 +20,5 @@ export const hidingRoutes = [
       if (name !== null) await addHiddenName(tx, userId, name);
     }),
   ),
-  route('POST /me/named-companies', ({ context, actor, body }) =>
-    readNamedCompanies(context, actor.userId, body),
-  ),
+  route('POST /me/profile/check', ({ context, actor, body }) => checkProfile(context, actor.userId, body)),
 ];

@@ -1,6 +1,7 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { disclosures, profiles } from '../db/profiles';
+import { scouts } from '../db/scouts';
 import { companyColumns, withLogoUrl } from '../disclosure/companies';
 import { presentSeeker } from '../disclosure/gate';
 import { lockOwnProfile } from '../disclosure/seekers';
@@ -12,6 +13,10 @@ import { newestFirst } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
 import { findPhotoId, setPhoto } from './photos';
 import { hideProfile, readProfile, saveProfile } from './profile';
+
+const latestAccepted = sql<string | null>`(select ${scouts.id} from ${scouts}
+  where ${scouts.seekerId} = ${disclosures.seekerId} and ${scouts.companyId} = ${disclosures.companyId}
+    and ${scouts.status} = 'accepted' order by ${scouts.createdAt} desc limit 1)`;
 
 function savePhoto(context: Context, userId: string, photo: Buffer | null) {
   return transact(context, async (tx) => {
@@ -48,13 +53,22 @@ export const profileRoutes = [
       query,
       ({ before, limit }) =>
         context.db
-          .select({ ordinal: disclosures.ordinal, reveal: disclosures, company: companyColumns })
+          .select({
+            ordinal: disclosures.ordinal,
+            reveal: disclosures,
+            company: companyColumns,
+            scoutId: latestAccepted,
+          })
           .from(disclosures)
           .innerJoin(companies, eq(companies.id, disclosures.companyId))
           .where(and(eq(disclosures.seekerId, actor.userId), lt(disclosures.ordinal, before)))
           .orderBy(desc(disclosures.ordinal))
           .limit(limit),
-      ({ reveal, company }) => ({ ...reveal, company: withLogoUrl(context.publicUrl, company) }),
+      ({ reveal, company, scoutId }) => ({
+        ...reveal,
+        scoutId,
+        company: withLogoUrl(context.publicUrl, company),
+      }),
     ),
   ),
   route('GET /seekers/:publicCode/photo', async ({ context, actor, params, query }) =>

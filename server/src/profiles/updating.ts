@@ -7,7 +7,7 @@ import { scouts } from '../db/scouts';
 import { dropFrozenCards, freezeCards } from '../disclosure/frozen-cards';
 import { CARD_FIELDS, mayFind } from '../disclosure/gate';
 import { employerOf } from '../disclosure/hidings';
-import { lockOwnProfile, lockProfile, revoke } from '../disclosure/seekers';
+import { lockProfile, revoke } from '../disclosure/seekers';
 import type { Transaction } from '../platform/context';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { hideFromEmployer } from './hiding';
@@ -54,8 +54,9 @@ export async function updateProfile(tx: Transaction, before: ProfileRow, changes
 }
 
 /** For a deletion request. */
-export async function withdrawProfile(tx: Transaction, userId: string): Promise<void> {
-  await updateProfile(tx, await lockOwnProfile(tx, userId), { visible: false, deletionRequested: true });
+export async function withdrawProfile(tx: Transaction, profile: ProfileRow): Promise<void> {
+  const { userId } = profile;
+  await updateProfile(tx, profile, { visible: false, deletionRequested: true });
   await revoke(tx, { seekerId: userId }, 'deletion');
   await dropFrozenCards(tx, eq(frozenCards.seekerId, userId));
 }
