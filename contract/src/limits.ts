@@ -23,6 +23,8 @@ export const LIMITS = {
   skill: 40,
   skills: 30,
   choices: 50,
+  hiddenNames: 50,
+  blocks: 1000,
   earliestGradYear: 1950,
   latestGradYear: 2100,
   eventCapacity: 100_000,

@@ -6,6 +6,7 @@ import { colleagueRoutes } from './colleagues/routes';
 import { companyRoutes } from './companies/routes';
 import { purgeOverdue } from './deletion/deletion';
 import { deletionRoutes } from './deletion/routes';
+import { checkedNamesBackfill, hidingsBackfill } from './disclosure/backfills';
 import { endEvents } from './events/hosting';
 import { remindGuests } from './events/reminders';
 import { eventRoutes } from './events/routes';
@@ -17,6 +18,7 @@ import { moderationRoutes } from './moderation/routes';
 import type { Backfill } from './platform/database/backfills';
 import { serviceRoutes } from './platform/http/service-routes';
 import { positionRoutes } from './positions/routes';
+import { hidingRoutes } from './profiles/hiding-routes';
 import { profileRoutes } from './profiles/routes';
 import { qrRoutes } from './qr/routes';
 import { reportRoutes } from './reports/routes';
@@ -30,6 +32,7 @@ export const featureRoutes = [
   accountRoutes,
   inboxRoutes,
   profileRoutes,
+  hidingRoutes,
   blockRoutes,
   companyRoutes,
   colleagueRoutes,
@@ -57,4 +60,4 @@ export const featureJobs = {
 };
 
 /** Run in this order, before the first request. */
-export const featureBackfills: Backfill[] = [closeOrphanedThreads];
+export const featureBackfills: Backfill[] = [checkedNamesBackfill, hidingsBackfill, closeOrphanedThreads];

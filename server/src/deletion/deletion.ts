@@ -12,7 +12,7 @@ import { transact, type Transaction } from '../platform/context';
 import { loggable } from '../platform/errors';
 import type { Job } from '../platform/jobs';
 import { revokeSessions } from '../platform/access/sessions';
-import { updateProfile } from '../profiles/profile';
+import { withdrawProfile } from '../profiles/updating';
 import { endThreads } from '../scouts/moves';
 import { anonymizeSeeker } from './anonymize';
 
@@ -28,9 +28,9 @@ export async function requestDeletion(tx: Transaction, userId: string): Promise<
   tx.announce(changed(rooms.user(userId), 'me'));
   if (user?.companyId) await afterDeparture(tx, user.companyId, userId);
   if (user?.role !== 'seeker') return;
-  await lockOwnProfile(tx, userId);
-  await updateProfile(tx, userId, { visible: false, deletionRequested: true }, false);
+  const profile = await lockOwnProfile(tx, userId);
   await removeFavorites(tx, eq(favorites.seekerId, userId));
+  await withdrawProfile(tx, profile);
   await endThreads(tx, eq(scouts.seekerId, userId));
   await freeFutureSeats(tx, userId);
 }

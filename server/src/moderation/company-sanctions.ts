@@ -4,6 +4,7 @@ import { users } from '../db/accounts';
 import { lockCompany } from '../db/companies';
 import { events } from '../db/events';
 import { withLogoUrl } from '../disclosure/companies';
+import { revoke } from '../disclosure/seekers';
 import { cancelCompanyEvents, cancelEvent } from '../events/cancelling';
 import { lockEvents } from '../events/changing';
 import { notify } from '../inbox/notify';
@@ -20,6 +21,7 @@ export async function suspendCompany(tx: Transaction, companyId: string, decisio
   if (company.suspendedAt) return withLogoUrl(tx.publicUrl, company);
 
   const suspended = await updateCompany(tx, companyId, { suspendedAt: tx.now(), listed: false });
+  await revoke(tx, { companyId }, 'suspension');
   await closeCompanyThreads(tx, companyId);
   await cancelCompanyEvents(tx, companyId);
 

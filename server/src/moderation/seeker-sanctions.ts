@@ -6,7 +6,8 @@ import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
 import { logAction } from '../platform/operator-log';
 import { changed, rooms } from '../platform/realtime/announcements';
-import { savePhoto, updateProfile } from '../profiles/profile';
+import { erasePhotos } from '../profiles/photos';
+import { setSeekerSuspended } from '../profiles/updating';
 import { explanation, type Decision } from './decision';
 import { readSeekerFile } from './seeker-files';
 
@@ -29,7 +30,7 @@ function settingSuspended(suspended: boolean) {
         .update(users)
         .set({ suspendedAt: suspended ? tx.now() : null })
         .where(eq(users.id, seekerId));
-      await updateProfile(tx, seekerId, { suspended }, false);
+      await setSeekerSuspended(tx, seekerId, suspended);
       tx.announce(changed(rooms.user(seekerId), 'me'));
       await notify(tx, { userIds: [seekerId] }, suspended ? 'seekerSuspended' : 'suspensionLifted', {
         values: explanation(tx, decision),
@@ -46,7 +47,7 @@ export const restoreSeeker = settingSuspended(false);
 export async function removePhoto(tx: Transaction, publicCode: string, decision: Decision) {
   const { seekerId, photoId } = await lockByCode(tx, publicCode);
   if (photoId) {
-    await savePhoto(tx, seekerId, null);
+    await erasePhotos(tx, seekerId);
     await notify(tx, { userIds: [seekerId] }, 'photoRemoved', { values: explanation(tx, decision) });
     await logAction(tx, 'removePhoto', { ...decision, seekerId });
   }

@@ -1,6 +1,7 @@
 import type { VerifyInput } from '@job-scouting/contract/moderation/subjects';
 import { updateCompany } from '../companies/company';
 import { lockCompany } from '../db/companies';
+import { recordVerification } from '../disclosure/checked-names';
 import { withLogoUrl } from '../disclosure/companies';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
@@ -18,6 +19,7 @@ export async function verifyCompany(
     throw invalid({ name: 'The company has been renamed. Check it again.' });
   if (company.verified) return withLogoUrl(tx.publicUrl, company);
 
+  await recordVerification(tx, company, { namesake: input?.namesake });
   await notify(tx, { companyId }, 'companyVerified', { values: {} });
   await logAction(tx, 'verifyCompany', { operatorId, companyId, label: company.name });
   return updateCompany(tx, companyId, { verified: true });

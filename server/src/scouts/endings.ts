@@ -33,7 +33,7 @@ export async function finishConversation(tx: Transaction, actor: Actor, id: stri
   const scout = found((await lockScouts(tx, and(eq(scouts.id, id), isPartyTo(actor))))[0]);
   if (scout.status !== 'accepted') throw refusal('SCOUT_NOT_ACCEPTED');
 
-  if (takesNameBack) await revoke(tx, actor.userId, scout.companyId);
+  if (takesNameBack) await revoke(tx, { seekerId: actor.userId, companyId: scout.companyId }, 'takenBack');
   if (!scout.ending) {
     await closeThreads(tx, [scout], 'finished', side);
     await announceScouts(tx, [scout]);
