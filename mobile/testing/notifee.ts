@@ -10,6 +10,8 @@ const fresh = () => ({
   answer: ALLOWED,
   channels: new Map(),
   shown: new Map(),
+  /** The text of each notification that the app displayed, in turn. */
+  alerts: [],
   scheduled: new Map(),
   launchedBy: null,
 });
@@ -32,9 +34,17 @@ NativeModules.NotifeeApiModule = {
   getNotificationSettings: async () => settings(),
   getInitialNotification: async () => centre.launchedBy && { notification: centre.launchedBy },
   createChannel: async (channel) => centre.channels.set(channel.id, channel),
-  displayNotification: async (notification) => centre.shown.set(notification.id, notification),
+  deleteChannel: async (id) => centre.channels.delete(id),
+  async displayNotification(notification) {
+    centre.shown.set(notification.id, notification);
+    centre.alerts.push(notification.body);
+  },
   createTriggerNotification: async (notification, trigger) =>
     centre.scheduled.set(notification.id, { ...notification, trigger }),
+  getTriggerNotificationIds: async () => [...centre.scheduled.keys()],
+  // The first is iOS's, and the second Android's.
+  cancelTriggerNotification: async (id) => centre.scheduled.delete(id),
+  cancelAllNotificationsWithIds: async ([id]) => centre.scheduled.delete(id),
   cancelTriggerNotifications: async () => centre.scheduled.clear(),
   async cancelAllNotifications() {
     centre.scheduled.clear();

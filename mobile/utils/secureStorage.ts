@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
+/** The background task reads the session while the phone is locked, which the default would not allow. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 // The iOS keychain outlives the app, and ordinary storage does not. A secret with no marker beside it

@@ -1,13 +1,12 @@
 import type { InboxMessage } from '@job-scouting/contract/inbox';
+import type { Reminder } from '@job-scouting/contract/push';
 
 /** What a press on a notice needs. A local reminder has no Inbox item, and so no `id`. */
 export type NotificationLink = Partial<Pick<InboxMessage, 'id' | 'read' | 'url' | 'target' | 'targetId'>>;
 
-export interface Reminder {
-  eventId: string;
-  title: string;
-  /** In milliseconds since 1970. */
-  at: number;
+export interface Wording {
+  /** Leave out whatever someone who sits nearby should not read. */
+  discreet: boolean;
 }
 
 /** Shows notices outside the app's screens. Nothing here fails: the Inbox holds every notice anyway. */
@@ -15,11 +14,19 @@ export interface Notifier {
   /** Call once, from the entry file: a press can be what starts the app. */
   start(): void;
   askPermission(): Promise<void>;
-  show(message: InboxMessage): Promise<void>;
+  show(message: InboxMessage, wording: Wording): Promise<void>;
   /** Also delivers a press that came before anyone listened. Returns the function that stops listening. */
   onPress(handler: (link: NotificationLink) => void): () => void;
   /** Replaces all scheduled reminders. */
-  setReminders(reminders: Reminder[]): Promise<void>;
+  setReminders(reminders: Reminder[], wording: Wording): Promise<void>;
   /** Removes what is shown, what is scheduled and any press that is waiting. */
   clear(): Promise<void>;
+}
+
+/** Asks the server for notices and reminders while the app is closed. */
+export interface BackgroundCheck {
+  /** Call once, from the entry file: the system runs the task with no screen and no store. */
+  define(readAccount: () => Promise<({ token: string } & Wording) | undefined>): void;
+  start(): Promise<void>;
+  stop(): Promise<void>;
 }

@@ -1,13 +1,17 @@
 import type { Event, Notification } from '@notifee/react-native';
 import { NativeModules, Platform } from 'react-native';
-import { inboxTexts } from '@/constants/texts/inbox';
+import { notificationTexts } from '@/constants/texts/notifications';
 import { reportCrash } from '../crashReports';
+import { forgetHistory, pushKey, readHistory, reminderKey, repeats, writeHistory } from './history';
 import type { NotificationLink, Notifier } from './notification';
 import { pressed, toastNotifier } from './toastNotifier';
+import { notificationText } from './wording';
 
 type Notifee = typeof import('@notifee/react-native');
 
-const CHANNEL = 'notices';
+const CHANNEL = 'alerts';
+/** Earlier versions made this one, and Android lets no app change a channel's sound. */
+const SILENT_CHANNEL = 'notices';
 
 let queue = Promise.resolve();
 
@@ -17,8 +21,8 @@ function withNotifee(task: (library: Notifee) => Promise<unknown>): Promise<void
   return queue;
 }
 
-/** The server's reminder shares this id, so it replaces the local one and does not double it. */
-const reminderId = (eventId: string) => `event-${eventId}`;
+/** On Android, Notifee reads the body as HTML, and a company chooses its own name. */
+const escapeHtml = (text: string) => text.replace(/&/g, '&amp;').replace(/</g, '&lt;');
 
 async function compose(
   { default: notifee, AndroidImportance }: Notifee,
@@ -28,18 +32,21 @@ async function compose(
 ): Promise<Notification> {
   const channelId = await notifee.createChannel({
     id: CHANNEL,
-    name: inboxTexts.channel,
+    name: notificationTexts.channel,
     importance: AndroidImportance.HIGH,
+    sound: 'default',
   });
   return {
     id,
-    body,
+    body: Platform.OS === 'android' ? escapeHtml(body) : body,
     data: { link: JSON.stringify(link) },
+    ios: { sound: 'default' },
     android: {
       channelId,
+      // Android 7 has no channels.
+      sound: 'default',
       // Android draws only the icon's outline, and the default icon's is a square.
       smallIcon: 'ic_launcher_monochrome',
-      onlyAlertOnce: link.target === 'event',
       pressAction: { id: 'default' },
     },
   };
@@ -68,39 +75,59 @@ const systemNotifier: Notifier = {
 
   askPermission: () => withNotifee(({ default: notifee }) => notifee.requestPermission()),
 
-  show: (message) =>
+  show: (message, wording) =>
     withNotifee(async (library) => {
-      if (!(await isAllowed(library))) return toastNotifier.show(message);
-      const { id, kind, title, url, target, targetId } = message;
-      const key = kind === 'eventReminder' && targetId ? reminderId(targetId) : id;
-      return library.default.displayNotification(
-        await compose(library, key, title, { id, url, target, targetId }),
-      );
+      const { default: notifee } = library;
+      const history = await readHistory();
+      if (history.pushes.includes(pushKey(message))) return;
+      await writeHistory({ ...history, pushes: [...history.pushes, pushKey(message)] });
+      if (!(await isAllowed(library))) return toastNotifier.show(message, wording);
+
+      // Of a scheduled reminder and the server's copy, only the first to come is shown.
+      const scheduled = history.reminders.find((reminder) => repeats(message, reminder));
+      if (scheduled) {
+        if (!(await notifee.getTriggerNotificationIds()).includes(reminderKey(scheduled))) return;
+        await notifee.cancelTriggerNotification(reminderKey(scheduled));
+      }
+      const { id, url, target, targetId } = message;
+      const text = notificationText(message, wording);
+      await notifee.displayNotification(await compose(library, id, text, { id, url, target, targetId }));
     }),
 
   onPress: toastNotifier.onPress,
 
-  setReminders: (reminders) =>
+  setReminders: (reminders, wording) =>
     withNotifee(async (library) => {
-      await library.default.cancelTriggerNotifications();
-      if (!(await isAllowed(library))) return;
-      for (const { eventId, title, at } of reminders) {
-        const notification = await compose(library, reminderId(eventId), title, {
-          target: 'event',
-          targetId: eventId,
-        });
+      const { default: notifee, AlarmType, TriggerType } = library;
+      const [history, pending] = await Promise.all([readHistory(), notifee.getTriggerNotificationIds()]);
+      await notifee.cancelTriggerNotifications();
+      await notifee.deleteChannel(SILENT_CHANNEL);
+      const shownOrScheduled = history.reminders.filter(
+        (reminder) => !pending.includes(reminderKey(reminder)),
+      );
+      for (const reminder of (await isAllowed(library)) ? reminders : []) {
+        const { target, targetId } = reminder;
+        const text = notificationText(reminder, wording);
+        const notification = await compose(library, reminderKey(reminder), text, { target, targetId });
+        const timestamp = Date.parse(reminder.at);
         // Notifee throws on a time that has passed.
-        if (at <= Date.now()) continue;
-        await library.default.createTriggerNotification(notification, {
-          type: library.TriggerType.TIMESTAMP,
-          timestamp: at,
+        if (timestamp <= Date.now()) continue;
+        await notifee.createTriggerNotification(notification, {
+          type: TriggerType.TIMESTAMP,
+          timestamp,
+          // Fires while the phone dozes, and being inexact needs no permission.
+          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
         });
+        shownOrScheduled.push(reminder);
       }
+      await writeHistory({ ...history, reminders: shownOrScheduled });
     }),
 
   async clear() {
     await toastNotifier.clear();
-    await withNotifee(({ default: notifee }) => notifee.cancelAllNotifications());
+    await withNotifee(({ default: notifee }) =>
+      Promise.all([notifee.cancelAllNotifications(), forgetHistory()]),
+    );
   },
 };
 

@@ -1,31 +1,29 @@
 import { ALLOWED, centre, DENIED, pressNotification } from '@/testing/notifee';
-import { DAY, HOUR } from '@job-scouting/contract/time';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { describeChanges } from '@job-scouting/contract/changes';
+import { DAY, MINUTE, shift } from '@job-scouting/contract/time';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { signOut } from '@/store/signOut';
-import { page } from '@/testing/fakeServer';
-import { notice } from '@/testing/notices';
-import { renderApp, USERS } from '@/testing/render';
+import { notice, reminder } from '@/testing/notices';
+import { openLink, renderApp, USERS } from '@/testing/render';
 import { notifier } from '@/utils/push/notifier';
 
-const NOW = Date.now();
+const NOW = new Date().toISOString();
 
-function booking(id, startsIn) {
-  return {
-    id,
-    status: 'booked',
-    event: { id, title: id, status: 'published', startsAt: new Date(NOW + startsIn).toISOString() },
-  };
-}
+const REMINDERS = [
+  reminder('eventReminder', shift(NOW, DAY), { title: 'Within 24 hours: Kumo fair' }),
+  reminder('interviewInAnHour', shift(NOW, 2 * DAY), { title: 'Within an hour: interview with Kumo' }),
+  reminder('scoutExpiring', shift(NOW, 3 * DAY), { title: 'The scout from Kumo expires within two days' }),
+];
 
-const BOOKINGS = [booking('soon', HOUR), booking('fair', 3 * DAY), booking('talk', 5 * DAY)];
-const REMINDERS = { 'event-fair': NOW + 2 * DAY, 'event-talk': NOW + 4 * DAY };
+const openApp = (user = USERS.seeker) =>
+  renderApp({ user, replies: { 'GET /push/reminders': { items: REMINDERS } } });
 
-const openApp = () => renderApp({ user: USERS.seeker, replies: { 'GET /me/bookings': page(BOOKINGS) } });
+const scheduled = () => [...centre.scheduled.values()];
 
 function expectReminders(expected) {
-  const times = () => [...centre.scheduled].map(([id, { trigger }]) => [id, trigger.timestamp]);
-  return waitFor(() => expect(Object.fromEntries(times())).toEqual(expected));
+  const times = expected.map(({ at }) => Date.parse(at));
+  return waitFor(() => expect(scheduled().map(({ trigger }) => trigger.timestamp)).toEqual(times));
 }
 
 async function withReminders() {
@@ -41,7 +39,7 @@ async function expectEventOpened(server, id) {
 
 test('the press that starts the app opens its target once the screens exist', async () => {
   centre.permission = ALLOWED;
-  await notifier.show(notice({ target: 'event', targetId: 'event-1' }));
+  await notifier.show(notice({ target: 'event', targetId: 'event-1' }), { discreet: true });
   centre.launchedBy = centre.shown.get('notice-1');
   notifier.start();
   await notifier.askPermission();
@@ -52,8 +50,9 @@ test('the press that starts the app opens its target once the screens exist', as
   expect(server.callsTo('POST /inbox/notice-1/read')).toHaveLength(1);
 });
 
-test('the device records its token, and shows only its own account’s pushes', async () => {
-  const { server, transport } = await openApp();
+test('the device records its token, and shows only its own account’s pushes, with a sound', async () => {
+  centre.channels.set('notices', { id: 'notices' });
+  const { server, transport } = await withReminders();
   await waitFor(() =>
     expect(server.callsTo('POST /push-tokens')[0].body).toEqual({
       token: expect.any(String),
@@ -62,25 +61,60 @@ test('the device records its token, and shows only its own account’s pushes', 
   );
   await transport.emit('inbox:new', notice({ id: 'not-mine', userId: 'someone-else' }));
   await transport.emit('inbox:new', notice());
-  await waitFor(() => expect([...centre.shown.values()]).toMatchObject([{ body: 'A notice' }]));
-  if (Platform.OS === 'android') {
-    const { channelId, pressAction } = centre.shown.get('notice-1').android;
-    expect(centre.channels.get(channelId)).toMatchObject({ name: 'Notices and reminders' });
-    expect(pressAction).toMatchObject({ id: 'default', launchActivity: 'default' });
-  }
+  await waitFor(() => expect([...centre.shown.keys()]).toEqual(['notice-1']));
+
+  const android = { channelId: 'alerts', pressAction: { id: 'default', launchActivity: 'default' } };
+  for (const notification of [...centre.shown.values(), ...scheduled()])
+    expect(notification).toMatchObject(Platform.OS === 'ios' ? { ios: { sound: 'default' } } : { android });
+  if (Platform.OS === 'android')
+    expect([...centre.channels.values()]).toMatchObject([
+      { id: 'alerts', name: 'Notices and reminders', sound: 'default' },
+    ]);
 });
 
-test('a reminder needs no exact alarm, opens its event, and is replaced by the server’s', async () => {
-  notifier.start();
-  const { server, transport } = await withReminders();
-  const reminder = centre.scheduled.get('event-fair');
-  expect(reminder.body).toMatch(/^fair starts \w{3} \d/);
-  expect(reminder.trigger.alarmManager).toBeUndefined();
-  await pressNotification(reminder);
-  await expectEventOpened(server, 'fair');
+test('a seeker’s notifications name no company, until Settings turns details on', async () => {
+  const { store, transport } = await withReminders();
+  const title = 'Kumo sent you a scout';
+  await transport.emit('inbox:new', notice({ type: 'scoutSent', title }));
+  await waitFor(() => expect(centre.alerts).toEqual(['You have a new notice']));
+  expect(JSON.stringify([...centre.shown, ...centre.scheduled])).not.toContain('Kumo');
 
-  await transport.emit('inbox:new', notice({ kind: 'eventReminder', target: 'event', targetId: 'fair' }));
-  await waitFor(() => expect([...centre.shown.keys()]).toEqual([reminder.id]));
+  await openLink('settings');
+  fireEvent.press(await screen.findByText('Show details'));
+  await transport.emit('inbox:new', notice({ id: 'second', type: 'scoutSent', title }));
+  await waitFor(() => expect(centre.alerts.at(-1)).toBe(title));
+  expect(scheduled().map(({ body }) => body)).toEqual(
+    REMINDERS.map((each) => expect.stringContaining(each.title)),
+  );
+
+  await act(async () => store.dispatch(signOut()));
+  expect(store.getState().preferences.notificationDetails).toBe(false);
+});
+
+test('a recruiter’s notifications have their details, as plain text', async () => {
+  const { transport } = await openApp(USERS.recruiter);
+  await transport.emit('inbox:new', notice({ userId: USERS.recruiter.id, title: '<b>R&D' }));
+  await waitFor(() => expect(centre.alerts).toEqual([Platform.OS === 'ios' ? '<b>R&D' : '&lt;b>R&amp;D']));
+});
+
+test('a reminder fires while the phone dozes, without an exact alarm, and opens its screen', async () => {
+  notifier.start();
+  const { server } = await withReminders();
+  const { AlarmType } = await import('@notifee/react-native');
+  expect(scheduled()[0].trigger.alarmManager).toEqual({ type: AlarmType.SET_AND_ALLOW_WHILE_IDLE });
+  await pressNotification(scheduled()[0]);
+  await expectEventOpened(server, 'fair');
+});
+
+test('of a reminder and the server’s copy, only the first to come is shown', async () => {
+  const { transport } = await withReminders();
+  const copyOf = ({ at, ...fields }) => notice({ ...fields, id: fields.type, createdAt: shift(at, MINUTE) });
+  const [fired, late, last] = REMINDERS;
+  centre.scheduled.delete(scheduled()[0].id);
+  await transport.emit('inbox:new', copyOf(fired));
+  await transport.emit('inbox:new', copyOf(late));
+  await waitFor(() => expect(centre.alerts).toEqual(['You have an appointment within an hour']));
+  await expectReminders([last]);
 });
 
 test('with notifications denied a push is a toast, and reminders wait until they are allowed', async () => {
@@ -95,25 +129,14 @@ test('with notifications denied a push is a toast, and reminders wait until they
   await expectReminders(REMINDERS);
 });
 
-test('a cancelled booking drops its reminder, and a moved event moves it', async () => {
+test('reminders follow a change to a booking, a scout, an interview or a toggle', async () => {
   const { server, transport } = await withReminders();
-  server.replies['GET /me/bookings'] = page([booking('fair', 8 * DAY)]);
-  await transport.emit('changed', { topics: ['events'] });
-  await expectReminders({ 'event-fair': NOW + 7 * DAY });
-});
-
-test('bookings on later pages get their reminders too', async () => {
-  const inPages = ({ params }) =>
-    params.cursor ? page(BOOKINGS.slice(2)) : page(BOOKINGS.slice(0, 2), 'more');
-  await renderApp({ user: USERS.seeker, replies: { 'GET /me/bookings': inPages } });
-  await expectReminders(REMINDERS);
-});
-
-test('turning events off drops every reminder', async () => {
-  const { server, transport } = await withReminders();
-  server.replies['GET /me/notifications'] = { events: false };
-  await transport.emit('changed', { topics: ['me'] });
-  await expectReminders({});
+  for (const [index, topic] of ['events', 'scouts', 'interviews', 'me'].entries()) {
+    const items = [reminder('eventReminder', shift(NOW, (10 + index) * DAY))];
+    server.replies['GET /push/reminders'] = { items };
+    await transport.emit('changed', describeChanges(topic));
+    await expectReminders(items);
+  }
 });
 
 test('signing out drops every reminder and every notice on show', async () => {
@@ -121,6 +144,6 @@ test('signing out drops every reminder and every notice on show', async () => {
   await transport.emit('inbox:new', notice());
   await waitFor(() => expect(centre.shown.size).toBe(1));
   await act(async () => store.dispatch(signOut()));
-  await expectReminders({});
+  await expectReminders([]);
   expect(centre.shown.size).toBe(0);
 });

@@ -1,21 +1,26 @@
+import { addListener } from '@reduxjs/toolkit';
 import { useDeferredValue, useEffect } from 'react';
 import { useOnline } from '@/hooks/useOnline';
 import { useTransport } from '@/hooks/useTransport';
 import { useUser } from '@/hooks/useUser';
 import { inboxApi } from '@/store/api/inbox';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectDiscreet } from '@/store/pushAccount';
+import { signedOut } from '@/store/session';
+import { reportCrash } from '@/utils/crashReports';
 import { createLocalPushGateway } from '@/utils/push/gateway';
 import { notifier } from '@/utils/push/notifier';
 import { useOpenNotice } from './useOpenNotice';
 import { useReminders } from './useReminders';
 
-/** Shows notices as they arrive, opens the one that is pressed, and keeps a seeker's reminders in step. */
+/** Shows notices as they arrive, opens the one that is pressed, and keeps the reminders in step. */
 export function usePush() {
   const dispatch = useAppDispatch();
   const transport = useTransport();
   const open = useOpenNotice();
   const online = useOnline();
-  const { id: userId, role } = useUser() ?? {};
+  const userId = useUser()?.id;
+  const discreet = useAppSelector(selectDiscreet);
 
   // Registers again after an outage, which may have swallowed the first try.
   useEffect(() => {
@@ -25,13 +30,13 @@ export function usePush() {
       async (input) =>
         online && dispatch(inboxApi.endpoints.registerPushToken.initiate(input, { track: false })),
     );
-    const stop = gateway.onReceive(notifier.show);
-    void gateway.register(userId);
-    return () => {
-      stop();
-      gateway.unregister();
-    };
-  }, [dispatch, transport, userId, online]);
+    const stops = [
+      gateway.onReceive((message) => notifier.show(message, { discreet })),
+      dispatch(addListener({ actionCreator: signedOut, effect: gateway.unregister })),
+    ];
+    gateway.register(userId).catch(reportCrash);
+    return () => stops.forEach((stop) => stop());
+  }, [dispatch, transport, userId, online, discreet]);
 
   useEffect(() => void notifier.askPermission(), []);
 
@@ -39,5 +44,5 @@ export function usePush() {
   const mounted = useDeferredValue(true, false);
   useEffect(() => (mounted ? notifier.onPress(open) : undefined), [mounted, open]);
 
-  useReminders({ skip: role !== 'seeker' });
+  useReminders();
 }

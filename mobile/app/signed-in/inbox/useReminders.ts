@@ -1,22 +1,17 @@
 import { useEffect } from 'react';
-import { useBookingsInfiniteQuery } from '@/store/api/events';
-import { useTogglesQuery } from '@/store/api/inbox';
+import { Platform } from 'react-native';
+import { useRemindersQuery } from '@/store/api/push';
+import { useAppSelector } from '@/store/hooks';
+import { selectDiscreet } from '@/store/pushAccount';
 import { notifier } from '@/utils/push/notifier';
-import { remindersFor } from '@/utils/push/reminders';
 
-/** Keeps the device's reminders in step with a seeker's bookings, over as many pages as it has room for. */
-export function useReminders(options: { skip: boolean }) {
-  const { data, fulfilledTimeStamp, hasNextPage, isFetching, isError, fetchNextPage } =
-    useBookingsInfiniteQuery(undefined, options);
-  const wanted = useTogglesQuery(undefined, options).data?.events;
+/** Keeps the phone's scheduled reminders in step with the server's. */
+export function useReminders() {
+  const { data, fulfilledTimeStamp } = useRemindersQuery(undefined, { skip: Platform.OS === 'web' });
+  const discreet = useAppSelector(selectDiscreet);
 
   // After every fetch, since notifications may have been allowed while the app was away.
   useEffect(() => {
-    if (!data || wanted === undefined || isFetching) return;
-    const bookings = data.pages.flatMap((page) => page.items);
-    const reminders = wanted ? remindersFor(bookings) : [];
-    const needsMore = hasNextPage && reminders.length === bookings.length;
-    if (!needsMore) void notifier.setReminders(reminders);
-    else if (!isError) void fetchNextPage();
-  }, [data, fulfilledTimeStamp, wanted, hasNextPage, isFetching, isError, fetchNextPage]);
+    if (data) void notifier.setReminders(data.items, { discreet });
+  }, [data, fulfilledTimeStamp, discreet]);
 }

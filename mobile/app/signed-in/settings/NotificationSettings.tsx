@@ -1,10 +1,15 @@
 import type { NotificationToggles } from '@job-scouting/contract/inbox';
+import { Platform } from 'react-native';
 import { QueryView } from '@/components/data/QueryView';
 import type { IconName } from '@/components/ui/Icon';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { notificationTexts } from '@/constants/texts/notifications';
 import { settingsTexts as texts } from '@/constants/texts/settings';
 import { useOnline } from '@/hooks/useOnline';
 import { useSetTogglesMutation, useTogglesQuery } from '@/store/api/inbox';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { notificationDetailsChosen } from '@/store/preferences';
+import { selectDiscreet } from '@/store/pushAccount';
 
 type Toggle = keyof NotificationToggles;
 
@@ -37,8 +42,22 @@ export function NotificationSettings({ role }: { role: keyof typeof TOGGLES }) {
               onPress={() => setToggles({ [name]: !toggles[name] })}
             />
           ))}
+          {role === 'seeker' && Platform.OS !== 'web' && <DetailsSwitch />}
         </SettingsGroup>
       )}
     </QueryView>
+  );
+}
+
+function DetailsSwitch() {
+  const dispatch = useAppDispatch();
+  const discreet = useAppSelector(selectDiscreet);
+  return (
+    <SettingsRow
+      {...notificationTexts.details}
+      icon="eye-outline"
+      checked={!discreet}
+      onPress={() => dispatch(notificationDetailsChosen(discreet))}
+    />
   );
 }
