@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { clientId } from './client-id';
 import { flag, id, instant, repeated, requiredText, text } from './fields';
 import { LIMITS } from './limits';
+import { DECLINE_REASONS } from './scout-states';
 
 export const STAGES = ['talking', 'interviewing', 'offer', 'hired', 'notHired'] as const;
 export type Stage = (typeof STAGES)[number];
@@ -29,6 +31,8 @@ export type CompanyScoutFilters = z.output<typeof companyScoutFilters>;
 
 export const noteInput = z.object({ text: requiredText(LIMITS.note) });
 
+export const newNote = noteInput.extend({ clientId });
+
 export const note = z.object({
   id,
   text: z.string(),
@@ -45,6 +49,6 @@ export const funnel = z.object({
   /** The most recently used first. */
   positions: z.array(z.object({ position: z.string(), steps: z.record(z.enum(FUNNEL_STEPS), z.int()) })),
   /** The commonest first. A null reason is a decline without one. */
-  declines: z.array(z.object({ reason: z.string().nullable(), count: z.int() })),
+  declines: z.array(z.object({ reason: z.enum(DECLINE_REASONS).nullable(), count: z.int() })),
 });
 export type Funnel = z.output<typeof funnel>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { clientId } from './client-id';
 import { flag, httpsUrlOrEmpty, id, instant, instantInput, orNull, text, wholeNumber } from './fields';
 import { LIMITS } from './limits';
 import { SIDES } from './scout-states';
@@ -14,6 +15,8 @@ export const interview = z.object({
   slots: z.array(instant),
   /** The slot that the seeker chose. */
   startsAt: instant.nullable(),
+  /** Its end or its cancellation, or while it is a proposal, its last slot. */
+  currentUntil: instant,
   minutes: z.int(),
   place: z.string().nullable(),
   onlineUrl: z.string().nullable(),
@@ -34,7 +37,9 @@ export const interviewInput = z.object({
   minutes: wholeNumber(5, LIMITS.interviewMinutes),
   place: orNull(text(LIMITS.place)),
   onlineUrl: orNull(httpsUrlOrEmpty),
+  clientId,
 });
+export type InterviewInput = z.input<typeof interviewInput>;
 export type InterviewValues = z.output<typeof interviewInput>;
 
 export const slotChoice = z.object({ startsAt: instantInput });

@@ -1,3 +1,4 @@
+import type { CompanyScoutFilters } from '@job-scouting/contract/hiring';
 import { SCOUT_STATUSES, type ScoutStatus } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
@@ -6,6 +7,7 @@ import type { ScrollView } from 'react-native';
 import { byId, PagedList } from '@/components/data/PagedList';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { FilterPill, PillRow } from '@/components/ui/Pills';
+import { hiringTexts } from '@/constants/texts/hiring';
 import { scoutTexts } from '@/constants/texts/scouts';
 import { useSide } from '@/hooks/useSide';
 import { useScoutsInfiniteQuery } from '@/store/api/scouts';
@@ -17,13 +19,20 @@ interface Filter {
   onStatusChange: (status: ScoutStatus | undefined) => void;
 }
 
+interface Props extends Filter {
+  header?: ReactNode;
+  /** A company's further filters, whose controls are in `header`. */
+  filters?: Partial<CompanyScoutFilters>;
+  onClearFilters?: () => void;
+}
+
 const renderScout = (scout: Scout) => <ScoutRow scout={scout} />;
 
 /** Either side's scouts with their last messages, filtered by state. `header` scrolls above the filters. */
-export function ScoutList({ header, status, onStatusChange }: Filter & { header?: ReactNode }) {
+export function ScoutList({ header, status, onStatusChange, filters = {}, onClearFilters }: Props) {
   const navigation = useNavigation();
   const side = useSide();
-  const query = useScoutsInfiniteQuery(status ? { status: [status] } : {});
+  const query = useScoutsInfiniteQuery({ ...filters, status: status && [status] });
 
   const noneYet: EmptyStateProps = {
     icon: 'paper-plane-outline',
@@ -41,7 +50,15 @@ export function ScoutList({ header, status, onStatusChange }: Filter & { header?
     icon: 'funnel-outline',
     title: scoutTexts.noMatchTitle,
     text: scoutTexts.noMatch,
-    action: { label: scoutTexts.showAll, variant: 'secondary', onPress: () => onStatusChange(undefined) },
+    ...(Object.values(filters).some(Boolean) && hiringTexts.noMatch),
+    action: {
+      label: scoutTexts.showAll,
+      variant: 'secondary',
+      onPress() {
+        onStatusChange(undefined);
+        onClearFilters?.();
+      },
+    },
   };
   return (
     <PagedList

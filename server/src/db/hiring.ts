@@ -55,7 +55,6 @@ export const interviews = pgTable(
     status: text('status', { enum: INTERVIEW_STATUSES }).notNull().default('proposed'),
     slots: jsonb('slots').$type<Instant[]>().notNull(),
     startsAt: instant('starts_at'),
-    /** When it stops being current: the start of its last slot, and once confirmed, its end. */
     currentUntil: instant('current_until').notNull(),
     minutes: integer('minutes').notNull(),
     place: text('place'),

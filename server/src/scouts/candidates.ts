@@ -33,11 +33,14 @@ export async function startHiring(tx: Transaction, { id, companyId, recruiterId 
 export async function changeOwner(tx: Transaction, which: SQL, ownerId: string | null): Promise<void> {
   const handedOver = tx.db.select({ id: candidates.scoutId }).from(candidates).where(which);
   // The one alert for unread messages went to the former owner.
-  await tx.db.update(scouts).set({ companyNotified: false }).where(inArray(scouts.id, handedOver));
+  await tx.db
+    .update(scouts)
+    .set({ companyNotified: false })
+    .where(and(inArray(scouts.id, handedOver), isNull(scouts.ending)));
   await tx.db.update(candidates).set({ ownerId }).where(which);
 }
 
 export async function releaseScouts(tx: Transaction, companyId: string, userId: string): Promise<void> {
   await changeOwner(tx, eq(candidates.ownerId, userId), null);
-  tx.announce(changed(rooms.company(companyId), 'scouts'));
+  tx.announce(changed(rooms.company(companyId), 'hiring'));
 }

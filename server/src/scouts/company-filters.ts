@@ -5,6 +5,7 @@ import { messages, scouts } from '../db/scouts';
 import { isKnownAs } from '../disclosure/find-scouted';
 import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
+import { hasOpenThread } from './state';
 
 const hasCandidate = (which: SQL) =>
   sql`exists (select from ${candidates} where ${and(eq(candidates.scoutId, scouts.id), which)})`;
@@ -12,15 +13,11 @@ const hasCandidate = (which: SQL) =>
 const isOwnedBy = (userId: string) => hasCandidate(eq(candidates.ownerId, userId));
 
 function awaitsReply(now: string) {
-  const seekerWroteLast = eq(messages.from, 'seeker');
-  const silentSinceAcceptance = or(isNull(messages.seq), gt(scouts.respondedAt, messages.createdAt));
-  return and(
-    isNull(scouts.closedAt),
-    or(
-      and(eq(scouts.status, 'accepted'), or(seekerWroteLast, silentSinceAcceptance)),
-      and(eq(scouts.status, 'read'), gt(scouts.expiresAt, now), seekerWroteLast),
-    ),
+  const acceptedLast = and(
+    eq(scouts.status, 'accepted'),
+    or(isNull(messages.seq), gt(scouts.respondedAt, messages.createdAt)),
   );
+  return and(hasOpenThread(now), or(eq(messages.from, 'seeker'), acceptedLast));
 }
 
 /** For the list of scouts, which joins `profiles` and the last message. A seeker's list is never narrowed. */

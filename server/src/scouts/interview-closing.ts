@@ -10,7 +10,7 @@ export async function cancelInterviews(tx: Transaction, closed: Parties[]): Prom
   const latestStart = sql`coalesce(${interviews.startsAt}, ${interviews.currentUntil})`;
   const cancelled = await tx.db
     .update(interviews)
-    .set({ status: 'cancelled', remindAt: null })
+    .set({ status: 'cancelled', currentUntil: tx.now(), remindAt: null })
     .where(
       and(
         inArray(interviews.scoutId, scoutIds),
@@ -20,5 +20,5 @@ export async function cancelInterviews(tx: Transaction, closed: Parties[]): Prom
     )
     .returning();
   const affected = closed.filter(({ id }) => cancelled.some(({ scoutId }) => scoutId === id));
-  tx.announce(changed(affected.flatMap(partyRooms), 'scouts'));
+  tx.announce(changed(affected.flatMap(partyRooms), 'interviews'));
 }

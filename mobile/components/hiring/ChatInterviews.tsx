@@ -1,0 +1,49 @@
+import { LIMITS } from '@job-scouting/contract/limits';
+import type { Scout } from '@job-scouting/contract/scouts';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { interviewTexts as texts } from '@/constants/texts/interviews';
+import { SPACE } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
+import { useSide } from '@/hooks/useSide';
+import { useInterviewsQuery } from '@/store/api/interviews';
+import { InterviewCard } from './InterviewCard';
+import { interviewPhase, isCurrent } from './interviewPhase';
+
+/** The end of a thread: its interviews to come, or else the latest one until the conversation has moved on. */
+export function ChatInterviews({ scout, lastMessageAt = '' }: { scout: Scout; lastMessageAt?: string }) {
+  const navigation = useNavigation();
+  const side = useSide();
+  const now = useNow();
+  const { id, status, closeReason } = scout;
+  const { data, error, refetch } = useInterviewsQuery(
+    { id, limit: LIMITS.interviewsPerScout },
+    { skip: status !== 'accepted' },
+  );
+  if (!data)
+    return error ? (
+      <Button variant="link" label={texts.reload} needsConnection allowed="whileDeleting" onPress={refetch} />
+    ) : null;
+
+  const current = data.items.filter((interview) => isCurrent(interviewPhase(interview, now))).reverse();
+  const justEnded = data.items.slice(0, 1).filter(({ currentUntil }) => currentUntil > lastMessageAt);
+  const canPropose = side === 'company' && !closeReason && current.every(({ startsAt }) => startsAt);
+  return (
+    <Column style={{ paddingTop: SPACE.sm }}>
+      {(current.length > 0 ? current : justEnded).map((interview) => (
+        <InterviewCard key={interview.id} interview={interview} scout={scout} />
+      ))}
+      {canPropose && (
+        <Button
+          compact
+          variant="link"
+          icon="calendar-outline"
+          label={current.length > 0 ? texts.proposeAnother : texts.propose}
+          needsConnection
+          onPress={() => navigation.navigate('InterviewForm', { id })}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,78 @@
+import { STAGES, type HiringInput } from '@job-scouting/contract/hiring';
+import { LIMITS } from '@job-scouting/contract/limits';
+import type { Scout } from '@job-scouting/contract/scouts';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Chooser } from '@/components/form/Chooser';
+import { PillFace, PillRow } from '@/components/ui/Pills';
+import { Touchable } from '@/components/ui/Touchable';
+import { hiringTexts as texts } from '@/constants/texts/hiring';
+import { useMembersInfiniteQuery } from '@/store/api/colleagues';
+import { useSetHiringMutation } from '@/store/api/hiring';
+import { ownerLabel, STAGE_OPTIONS } from './labels';
+
+function useOwnerOptions() {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useMembersInfiniteQuery({
+    limit: LIMITS.largestPage,
+  });
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  const members = data?.pages.flatMap(({ items }) => items) ?? [];
+  return members.map(({ id, name }) => ({ id, label: ownerLabel(name) }));
+}
+
+/** An accepted scout's stage, owner and notes, which only the company sees. */
+export function HiringBar({
+  scout: { id, seeker },
+  hiring,
+}: {
+  scout: Scout;
+  hiring: NonNullable<Scout['hiring']>;
+}) {
+  const navigation = useNavigation();
+  const owners = useOwnerOptions();
+  const [setHiring] = useSetHiringMutation();
+  const [unsaved, setUnsaved] = useState<HiringInput>();
+  const { stage, ownerId, ownerName } = { ...hiring, ...unsaved };
+
+  async function change(input: HiringInput) {
+    setUnsaved(input);
+    await setHiring({ id, ...input });
+    setUnsaved((latest) => (latest === input ? undefined : latest));
+  }
+  return (
+    <PillRow>
+      <Chooser
+        label={texts.stage}
+        options={STAGE_OPTIONS}
+        value={stage}
+        placeholder={texts.stageNote}
+        onChange={(chosen) => change({ stage: STAGES.find((each) => each === chosen) ?? stage })}
+      >
+        <PillFace icon="flag-outline" label={texts.stages[stage]} trailingIcon="chevron-down" />
+      </Chooser>
+      <Chooser
+        label={texts.owner}
+        options={owners}
+        value={ownerId ?? ''}
+        placeholder={texts.noOwner}
+        onChange={(chosen) => change({ ownerId: chosen || null })}
+      >
+        <PillFace
+          icon="person-outline"
+          label={owners.find((owner) => owner.id === ownerId)?.label ?? ownerLabel(ownerId && ownerName)}
+          trailingIcon="chevron-down"
+        />
+      </Chooser>
+      {seeker && (
+        <Touchable
+          aria-label={texts.notes}
+          onPress={() => navigation.navigate('Notes', { publicCode: seeker.publicCode })}
+        >
+          <PillFace label={texts.notes} />
+        </Touchable>
+      )}
+    </PillRow>
+  );
+}

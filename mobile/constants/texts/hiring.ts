@@ -1,0 +1,20 @@
+import type { Stage } from '@job-scouting/contract/hiring';
+
+export const hiringTexts = {
+  stage: 'Stage',
+  stages: {
+    talking: 'Talking',
+    interviewing: 'Interviewing',
+    offer: 'Offer',
+    hired: 'Hired',
+    notHired: 'Not hired',
+  } satisfies Record<Stage, string>,
+  owner: 'Owner',
+  noOwner: 'No owner',
+  stageNote: 'Stage (only your team sees it)',
+  notes: 'Notes',
+  noMatch: {
+    title: 'No scouts match',
+    text: 'Try fewer filters. A name is found only while it is shared with you.',
+  },
+};
