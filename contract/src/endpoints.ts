@@ -12,6 +12,7 @@ import { moderationEndpoints } from './endpoints/moderation';
 import { positionEndpoints } from './endpoints/positions';
 import { privacyEndpoints } from './endpoints/privacy';
 import { profileEndpoints } from './endpoints/profiles';
+import { pushEndpoints } from './endpoints/push';
 import { qrEndpoints } from './endpoints/qr';
 import { reportEndpoints } from './endpoints/reports';
 import { scoutEndpoints } from './endpoints/scouts';
@@ -34,6 +35,7 @@ export const ENDPOINTS = {
   ...positionEndpoints,
   ...privacyEndpoints,
   ...profileEndpoints,
+  ...pushEndpoints,
   ...qrEndpoints,
   ...reportEndpoints,
   ...scoutEndpoints,

@@ -12,6 +12,8 @@ export const inboxMessage = z.object({
   id,
   userId: id,
   kind: z.enum(INBOX_KINDS),
+  /** Which notice it is, such as `scoutSent`. Null on one stored before notices had types. */
+  type: z.string().nullable(),
   title: z.string(),
   url: z.string().nullable(),
   target: z.enum(INBOX_TARGETS).nullable(),

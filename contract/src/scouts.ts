@@ -3,6 +3,7 @@ import { message } from './chat';
 import { clientId } from './client-id';
 import { companySummary } from './companies';
 import { id, instant, pageQuery, repeated, requiredText, typedCode } from './fields';
+import { companyScoutFilters, hiring } from './hiring';
 import { LIMITS } from './limits';
 import { seeker } from './profiles';
 import { CLOSE_REASONS, DECLINE_REASONS, SCOUT_STATUSES, SIDES } from './scout-states';
@@ -45,6 +46,8 @@ export const scout = scoutState.extend({
   formerNames: z.array(z.object({ name: z.string(), renamedAt: instant })),
   /** What the company gets, also when the seeker asks. Null is shown as "Deleted user". */
   seeker: seeker.nullable(),
+  /** For the company alone, and null until the scout is accepted. */
+  hiring: hiring.nullable().optional(),
 });
 export type Scout = z.output<typeof scout>;
 
@@ -63,7 +66,7 @@ export const declineInput = z.object({ reason: z.enum(DECLINE_REASONS).nullish()
 export const endInput = z.object({ hideName: z.boolean().optional() }).nullish();
 
 /** Latest scout or message first. Several states are alternatives. */
-export const scoutQuery = pageQuery.extend({ status: repeated(status) });
+export const scoutQuery = pageQuery.extend({ status: repeated(status), ...companyScoutFilters.shape });
 export type ScoutQuery = z.output<typeof scoutQuery>;
 
 export const scoutQuota = z.object({ limit: z.int(), left: z.int(), resetsAt: instant });

@@ -36,8 +36,8 @@ function kept<Value>(storage: Storage, key: string, select: (state: RootState) =
   };
 }
 
-const keptSession = kept(secureStorage, 'session', (state) => state.session);
-const keptPreferences = kept(AsyncStorage, 'preferences', (state) => state.preferences);
+export const keptSession = kept(secureStorage, 'session', (state) => state.session);
+export const keptPreferences = kept(AsyncStorage, 'preferences', (state) => state.preferences);
 const keptLists = kept(AsyncStorage, 'savedLists', (state) => state.savedLists);
 const keptDrafts = kept(sealedStorage, 'drafts', selectDraftsToKeep);
 

@@ -55,6 +55,8 @@ const EVERYDAY_REPLIES = {
   'GET /me/counts': COUNTS,
   'GET /me/notifications': { scouts: true, messages: true, favorites: true, events: true },
   'GET /me/bookings': page([]),
+  'GET /me/next-interviews': { items: [] },
+  'GET /push/reminders': { items: [] },
   'POST /push-tokens': undefined,
   'POST /auth/sign-out': undefined,
 };

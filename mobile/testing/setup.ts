@@ -35,13 +35,16 @@ jest.mock('expo-crypto', () => {
       crypto.createHash(algorithm).update(text).digest(encoding),
   };
 });
+jest.mock('expo-task-manager', () => require('./backgroundTask').taskManager);
+jest.mock('expo-background-task', () => require('./backgroundTask').backgroundTask);
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
     keychain,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after the first unlock',
     getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
@@ -49,6 +52,7 @@ jest.mock('@/utils/realtime/socketTransport', () => ({ createSocketTransport: je
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  require('./backgroundTask').registered.clear();
   require('expo-secure-store').keychain.clear();
   await require('@react-native-async-storage/async-storage').clear();
 });

@@ -7,7 +7,7 @@ const FLOORS = [
   ['disclosure', 'inbox'],
   ['profiles', 'companies', 'events', 'scouts', 'positions', 'qr'],
   ['search', 'favorites', 'chat', 'colleagues', 'hiring'],
-  ['accounts', 'home', 'blocks', 'deletion', 'reports', 'moderation'],
+  ['accounts', 'home', 'blocks', 'deletion', 'reports', 'moderation', 'push'],
   ['demo', 'assembly'],
 ];
 

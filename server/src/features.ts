@@ -11,6 +11,7 @@ import { endEvents } from './events/hosting';
 import { remindGuests } from './events/reminders';
 import { eventRoutes } from './events/routes';
 import { favoriteRoutes } from './favorites/routes';
+import { remindOfInterviews } from './hiring/reminders';
 import { hiringRoutes } from './hiring/routes';
 import { homeRoutes } from './home/routes';
 import { inboxRoutes } from './inbox/routes';
@@ -20,6 +21,7 @@ import { serviceRoutes } from './platform/http/service-routes';
 import { positionRoutes } from './positions/routes';
 import { hidingRoutes } from './profiles/hiding-routes';
 import { profileRoutes } from './profiles/routes';
+import { pushRoutes } from './push/routes';
 import { qrRoutes } from './qr/routes';
 import { reportRoutes } from './reports/routes';
 import { closeOrphanedThreads } from './scouts/endings';
@@ -31,6 +33,7 @@ export const featureRoutes = [
   serviceRoutes,
   accountRoutes,
   inboxRoutes,
+  pushRoutes,
   profileRoutes,
   hidingRoutes,
   blockRoutes,
@@ -55,6 +58,7 @@ export const featureJobs = {
   warnOfExpiry,
   noticeUnreadMessages,
   remindGuests,
+  remindOfInterviews,
   endEvents,
   purgeOverdue,
 };

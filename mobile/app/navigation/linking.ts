@@ -48,6 +48,8 @@ const PATHS: Record<Audience, Paths> = {
     ...MEMBER,
     SeekerCard: 'seekers/:publicCode',
     ScoutForm: 'seekers/:publicCode/scout',
+    Notes: 'seekers/:publicCode/notes',
+    InterviewForm: 'scouts/:id/interview',
     CompanyEditor: 'company',
     CompanyEvents: 'company/events',
     EventEditor: 'company/event/:id?',

@@ -39,6 +39,9 @@ export type StackParams = {
   Blocks: undefined;
   SeekerCard: { publicCode: string };
   ScoutForm: { publicCode: string };
+  Notes: { publicCode: string };
+  /** The scout's id. */
+  InterviewForm: { id: string };
   CompanyEditor: undefined;
   CompanyEvents: undefined;
   /** Without an id, a new event. */

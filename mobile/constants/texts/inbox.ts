@@ -22,6 +22,4 @@ export const inboxTexts = {
   openInBrowser: 'Open in the browser',
   pageFailedTitle: 'This page did not load',
   pageFailed: 'Check your connection, or try the link later.',
-  channel: 'Notices and reminders',
-  reminder: (title: string, time: string) => `${title} starts ${time}`,
 };

@@ -28,6 +28,8 @@ export const navigationTexts = {
     Blocks: 'Blocked companies',
     SeekerCard: 'Seeker',
     ScoutForm: 'Send scout',
+    Notes: 'Team notes',
+    InterviewForm: 'Propose interview',
     CompanyEditor: 'Company page',
     CompanyEvents: 'Events',
     EventEditor: 'Event',

@@ -25,7 +25,10 @@ async function giveNotice(tx: Transaction, unnoticed: ScoutRow[], side: Side): P
     .update(scouts)
     .set({ [`${side}Notified`]: true })
     .where(isAmong(unnoticed));
-  await notifyParty(tx, unnoticed.filter(deservesNotice), side, 'newMessage', { subject: 'chat' });
+  await notifyParty(tx, unnoticed.filter(deservesNotice), side, 'newMessage', {
+    subject: 'chat',
+    toOwner: true,
+  });
 }
 
 export async function noticeIfAway({ context, realtime }: Caller, scout: Parties, side: Side): Promise<void> {

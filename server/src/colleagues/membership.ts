@@ -13,6 +13,7 @@ import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
 import { readableCode, sha256 } from '../platform/access/secrets';
 import { revokeSessions, unauthenticated } from '../platform/access/sessions';
+import { releaseScouts } from '../scouts/candidates';
 import { closeCompanyThreads } from '../scouts/endings';
 import { retireSignature } from '../scouts/senders';
 
@@ -68,6 +69,7 @@ export async function takeInvite(tx: Transaction, invite: string): Promise<strin
 export async function afterDeparture(tx: Transaction, companyId: string, userId: string): Promise<void> {
   await lockCompany(tx.db, companyId);
   await spendInvites(tx, eq(invites.createdBy, userId));
+  await releaseScouts(tx, companyId, userId);
   tx.announce(changed(rooms.company(companyId), 'members'));
   if (await tx.db.$count(users, and(eq(users.companyId, companyId), isNull(users.deletionRequestedAt))))
     return;

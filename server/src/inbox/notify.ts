@@ -38,8 +38,8 @@ export async function notifyEach<Type extends NoticeType>(
   const now = tx.now();
   const pushDue = sql`${inboxMessages.pushedAt} <= ${shift(now, -quietFor)}`;
   const stored = tx.db.$with('stored', getTableColumns(inboxMessages)).as(sql`
-    insert into ${inboxMessages} (user_id, notice_values, target_id, subject, url, type, kind, target, created_at, pushed_at)
-    select receiver.id, "values", "targetId", subject, url, ${type}, ${kind}, ${target ?? null}, ${now}, ${now}
+    insert into ${inboxMessages} (user_id, notice_values, target_id, subject, url, type, kind, target, created_at, pushed_at, push_due)
+    select receiver.id, "values", "targetId", subject, url, ${type}, ${kind}, ${target ?? null}, ${now}, ${now}, ${!silent}
     from json_to_recordset(${JSON.stringify(deliveries)}::text::json)
         as delivery ("userId" uuid, "companyId" uuid, "values" jsonb, "targetId" uuid, subject text, url text),
       lateral (select id from ${users} where id = "userId" union all select id from ${users} where company_id = "companyId" offset 0) as receiver
@@ -47,7 +47,7 @@ export async function notifyEach<Type extends NoticeType>(
     on conflict (user_id, subject) do update set type = excluded.type, notice_values = excluded.notice_values, title = '',
       kind = excluded.kind, target = excluded.target, target_id = excluded.target_id,
       ordinal = default, read = false, created_at = excluded.created_at,
-      push_due = ${pushDue}, pushed_at = case when ${pushDue} then excluded.pushed_at else ${inboxMessages.pushedAt} end
+      push_due = excluded.push_due and ${pushDue}, pushed_at = case when ${pushDue} then excluded.pushed_at else ${inboxMessages.pushedAt} end
     returning *`);
   const toggles = sql`select ${users.notifications} from ${users} where ${eq(users.id, stored.userId)}`;
   const isMuted = toggle ? sql<boolean>`(${toggles})->>${toggle}::text = 'false'` : sql<boolean>`false`;
@@ -56,7 +56,7 @@ export async function notifyEach<Type extends NoticeType>(
     .select({ ...stored._.selectedFields, isMuted })
     .from(stored);
 
-  const pushed = rows.filter((row) => !silent && row.pushDue && !row.isMuted);
+  const pushed = rows.filter((row) => row.pushDue && !row.isMuted);
   for (const row of pushed)
     tx.announce(emit(rooms.user(row.userId), 'inbox:new', inboxMessage.parse(withTitle(row))));
   await announceNewNotices(tx, rows);

@@ -1,6 +1,7 @@
 import type { CloseReason } from '@job-scouting/contract/scout-states';
 import type { Transaction } from '../platform/context';
 import { emit } from '../platform/realtime/announcements';
+import { cancelInterviews } from './interview-closing';
 import { partyRooms, type Parties } from './notices';
 
 /** Every thread passes here once, whatever closed it. The scouts' rows are locked, and already changed. */
@@ -9,4 +10,5 @@ export async function afterClosing(tx: Transaction, closed: Parties[], reason: C
     const { conversationId } = scout;
     tx.announce(emit(partyRooms(scout), 'conversation:closed', { conversationId, reason }));
   }
+  await cancelInterviews(tx, closed);
 }

@@ -7,6 +7,8 @@ import { applyMove } from './moves';
 import { isAmong, notifyParty } from './notices';
 import { storedOpen } from './state';
 
+export const EXPIRY_WARNING_LEAD = 2 * DAY;
+
 function claim(tx: Transaction, which: SQL | undefined, size: number) {
   const { id, companyId, seekerId, conversationId, opened } = scouts;
   return tx.db
@@ -31,7 +33,7 @@ export const warnOfExpiry: Job = (context) =>
     const soon = and(
       not(scouts.expiryWarned),
       gt(scouts.expiresAt, now),
-      lte(scouts.expiresAt, shift(now, 2 * DAY)),
+      lte(scouts.expiresAt, shift(now, EXPIRY_WARNING_LEAD)),
     );
     const due = await claim(tx, soon, size);
     await tx.db.update(scouts).set({ expiryWarned: true }).where(isAmong(due));

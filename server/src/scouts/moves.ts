@@ -14,6 +14,7 @@ import { lockOwnProfile, reveal } from '../disclosure/seekers';
 import type { Actor } from '../platform/access/actors';
 import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
+import { startHiring } from './candidates';
 import { afterClosing } from './closing';
 import { announceScouts, isAmong, notifyParty, settleNotices, type Parties } from './notices';
 import { isPartyTo, readScout } from './reading';
@@ -79,6 +80,7 @@ export async function moveScout(
   if (outcome === 'moves') {
     if (company && !company.verified) throw refusal('COMPANY_UNVERIFIED');
     if (company) await reveal(tx, actor.userId, companyId);
+    if (company) await startHiring(tx, scout);
     await applyMove(tx, [scout], move, declineReason);
     if (move !== 'withdraw') await settleNotices(tx, scout, 'seeker', 'scout');
   }

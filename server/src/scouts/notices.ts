@@ -12,6 +12,7 @@ import { notifyEach, type PushRules } from '../inbox/notify';
 import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
+import { ownerColumn } from './candidates';
 
 export type Parties = Pick<ScoutRow, 'id' | 'companyId' | 'seekerId' | 'conversationId'>;
 
@@ -53,27 +54,29 @@ export type PartyNotice = {
 /**
  * Tells one side of each scout about the other, whom a company's notices name by public code alone.
  * With a `subject`, it replaces that scout's earlier notice on the same one.
+ * With `toOwner`, a company's goes to the scout's owner alone, if it has one.
  */
 export async function notifyParty(
   tx: Transaction,
   told: Parties[],
   side: Side,
   type: PartyNotice,
-  { subject, ...pushRules }: { subject?: string } & PushRules = {},
+  { subject, toOwner, ...pushRules }: { subject?: string; toOwner?: boolean } & PushRules = {},
 ) {
   const rows = await tx.db
     .select({
       id: scouts.id,
       userId: profiles.userId,
       companyId: companies.id,
+      ownerId: ownerColumn,
       other: side === 'seeker' ? companies.name : profiles.publicCode,
     })
     .from(scouts)
     .innerJoin(companies, eq(companies.id, scouts.companyId))
     .innerJoin(profiles, eq(profiles.userId, scouts.seekerId))
     .where(isAmong(told));
-  const deliveries = rows.map(({ id, userId, companyId, other }) => ({
-    ...(side === 'seeker' ? { userId } : { companyId }),
+  const deliveries = rows.map(({ id, userId, companyId, ownerId, other }) => ({
+    ...(side === 'seeker' ? { userId } : toOwner && ownerId ? { userId: ownerId } : { companyId }),
     values: { other },
     targetId: id,
     subject: subject && `${subject}:${id}`,

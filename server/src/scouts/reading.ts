@@ -1,6 +1,6 @@
 import { statusAt, type Side } from '@job-scouting/contract/scout-states';
 import type { Scout, ScoutQuery } from '@job-scouting/contract/scouts';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { formerNames } from '../db/former-names';
 import { profiles } from '../db/profiles';
@@ -12,6 +12,8 @@ import type { Context } from '../platform/context';
 import { limitParam, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
+import { hiringColumn } from './candidates';
+import { companyFilter } from './company-filters';
 import { authorOf, signatureOf } from './senders';
 import { closingOf, currentStatus } from './state';
 
@@ -50,6 +52,7 @@ function selectScouts(db: Db, side: Side) {
         closedBy: scouts.closedBy,
         formerNames: sql<Scout['formerNames']>`(${namesSinceSent})`,
         unreadCount: scouts[`${side}Unread`],
+        ...(side === 'company' && { hiring: hiringColumn }),
       },
       company: companySummaryColumns,
       lastMessage: {
@@ -74,18 +77,21 @@ const scoutById = prepared((db, side: Side) =>
   selectScouts(db, side).where(and(eq(scouts.id, param('id')), eq(partyColumn[side], param('partyId')))),
 );
 
-const scoutPage = prepared((db, { side, filtered }: { side: Side; filtered: boolean }) =>
-  selectScouts(db, side)
+function selectPage(db: Db, { side, filtered }: { side: Side; filtered: boolean }, narrowed?: SQL) {
+  return selectScouts(db, side)
     .where(
       and(
         eq(partyColumn[side], param('partyId')),
         lt(scouts.ordinal, param('before')),
         filtered ? sql`${currentStatus(param('now'))} = any(${param('status')}::text[])` : undefined,
+        narrowed,
       ),
     )
     .orderBy(desc(scouts.ordinal))
-    .limit(limitParam),
-);
+    .limit(limitParam);
+}
+
+const scoutPage = prepared(selectPage);
 
 type Row = Awaited<ReturnType<ReturnType<typeof scoutById>['execute']>>[number];
 
@@ -105,20 +111,16 @@ export async function readScout(context: Context, actor: Actor, id: string): Pro
   return present(context, now, found(row));
 }
 
-export function listScouts(context: Context, actor: Actor, query: ScoutQuery) {
+export async function listScouts(context: Context, actor: Actor, query: ScoutQuery) {
   const { side, partyId } = partyOf(actor);
   const now = context.now();
   const { status } = query;
+  const shape = { side, filtered: status.length > 0 };
+  const narrowed = await companyFilter(context, actor, query);
+  const page = narrowed ? selectPage(context.db, shape, narrowed) : scoutPage(context.db, shape);
   return newestFirst(
     query,
-    ({ before, limit }) =>
-      scoutPage(context.db, { side, filtered: status.length > 0 }).execute({
-        limit,
-        before,
-        partyId,
-        now,
-        status,
-      }),
+    ({ before, limit }) => page.execute({ limit, before, partyId, now, status }),
     (row) => present(context, now, row),
   );
 }

@@ -42,7 +42,7 @@ const FIELDS: Samples['fields'] = {
   ...{ industry: ['software'], area: ['tokyo'], areas: ['tokyo'], name: ['Example Company'] },
   ...{ jobType: ['engineering'], jobTypes: ['engineering'], skill: ['SQL'], q: ['e'] },
   ...{ verified: [true, false], scouted: [true, false], resolved: [true, false] },
-  ...{ from: ['2000-01-01'], to: ['2999-01-01'], timeZone: ['UTC'] },
+  ...{ from: ['2000-01-01'], to: ['2999-01-01'], timeZone: ['UTC'], minutes: [30] },
 };
 
 function combinations(choices: [name: string, values: unknown[]][]): Values[] {

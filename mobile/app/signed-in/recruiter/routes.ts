@@ -8,6 +8,8 @@ import AttendeesScreen from './events/AttendeesScreen';
 import CompanyEventsScreen from './events/CompanyEventsScreen';
 import EventEditorScreen from './events/EventEditorScreen';
 import FavoritesScreen from './favorites/FavoritesScreen';
+import InterviewFormScreen from './hiring/InterviewFormScreen';
+import NotesScreen from './hiring/NotesScreen';
 import { COMPANY_MENU } from './menu';
 import ScoutFormScreen from './scouts/ScoutFormScreen';
 import ScoutsScreen from './scouts/ScoutsScreen';
@@ -30,6 +32,8 @@ const recruiterRoutes: RoleRoutes = {
   screens: {
     SeekerCard: SeekerCardScreen,
     ScoutForm: ScoutFormScreen,
+    Notes: NotesScreen,
+    InterviewForm: InterviewFormScreen,
     CompanyEditor: CompanyEditorScreen,
     CompanyEvents: CompanyEventsScreen,
     EventEditor: EventEditorScreen,
