@@ -6,6 +6,7 @@ import { transact, type Context } from '../platform/context';
 import { found, invalid, only, refusal } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
+import { logAction } from '../platform/operator-log';
 import { readableCode } from '../platform/access/secrets';
 import { deliverLink, findValidCode } from './codes';
 
@@ -15,6 +16,8 @@ const columns = { ...getTableColumns(qrCodes), signUps: sql<number>`(${signUps})
 function withLink<Row extends { code: string }>({ publicUrl }: Context, row: Row) {
   return { ...row, link: qrLink(publicUrl, row.code) };
 }
+
+const labelOf = ({ source, code }: { source: string; code: string }) => `${source} (${code})`;
 
 async function requireValidCode(context: Context, code: string) {
   const row = await findValidCode(context, code);
@@ -40,21 +43,30 @@ export const qrRoutes = [
       (row) => withLink(context, row),
     ),
   ),
-  route('POST /operator/qr-codes', async ({ context, body }) => {
-    const createdAt = context.now();
-    if (body.expiresAt <= createdAt) throw invalid({ expiresAt: 'Choose a time in the future' });
-    const created = await context.db
-      .insert(qrCodes)
-      .values({ ...body, code: readableCode(10), createdAt })
-      .returning(columns);
-    return withLink(context, only(created));
-  }),
-  route('POST /operator/qr-codes/:code/deactivate', async ({ context, params }) => {
-    const [row] = await context.db
-      .update(qrCodes)
-      .set({ active: false })
-      .where(eq(qrCodes.code, params.code))
-      .returning(columns);
-    return withLink(context, found(row));
-  }),
+  route('POST /operator/qr-codes', ({ context, actor, body }) =>
+    transact(context, async (tx) => {
+      const createdAt = tx.now();
+      if (body.expiresAt <= createdAt) throw invalid({ expiresAt: 'Choose a time in the future' });
+      const created = only(
+        await tx.db
+          .insert(qrCodes)
+          .values({ ...body, code: readableCode(10), createdAt })
+          .returning(columns),
+      );
+      await logAction(tx, 'createQrCode', { operatorId: actor.userId, label: labelOf(created) });
+      return withLink(tx, created);
+    }),
+  ),
+  route('POST /operator/qr-codes/:code/deactivate', ({ context, actor, params }) =>
+    transact(context, async (tx) => {
+      const [row] = await tx.db
+        .update(qrCodes)
+        .set({ active: false })
+        .where(eq(qrCodes.code, params.code))
+        .returning(columns);
+      const deactivated = found(row);
+      await logAction(tx, 'deactivateQrCode', { operatorId: actor.userId, label: labelOf(deactivated) });
+      return withLink(tx, deactivated);
+    }),
+  ),
 ];

@@ -3,6 +3,8 @@ import type { Side } from '@job-scouting/contract/scout-states';
 import type { ServerPayloads } from '@job-scouting/contract/socket';
 
 export const rooms = {
+  /** For what operators take down, which must leave every screen at once. */
+  everyone: 'everyone',
   session: (id: string) => `session:${id}`,
   user: (id: string) => `user:${id}`,
   company: (id: string) => `company:${id}`,
