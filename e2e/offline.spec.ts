@@ -1,10 +1,10 @@
 import { expect, expectAccessible, test } from './harness';
 import { button, field, tab, text } from './harness/controls';
 import { hostEvent } from './harness/events';
+import { isApi } from './harness/faults';
 import { COMPANY, HANA, OFFER, scouted } from './harness/scouted';
 
 const banner = (page) => text(page, 'Offline');
-const isApi = (url) => !url.pathname.startsWith('/app/');
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 /** As on a phone: the app's own files are there, and the server is not. */

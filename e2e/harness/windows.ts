@@ -11,6 +11,7 @@ interface WindowOptions extends BrowserContextOptions {
 
 const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
+export const DESK = { width: 1440, height: 900 };
 const DESKTOP = { width: 1280, height: 800 };
 
 /** Presses the demo provider's button, and names the account so that the provider asks nothing. */

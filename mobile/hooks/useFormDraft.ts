@@ -4,7 +4,7 @@ import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-for
 import { useStore } from 'react-redux';
 import type { Store } from '@reduxjs/toolkit';
 import type { RootState } from '@/store';
-import { draftChanged } from '@/store/drafts';
+import { formEdited } from '@/store/drafts';
 
 /** The fields of `values` that differ from `base`. */
 export function editsOf<Values extends FieldValues>(values: Values, base: Values): Partial<Values> {
@@ -26,7 +26,7 @@ function createDraft<Values extends FieldValues>(
   form: Form<Values>,
   base: Values,
   store: Store<RootState>,
-  key: string | undefined,
+  name: string | null | undefined,
 ) {
   const token = store.getState().session?.token;
   let clientId: string = randomUUID();
@@ -34,16 +34,14 @@ function createDraft<Values extends FieldValues>(
 
   function keep() {
     // An answer that comes after a sign-out must not leave text behind for the next account.
-    if (!key || store.getState().session?.token !== token) return;
-    const kept = { edits: edits(), clientId };
-    store.dispatch(
-      draftChanged({ key, text: Object.keys(kept.edits).length > 0 ? JSON.stringify(kept) : '' }),
-    );
+    if (!name || store.getState().session?.token !== token) return;
+    // A copy, since the store freezes what it is given.
+    store.dispatch(formEdited({ name, edits: structuredClone(edits()), clientId }));
   }
 
   function apply(changes: Partial<Values>) {
-    for (const [name, value] of Object.entries(changes)) {
-      form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
+    for (const [field, value] of Object.entries(changes)) {
+      form.setValue(field as Path<Values>, value as PathValue<Values, Path<Values>>, { shouldDirty: true });
     }
   }
 
@@ -63,12 +61,9 @@ function createDraft<Values extends FieldValues>(
       rebase(stored, onTop);
     },
     open() {
-      const json = key && store.getState().drafts.texts[key];
-      if (json) {
-        const kept = JSON.parse(json) as { edits: Partial<Values>; clientId: string };
-        clientId = kept.clientId;
-        apply(kept.edits);
-      }
+      const kept = name ? store.getState().drafts.forms[name] : undefined;
+      clientId = kept?.clientId ?? clientId;
+      apply((kept?.edits ?? {}) as Partial<Values>);
       return form.subscribe({ formState: { values: true }, callback: keep });
     },
     discard() {
@@ -84,7 +79,7 @@ export function useFormDraft<Values extends FieldValues>(
   name?: string | null,
 ) {
   const store = useStore<RootState>();
-  const [draft] = useState(() => createDraft(form, base, store, name ? `form:${name}` : undefined));
+  const [draft] = useState(() => createDraft(form, base, store, name));
   useLayoutEffect(() => draft.open(), [draft]);
   return draft;
 }

@@ -90,7 +90,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       const isWhole = Object.keys(typedSince).length === 0;
       justSaved.current = !!values;
       draft.saved(values?.(reply) ?? sent, typedSince);
-      if (toast) showToast('success', isWhole ? toast : `${toast}. ${commonTexts.editedSinceSave}`);
+      if (toast) showToast('success', isWhole ? toast : commonTexts.editedSinceSave(toast));
       if (leave && isWhole) setExit(() => () => leave(reply));
     }
 

@@ -11,7 +11,7 @@ import { signedIn, signedOut } from './session';
 import { threadFor } from './threads';
 
 const DRAFT = '森 花です 👩‍💻 '.repeat(200);
-const NOTHING = { texts: {}, unsent: {} };
+const NOTHING = { texts: {}, forms: {}, unsent: {} };
 
 /** A run of the app that has a draft, and two messages on their way, safely on the disk. */
 async function runWithUnsentText() {
@@ -35,7 +35,7 @@ test('after a kill the draft is back, and unsent messages go once and in order w
   const { store } = await renderApp({ store: await openStore(), transport: new Device(network, 'seeker') });
   await act(() => deliverAll(network));
   expect(network.messages.map(({ text }) => text)).toEqual(['I am Hana Mori', 'Call me']);
-  expect(store.getState().drafts).toEqual({ texts: { chat: DRAFT }, unsent: {} });
+  expect(store.getState().drafts).toEqual({ ...NOTHING, texts: { chat: DRAFT } });
   await waitFor(async () => expect(await sealedStorage.getItem('drafts')).not.toContain('Call me'));
   screen.unmount();
 });

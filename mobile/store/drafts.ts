@@ -2,14 +2,22 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 import type { Unsent } from '@/utils/chat/outbox';
 import { signedOut, type Session } from './session';
 
-interface Drafts {
+interface FormDraft {
+  edits: Record<string, unknown>;
+  /** Kept with the edits, so that a save is safe to repeat after a restart too. */
+  clientId?: string;
+}
+
+export interface Drafts {
   /** What is being typed, by the field's key. */
   texts: Record<string, string>;
+  /** Unsaved forms, by their names. */
+  forms: Partial<Record<string, FormDraft>>;
   /** Messages that the server has not acknowledged, by conversation. */
   unsent: Record<string, Unsent[]>;
 }
 
-const NONE: Drafts = { texts: {}, unsent: {} };
+const NONE: Drafts = { texts: {}, forms: {}, unsent: {} };
 
 /** Text that has not reached the server. It can hold a name, so it reaches the disk only encrypted. */
 export const draftsSlice = createSlice({
@@ -19,6 +27,10 @@ export const draftsSlice = createSlice({
     draftChanged({ texts }, { payload: { key, text } }: PayloadAction<{ key: string; text: string }>) {
       if (text) texts[key] = text;
       else delete texts[key];
+    },
+    formEdited({ forms }, { payload: { name, ...draft } }: PayloadAction<FormDraft & { name: string }>) {
+      if (Object.keys(draft.edits).length > 0) forms[name] = draft;
+      else delete forms[name];
     },
     unsentChanged(
       { unsent },
@@ -31,12 +43,14 @@ export const draftsSlice = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => NONE),
 });
 
-export const { draftChanged, unsentChanged } = draftsSlice.actions;
+export const { draftChanged, formEdited, unsentChanged } = draftsSlice.actions;
 
 /** What to keep between runs, and whose it is. */
 export const selectDraftsToKeep = createSelector(
   (state: { session: Session | null }) => state.session?.user.id,
   (state: { drafts: Drafts }) => state.drafts,
   (accountId, drafts) =>
-    Object.keys({ ...drafts.texts, ...drafts.unsent }).length > 0 ? { accountId, drafts } : null,
+    Object.keys({ ...drafts.texts, ...drafts.forms, ...drafts.unsent }).length > 0
+      ? { accountId, drafts }
+      : null,
 );

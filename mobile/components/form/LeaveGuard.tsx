@@ -12,11 +12,10 @@ interface GuardedForm {
 }
 
 /** Leaving waits for a save that is under way, and asks if anything is unsaved. */
-export function LeaveGuard({ form, when = false }: { form?: GuardedForm; when?: boolean }) {
+export function LeaveGuard({ form: { saving, formState, discard } }: { form: GuardedForm }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  const saving = !!form?.saving;
-  const holds = when || saving || !!form?.formState.isDirty;
+  const holds = formState.isDirty || saving;
   usePreventRemove(holds, ({ data }) => {
     setLeaving(data.action);
     if (saving) showToast('info', commonTexts.waitingForSave);
@@ -41,7 +40,7 @@ export function LeaveGuard({ form, when = false }: { form?: GuardedForm; when?: 
       confirm={{
         label: commonTexts.discard,
         variant: 'danger',
-        onPress: form?.discard ?? (() => leaving && navigation.dispatch(leaving)),
+        onPress: discard,
       }}
       cancelLabel={commonTexts.keepEditing}
       onClose={() => setLeaving(null)}

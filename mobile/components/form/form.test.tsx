@@ -1,6 +1,6 @@
 import { profileInput } from '@job-scouting/contract/profiles';
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ScreenStack } from '@/app/navigation/ScreenStack';
 import { Providers } from '@/app/Providers';
 import { Button } from '@/components/ui/Button';
@@ -19,43 +19,62 @@ const AREAS = [
 const save = jest.fn();
 
 function Form({ navigation }) {
-  const { control, formState, submit } = useSchemaForm(schema, { intro: '', areas: [] });
-  const onPress = submit(async (values) => {
-    await save(values);
-    navigation.goBack();
-  });
+  const form = useSchemaForm(schema, { intro: '', areas: [] }, { draft: 'test' });
+  const { control } = form;
+  const onPress = form.submit(save, { toast: 'Saved', leave: () => navigation.goBack() });
   return (
     <>
       <TextField control={control} name="intro" label="Intro" limit={1000} />
       <MultiSelectField control={control} name="areas" label="Areas" options={AREAS} />
       <Button label="Save" onPress={onPress} />
-      <LeaveGuard when={formState.isDirty && !formState.isSubmitting} />
+      <LeaveGuard form={form} />
+      <Button label="Settings" onPress={() => navigation.navigate('Settings')} />
     </>
   );
 }
 
-beforeEach(() => {
+let store;
+
+function openForm() {
   render(
-    <Providers store={createStore()}>
+    <Providers store={store}>
       <NavigationContainer initialState={{ routes: [{ name: 'Tabs' }, { name: 'Profile' }] }}>
-        <ScreenStack screens={{ Tabs: () => null, Profile: Form }} />
+        <ScreenStack
+          screens={{ Tabs: () => null, Profile: Form, Settings: () => <Button label="Elsewhere" /> }}
+        />
       </NavigationContainer>
     </Providers>,
   );
+}
+
+beforeEach(() => {
+  store = createStore();
+  openForm();
 });
+
+/** Presses Save on a slow line. The test settles it. */
+async function startSave() {
+  const reply = {};
+  save.mockReturnValueOnce(new Promise((resolve, reject) => Object.assign(reply, { resolve, reject })));
+  await act(async () => void press('Save'));
+  return {
+    succeed: () => act(async () => reply.resolve()),
+    fail: () => act(async () => reply.reject({ code: 'UNAVAILABLE' })),
+  };
+}
 
 const press = (label) => fireEvent.press(screen.getByLabelText(label));
 const typeIntro = (text) => fireEvent.changeText(screen.getByLabelText('Intro'), text);
-const left = () => waitFor(() => expect(screen.queryByLabelText('Intro')).toBeNull());
+const left = () =>
+  waitFor(() => expect(screen.queryByLabelText('Intro', { includeHiddenElements: true })).toBeNull());
 
 test('a save sends the chosen values, and leaves with no question', async () => {
-  save.mockImplementationOnce(() => screen.findByLabelText('Save'));
   choose('Areas', 'tokyo');
   choose('Areas', 'osaka');
   press('Remove Tokyo');
   press('Save');
   await left();
-  expect(save).toHaveBeenCalledWith({ intro: '', areas: ['osaka'] });
+  expect(save).toHaveBeenCalledWith({ intro: '', areas: ['osaka'] }, expect.any(String));
 });
 
 test('the counter counts as people do, and text past the limit is kept but not sent', async () => {
@@ -66,11 +85,12 @@ test('the counter counts as people do, and text past the limit is kept but not s
   expect(save).not.toHaveBeenCalled();
 });
 
-test("the server's complaint about one entry shows at its list", async () => {
-  save.mockRejectedValueOnce({ code: 'VALIDATION', message: 'Check', fields: { 'areas.0': 'Unknown area' } });
+test("the server's complaint shows at its field, and in a toast under the field's label", async () => {
+  save.mockRejectedValueOnce({ code: 'VALIDATION', message: 'Check', fields: { areas: 'Unknown area' } });
   choose('Areas', 'tokyo');
   press('Save');
   expect(await screen.findByText('Unknown area')).toBeOnTheScreen();
+  expect(screen.getByText('Areas: Unknown area')).toBeOnTheScreen();
   expect(screen.getByLabelText('Remove Tokyo')).toBeOnTheScreen();
 });
 
@@ -82,4 +102,62 @@ test("leaving with changes asks first, also by Android's back button", async () 
   await pressAndroidBack();
   press('Discard');
   await left();
+  expect(store.getState().drafts.forms).toEqual({});
+});
+
+test('Back waits for a save, then leaves, and a double tap saves once', async () => {
+  typeIntro('Hello');
+  const { succeed } = await startSave();
+  press('Save');
+  press('Back');
+  expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
+  await succeed();
+  await left();
+  expect(save).toHaveBeenCalledTimes(1);
+  expect(store.getState().drafts.forms).toEqual({});
+});
+
+test('Back asks if the save that it waited for fails', async () => {
+  typeIntro('Hello');
+  const { fail } = await startSave();
+  press('Back');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  await fail();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('what is typed during a save stays, and is said to be unsaved', async () => {
+  typeIntro('Hello');
+  const { succeed } = await startSave();
+  typeIntro('Hello again');
+  await succeed();
+  expect(screen.getByDisplayValue('Hello again')).toBeOnTheScreen();
+  expect(screen.getByText('Saved. What you typed since is not saved yet.')).toBeOnTheScreen();
+  press('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a late success leaves alone the screen that was opened since', async () => {
+  typeIntro('Hello');
+  const { succeed } = await startSave();
+  press('Settings');
+  await succeed();
+  expect(screen.getByText('Elsewhere')).toBeOnTheScreen();
+  await pressAndroidBack();
+  await left();
+});
+
+test('a form that is opened again has its edits, and repeats the same creation until one succeeds', async () => {
+  typeIntro('Hello');
+  await (await startSave()).fail();
+  screen.unmount();
+
+  openForm();
+  expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
+  const { succeed } = await startSave();
+  typeIntro('Another');
+  await succeed();
+  await startSave();
+  const [first, repeat, next] = save.mock.calls.map(([, clientId]) => clientId);
+  expect([repeat === first, next === first]).toEqual([true, false]);
 });

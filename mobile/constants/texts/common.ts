@@ -37,7 +37,7 @@ export const commonTexts = {
   sessionEnded: 'You were signed out. Sign in again to continue.',
   checkFields: 'Check the marked fields.',
   fieldProblem: (label: string, problem: string) => `${label}: ${problem}`,
-  editedSinceSave: 'What you typed since is not saved yet.',
+  editedSinceSave: (saved: string) => `${saved.replace(/\.$/, '')}. What you typed since is not saved yet.`,
   waitingForSave: 'Saving first…',
   discardTitle: 'Discard your changes?',
   discardBody: 'What you changed here has not been saved.',
