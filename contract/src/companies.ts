@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { newCompany } from './accounts';
 import { catalogId, emailOrEmpty, httpsUrlOrEmpty, id, instant, pageQuery, text } from './fields';
+import { answerState } from './favorite-answers';
 import { LIMITS } from './limits';
+import { listedPosition } from './positions';
 
 /** Enough to draw a company on a card of something else. */
 export const companySummary = z.object({
@@ -24,7 +26,13 @@ export type Company = z.output<typeof company>;
 export const listedCompany = company.extend({ blocked: z.boolean() });
 export type ListedCompany = z.output<typeof listedCompany>;
 
-export const companyDetail = listedCompany.extend({ favoritedMe: z.boolean() });
+export const companyDetail = listedCompany.extend({
+  /** Null until the company is verified. */
+  website: z.string().nullable(),
+  positions: z.array(listedPosition),
+  favoritedMe: z.boolean(),
+  ...answerState.shape,
+});
 export type CompanyDetail = z.output<typeof companyDetail>;
 
 /** For its own recruiters and for operators. */
@@ -44,7 +52,9 @@ export const companyInput = newCompany.extend({
 });
 export type CompanyInput = z.output<typeof companyInput>;
 
-const nameSearch = pageQuery.extend({ q: text(LIMITS.searchText).optional() });
-
-export const companyQuery = nameSearch.extend({ industry: catalogId.optional(), area: catalogId.optional() });
+export const companyQuery = pageQuery.extend({
+  q: text(LIMITS.searchText).optional(),
+  industry: catalogId.optional(),
+  area: catalogId.optional(),
+});
 export type CompanyQuery = z.output<typeof companyQuery>;

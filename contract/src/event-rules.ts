@@ -1,7 +1,23 @@
 import type { CompanyEvent } from './events';
+import { LIMITS } from './limits';
 import { DAY, type Instant } from './time';
 
 export const REMINDER_LEAD = DAY;
+
+export const TOO_LONG = `End at most ${LIMITS.eventDays} days after the start`;
+
+export function isTooLong({ startsAt, endsAt }: Pick<CompanyEvent, 'startsAt' | 'endsAt'>): boolean {
+  return Date.parse(endsAt) - Date.parse(startsAt) > LIMITS.eventDays * DAY;
+}
+
+/** Whether the event's first day has begun, on the host's clocks. */
+export function hasDayCome(
+  { startsAt, timeZone }: Pick<CompanyEvent, 'startsAt' | 'timeZone'>,
+  now: Instant,
+) {
+  const dayOf = (instant: Instant) => new Date(instant).toLocaleDateString('en', { timeZone });
+  return startsAt <= now || dayOf(startsAt) === dayOf(now);
+}
 
 /** Why the event can no longer be booked, edited or cancelled, if so. */
 export function eventRefusal(event: Pick<CompanyEvent, 'status' | 'startsAt'>, now: Instant) {

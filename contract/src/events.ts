@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { clientId } from './client-id';
 import { companySummary } from './companies';
+import { isTooLong, TOO_LONG } from './event-rules';
 import {
   httpsUrlOrEmpty,
   id,
@@ -70,6 +72,7 @@ export const eventInput = z
     timeZone: text(64).refine(isTimeZone, 'Expected a time zone such as Asia/Tokyo').optional(),
   })
   .refine((input) => input.endsAt > input.startsAt, { path: ['endsAt'], error: 'End after the start' })
+  .refine((input) => !isTooLong(input), { path: ['endsAt'], error: TOO_LONG })
   .refine((input) => input.mode !== 'inPerson' || input.place, {
     path: ['place'],
     error: 'Say where it is',
@@ -83,6 +86,8 @@ export const eventInput = z
 export type EventInput = z.input<typeof eventInput>;
 export type EventValues = z.output<typeof eventInput>;
 
+export const newEventInput = eventInput.safeExtend({ clientId });
+
 /** A time, or a whole day in UTC. */
 function dayOrInstant(timeOfDay: string) {
   return z
@@ -91,7 +96,7 @@ function dayOrInstant(timeOfDay: string) {
     .pipe(instantInput);
 }
 
-/** `from` and `to` bound the start, inclusively. Soonest first. */
+/** Keeps the events that run at any time between `from` and `to`. Soonest first. */
 export const eventQuery = pageQuery.extend({
   mode: z.enum(EVENT_MODES).optional(),
   from: dayOrInstant('00:00:00.000').optional(),

@@ -22,7 +22,7 @@ export const dashboard = z.object({
 });
 export type Dashboard = z.output<typeof dashboard>;
 
-/** `GET /me/counts`: every badge and tab count. The last five are a seeker's, and 0 for anyone else. */
+/** `GET /me/counts`: every badge and tab count. The last six are a seeker's, and 0 for anyone else. */
 export const counts = z.object({
   unreadInbox: z.int(),
   unreadMessages: z.int(),
@@ -30,6 +30,7 @@ export const counts = z.object({
   newFavorites: z.int(),
   scouts: z.int(),
   favorites: z.int(),
+  dismissedFavorites: z.int(),
   bookings: z.int(),
 });
 export type Counts = z.output<typeof counts>;

@@ -4,8 +4,8 @@ import { id, instant, requiredText } from './fields';
 export const INBOX_KINDS = ['qrLink', 'scout', 'favorite', 'eventReminder', 'system'] as const;
 export type InboxKind = (typeof INBOX_KINDS)[number];
 
-/** The screen that `targetId` opens. For both `scout` and `chat` it is the scout's id. */
-export const INBOX_TARGETS = ['scout', 'chat', 'company', 'event'] as const;
+/** The screen that `targetId` opens. For both `scout` and `chat` it is the scout's id. `interested` has none. */
+export const INBOX_TARGETS = ['scout', 'chat', 'company', 'event', 'interested'] as const;
 export type InboxTarget = (typeof INBOX_TARGETS)[number];
 
 export const inboxMessage = z.object({

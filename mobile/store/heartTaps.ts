@@ -3,7 +3,7 @@ import { signedOut } from './session';
 
 const initialState: Partial<Record<string, boolean>> = {};
 
-/** The last tap on each seeker's heart, by public code, until the server's lists have caught up. */
+/** The last tap on each seeker's heart, by public code, until the server has answered. */
 export const heartTapsSlice = createSlice({
   name: 'heartTaps',
   initialState,

@@ -27,8 +27,6 @@ CREATE TABLE "former_company_names" (
 --> statement-breakpoint
 ALTER TABLE "events" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;
 --> statement-breakpoint
-ALTER TABLE "events" ADD COLUMN "client_id" text;
---> statement-breakpoint
 ALTER TABLE "card_views" ADD CONSTRAINT "card_views_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "card_views" ADD CONSTRAINT "card_views_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;
@@ -39,13 +37,11 @@ ALTER TABLE "favorite_answers" ADD CONSTRAINT "favorite_answers_company_id_compa
 --> statement-breakpoint
 ALTER TABLE "former_company_names" ADD CONSTRAINT "former_company_names_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
-CREATE INDEX "card_views_day_index" ON "card_views" USING btree ("day");
+CREATE INDEX "card_views_viewed_at_index" ON "card_views" USING btree ("viewed_at");
 --> statement-breakpoint
 CREATE INDEX "events_published_by_company" ON "events" USING btree ("company_id","starts_at","id") WHERE "events"."status" in ('published');
 --> statement-breakpoint
 CREATE INDEX "events_drafts_by_company" ON "events" USING btree ("company_id") WHERE not "events"."was_published";
---> statement-breakpoint
-CREATE UNIQUE INDEX "events_client_id" ON "events" USING btree ("company_id","client_id");
 --> statement-breakpoint
 CREATE INDEX "favorite_answers_company_id_ordinal_index" ON "favorite_answers" USING btree ("company_id","ordinal") WHERE "favorite_answers"."answer" in ('interested');
 --> statement-breakpoint

@@ -36,4 +36,5 @@ export const companyEndpoints = {
     rate: 'uploads',
     reply: companyRecord,
   },
+  'DELETE /company/logo': { summary: 'Remove the logo', access: 'recruiter', reply: companyRecord },
 } satisfies Declarations;

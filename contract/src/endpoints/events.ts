@@ -1,4 +1,4 @@
-import { booking, event, eventInput, eventQuery, ticket, ticketQuery } from '../events';
+import { booking, event, eventInput, eventQuery, newEventInput, ticket, ticketQuery } from '../events';
 import { idParams, pageOf, pageQuery } from '../fields';
 import type { Declarations } from './declaration';
 
@@ -24,13 +24,19 @@ export const eventEndpoints = {
     query: pageQuery,
     reply: pageOf(event),
   },
-  'POST /events': { summary: 'Draft an event', access: 'recruiter', body: eventInput, reply: event },
+  'POST /events': { summary: 'Draft an event', access: 'recruiter', body: newEventInput, reply: event },
   'PUT /events/:id': {
     summary: 'Edit an event',
     access: 'recruiter',
     params: idParams,
     body: eventInput,
     reply: event,
+  },
+  'DELETE /events/:id': {
+    summary: 'Delete a draft',
+    access: 'recruiter',
+    params: idParams,
+    reply: 'nothing',
   },
   'POST /events/:id/publish': {
     summary: 'Publish an event',

@@ -9,6 +9,12 @@ export const inboxEndpoints = {
     query: pageQuery,
     reply: pageOf(inboxMessage),
   },
+  'POST /inbox/read': {
+    summary: 'Mark every notice read',
+    access: 'account',
+    reply: 'nothing',
+    whileDeleting: true,
+  },
   'POST /inbox/:id/read': {
     summary: 'Mark a notice read',
     access: 'account',

@@ -1,13 +1,14 @@
 import type { Company } from '@job-scouting/contract/companies';
 import { useNavigation } from '@react-navigation/native';
 import { CompanyLogo } from '@/components/ui/Avatars';
+import { StatusPill } from '@/components/ui/Badges';
 import { Card, CardLink } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { companyTexts } from '@/constants/texts/companies';
 import { CompanyFacts } from './CompanyFacts';
 
-export function CompanyCard({ company }: { company: Company }) {
+export function CompanyCard({ company }: { company: Company & { blocked?: boolean } }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Company', { id: company.id })}>
@@ -19,7 +20,9 @@ export function CompanyCard({ company }: { company: Company }) {
           </Text>
         </Column>
       </Row>
-      <CompanyFacts company={company} />
+      <CompanyFacts company={company}>
+        {company.blocked && <StatusPill icon="ban" tone="danger" label={companyTexts.blockedMark} />}
+      </CompanyFacts>
       {company.description ? (
         <Text variant="small" numberOfLines={2}>
           {company.description}

@@ -46,7 +46,7 @@ export function EventFacts({ event, brief, children }: Props) {
         <Tag label={texts.kinds[event.kind]} />
         {event.status !== 'cancelled' && <Tag icon="people-outline" label={seats} />}
         <EventPill event={event} />
-        {!event.company.verified && <UnverifiedPill label={texts.unverifiedHost} />}
+        {!event.company.verified && !event.company.gone && <UnverifiedPill label={texts.unverifiedHost} />}
       </Row>
     </Column>
   );

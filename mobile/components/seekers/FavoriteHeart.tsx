@@ -1,27 +1,27 @@
 import type { Seeker } from '@job-scouting/contract/profiles';
-import { useRoute } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import { companyFavoriteTexts } from '@/constants/texts/companyFavorites';
 import { seekerTexts } from '@/constants/texts/seekers';
-import { useOnline } from '@/hooks/useOnline';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { tapHeart } from '@/store/tapHeart';
-import { showToast } from '@/utils/toast';
 import { seekerName } from './SeekerCard';
+
+/** Lets a list follow the hearts in its rows. */
+export const HeartListener = createContext<
+  ((publicCode: string, marks: { favorite: boolean }) => void) | null
+>(null);
 
 /** `saved` is what the server last said, which a refused tap falls back to. */
 export function FavoriteHeart({ seeker, saved }: { seeker: Seeker; saved: boolean }) {
+  const { publicCode } = seeker;
   const dispatch = useAppDispatch();
-  const online = useOnline();
-  const favorite = useAppSelector((state) => state.heartTaps[seeker.publicCode]) ?? saved;
-  const inFavoritesList = useRoute().name === 'Favorites';
-  const tap = (wanted: boolean) => void dispatch(tapHeart(seeker.publicCode, wanted));
-  const toggle = () => {
-    tap(!favorite);
-    // There the row goes, heart and all, and an anonymous card is hard to find again.
-    if (favorite && inFavoritesList)
-      showToast('neutral', companyFavoriteTexts.removed(seekerName(seeker)), () => tap(true));
-  };
+  const onChange = useContext(HeartListener);
+  const favorite = useAppSelector((state) => state.heartTaps[publicCode]) ?? saved;
+  async function toggle() {
+    onChange?.(publicCode, { favorite: !favorite });
+    const outcome = await dispatch(tapHeart(publicCode, !favorite));
+    if (outcome !== undefined) onChange?.(publicCode, { favorite: outcome });
+  }
   return (
     <IconButton
       role="checkbox"
@@ -30,7 +30,7 @@ export function FavoriteHeart({ seeker, saved }: { seeker: Seeker; saved: boolea
       icon={favorite ? 'heart' : 'heart-outline'}
       color={favorite ? 'heart' : 'secondary'}
       fill="subtle"
-      disabled={!online}
+      needsConnection
       onPress={toggle}
     />
   );

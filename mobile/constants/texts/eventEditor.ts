@@ -30,6 +30,14 @@ export const eventEditorTexts = {
     keep: 'Keep event',
     done: 'The event is cancelled.',
   },
+  deleteDraft: 'Delete draft',
+  deleting: {
+    title: 'Delete this draft?',
+    text: 'No seeker has seen it. This cannot be undone.',
+    confirm: 'Delete draft',
+    keep: 'Keep draft',
+    done: 'The draft is deleted.',
+  },
   lockedTitle: 'This event cannot be changed',
   locked: 'It has started or was cancelled. Post a new event instead.',
 };

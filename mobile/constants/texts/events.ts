@@ -25,6 +25,7 @@ export const eventTexts = {
   clearFilters: 'Clear filters',
 
   about: 'About this event',
+  report: 'Report event',
   viewCompany: 'View company',
   anonymous: 'The company sees only a ticket code, never your name or profile.',
   yourTicket: (code: string) => `Your ticket: ${code}`,
@@ -50,6 +51,7 @@ export const eventTexts = {
   edit: 'Edit',
   attendees: 'Attendees',
   attendeesNote: 'Guests stay anonymous. Ask for their ticket code when they arrive.',
+  attendeesEarly: 'Guests stay anonymous. You can mark them attended from the event’s day on.',
   noAttendeesTitle: 'No bookings yet',
   noAttendees: 'Ticket codes appear here as seekers book.',
   markAttended: 'Mark attended',

@@ -13,6 +13,7 @@ export const inboxTexts = {
   chat: 'Chat',
   event: 'Event',
   unread: 'Unread',
+  markAllRead: 'Mark all read',
   emptyTitle: 'Nothing here yet',
   empty: 'Scouts, reminders and the links from QR codes will arrive here.',
   unsafeTitle: 'This link cannot be opened',

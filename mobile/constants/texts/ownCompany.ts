@@ -1,9 +1,14 @@
 export const ownCompanyTexts = {
   quota: (left: number, limit: number) => `${left} of ${limit} scouts left this month`,
   waitingTitle: 'Waiting for verification',
-  waiting:
-    'You can send scouts once an operator has checked your company. Add a website and a work e-mail to help them.',
+  waiting: 'You can send scouts once an operator has checked your company.',
+  details: { website: 'a website', workEmail: 'a work e-mail' },
+  addMissing: (details: string[]) => `Add ${details.join(' and ')} to help them.`,
+  nothingMissing: 'They have what they need, and your Inbox will say when it is done.',
   addDetails: 'Edit company details',
+  suspendedTitle: 'Your company is suspended',
+  suspended: 'Seekers cannot find it, you cannot see them, and nothing can be changed.',
+  readWhy: 'Read why, and how to appeal',
   unreadChats: 'Unread chats',
   unreadCount: (count: number) =>
     count === 1 ? '1 chat has unread messages' : `${count} chats have unread messages`,
@@ -15,14 +20,16 @@ export const ownCompanyTexts = {
 
   publicSection: 'What seekers see',
   chooseLogo: 'Choose logo',
-  logoSaved: 'The logo is saved.',
+  removeLogo: 'Remove logo',
+  logoWaits: 'The logo changes when you save.',
   name: 'Company name',
   industry: 'Industry',
   area: 'Area',
   description: 'Description',
   culture: 'Culture',
   checkSection: 'For verification',
-  checkNote: 'Only your colleagues and the operators see these.',
+  checkNote:
+    'The operators check these. Seekers see the website once you are verified, and never the e-mail.',
   website: 'Website',
   workEmail: 'Work e-mail',
   renameTitle: 'Renaming clears verification',

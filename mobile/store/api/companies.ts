@@ -4,7 +4,10 @@ import { api } from './base';
 export const companiesApi = api.injectEndpoints({
   endpoints: (build) => ({
     companies: build.infiniteQuery({ ...pagedCall('GET /companies'), providesTags: ['company', 'blocks'] }),
-    company: build.query({ ...call('GET /companies/:id'), providesTags: ['company', 'blocks', 'favorites'] }),
+    company: build.query({
+      ...call('GET /companies/:id'),
+      providesTags: ['company', 'blocks', 'favorites', 'positions', 'profile', 'hiddenFrom'],
+    }),
   }),
 });
 

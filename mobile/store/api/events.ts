@@ -6,16 +6,38 @@ const invalidatesTags = providesTags;
 
 export const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    events: build.infiniteQuery({ ...pagedCall('GET /events'), providesTags }),
+    events: build.infiniteQuery({ ...pagedCall('GET /events'), providesTags: ['events', 'blocks'] }),
     event: build.query({ ...call('GET /events/:id'), providesTags }),
     bookings: build.infiniteQuery({ ...pagedCall('GET /me/bookings'), providesTags }),
-    bookEvent: build.mutation({ ...call('POST /events/:id/book'), invalidatesTags }),
+    bookEvent: build.mutation({
+      ...call('POST /events/:id/book'),
+      extraOptions: { quiet: ['ALREADY_BOOKED'], repeatable: true },
+      // The ticket takes the button's place at once, before a second tap can land on it.
+      async onQueryStarted(_, { dispatch, queryFulfilled }) {
+        const event = (await queryFulfilled.catch(() => null))?.data.event;
+        if (event) dispatch(eventsApi.util.updateQueryData('event', event.id, () => event));
+      },
+      invalidatesTags,
+    }),
     cancelBooking: build.mutation({ ...call('DELETE /events/:id/book'), invalidatesTags }),
     companyEvents: build.infiniteQuery({ ...pagedCall('GET /company/events'), providesTags }),
     createEvent: build.mutation({ ...call('POST /events'), invalidatesTags }),
     editEvent: build.mutation({ ...call('PUT /events/:id'), invalidatesTags }),
-    publishEvent: build.mutation({ ...call('POST /events/:id/publish'), invalidatesTags }),
-    cancelEvent: build.mutation({ ...call('POST /events/:id/cancel'), invalidatesTags }),
+    publishEvent: build.mutation({
+      ...call('POST /events/:id/publish'),
+      extraOptions: { repeatable: true },
+      invalidatesTags,
+    }),
+    deleteDraft: build.mutation({
+      ...call('DELETE /events/:id'),
+      extraOptions: { quiet: ['NOT_FOUND'] },
+      invalidatesTags,
+    }),
+    cancelEvent: build.mutation({
+      ...call('POST /events/:id/cancel'),
+      extraOptions: { repeatable: true },
+      invalidatesTags,
+    }),
     attendees: build.infiniteQuery({ ...pagedCall('GET /events/:id/bookings'), providesTags }),
     markAttended: build.mutation({ ...call('POST /bookings/:id/attend'), invalidatesTags }),
     unmarkAttended: build.mutation({ ...call('DELETE /bookings/:id/attend'), invalidatesTags }),
@@ -32,6 +54,7 @@ export const {
   useCreateEventMutation,
   useEditEventMutation,
   usePublishEventMutation,
+  useDeleteDraftMutation,
   useCancelEventMutation,
   useAttendeesInfiniteQuery,
   useMarkAttendedMutation,

@@ -1,28 +1,53 @@
 import { call, pagedCall } from '@job-scouting/contract/calls';
-import { api } from './base';
+import { one } from '@job-scouting/contract/changes';
+import { api, rowTags } from './base';
+
+/** A heart reaches the cards as a patch, so only the lists of favorites are fetched again. */
+const FAVORITE_LISTS = [one('favorites', 'LIST')];
 
 export const favoritesApi = api.injectEndpoints({
   endpoints: (build) => ({
     favorites: build.infiniteQuery({
       ...pagedCall('GET /favorites'),
-      providesTags: ['favorites', 'scouts', 'seekers', 'company'],
+      providesTags: (list) => [
+        'favorites',
+        'scouts',
+        ...rowTags('seekers', list, (row) => row.seeker.publicCode),
+      ],
     }),
-    addFavorite: build.mutation({ ...call('PUT /favorites/:publicCode'), invalidatesTags: ['favorites'] }),
+    addFavorite: build.mutation({ ...call('PUT /favorites/:publicCode'), invalidatesTags: FAVORITE_LISTS }),
     removeFavorite: build.mutation({
       ...call('DELETE /favorites/:publicCode'),
-      invalidatesTags: ['favorites'],
+      invalidatesTags: FAVORITE_LISTS,
     }),
+    clearHiddenFavorites: build.mutation({
+      ...call('POST /favorites/clear-hidden'),
+      extraOptions: { repeatable: true },
+    }),
+    recordView: build.mutation({ ...call('POST /seekers/:publicCode/view'), extraOptions: { quiet: true } }),
     favoritedBy: build.infiniteQuery({
       ...pagedCall('GET /me/favorited-by'),
-      providesTags: ['favorites', 'scouts', 'events'],
+      providesTags: ['favorites', 'scouts', 'events', 'company', 'profile', 'hiddenFrom', 'blocks'],
+    }),
+    answerFavorite: build.mutation({
+      ...call('PUT /me/favorited-by/:companyId'),
+      invalidatesTags: ['favorites'],
     }),
     markFavoritesSeen: build.mutation({
       ...call('POST /me/favorited-by/seen'),
       extraOptions: { quiet: true },
-      invalidatesTags: ['favorites'],
+      invalidatesTags: ['favorites', 'inbox'],
     }),
+    reach: build.query({ ...call('GET /me/reach'), providesTags: ['favorites', 'scouts'] }),
   }),
 });
 
-export const { useFavoritesInfiniteQuery, useFavoritedByInfiniteQuery, useMarkFavoritesSeenMutation } =
-  favoritesApi;
+export const {
+  useFavoritesInfiniteQuery,
+  useClearHiddenFavoritesMutation,
+  useRecordViewMutation,
+  useFavoritedByInfiniteQuery,
+  useAnswerFavoriteMutation,
+  useMarkFavoritesSeenMutation,
+  useReachQuery,
+} = favoritesApi;

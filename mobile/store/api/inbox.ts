@@ -9,6 +9,7 @@ export const inboxApi = api.injectEndpoints({
       extraOptions: { quiet: true },
       invalidatesTags: ['inbox'],
     }),
+    markAllRead: build.mutation({ ...call('POST /inbox/read'), invalidatesTags: ['inbox'] }),
     toggles: build.query({
       ...call('GET /me/notifications'),
       providesTags: ['me'],
@@ -28,4 +29,5 @@ export const inboxApi = api.injectEndpoints({
   }),
 });
 
-export const { useInboxInfiniteQuery, useTogglesQuery, useSetTogglesMutation } = inboxApi;
+export const { useInboxInfiniteQuery, useMarkAllReadMutation, useTogglesQuery, useSetTogglesMutation } =
+  inboxApi;

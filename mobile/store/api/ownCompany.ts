@@ -6,7 +6,9 @@ const ownCompanyApi = api.injectEndpoints({
     ownCompany: build.query({ ...call('GET /company'), providesTags: ['company'] }),
     saveCompany: build.mutation({ ...call('PUT /company'), invalidatesTags: ['company'] }),
     uploadLogo: build.mutation({ ...upload('PUT /company/logo'), invalidatesTags: ['company'] }),
+    removeLogo: build.mutation({ ...call('DELETE /company/logo'), invalidatesTags: ['company'] }),
   }),
 });
 
-export const { useOwnCompanyQuery, useSaveCompanyMutation, useUploadLogoMutation } = ownCompanyApi;
+export const { useOwnCompanyQuery, useSaveCompanyMutation, useUploadLogoMutation, useRemoveLogoMutation } =
+  ownCompanyApi;

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { companies } from '../db/companies';
+import { runBackfill } from '../platform/database/backfills';
 import { plainPicture } from '../testing/pictures';
 import { startTestServer } from '../testing/server';
+import { companyKeysBackfill } from './name-keys';
 
 let server, seeker, operator;
 beforeAll(async () => {
@@ -33,14 +37,34 @@ test('search ignores case, width, accents and spacing, and takes its text litera
   for (const [q, names] of Object.entries(expected)) expect(namesIn(await search({ q })), q).toEqual(names);
 });
 
+test.each([
+  ["O'Malley Haulage", ['O’Malley', 'omalley', 'o malley haulage ltd']],
+  ['Finch & Weaver', ['finch weaver', 'Finch and Weaver', 'weaver finch', 'Finch &']],
+  ['J.R. Pemberton', ['JR Pemberton', 'j r pemberton']],
+  ['Crêperie du Port', ['creperie port']],
+  ['Larkfield Systems, Inc.', ['Larkfield Systems GmbH', 'Larkfield Systems, In', 'larkfieldsystems']],
+  ['株式会社タヌキ', ['たぬき', '(株)タヌキ', '㈱ﾀﾇｷ', 'タヌキ株式会社']],
+])('%s is found as people type it', async (name, spellings) => {
+  await server.recruiter({ name, verified: false });
+  for (const q of spellings) expect(namesIn(await search({ q })), q).toEqual([name]);
+});
+
+test('a company stored under an older key is found after the upgrade', async () => {
+  const { companyId } = await server.recruiter({ name: 'D.W. Quill', verified: false });
+  await server.db.update(companies).set({ nameKey: 'd.w.quill' }).where(eq(companies.id, companyId));
+  expect(namesIn(await search({ q: 'DW Quill' }))).toEqual([]);
+  await runBackfill(server.context, { ...companyKeysBackfill, version: () => 'next' });
+  expect(namesIn(await search({ q: 'DW Quill' }))).toEqual(['D.W. Quill']);
+});
+
 test('the list is by name, paged, and filtered by industry and area', async () => {
-  const companies = [
+  const lots = [
     ['Lot c', 'food', 'osaka'],
     ['lot B', 'food', 'kyoto'],
     ['Lot a', 'media', 'osaka'],
     ['Lot b', 'media', 'kyoto'],
   ];
-  for (const [name, industry, area] of companies)
+  for (const [name, industry, area] of lots)
     await edit(await server.recruiter({ name, verified: false }), { industry, area });
   const first = await search({ q: 'lot', limit: 2 });
   const second = await search({ q: 'lot', limit: 2, cursor: first.nextCursor });
@@ -50,10 +74,18 @@ test('the list is by name, paged, and filtered by industry and area', async () =
   expect(namesIn(await search({ industry: 'food', area: 'osaka' }))).toEqual(['Lot c']);
 });
 
-test('a company whose last recruiter left is no longer listed', async () => {
+test('a company whose last recruiter left is no longer listed, and its page says so', async () => {
   const recruiter = await server.recruiter({ name: 'Gone' });
+  await edit(recruiter, { description: 'Join us.', website: 'gone.example' });
   await recruiter.delete(`/company/members/${recruiter.id}`);
   expect(namesIn(await search({ q: 'gone' }))).toEqual([]);
+  expect(await seeker.get(`/companies/${recruiter.companyId}`)).toMatchObject({
+    name: 'Gone',
+    gone: true,
+    verified: false,
+    description: '',
+    website: null,
+  });
 });
 
 test('only the seeker who blocked a company, or whom it favorited, sees that mark', async () => {
@@ -89,7 +121,8 @@ test('an edit shows on the page, without what is meant for the operator; only a 
   });
   const shown = await seeker.get(`/companies/${recruiter.companyId}`);
   expect(shown).toMatchObject(page);
-  expect(JSON.stringify([shown, await search({ q: 'before' })])).not.toContain('before.example.com');
+  expect(shown.website).toBe(proof.website);
+  expect(JSON.stringify([shown, await search({ q: 'before' })])).not.toContain(proof.workEmail);
   expect((await edit(recruiter, { industry: 'alchemy' })).body.fields).toHaveProperty('industry');
 
   const renamed = await recruiter.put('/company', {
@@ -99,6 +132,7 @@ test('an edit shows on the page, without what is meant for the operator; only a 
     verified: true,
   });
   expect(renamed).toMatchObject({ ...page, ...proof, verified: false });
+  expect((await seeker.get(`/companies/${recruiter.companyId}`)).website).toBeNull();
   expect(namesIn(await search({ q: 'after' }))).toEqual(['After']);
   const scout = { publicCode: seeker.publicCode, position: 'Fitter', message: 'Hello' };
   expect((await recruiter.call('POST', '/scouts', scout)).body.code).toBe('COMPANY_UNVERIFIED');

@@ -1,23 +1,21 @@
 import type { CompanyInput } from '@job-scouting/contract/companies';
-import { matchKey } from '@job-scouting/contract/text';
+import { companyKey } from '@job-scouting/contract/company-names';
 import { eq } from 'drizzle-orm';
 import { companies, lockCompany } from '../db/companies';
 import { formerNames } from '../db/former-names';
 import { withLogoUrl } from '../disclosure/companies';
+import { announceToScouted } from '../disclosure/company-threads';
+import { spend } from '../platform/access/rate-limits';
+import { replaceImage } from '../platform/images/store';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { requireListed } from '../platform/config/catalog';
 import type { Context, Transaction } from '../platform/context';
 import { found, only } from '../platform/errors';
 
-/** Folding can make a name many times longer, and the key must fit an index entry and a cursor. */
-const LONGEST_NAME_KEY = 400;
-
-const keyOf = (name: string) => Array.from(matchKey(name)).slice(0, LONGEST_NAME_KEY).join('');
-
 export async function createCompany(tx: Transaction, input: CompanyInput): Promise<string> {
   requireListed(tx.catalog.industries, 'company.industry', input.industry);
   requireListed(tx.catalog.areas, 'company.area', input.area);
-  const values = { ...input, nameKey: keyOf(input.name), createdAt: tx.now() };
+  const values = { ...input, nameKey: companyKey(input.name), createdAt: tx.now() };
   return only(await tx.db.insert(companies).values(values).returning()).id;
 }
 
@@ -27,7 +25,12 @@ export async function updateCompany(
   values: Partial<typeof companies.$inferInsert>,
 ) {
   const [row] = await context.db.update(companies).set(values).where(eq(companies.id, id)).returning();
-  context.announce(changed(rooms.company(id), 'company', 'seekers', 'favorites', 'scouts'));
+  context.announce(changed(rooms.company(id), 'company'));
+  // Its standing decides what it sees of seekers, and their threads show it.
+  if ('verified' in values || 'listed' in values) {
+    context.announce(changed(rooms.company(id), 'seekers', 'favorites', 'scouts'));
+    await announceToScouted(context, id);
+  }
   return withLogoUrl(context.publicUrl, found(row));
 }
 
@@ -35,10 +38,17 @@ export async function editCompany(tx: Transaction, id: string, input: CompanyInp
   const before = only(await lockCompany(tx.db, id));
   requireListed(tx.catalog.industries, 'industry', input.industry, before.industry);
   requireListed(tx.catalog.areas, 'area', input.area, before.area);
-  const renamed = input.name !== before.name;
-  if (renamed)
-    await tx.db.insert(formerNames).values({ companyId: id, name: before.name, renamedAt: tx.now() });
+  if (input.name === before.name) return updateCompany(tx, id, input);
+
+  await spend(tx, 'renames', id);
+  await tx.db.insert(formerNames).values({ companyId: id, name: before.name, renamedAt: tx.now() });
   // The operator vouched for the old name only.
-  const verified = before.verified && !renamed;
-  return updateCompany(tx, id, { ...input, nameKey: keyOf(input.name), verified });
+  return updateCompany(tx, id, { ...input, nameKey: companyKey(input.name), verified: false });
 }
+
+export async function setLogo(tx: Transaction, id: string, logo: Buffer | null) {
+  const { logoId } = found((await lockCompany(tx.db, id))[0]);
+  return updateCompany(tx, id, { logoId: await replaceImage(tx, logoId, logo) });
+}
+
+export const removeLogo = (tx: Transaction, id: string) => setLogo(tx, id, null);

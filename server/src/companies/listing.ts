@@ -1,6 +1,6 @@
-import type { PageQuery } from '@job-scouting/contract/fields';
-import { matchKey } from '@job-scouting/contract/text';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { CompanyQuery } from '@job-scouting/contract/companies';
+import { companyTerms } from '@job-scouting/contract/company-names';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { companies } from '../db/companies';
 import { companyColumns, withLogoUrl } from '../disclosure/companies';
@@ -9,50 +9,40 @@ import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { ordinalKey, readCursor, rowsToFetch, toPage } from '../platform/http/paging';
 
-/** The columns that a list can be sorted by, each with what a cursor may hold for it. */
-const SORT_KEYS = {
-  nameKey: z.string().refine((key) => !key.includes('\0')),
-  verified: z.boolean(),
-};
+const nameOrder = z.tuple([z.string().refine((key) => !key.includes('\0')), ordinalKey]);
 
-type Search = PageQuery & { q?: string; industry?: string; area?: string; verified?: boolean };
-
-function matching({ q, industry, area, verified }: Search): SQL | undefined {
-  return and(
-    eq(companies.listed, true),
-    q ? sql`strpos(${companies.nameKey}, ${matchKey(q)}) > 0` : undefined,
-    industry ? eq(companies.industry, industry) : undefined,
-    area ? eq(companies.area, area) : undefined,
-    verified === undefined ? undefined : eq(companies.verified, verified),
-  );
+/** Every typed word is in the name, in any order. The text as typed also counts, for a half-typed "Inc." or "and". */
+export function nameMatches(typed: string): SQL | undefined {
+  const words = companyTerms(typed).map((term) => sql`strpos(${companies.nameKey}, ${term}) > 0`);
+  return or(and(...words), sql`strpos(lower(${companies.name}), lower(${typed})) > 0`);
 }
 
-export async function listCompanies(
-  context: Context,
-  actor: Actor,
-  search: Search,
-  sortKey: keyof typeof SORT_KEYS,
-) {
-  const after = readCursor(search.cursor, z.tuple([SORT_KEYS[sortKey], ordinalKey]));
+export async function listCompanies(context: Context, actor: Actor, query: CompanyQuery) {
+  const { q, industry, area } = query;
+  const after = readCursor(query.cursor, nameOrder);
   const rows = await context.db
     .select({
-      ...getTableColumns(companies),
       ...companyColumns,
-      blocked: hasBlocked(actor.userId, companies.id),
+      nameKey: companies.nameKey,
+      ordinal: companies.ordinal,
+      blocked: sql<boolean>`${hasBlocked(actor.userId, companies.id)}`,
     })
     .from(companies)
     .where(
       and(
-        matching(search),
-        after && sql`(${companies[sortKey]}, ${companies.ordinal}) > (${after[0]}, ${after[1]})`,
+        companies.listed,
+        q ? nameMatches(q) : undefined,
+        industry ? eq(companies.industry, industry) : undefined,
+        area ? eq(companies.area, area) : undefined,
+        after && sql`(${companies.nameKey}, ${companies.ordinal}) > (${after[0]}, ${after[1]})`,
       ),
     )
-    .orderBy(companies[sortKey], companies.ordinal)
-    .limit(rowsToFetch(search));
+    .orderBy(companies.nameKey, companies.ordinal)
+    .limit(rowsToFetch(query));
   return toPage(
     rows,
-    search,
-    (row) => [row[sortKey], row.ordinal],
+    query,
+    (row) => [row.nameKey, row.ordinal],
     (row) => withLogoUrl(context.publicUrl, row),
   );
 }

@@ -1,31 +1,20 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { companies, lockCompany } from '../db/companies';
-import { favorites } from '../db/favorites';
+import { eq } from 'drizzle-orm';
+import { companies } from '../db/companies';
 import { images } from '../db/images';
-import { companyColumns, withLogoUrl } from '../disclosure/companies';
-import { hasBlocked } from '../disclosure/gate';
+import { withLogoUrl } from '../disclosure/companies';
 import { transact } from '../platform/context';
 import { found, only } from '../platform/errors';
 import { cleanLogo } from '../platform/images/clean';
-import { replaceImage } from '../platform/images/store';
 import { route } from '../platform/http/routes';
-import { editCompany, updateCompany } from './company';
+import { editCompany, removeLogo, setLogo } from './company';
 import { listCompanies } from './listing';
+import { readCompanyPage } from './page';
 
 export const companyRoutes = [
-  route('GET /companies', ({ context, actor, query }) => listCompanies(context, actor, query, 'nameKey')),
-  route('GET /companies/:id', async ({ context, actor, params }) => {
-    const [row] = await context.db
-      .select({
-        ...companyColumns,
-        blocked: hasBlocked(actor.userId, params.id),
-        favoritedMe: sql<boolean>`${favorites.companyId} is not null`,
-      })
-      .from(companies)
-      .leftJoin(favorites, and(eq(favorites.companyId, companies.id), eq(favorites.seekerId, actor.userId)))
-      .where(eq(companies.id, params.id));
-    return withLogoUrl(context.publicUrl, found(row));
-  }),
+  route('GET /companies', ({ context, actor, query }) => listCompanies(context, actor, query)),
+  route('GET /companies/:id', ({ context, actor, params }) =>
+    readCompanyPage(context, actor.userId, params.id),
+  ),
   route('GET /logos/:id', async ({ context, params, response }) => {
     const [row] = await context.db
       .select({ bytes: images.bytes })
@@ -46,9 +35,9 @@ export const companyRoutes = [
   ),
   route('PUT /company/logo', async ({ context, actor, body }) => {
     const logo = await cleanLogo(body);
-    return transact(context, async (tx) => {
-      const { logoId } = only(await lockCompany(tx.db, actor.companyId));
-      return updateCompany(tx, actor.companyId, { logoId: await replaceImage(tx, logoId, logo) });
-    });
+    return transact(context, (tx) => setLogo(tx, actor.companyId, logo));
   }),
+  route('DELETE /company/logo', ({ context, actor }) =>
+    transact(context, (tx) => removeLogo(tx, actor.companyId)),
+  ),
 ];

@@ -12,5 +12,8 @@ export const cardViews = pgTable(
     day: date('day').notNull(),
     viewedAt: instant('viewed_at').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.seekerId, table.companyId, table.day] }), index().on(table.day)],
+  (table) => [
+    primaryKey({ columns: [table.seekerId, table.companyId, table.day] }),
+    index().on(table.viewedAt),
+  ],
 );

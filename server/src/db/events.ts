@@ -26,8 +26,6 @@ export const events = pgTable(
     wasPublished: boolean('was_published').notNull().default(false),
     /** Rises with each change, so that a calendar replaces its entry. */
     revision: integer('revision').notNull().default(0),
-    /** Chosen by the app, so that a repeated request makes no second draft. */
-    clientId: text('client_id'),
   },
   (table) => [
     index()
@@ -38,7 +36,6 @@ export const events = pgTable(
       .on(table.companyId, table.startsAt, table.id)
       .where(isOneOf(table.status, ['published'])),
     index('events_drafts_by_company').on(table.companyId).where(not(table.wasPublished)),
-    uniqueIndex('events_client_id').on(table.companyId, table.clientId),
     check('events_status', isOneOf(table.status, EVENT_STATUSES)),
     check('events_seats', sql`${table.bookedCount} between 0 and ${table.capacity}`),
     check('events_times', sql`${table.endsAt} > ${table.startsAt}`),

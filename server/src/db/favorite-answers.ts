@@ -1,4 +1,4 @@
-import { FAVORITE_ANSWERS } from '@job-scouting/contract/favorites';
+import { FAVORITE_ANSWERS } from '@job-scouting/contract/favorite-answers';
 import { check, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerRef } from './accounts';
 import { instant, isOneOf, ordinal } from './columns';

@@ -1,4 +1,4 @@
-import { not } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { formerUserRef, ownerRef } from './accounts';
 import { instant, ordinal } from './columns';
@@ -22,3 +22,7 @@ export const favorites = pgTable(
     index().on(table.recruiterId),
   ],
 );
+
+export function favoriteOf(companyId: string, seekerId: string) {
+  return and(eq(favorites.companyId, companyId), eq(favorites.seekerId, seekerId));
+}

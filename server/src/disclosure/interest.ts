@@ -8,13 +8,16 @@ import { favorites } from '../db/favorites';
 
 type Value = SQLWrapper | string;
 
+/** Joins an answer to its favorite. */
+export const answersFavorite = sql`${favoriteAnswers.seekerId} = ${favorites.seekerId} and ${favoriteAnswers.companyId} = ${favorites.companyId}`;
+
 /** The only answer that a company ever learns of. */
 export const saysInterested = isOneOf(favoriteAnswers.answer, ['interested']);
 
 /** It counts only beside the favorite, since without that card the seeker could not take it back. */
 const standingInterest = (companyId: Value, seekerId: Value) =>
   sql`select ${favoriteAnswers.answeredAt} from ${favoriteAnswers}
-    join ${favorites} on ${favorites.companyId} = ${favoriteAnswers.companyId} and ${favorites.seekerId} = ${favoriteAnswers.seekerId}
+    join ${favorites} on ${answersFavorite}
     where ${favoriteAnswers.seekerId} = ${seekerId} and ${favoriteAnswers.companyId} = ${companyId} and ${saysInterested}`;
 
 export function isInterested(companyId: Value, seekerId: Value): SQL<boolean> {

@@ -1,3 +1,5 @@
+import { one } from '@job-scouting/contract/changes';
+import { hasDayCome } from '@job-scouting/contract/event-rules';
 import type { Ticket, TicketQuery } from '@job-scouting/contract/events';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { bookings, events } from '../db/events';
@@ -31,17 +33,20 @@ export async function markAttendance(
   status: Exclude<Ticket['status'], 'cancelled'>,
 ): Promise<Ticket> {
   const [hosted] = await context.db
-    .select({ id: bookings.id })
+    .select({ id: events.id, startsAt: events.startsAt, timeZone: events.timeZone, ticket: bookings.status })
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))
     .where(and(eq(bookings.id, bookingId), eq(events.companyId, host.companyId)));
+  const event = found(hosted);
+  if (status === 'attended' && event.ticket === 'booked' && !hasDayCome(event, context.now()))
+    throw refusal('EVENT_NOT_TODAY');
   const [row] = await context.db
     .update(bookings)
     .set({ status })
-    .where(and(eq(bookings.id, found(hosted).id), holdsSeat))
+    .where(and(eq(bookings.id, bookingId), holdsSeat))
     .returning();
   if (!row) throw refusal('BOOKING_CANCELLED');
   const guest = row.seekerId ? [rooms.user(row.seekerId)] : [];
-  context.announce(changed([rooms.company(host.companyId), ...guest], 'events'));
+  context.announce(changed([rooms.company(host.companyId), ...guest], one('events', event.id)));
   return row;
 }

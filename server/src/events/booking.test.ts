@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, MINUTE } from '@job-scouting/contract/time';
+import { DAY, HOUR, MINUTE, shift } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sessions, users } from '../db/accounts';
 import { profiles } from '../db/profiles';
@@ -155,7 +155,12 @@ test('the host sees only ticket codes, even of a seeker whose name it knows, and
   const scout = await host.post('/scouts', { publicCode: guest.publicCode, position: 'Cook', message: 'Hi' });
   await guest.post(`/scouts/${scout.id}/accept`);
   const [leaver] = await crowd(1);
-  const event = await publish();
+  const day = shift(server.now(), 3 * DAY).slice(0, 10);
+  const event = await publish({
+    startsAt: `${day}T15:00:00+09:00`,
+    endsAt: `${day}T16:00:00+09:00`,
+    timeZone: 'Asia/Tokyo',
+  });
   const { id, ticketCode } = await guest.post(`/events/${event.id}/book`);
   const left = await leaver.post(`/events/${event.id}/book`);
   await cancel(leaver, event);
@@ -168,6 +173,9 @@ test('the host sees only ticket codes, even of a seeker whose name it knows, and
   const typed = encodeURIComponent(` ${ticketCode.slice(1).toLowerCase()} `);
   expect((await host.get(`/events/${event.id}/bookings?q=${typed}`)).items).toMatchObject([{ id }]);
 
+  server.clock.set(shift(`${day}T00:00:00+09:00`, -MINUTE));
+  expect(outcome(await host.call('POST', `/bookings/${id}/attend`))).toBe('EVENT_NOT_TODAY');
+  server.clock.advance(MINUTE);
   expect(await host.post(`/bookings/${id}/attend`)).toEqual({ id, ticketCode, status: 'attended' });
   expect((await guest.get(`/events/${event.id}`)).myTicket.status).toBe('attended');
   expect(await book(guest, event)).toBe('ALREADY_BOOKED');

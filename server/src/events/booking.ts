@@ -1,3 +1,4 @@
+import { one } from '@job-scouting/contract/changes';
 import { bookingRefusal } from '@job-scouting/contract/event-rules';
 import { and, eq, gt } from 'drizzle-orm';
 import { bookings, events, type EventRow } from '../db/events';
@@ -23,7 +24,7 @@ async function countSeat(tx: Transaction, event: EventRow, seekerId: string, cha
     .update(events)
     .set({ bookedCount: event.bookedCount + change })
     .where(eq(events.id, event.id));
-  tx.announce(changed([rooms.user(seekerId), rooms.company(event.companyId)], 'events'));
+  tx.announce(changed([rooms.user(seekerId), rooms.company(event.companyId)], one('events', event.id)));
 }
 
 export async function book(tx: Transaction, seekerId: string, eventId: string) {

@@ -3,7 +3,7 @@ import { isOneOf } from '../db/columns';
 import { bookings, events, type EventRow } from '../db/events';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
-import { changeNotice, lockEvents, requireChangeable, updateEvent } from './changing';
+import { changeNotice, lockEvents, lockOwnEvent, requireChangeable, updateEvent } from './changing';
 
 /** Cancels a locked event and its bookings, even while it runs. */
 export async function cancelEvent(tx: Transaction, event: EventRow): Promise<void> {
@@ -14,7 +14,8 @@ export async function cancelEvent(tx: Transaction, event: EventRow): Promise<voi
 }
 
 /** Its host can cancel an event only until it starts. */
-export async function cancelOwnEvent(tx: Transaction, event: EventRow): Promise<void> {
+export async function cancelOwnEvent(tx: Transaction, companyId: string, id: string): Promise<void> {
+  const event = await lockOwnEvent(tx, companyId, id);
   if (event.status !== 'cancelled') requireChangeable(tx, event);
   await cancelEvent(tx, event);
 }

@@ -1,3 +1,4 @@
+import { one } from '@job-scouting/contract/changes';
 import { eventRefusal } from '@job-scouting/contract/event-rules';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { bookings, events, type EventRow } from '../db/events';
@@ -32,7 +33,7 @@ export async function updateEvent(tx: Transaction, event: EventRow, values: Part
     .innerJoin(events, eq(events.id, bookings.eventId))
     .where(and(eq(events.id, event.id), holdsSeat));
   const guestRooms = seats.flatMap(({ id }) => (id ? rooms.user(id) : []));
-  tx.announce(changed([rooms.company(event.companyId), ...guestRooms], 'events'));
+  tx.announce(changed([rooms.company(event.companyId), ...guestRooms], one('events', event.id)));
   return { userIds: seats.flatMap(({ id, blocked }) => (id && !blocked ? id : [])) };
 }
 

@@ -197,3 +197,20 @@ describe('the reminder', () => {
     expect(await remindersOf(guest)).toHaveLength(2);
   });
 });
+
+test('only its company deletes a draft, and nobody an event that was published', async () => {
+  const [draft, published] = [await host.post('/events', eventAt(server.now())), await publish()];
+  const remove = (account, { id }) => account.call('DELETE', `/events/${id}`);
+  expect((await remove(await server.recruiter(), draft)).status).toBe(404);
+  expect((await remove(host, published)).body.code).toBe('EVENT_PUBLISHED');
+  expect((await remove(host, draft)).status).toBe(204);
+  expect((await host.call('GET', `/events/${draft.id}`)).status).toBe(404);
+});
+
+test('a repeated request reaches the draft that the first one made', async () => {
+  const company = await server.recruiter();
+  const input = { ...eventAt(server.now()), clientId: 'first-try' };
+  const [{ id }] = await Promise.all([1, 2, 3].map(() => company.post('/events', input)));
+  await company.post('/events', { ...input, title: 'Corrected' });
+  expect((await company.get('/company/events')).items).toMatchObject([{ id, title: 'Corrected' }]);
+});

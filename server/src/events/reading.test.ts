@@ -37,6 +37,13 @@ test('published events are listed soonest first, and filtered by mode, company a
   ]);
 });
 
+test('a date finds every event that runs on it', async () => {
+  await publishAt(host, 'Fair', '2089-03-01T09:00:00Z', { endsAt: '2089-03-04T00:00:00Z' });
+  const on = (day) => titles({ from: day, to: day });
+  for (const day of ['2089-03-01', '2089-03-02', '2089-03-03']) expect(await on(day)).toEqual(['Fair']);
+  for (const day of ['2089-02-28', '2089-03-04']) expect(await on(day)).toEqual([]);
+});
+
 test.each(['from=2090-02-30', 'to=tomorrow', 'mode=hybrid', 'companyId=1', 'cursor=x'])(
   'the filter %s is refused by name',
   async (query) => {
@@ -47,7 +54,7 @@ test.each(['from=2090-02-30', 'to=tomorrow', 'mode=hybrid', 'companyId=1', 'curs
 
 test('paging neither repeats nor skips events that start together', async () => {
   const ids = [];
-  for (const title of 'abcde') ids.push((await publishAt(other, title, '2091-01-01T09:00:00Z')).id);
+  for (const title of 'abcde') ids.push((await publishAt(host, title, '2091-01-01T09:00:00Z')).id);
   async function walk(viewer, path) {
     const seen = [];
     for (let cursor = ''; cursor !== null;) {
@@ -59,7 +66,7 @@ test('paging neither repeats nor skips events that start together', async () => 
   }
   ids.sort();
   expect(await walk(seeker, '/events?from=2091-01-01')).toEqual(ids);
-  expect(await walk(other, '/company/events?')).toEqual(ids.toReversed());
+  expect(await walk(host, '/company/events?')).toEqual(ids.toReversed());
 });
 
 test("an event keeps its time zone through an edit, and has the server's by default", async () => {

@@ -1,25 +1,30 @@
-import type { EventRow } from '../db/events';
+import type { EventValues } from '@job-scouting/contract/events';
+import { events } from '../db/events';
 import type { Recruiter } from '../platform/access/actors';
 import { transact, type Context, type Transaction } from '../platform/context';
+import { createOnce } from '../platform/database/create-once';
 import { route, type Handler } from '../platform/http/routes';
 import { listTickets, markAttendance } from './attendance';
 import { book, cancelBooking } from './booking';
 import { cancelOwnEvent } from './cancelling';
-import { lockOwnEvent } from './changing';
-import { createEvent, editEvent, publishEvent } from './hosting';
-import { listBookings, listEvents, listOwnEvents, readEvent } from './reading';
+import { createEvent, deleteDraft, editEvent, publishEvent } from './hosting';
+import { listBookings, listEvents, listOwnEvents } from './lists';
+import { readEvent } from './reading';
 
 function changeEvent(
   context: Context,
   actor: Recruiter,
   id: string,
-  change: (tx: Transaction, event: EventRow) => Promise<void>,
+  change: (tx: Transaction, companyId: string, id: string) => Promise<unknown>,
 ) {
   return transact(context, async (tx) => {
-    await change(tx, await lockOwnEvent(tx, actor.companyId, id));
+    await change(tx, actor.companyId, id);
     return readEvent(tx, actor, id);
   });
 }
+
+const saveEdit = (context: Context, actor: Recruiter, id: string, input: EventValues) =>
+  changeEvent(context, actor, id, (tx) => editEvent(tx, actor.companyId, id, input));
 
 function changingSeat(change: typeof book): Handler<`${'POST' | 'DELETE'} /events/:id/book`> {
   return ({ context, actor, params }) =>
@@ -37,11 +42,19 @@ export const eventRoutes = [
   route('DELETE /events/:id/book', changingSeat(cancelBooking)),
   route('GET /me/bookings', ({ context, actor, query }) => listBookings(context, actor, query)),
   route('GET /company/events', ({ context, actor, query }) => listOwnEvents(context, actor, query)),
-  route('POST /events', ({ context, actor, body }) =>
-    transact(context, async (tx) => readEvent(tx, actor, await createEvent(tx, actor.companyId, body))),
+  route('POST /events', ({ context, actor, body: { clientId, ...input } }) =>
+    createOnce(context, {
+      table: events,
+      userId: actor.userId,
+      clientId,
+      create: (id) =>
+        changeEvent(context, actor, id, (tx) => createEvent(tx, actor.companyId, { ...input, id })),
+      repeat: (id) => saveEdit(context, actor, id, input),
+    }),
   ),
-  route('PUT /events/:id', ({ context, actor, params, body }) =>
-    changeEvent(context, actor, params.id, (tx, row) => editEvent(tx, row, body)),
+  route('PUT /events/:id', ({ context, actor, params, body }) => saveEdit(context, actor, params.id, body)),
+  route('DELETE /events/:id', ({ context, actor, params }) =>
+    transact(context, (tx) => deleteDraft(tx, actor.companyId, params.id)),
   ),
   route('POST /events/:id/publish', ({ context, actor, params }) =>
     changeEvent(context, actor, params.id, publishEvent),

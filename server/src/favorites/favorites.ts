@@ -1,21 +1,25 @@
+import { one } from '@job-scouting/contract/changes';
 import { DAY } from '@job-scouting/contract/time';
-import { and, eq, lte, not, type SQL } from 'drizzle-orm';
+import { and, eq, exists, not, type SQL } from 'drizzle-orm';
 import { companies } from '../db/companies';
-import { favorites } from '../db/favorites';
+import { favoriteOf, favorites } from '../db/favorites';
+import { profiles } from '../db/profiles';
+import { canOpenCard } from '../disclosure/gate';
 import { lockSeeker } from '../disclosure/seekers';
 import { notify } from '../inbox/notify';
 import { requireStaffed, type Recruiter } from '../platform/access/actors';
-import { changed, rooms } from '../platform/realtime/announcements';
-import type { Context, Transaction } from '../platform/context';
-import { notFound, only } from '../platform/errors';
 import { spend } from '../platform/access/rate-limits';
+import type { Transaction } from '../platform/context';
+import { only } from '../platform/errors';
+import { changed, rooms } from '../platform/realtime/announcements';
+import { dropInterest, hasDismissed } from './answers';
+import { FAVORITE_SUBJECT, markFavoriteNoticesRead } from './notices';
 
-export function favoriteOf(companyId: string, seekerId: string) {
-  return and(eq(favorites.companyId, companyId), eq(favorites.seekerId, seekerId));
-}
+export { favoriteOf };
 
-function announceFavorite(tx: Transaction, { companyId, seekerId }: { companyId: string; seekerId: string }) {
-  tx.announce(changed([rooms.user(seekerId), rooms.company(companyId)], 'favorites', 'seekers'));
+function announceHeart(tx: Transaction, companyId: string, publicCode: string, favorite: boolean) {
+  const patch = { patch: 'card', publicCode, marks: { favorite } } as const;
+  tx.announce(changed(rooms.company(companyId), one('favorites', publicCode), patch));
 }
 
 export async function addFavorite(
@@ -32,31 +36,64 @@ export async function addFavorite(
       .for('share'),
   );
   requireStaffed(company);
-  const { seekerId, visible } = await lockSeeker(tx, companyId, publicCode);
+  const { seekerId } = await lockSeeker(tx, companyId, publicCode);
   if (await tx.db.$count(favorites, favoriteOf(companyId, seekerId))) return;
-  if (!visible) throw notFound();
   await spend(tx, 'favorites', companyId);
-  await tx.db.insert(favorites).values({ companyId, seekerId, recruiterId: userId, createdAt: tx.now() });
-  announceFavorite(tx, { companyId, seekerId });
+  const dismissed = await hasDismissed(tx, seekerId, companyId);
+  await tx.db
+    .insert(favorites)
+    .values({ companyId, seekerId, recruiterId: userId, seen: dismissed, createdAt: tx.now() });
+  announceHeart(tx, companyId, publicCode, true);
+  tx.announce(changed(rooms.user(seekerId), one('favorites', companyId)));
+  if (dismissed) return;
 
   await notify(tx, { userIds: [seekerId] }, 'favorited', {
     values: { company: company.name },
     targetId: companyId,
-    subject: `favorite:${companyId}`,
+    subject: FAVORITE_SUBJECT + companyId,
     quietFor: DAY,
   });
 }
 
-export async function removeFavorites(tx: Transaction, which: SQL | undefined): Promise<void> {
-  for (const removed of await tx.db.delete(favorites).where(which).returning()) announceFavorite(tx, removed);
+/** Tells the seekers, and returns whether there was any. */
+async function deleteFavorites(tx: Transaction, which: SQL | undefined): Promise<boolean> {
+  await markFavoriteNoticesRead(tx, which);
+  const removed = await tx.db.delete(favorites).where(which).returning({ seekerId: favorites.seekerId });
+  const seekerRooms = new Set(removed.map(({ seekerId }) => rooms.user(seekerId)));
+  tx.announce(changed([...seekerRooms], 'favorites'));
+  return removed.length > 0;
 }
 
-export async function markSeen(context: Context, seekerId: string, until: string | undefined): Promise<void> {
-  const shown = until ? lte(favorites.createdAt, until) : undefined;
-  const marked = await context.db
-    .update(favorites)
-    .set({ seen: true })
-    .where(and(eq(favorites.seekerId, seekerId), not(favorites.seen), shown))
-    .returning({ seen: favorites.seen });
-  if (marked.length > 0) context.announce(changed(rooms.user(seekerId), 'favorites'));
+/** The seeker's answer stays, so that a heart removed by mistake can be put back. */
+export async function removeHeart(tx: Transaction, companyId: string, publicCode: string): Promise<void> {
+  const { seekerId } = await lockSeeker(tx, companyId, publicCode);
+  const removed = await deleteFavorites(tx, favoriteOf(companyId, seekerId));
+  if (removed) announceHeart(tx, companyId, publicCode, false);
+}
+
+function isOnShortlist({ db, now }: Transaction) {
+  const openCard = and(eq(profiles.userId, favorites.seekerId), canOpenCard(favorites.companyId, now()));
+  return exists(db.select({ id: profiles.userId }).from(profiles).where(openCard));
+}
+
+/** The company hears nothing of it, so it learns neither whose they were nor whether there were any. */
+export async function clearHiddenFavorites(tx: Transaction, companyId: string): Promise<void> {
+  const hidden = and(eq(favorites.companyId, companyId), not(isOnShortlist(tx)));
+  await dropInterest(tx, hidden);
+  await deleteFavorites(tx, hidden);
+}
+
+/**
+ * For a block, a deletion or a company's going, and any interest ends with them. Only a company that still lists
+ * the seeker is told, so call this before the card closes.
+ */
+export async function removeFavorites(tx: Transaction, which: SQL | undefined): Promise<void> {
+  const listing = await tx.db
+    .selectDistinct({ id: favorites.companyId })
+    .from(favorites)
+    .where(and(which, isOnShortlist(tx)));
+  await dropInterest(tx, which);
+  await deleteFavorites(tx, which);
+  const companyRooms = listing.map(({ id }) => rooms.company(id));
+  tx.announce(changed(companyRooms, 'favorites', 'seekers'));
 }

@@ -1,8 +1,13 @@
-import { lockSeeker } from '../disclosure/seekers';
+import { lte } from 'drizzle-orm';
+import { favorites } from '../db/favorites';
 import { transact } from '../platform/context';
 import { route } from '../platform/http/routes';
-import { addFavorite, favoriteOf, markSeen, removeFavorites } from './favorites';
-import { listFavoritedBy, listFavorites } from './lists';
+import { answerFavorite } from './answers';
+import { listFavoritedBy } from './favorited-by';
+import { addFavorite, clearHiddenFavorites, removeHeart } from './favorites';
+import { markSeen } from './notices';
+import { readReach, recordView } from './reach';
+import { listFavorites } from './shortlist';
 
 export const favoriteRoutes = [
   route('GET /favorites', ({ context, actor, query }) => listFavorites(context, actor, query)),
@@ -10,13 +15,21 @@ export const favoriteRoutes = [
     transact(context, (tx) => addFavorite(tx, actor, params.publicCode)),
   ),
   route('DELETE /favorites/:publicCode', ({ context, actor, params }) =>
-    transact(context, async (tx) => {
-      const { seekerId } = await lockSeeker(tx, actor.companyId, params.publicCode);
-      await removeFavorites(tx, favoriteOf(actor.companyId, seekerId));
-    }),
+    transact(context, (tx) => removeHeart(tx, actor.companyId, params.publicCode)),
+  ),
+  route('POST /favorites/clear-hidden', ({ context, actor }) =>
+    transact(context, (tx) => clearHiddenFavorites(tx, actor.companyId)),
+  ),
+  route('POST /seekers/:publicCode/view', ({ context, actor, params }) =>
+    transact(context, (tx) => recordView(tx, actor.companyId, params.publicCode)),
   ),
   route('GET /me/favorited-by', ({ context, actor, query }) => listFavoritedBy(context, actor.userId, query)),
-  route('POST /me/favorited-by/seen', ({ context, actor, body }) =>
-    markSeen(context, actor.userId, body?.until),
+  route('PUT /me/favorited-by/:companyId', ({ context, actor, params, body }) =>
+    transact(context, (tx) => answerFavorite(tx, actor.userId, params.companyId, body.answer)),
   ),
+  route('POST /me/favorited-by/seen', ({ context, actor, body }) => {
+    const shown = body?.until ? lte(favorites.createdAt, body.until) : undefined;
+    return transact(context, (tx) => markSeen(tx, actor.userId, shown));
+  }),
+  route('GET /me/reach', ({ context, actor }) => readReach(context, actor.userId)),
 ];

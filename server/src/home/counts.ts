@@ -2,10 +2,10 @@ import type { Counts, Dashboard } from '@job-scouting/contract/home';
 import { SCOUT_STATUSES, type Side } from '@job-scouting/contract/scout-states';
 import { and, eq, exists, not, sql } from 'drizzle-orm';
 import { bookings, events } from '../db/events';
-import { favorites } from '../db/favorites';
 import { inboxMessages } from '../db/inbox';
 import { scouts } from '../db/scouts';
 import { holdsSeat, isUpcoming } from '../events/reading';
+import { favoritedByCounts } from '../favorites/favorited-by';
 import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { param, prepared } from '../platform/database/queries';
@@ -22,18 +22,25 @@ const badgeCounts = prepared((db, side: Side) => {
     .select({ id: events.id })
     .from(events)
     .where(and(eq(events.id, bookings.eventId), isUpcoming(param('now'))));
+  const favorites = favoritedByCounts(db);
+  const chats = db
+    .select({ unread: unreadMessages(side).as('unread') })
+    .from(scouts)
+    .where(eq(partyColumn[side], param('partyId')))
+    .as('chat_counts');
   return db
     .select({
-      unreadMessages: unreadMessages(side),
+      unreadMessages: chats.unread,
       unreadInbox: db.$count(inboxMessages, and(eq(inboxMessages.userId, userId), not(inboxMessages.read))),
       newScouts: db.$count(scouts, and(mine, eq(status, 'sent'))),
       scouts: db.$count(scouts, mine),
-      newFavorites: db.$count(favorites, and(eq(favorites.seekerId, userId), not(favorites.seen))),
-      favorites: db.$count(favorites, eq(favorites.seekerId, userId)),
+      newFavorites: favorites.unseen,
+      favorites: favorites.shown,
+      dismissedFavorites: favorites.dismissed,
       bookings: db.$count(bookings, and(eq(bookings.seekerId, userId), holdsSeat, exists(upcoming))),
     })
-    .from(scouts)
-    .where(eq(partyColumn[side], param('partyId')));
+    .from(chats)
+    .crossJoin(favorites);
 });
 
 export async function readCounts({ db, now }: Context, actor: Actor): Promise<Counts> {

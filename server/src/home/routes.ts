@@ -1,4 +1,4 @@
-import { listEvents } from '../events/reading';
+import { eventsForHome, listEvents } from '../events/lists';
 import { route } from '../platform/http/routes';
 import { readQuota } from '../scouts/sending';
 import { readCounts, readScoutTotals } from './counts';
@@ -10,7 +10,7 @@ export const homeRoutes = [
   route('GET /me/counts', ({ context, actor }) => readCounts(context, actor)),
   route('GET /me/home', async ({ context, actor }) => ({
     ...(await readCounts(context, actor)),
-    upcomingEvents: (await listEvents(context, actor, { limit: SHOWN })).items,
+    upcomingEvents: await eventsForHome(context, actor, SHOWN),
     featuredCompanies: await featuredCompanies(context, actor.userId, SHOWN),
   })),
   route('GET /company/dashboard', async ({ context, actor }) => ({

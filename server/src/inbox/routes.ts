@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, not, sql } from 'drizzle-orm';
 import { pushTokens, users } from '../db/accounts';
 import { inboxMessages } from '../db/inbox';
 import { changed, rooms } from '../platform/realtime/announcements';
@@ -6,6 +6,7 @@ import { limitParam, param, prepared } from '../platform/database/queries';
 import { found, only } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
+import { announceReadNotices } from './announce';
 import { withTitle } from './notices';
 
 const { subject, pushedAt, pushDue, ...shownColumns } = getTableColumns(inboxMessages);
@@ -27,10 +28,15 @@ export const inboxRoutes = [
       withTitle,
     ),
   ),
+  route('POST /inbox/read', async ({ context, actor }) => {
+    const unread = and(eq(inboxMessages.userId, actor.userId), not(inboxMessages.read));
+    await context.db.update(inboxMessages).set({ read: true }).where(unread);
+    context.announce(changed(rooms.user(actor.userId), 'inbox'));
+  }),
   route('POST /inbox/:id/read', async ({ context, actor, params }) => {
     const mine = and(eq(inboxMessages.id, params.id), eq(inboxMessages.userId, actor.userId));
     const [row] = await context.db.update(inboxMessages).set({ read: true }).where(mine).returning();
-    if (row) context.announce(changed(rooms.user(actor.userId), 'inbox'));
+    if (row) await announceReadNotices(context, [row]);
     return withTitle(found(row));
   }),
   route(

@@ -17,7 +17,9 @@ export function BookButton({ event }: { event: CompanyEvent }) {
   const [book, { isLoading }] = useBookEventMutation();
   const refusal = bookingRefusal(event, now());
   const onPress = async () => {
-    if (!(await book(event.id)).error) showToast('success', texts.bookedToast);
+    const { error } = await book(event.id);
+    // A second tap, or a repeat after a lost reply, finds the seat that the first one took.
+    if (!error || error.code === 'ALREADY_BOOKED') showToast('success', texts.bookedToast);
   };
   return (
     <Button
@@ -32,5 +34,12 @@ export function BookButton({ event }: { event: CompanyEvent }) {
 
 export function CancelBookingButton({ event }: { event: CompanyEvent }) {
   const [cancel] = useCancelBookingMutation();
-  return <ConfirmButton label={texts.cancelBooking} texts={texts.cancelling} act={() => cancel(event.id)} />;
+  return (
+    <ConfirmButton
+      compact
+      label={texts.cancelBooking}
+      texts={texts.cancelling}
+      act={() => cancel(event.id)}
+    />
+  );
 }

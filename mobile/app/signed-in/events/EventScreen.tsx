@@ -21,6 +21,8 @@ import { useEventQuery } from '@/store/api/events';
 import { formatClock, now } from '@/utils/dates';
 import { openOutside } from '@/utils/openOutside';
 import { BookButton, CancelBookingButton } from './BookingButton';
+import { ReportEventButton } from './ReportEventButton';
+import { TicketStub } from './TicketStub';
 
 export default function EventScreen({ route }: ScreenProps<'Event'>) {
   const query = useEventQuery(route.params.id);
@@ -37,23 +39,11 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
   const isAhead = !eventRefusal(event, now());
   const mayBook = isSeeker && !myTicket && isAhead;
   const mayCancel = myTicket?.status === 'booked' && isAhead;
-  const seatAction = myTicket ? (
-    mayCancel && <CancelBookingButton event={event} />
-  ) : (
-    <BookButton event={event} />
-  );
+  const seatAction = myTicket ? <TicketStub ticket={myTicket} /> : <BookButton event={event} />;
   const hostActions = user?.companyId === event.companyId && <HostActions event={event} />;
   return (
     <Screen onRefresh={onRefresh} action={isSeeker ? seatAction : hostActions}>
       <Hero title={event.title} subtitle={company.name} leading={<CompanyLogo company={company} />} />
-      {myTicket && (
-        <Callout
-          tone="success"
-          icon="ticket"
-          title={texts.yourTicket(myTicket.ticketCode)}
-          text={texts.anonymous}
-        />
-      )}
       <Card>
         <EventFacts event={event}>
           {isSeeker && <IconText icon="people-outline">{texts.capacity(event.capacity)}</IconText>}
@@ -71,6 +61,7 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
         {event.mode === 'online' && mayBook && (
           <IconText icon="link-outline">{texts.linkAfterBooking}</IconText>
         )}
+        {mayCancel && <CancelBookingButton event={event} />}
       </Card>
       {event.description ? (
         <Card>
@@ -80,12 +71,13 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
           <Text selectable>{event.description}</Text>
         </Card>
       ) : null}
-      {mayBook && <Callout text={texts.anonymous} />}
+      {(mayBook || myTicket) && <Callout text={texts.anonymous} />}
       <Card onPress={() => navigation.navigate('Company', { id: company.id })}>
         <Text variant="strong">{company.name}</Text>
         <CompanyFacts company={company} />
         <CardLink label={texts.viewCompany} />
       </Card>
+      {isSeeker && <ReportEventButton eventId={event.id} />}
     </Screen>
   );
 }

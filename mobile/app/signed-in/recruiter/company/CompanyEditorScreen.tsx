@@ -16,6 +16,7 @@ import { useCatalog } from '@/hooks/useCatalog';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useOwnCompanyQuery, useSaveCompanyMutation } from '@/store/api/ownCompany';
 import { LogoPicker } from './LogoPicker';
+import { useLogoChoice } from './useLogoChoice';
 
 const PROSE = { multiline: true, limit: LIMITS.description };
 const ADDRESS = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -31,7 +32,16 @@ function CompanyForm({ company }: { company: CompanyRecord }) {
   const { control } = form;
   const [saveCompany] = useSaveCompanyMutation();
   const losesVerification = useWatch({ control, name: 'name' }).trim() !== company.name && company.verified;
-  const save = form.submit((input) => saveCompany(input).unwrap(), {
+  const logo = useLogoChoice();
+  const withLogo = {
+    saving: form.saving,
+    formState: { isDirty: form.formState.isDirty || logo.choice !== undefined },
+    discard() {
+      form.discard();
+      logo.choose(undefined);
+    },
+  };
+  const save = form.submit((input) => saveCompany(input).unwrap().then(logo.save), {
     toast: texts.saved,
     leave: () => navigation.goBack(),
   });
@@ -47,7 +57,7 @@ function CompanyForm({ company }: { company: CompanyRecord }) {
       }
     >
       <FormSection title={texts.publicSection}>
-        <LogoPicker company={company} />
+        <LogoPicker company={company} logo={logo} disabled={form.saving} />
         <TextField control={control} name="name" label={texts.name} />
         {losesVerification && (
           <Callout tone="warning" icon="warning" title={texts.renameTitle} text={texts.rename} />
@@ -68,7 +78,7 @@ function CompanyForm({ company }: { company: CompanyRecord }) {
           inputMode="email"
         />
       </FormSection>
-      <LeaveGuard form={form} />
+      <LeaveGuard form={withLogo} />
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Headings';
 import { Hero } from '@/components/ui/Hero';
 import { Row } from '@/components/ui/Layout';
-import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { StatTile } from '@/components/ui/StatTile';
@@ -17,19 +16,25 @@ import { eventTexts } from '@/constants/texts/events';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
 import { scoutTexts } from '@/constants/texts/scouts';
+import { useFavoritesInfiniteQuery } from '@/store/api/favorites';
 import { useDashboardQuery } from '@/store/api/home';
 import { useOwnCompanyQuery } from '@/store/api/ownCompany';
 import { COMPANY_MENU } from '../menu';
+import { CompanyStanding } from './CompanyStanding';
+import { InterestedSeekers } from './InterestedSeekers';
 import { UnreadChats } from './UnreadChats';
+
+const INTERESTED_SHOWN = 3;
 
 export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
   const query = useDashboardQuery();
   const { data: company, refetch: refetchCompany } = useOwnCompanyQuery();
+  const interested = useFavoritesInfiniteQuery({ waiting: true, limit: INTERESTED_SHOWN });
   const openScouts = (status?: ScoutStatus) => navigation.navigate('Scouts', { status });
   return (
     <QueryView query={query}>
       {({ scouts, unreadChats, upcomingEvents, quota }) => (
-        <Screen onRefresh={() => Promise.all([query.refetch(), refetchCompany()])}>
+        <Screen onRefresh={() => Promise.all([query.refetch(), refetchCompany(), interested.refetch()])}>
           {company && (
             <Hero
               title={company.name}
@@ -37,16 +42,8 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
               leading={<CompanyLogo company={company} />}
             />
           )}
-          {company?.verified === false && (
-            <Callout tone="warning" icon="hourglass" title={texts.waitingTitle} text={texts.waiting}>
-              <Button
-                compact
-                variant="secondary"
-                label={texts.addDetails}
-                onPress={() => navigation.navigate('CompanyEditor')}
-              />
-            </Callout>
-          )}
+          {company && <CompanyStanding company={company} />}
+          <InterestedSeekers favorites={interested.data?.pages[0]?.items ?? []} />
           <UnreadChats count={unreadChats} onPress={() => openScouts()} />
           <SectionTitle title={texts.scouts} onSeeAll={() => openScouts()} />
           <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
@@ -68,6 +65,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
           <Button
             variant="secondary"
             icon="add"
+            needsConnection
             label={eventTexts.create}
             onPress={() => navigation.navigate('EventEditor')}
           />

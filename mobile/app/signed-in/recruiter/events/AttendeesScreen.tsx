@@ -1,5 +1,7 @@
+import { hasDayCome } from '@job-scouting/contract/event-rules';
 import type { Ticket } from '@job-scouting/contract/events';
-import { useState } from 'react';
+import { isTimeZone } from '@job-scouting/contract/time';
+import { useCallback, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { byId, PagedList } from '@/components/data/PagedList';
 import { TicketPill } from '@/components/events/EventFacts';
@@ -18,13 +20,17 @@ import {
   useMarkAttendedMutation,
   useUnmarkAttendedMutation,
 } from '@/store/api/events';
-
-const renderTicket = (ticket: Ticket) => <TicketRow ticket={ticket} />;
+import { now } from '@/utils/dates';
 
 export default function AttendeesScreen({ route: { params } }: ScreenProps<'Attendees'>) {
   const { currentData: event } = useEventQuery(params.id);
   const [code, setCode] = useState('');
   const q = useDebounced(code.trim()) || undefined;
+  const isEarly = !!event && isTimeZone(event.timeZone) && !hasDayCome(event, now());
+  const renderTicket = useCallback(
+    (ticket: Ticket) => <TicketRow ticket={ticket} isEarly={isEarly} />,
+    [isEarly],
+  );
   return (
     <PagedList
       query={useAttendeesInfiniteQuery({ id: params.id, q })}
@@ -40,7 +46,7 @@ export default function AttendeesScreen({ route: { params } }: ScreenProps<'Atte
           {event && (
             <Hero title={event.title} subtitle={texts.seatsBooked(event.bookedCount, event.capacity)} />
           )}
-          <Callout text={texts.attendeesNote} />
+          <Callout text={isEarly ? texts.attendeesEarly : texts.attendeesNote} />
           <SearchField
             label={texts.findTicket}
             value={code}
@@ -54,7 +60,7 @@ export default function AttendeesScreen({ route: { params } }: ScreenProps<'Atte
   );
 }
 
-function TicketRow({ ticket: { id, ticketCode, status } }: { ticket: Ticket }) {
+function TicketRow({ ticket: { id, ticketCode, status }, isEarly }: { ticket: Ticket; isEarly: boolean }) {
   const [mark, marking] = useMarkAttendedMutation();
   const [unmark, unmarking] = useUnmarkAttendedMutation();
   const attended = status === 'attended';
@@ -75,6 +81,7 @@ function TicketRow({ ticket: { id, ticketCode, status } }: { ticket: Ticket }) {
             variant={attended ? 'link' : 'secondary'}
             label={label}
             aria-label={`${label}: ${ticketCode}`}
+            disabled={isEarly && !attended}
             busy={marking.isLoading || unmarking.isLoading}
             onPress={() => (attended ? unmark : mark)(id)}
           />

@@ -22,7 +22,12 @@ export default function CompanyEventsScreen({ navigation }: ScreenProps<'Company
       header={
         <>
           <ListHeading title={texts.ownTitle} subtitle={texts.ownSubtitle} />
-          <Button icon="add" label={texts.create} onPress={() => navigation.navigate('EventEditor')} />
+          <Button
+            icon="add"
+            needsConnection
+            label={texts.create}
+            onPress={() => navigation.navigate('EventEditor')}
+          />
         </>
       }
     />

@@ -2,12 +2,11 @@ import { eventRefusal } from '@job-scouting/contract/event-rules';
 import type { CompanyEvent } from '@job-scouting/contract/events';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryView } from '@/components/data/QueryView';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { Button } from '@/components/ui/Button';
-import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
@@ -15,7 +14,6 @@ import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
 import { eventTexts } from '@/constants/texts/events';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
-  useCancelEventMutation,
   useEventQuery,
   usePublishEventMutation,
   useCreateEventMutation,
@@ -25,6 +23,7 @@ import { now } from '@/utils/dates';
 import { showToast } from '@/utils/toast';
 import { draftOf, eventForm } from './eventDraft';
 import { EventFields } from './EventFields';
+import { RemoveEventButton } from './RemoveEventButton';
 
 export default function EventEditorScreen({ route, navigation }: ScreenProps<'EventEditor'>) {
   const id = route.params?.id;
@@ -33,11 +32,23 @@ export default function EventEditorScreen({ route, navigation }: ScreenProps<'Ev
     () => navigation.setOptions({ title: id ? texts.editTitle : eventTexts.create }),
     [id, navigation],
   );
+  // Kept here, since the form goes as soon as the app hears that its event has.
+  const [removed, setRemoved] = useState(false);
+  useEffect(() => {
+    if (!removed) return;
+    const beneath = navigation.getState().routes.at(-2);
+    navigation.pop(beneath?.name === 'Event' ? 2 : 1);
+  }, [navigation, removed]);
+
   if (!id) return <EventForm />;
-  return <QueryView query={query}>{(event) => <EventForm key={id} event={event} />}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {(event) => <EventForm key={id} event={event} onRemoved={() => setRemoved(true)} />}
+    </QueryView>
+  );
 }
 
-function EventForm({ event }: { event?: CompanyEvent }) {
+function EventForm({ event, onRemoved }: { event?: CompanyEvent; onRemoved?: () => void }) {
   const navigation = useNavigation();
   const form = useSchemaForm(eventForm, draftOf(event), {
     draft: `event:${event?.id ?? 'new'}`,
@@ -46,16 +57,13 @@ function EventForm({ event }: { event?: CompanyEvent }) {
   const [createEvent] = useCreateEventMutation();
   const [editEvent] = useEditEventMutation();
   const [publishEvent] = usePublishEventMutation();
-  const [cancelEvent] = useCancelEventMutation();
   // The form stays open if more is typed during a save, and the next save must reach the same event.
   const [id, setId] = useState(event?.id);
 
   const save = (publish: boolean) =>
     form.submit(
       async (input, clientId) => {
-        const saved = await (
-          id ? editEvent({ ...input, id }) : createEvent({ ...input, ...{ clientId } })
-        ).unwrap();
+        const saved = await (id ? editEvent({ ...input, id }) : createEvent({ ...input, clientId })).unwrap();
         setId(saved.id);
         if (publish) await publishEvent(saved.id).unwrap();
       },
@@ -89,11 +97,12 @@ function EventForm({ event }: { event?: CompanyEvent }) {
         />
       )}
       {event && (
-        <ConfirmButton
-          label={texts.cancel}
-          texts={texts.cancelling}
-          act={() => cancelEvent(event.id)}
-          onDone={() => form.abandon(() => navigation.goBack())}
+        <RemoveEventButton
+          event={event}
+          onDone={() => {
+            form.discard();
+            onRemoved?.();
+          }}
         />
       )}
       <LeaveGuard form={form} />

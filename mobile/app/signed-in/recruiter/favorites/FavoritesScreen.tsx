@@ -1,57 +1,82 @@
 import type { Favorite } from '@job-scouting/contract/favorites';
-import { useState } from 'react';
-import type { ScreenProps } from '@/app/navigation/routes';
+import type { FavoritesFilter, ScreenProps } from '@/app/navigation/routes';
 import { PagedList } from '@/components/data/PagedList';
+import { HeartListener } from '@/components/seekers/FavoriteHeart';
 import { ScoutButton } from '@/components/seekers/ScoutButton';
 import { byPublicCode, SeekerRow } from '@/components/seekers/SeekerRow';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ListHeading } from '@/components/ui/Headings';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { FilterPill, PillRow } from '@/components/ui/Pills';
 import { Text } from '@/components/ui/Text';
 import { companyFavoriteTexts as texts } from '@/constants/texts/companyFavorites';
-import { seekerTexts } from '@/constants/texts/seekers';
-import { useFavoritesInfiniteQuery } from '@/store/api/favorites';
+import { useEditedRows } from '@/hooks/useEditedRows';
+import { useClearHiddenFavoritesMutation, useFavoritesInfiniteQuery } from '@/store/api/favorites';
 import { formatDate } from '@/utils/dates';
 
-const renderFavorite = ({ seeker, scout, createdAt }: Favorite) => (
+const QUERIES = { all: {}, interested: { interested: true }, unscouted: { scouted: false } };
+const FILTERS = Object.keys(QUERIES) as FavoritesFilter[];
+
+const renderFavorite = ({ createdAt, ...row }: Favorite) => (
   <SeekerRow
-    favorite
-    seeker={seeker}
-    scout={scout}
+    {...row}
     footer={
-      <Row spread wrap>
-        <Text variant="caption">{texts.since(formatDate(createdAt))}</Text>
-        <ScoutButton compact seeker={seeker} scout={scout} />
+      <Row wrap>
+        <Column grow style={{ minWidth: 96 }}>
+          <Text variant="caption">{row.favorite ? texts.since(formatDate(createdAt)) : texts.removed}</Text>
+        </Column>
+        <ScoutButton compact {...row} />
       </Row>
     }
   />
 );
 
-export default function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>) {
-  const [unscoutedOnly, setUnscoutedOnly] = useState(false);
+/** The company's favorites. A row whose heart is removed stays until the screen is left. */
+export default function FavoritesScreen({ route, navigation }: ScreenProps<'Favorites'>) {
+  // A link can name a filter that does not exist.
+  const filter = FILTERS.find((id) => id === route.params?.filter) ?? 'all';
+  const listed = useFavoritesInfiniteQuery(QUERIES[filter]);
+  const { query, edit } = useEditedRows<Favorite, typeof listed>(listed, byPublicCode);
+  const [clearHidden] = useClearHiddenFavoritesMutation();
   return (
-    <PagedList
-      query={useFavoritesInfiniteQuery(unscoutedOnly ? { scouted: false } : {})}
-      renderItem={renderFavorite}
-      keyOf={byPublicCode}
-      empty={{
-        icon: 'heart-outline',
-        ...(unscoutedOnly ? texts.noneLeft : texts.none),
-        action: { label: texts.search, onPress: () => navigation.navigate('Search') },
-      }}
-      header={
-        <>
-          <ListHeading title={texts.title} subtitle={texts.subtitle} />
-          <PillRow>
-            <FilterPill label={texts.all} active={!unscoutedOnly} onPress={() => setUnscoutedOnly(false)} />
-            <FilterPill
-              label={seekerTexts.notScouted}
-              active={unscoutedOnly}
-              onPress={() => setUnscoutedOnly(!unscoutedOnly)}
-            />
-          </PillRow>
-        </>
-      }
-    />
+    <HeartListener value={edit}>
+      <PagedList
+        query={query}
+        renderItem={renderFavorite}
+        keyOf={byPublicCode}
+        empty={{
+          icon: 'heart-outline',
+          ...texts.empty[filter],
+          action: { label: texts.search, onPress: () => navigation.navigate('Search') },
+        }}
+        header={
+          <>
+            <Row spread wrap gap="xs">
+              <ListHeading title={texts.title} subtitle={texts.subtitle} />
+              <ConfirmButton
+                compact
+                variant="link"
+                label={texts.clearHidden}
+                aria-label={texts.clearHiddenInFull}
+                texts={texts.clearing}
+                act={clearHidden}
+              />
+            </Row>
+            <PillRow>
+              {FILTERS.map((id) => (
+                <FilterPill
+                  key={id}
+                  label={texts.filters[id]}
+                  active={id === filter}
+                  onPress={() =>
+                    navigation.setParams({ filter: id === filter || id === 'all' ? undefined : id })
+                  }
+                />
+              ))}
+            </PillRow>
+          </>
+        }
+      />
+    </HeartListener>
   );
 }

@@ -1,35 +1,112 @@
-import type { CompanySummary } from '@job-scouting/contract/companies';
+import type { FavoriteAnswer } from '@job-scouting/contract/favorite-answers';
 import type { FavoritedBy } from '@job-scouting/contract/favorites';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { CompanyFacts } from '@/components/companies/CompanyFacts';
+import { CompanyMenu } from '@/components/companies/CompanyMenu';
+import { AnswerButtons } from '@/components/favorites/AnswerButtons';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
+import { PayLine } from '@/components/terms/PayLine';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { StatusPill } from '@/components/ui/Badges';
-import { Card, CardLink } from '@/components/ui/Card';
-import { Icon, IconDisc, type IconName } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
+import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { companyTexts } from '@/constants/texts/companies';
 import { myAreaTexts as texts } from '@/constants/texts/myArea';
-import { SPACE, TARGET } from '@/constants/theme';
+import { RADIUS, SPACE, TARGET } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
+import { useAnswerFavoriteMutation } from '@/store/api/favorites';
 import { formatAgo, formatDateTime } from '@/utils/dates';
+import { Lead } from './Lead';
 
 interface Props {
   favorite: FavoritedBy;
   isNew: boolean;
-  onBlock: (company: CompanySummary) => void;
+  /** Shows an answer before the server has it. */
+  onEdit: (companyId: string, values: { answer: FavoriteAnswer }) => void;
 }
 
-export function FavoritedByCard({ favorite, isNew, onBlock }: Props) {
+/** A company that favorited the seeker. Once it is put away, only its name and Undo are left. */
+export function FavoritedByCard({ favorite, isNew, onEdit }: Props) {
+  const styles = useStyles();
   const navigation = useNavigation();
-  const { company, createdAt, scout, nextEvent } = favorite;
-  const leads = (scout || nextEvent) && (
-    <Column gap="xs" grow>
+  const [send, { isLoading }] = useAnswerFavoriteMutation();
+  const { company, createdAt, answer, hidden } = favorite;
+  const isOpen = answer !== 'dismissed';
+
+  async function give(next: FavoriteAnswer) {
+    onEdit(company.id, { answer: next });
+    if ((await send({ companyId: company.id, answer: next })).error) onEdit(company.id, { answer });
+  }
+  return (
+    <Card
+      testID={`favorited-by-${company.id}`}
+      edge={isNew && isOpen ? 'action' : undefined}
+      onPress={() => navigation.navigate('Company', { id: company.id })}
+      corner={<CompanyMenu company={company} />}
+      footer={
+        <Column gap="md">
+          {isOpen && <Leads favorite={favorite} />}
+          <AnswerButtons
+            company={company.name}
+            answer={answer}
+            hidden={hidden}
+            disabled={isLoading}
+            onAnswer={give}
+          />
+        </Column>
+      }
+    >
+      <Row gap="md" style={styles.besideCorner}>
+        <CompanyLogo company={company} size={isOpen ? 48 : 36} />
+        <Column gap="xs" grow>
+          <Text variant={isOpen ? 'title' : 'strong'} numberOfLines={2}>
+            {company.name}
+          </Text>
+          {isOpen && (
+            <IconText icon="heart" iconColor="heart" color="secondary">
+              {`${texts.favorited} · ${formatAgo(createdAt)}`}
+            </IconText>
+          )}
+        </Column>
+      </Row>
+      {isOpen && (
+        <>
+          <CompanyFacts company={company}>
+            {isNew && <StatusPill icon="sparkles" tone="info" label={texts.isNew} />}
+          </CompanyFacts>
+          <Positions favorite={favorite} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function Positions({ favorite: { positions } }: Pick<Props, 'favorite'>) {
+  const styles = useStyles();
+  if (positions.length === 0) return null;
+  return (
+    <Column style={styles.positions}>
+      <Text variant="badge" color="secondary">
+        {texts.hiringFor}
+      </Text>
+      {positions.map(({ id, title, terms }) => (
+        <Column key={id} gap="xs">
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <PayLine terms={terms} />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+/** Where a favorite leads: the company's scout and its next event. */
+function Leads({ favorite: { scout, nextEvent } }: Pick<Props, 'favorite'>) {
+  const navigation = useNavigation();
+  return (
+    <>
       {scout && (
         <Lead
           icon="paper-plane"
@@ -48,68 +125,11 @@ export function FavoritedByCard({ favorite, isNew, onBlock }: Props) {
           <Text variant="caption">{formatDateTime(nextEvent.startsAt)}</Text>
         </Lead>
       )}
-    </Column>
-  );
-  return (
-    <Card
-      edge={isNew ? 'action' : undefined}
-      onPress={() => navigation.navigate('Company', { id: company.id })}
-      corner={
-        <IconButton
-          icon="ban-outline"
-          color="secondary"
-          label={texts.block(company.name)}
-          onPress={() => onBlock(company)}
-        />
-      }
-      footer={leads}
-    >
-      <Row gap="md" style={styles.besideCorner}>
-        <CompanyLogo company={company} />
-        <Column gap="xs" grow>
-          <Text variant="title" numberOfLines={2}>
-            {company.name}
-          </Text>
-          <CardLink label={companyTexts.view} />
-        </Column>
-      </Row>
-      <CompanyFacts company={company} />
-      <Row spread>
-        <IconText icon="heart" iconColor="heart">
-          {`${texts.favorited} · ${formatAgo(createdAt)}`}
-        </IconText>
-        {isNew && <StatusPill icon="sparkles" tone="info" label={texts.isNew} />}
-      </Row>
-    </Card>
+    </>
   );
 }
 
-interface LeadProps {
-  icon: IconName;
-  title: string;
-  onPress: () => void;
-  children: ReactNode;
-}
-
-/** Where a favorite leads: the company's scout or its next event. */
-function Lead({ icon, title, onPress, children }: LeadProps) {
-  return (
-    <Touchable onPress={onPress} style={styles.lead}>
-      <Row gap="md">
-        <IconDisc name={icon} size={36} tone="info" square />
-        <Column gap="xs" grow>
-          <Text variant="label" color="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {children}
-        </Column>
-        <Icon name="chevron-forward" size={18} />
-      </Row>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   besideCorner: { paddingRight: TARGET },
-  lead: { paddingVertical: SPACE.xs },
-});
+  positions: { padding: SPACE.md, borderRadius: RADIUS.md, backgroundColor: colors.subtle },
+}));

@@ -1,48 +1,55 @@
-import type { CompanySummary } from '@job-scouting/contract/companies';
 import type { FavoritedBy } from '@job-scouting/contract/favorites';
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BlockCompanySheet } from '@/components/BlockCompanySheet';
 import { PagedList } from '@/components/data/PagedList';
-import { Callout } from '@/components/ui/Callout';
+import { FilterPill, PillRow } from '@/components/ui/Pills';
 import { myAreaTexts as texts } from '@/constants/texts/myArea';
+import { useEditedRows } from '@/hooks/useEditedRows';
+import { useCountsQuery } from '@/store/api/account';
 import { useFavoritedByInfiniteQuery } from '@/store/api/favorites';
 import { FavoritedByCard } from './FavoritedByCard';
+import { ReachCard } from './ReachCard';
 import { useNewFavorites } from './useNewFavorites';
 
 const byCompany = (favorite: FavoritedBy) => favorite.company.id;
 
 export function FavoritedByList() {
-  const navigation = useNavigation();
-  const query = useFavoritedByInfiniteQuery();
-  const favorites = query.currentData?.pages.flatMap((page) => page.items) ?? [];
-  const newIds = useNewFavorites(favorites);
-  const [blocking, setBlocking] = useState<CompanySummary | null>(null);
+  const [dismissed, setDismissed] = useState(false);
+  const listed = useFavoritedByInfiniteQuery(dismissed ? { dismissed } : undefined);
+  const { query, rows, edit } = useEditedRows(listed, byCompany);
+  const newIds = useNewFavorites(rows);
+  const dismissedCount = useCountsQuery().data?.dismissedFavorites ?? 0;
   const renderFavorite = useCallback(
     (favorite: FavoritedBy) => (
-      <FavoritedByCard
-        favorite={favorite}
-        isNew={newIds.includes(favorite.company.id)}
-        onBlock={setBlocking}
-      />
+      <FavoritedByCard favorite={favorite} isNew={newIds.includes(favorite.company.id)} onEdit={edit} />
     ),
-    [newIds],
+    [edit, newIds],
   );
+  const noneOpen = dismissedCount > 0 ? texts.allDismissed : texts.noFavorites;
   return (
-    <>
-      <PagedList
-        query={query}
-        renderItem={renderFavorite}
-        keyOf={byCompany}
-        header={favorites.length > 0 && <Callout text={texts.privacy} />}
-        empty={{
-          icon: 'heart-outline',
-          title: texts.noFavoritesTitle,
-          text: texts.noFavorites,
-          action: { label: texts.editProfile, onPress: () => navigation.navigate('Profile') },
-        }}
-      />
-      <BlockCompanySheet company={blocking} onClose={() => setBlocking(null)} />
-    </>
+    <PagedList
+      query={query}
+      renderItem={renderFavorite}
+      keyOf={byCompany}
+      empty={
+        dismissed
+          ? { icon: 'archive-outline', ...texts.noneDismissed }
+          : { icon: 'heart-outline', ...noneOpen }
+      }
+      header={
+        <>
+          <ReachCard />
+          {(dismissed || dismissedCount + rows.length > 0) && (
+            <PillRow>
+              <FilterPill label={texts.current} active={!dismissed} onPress={() => setDismissed(false)} />
+              <FilterPill
+                label={texts.dismissed(dismissedCount)}
+                active={dismissed}
+                onPress={() => setDismissed(!dismissed)}
+              />
+            </PillRow>
+          )}
+        </>
+      }
+    />
   );
 }

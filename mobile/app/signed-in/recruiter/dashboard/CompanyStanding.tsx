@@ -1,0 +1,45 @@
+import type { CompanyRecord } from '@job-scouting/contract/companies';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
+import { useUser } from '@/hooks/useUser';
+import { DeletionStatus } from '../../settings/Deletion';
+
+/** What keeps the recruiter from scouting, if anything does, and what they can do about it. */
+export function CompanyStanding({ company }: { company: CompanyRecord }) {
+  const navigation = useNavigation();
+  const user = useUser();
+  if (user?.deletionRequestedAt) return <DeletionStatus requestedAt={user.deletionRequestedAt} />;
+  if (user?.suspended) {
+    return (
+      <Callout tone="danger" icon="ban" title={texts.suspendedTitle} text={texts.suspended}>
+        <Button
+          compact
+          variant="secondary"
+          label={texts.readWhy}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Inbox' })}
+        />
+      </Callout>
+    );
+  }
+  if (company.verified) return null;
+
+  const missing = (['website', 'workEmail'] as const).filter((detail) => !company[detail]);
+  const advice =
+    missing.length > 0
+      ? texts.addMissing(missing.map((detail) => texts.details[detail]))
+      : texts.nothingMissing;
+  return (
+    <Callout tone="warning" icon="hourglass" title={texts.waitingTitle} text={`${texts.waiting} ${advice}`}>
+      {missing.length > 0 && (
+        <Button
+          compact
+          variant="secondary"
+          label={texts.addDetails}
+          onPress={() => navigation.navigate('CompanyEditor')}
+        />
+      )}
+    </Callout>
+  );
+}

@@ -1,0 +1,15 @@
+export const answerTexts = {
+  interested: 'Interested',
+  interestedIn: (company: string) => `Interested in ${company}`,
+  dismiss: 'Not for me',
+  dismissOf: (company: string) => `Not for me: ${company}`,
+  explanation: '“Interested” tells the company your code and no name. “Not for me” tells it nothing.',
+  hidden: 'You are hidden from this company, so it cannot see your answer.',
+  saidInterested: 'You are interested',
+  learnsCode: 'This shows the company your code, and no name.',
+  takeBack: 'Take back',
+  takeBackFrom: (company: string) => `Take back your answer to ${company}`,
+  dismissed: 'Put away. It is not told.',
+  undo: 'Undo',
+  undoFor: (company: string) => `Undo: bring back ${company}`,
+};

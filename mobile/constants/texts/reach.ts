@@ -1,0 +1,27 @@
+import type { CompletenessPart } from '@job-scouting/contract/completeness';
+
+export const reachTexts = {
+  title: 'Your reach',
+  subtitle: 'Companies, in each of the last 4 weeks',
+  measures: { companiesViewed: 'Opened', favorites: 'Favorited', scouts: 'Scouted' },
+  spokenMeasures: {
+    companiesViewed: 'Companies that opened your card',
+    favorites: 'Companies that favorited you',
+    scouts: 'Companies that scouted you',
+  },
+  week: (date: string, count: number) => `Week from ${date}: ${count}`,
+  nextStep: 'Best next step',
+  /** The most useful first. */
+  steps: {
+    jobTypes: 'Choose the jobs that you want',
+    skills: 'List at least three skills',
+    visible: 'Make your card visible to companies',
+    areas: 'Say where you want to work',
+    intro: 'Write an intro of 200 characters or more',
+    gradYear: 'Add your graduation year',
+    schoolOrEmployer: 'Add your school or last employer',
+    photo: 'Add an everyday photo',
+    fullName: 'Add your name, which stays private',
+    email: 'Add your e-mail, which stays private',
+  } satisfies Record<CompletenessPart, string>,
+};
