@@ -1,14 +1,7 @@
 import type { CompanyEvent } from './events';
-import { LIMITS } from './limits';
 import { DAY, type Instant } from './time';
 
 export const REMINDER_LEAD = DAY;
-
-export const TOO_LONG = `End at most ${LIMITS.eventDays} days after the start`;
-
-export function isTooLong({ startsAt, endsAt }: Pick<CompanyEvent, 'startsAt' | 'endsAt'>): boolean {
-  return Date.parse(endsAt) - Date.parse(startsAt) > LIMITS.eventDays * DAY;
-}
 
 /** Whether the event's first day has begun, on the host's clocks. */
 export function hasDayCome(

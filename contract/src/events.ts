@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { clientId } from './client-id';
 import { companySummary } from './companies';
-import { isTooLong, TOO_LONG } from './event-rules';
 import {
   httpsUrlOrEmpty,
   id,
@@ -72,7 +71,6 @@ export const eventInput = z
     timeZone: text(64).refine(isTimeZone, 'Expected a time zone such as Asia/Tokyo').optional(),
   })
   .refine((input) => input.endsAt > input.startsAt, { path: ['endsAt'], error: 'End after the start' })
-  .refine((input) => !isTooLong(input), { path: ['endsAt'], error: TOO_LONG })
   .refine((input) => input.mode !== 'inPerson' || input.place, {
     path: ['place'],
     error: 'Say where it is',

@@ -1,8 +1,7 @@
 import { one } from '@job-scouting/contract/changes';
-import { isTooLong, TOO_LONG } from '@job-scouting/contract/event-rules';
 import type { EventValues } from '@job-scouting/contract/events';
 import { LIMITS } from '@job-scouting/contract/limits';
-import { HOUR } from '@job-scouting/contract/time';
+import { DAY, HOUR, shift } from '@job-scouting/contract/time';
 import { and, eq, lte, not } from 'drizzle-orm';
 import { lockCompany } from '../db/companies';
 import { bookings, events, type EventRow } from '../db/events';
@@ -29,7 +28,8 @@ function requireRoom(count: number, limit: keyof typeof LIMIT_MESSAGES): void {
 
 function requireValidTimes(tx: Transaction, times: Pick<EventRow, 'startsAt' | 'endsAt'>): void {
   if (times.startsAt <= tx.now()) throw invalid({ startsAt: 'Choose a time in the future' });
-  if (isTooLong(times)) throw invalid({ endsAt: TOO_LONG });
+  if (times.endsAt > shift(times.startsAt, LIMITS.eventDays * DAY))
+    throw invalid({ endsAt: `End at most ${LIMITS.eventDays} days after the start` });
 }
 
 /** The lock keeps the limits exact, and no event slips past the company's going or suspension. */
