@@ -22,6 +22,8 @@ export const REFUSALS = {
   ALREADY_BOOKED: 'You already have a seat. Find it in My area.',
   EVENT_CANCELLED: 'This event was cancelled. Choose another one.',
   EVENT_STARTED: 'This event has already started. Choose a later one.',
+  EVENT_PUBLISHED: 'This event has been published, so it cannot be deleted. Cancel it instead.',
+  EVENT_NOT_TODAY: 'This event’s day has not come yet. Mark its guests when they arrive.',
   BOOKING_CANCELLED: 'This booking was cancelled. Ask the guest for a current ticket.',
   ROLE_CHOSEN: 'This account already has a role. Sign in with another account to use the other one.',
   INVITE_INVALID: 'This invite is used or has expired. Ask your colleague for a new one.',

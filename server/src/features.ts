@@ -3,6 +3,7 @@ import { blockRoutes } from './blocks/routes';
 import { chatRoutes } from './chat/routes';
 import { noticeUnreadMessages } from './chat/unread-notices';
 import { colleagueRoutes } from './colleagues/routes';
+import { companyKeysBackfill } from './companies/name-keys';
 import { companyRoutes } from './companies/routes';
 import { purgeOverdue } from './deletion/deletion';
 import { deletionRoutes } from './deletion/routes';
@@ -10,6 +11,7 @@ import { checkedNamesBackfill, hidingsBackfill } from './disclosure/backfills';
 import { endEvents } from './events/hosting';
 import { remindGuests } from './events/reminders';
 import { eventRoutes } from './events/routes';
+import { deleteOldViews } from './favorites/reach';
 import { favoriteRoutes } from './favorites/routes';
 import { remindOfInterviews } from './hiring/reminders';
 import { hiringRoutes } from './hiring/routes';
@@ -60,8 +62,14 @@ export const featureJobs = {
   remindGuests,
   remindOfInterviews,
   endEvents,
+  deleteOldViews,
   purgeOverdue,
 };
 
 /** Run in this order, before the first request. */
-export const featureBackfills: Backfill[] = [checkedNamesBackfill, hidingsBackfill, closeOrphanedThreads];
+export const featureBackfills: Backfill[] = [
+  companyKeysBackfill,
+  checkedNamesBackfill,
+  hidingsBackfill,
+  closeOrphanedThreads,
+];

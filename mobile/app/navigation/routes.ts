@@ -4,6 +4,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 export type MyAreaTab = 'favorites' | 'bookings' | 'scouts';
+export type FavoritesFilter = 'all' | 'interested' | 'unscouted';
 
 export type TabParams = {
   Home: undefined;
@@ -12,7 +13,7 @@ export type TabParams = {
   MyArea: { tab?: MyAreaTab } | undefined;
   Dashboard: undefined;
   Search: undefined;
-  Favorites: undefined;
+  Favorites: { filter?: FavoritesFilter } | undefined;
   Scouts: { status?: ScoutStatus } | undefined;
   Inbox: undefined;
 };

@@ -52,6 +52,12 @@ export const NOTICES = {
     toggle: 'favorites',
     title: ({ company }: OfCompany) => `${company} favorited you`,
   },
+  seekerInterested: {
+    kind: 'favorite',
+    target: 'interested',
+    toggle: 'favorites',
+    title: ({ other }: Other) => `${other} is interested in your company`,
+  },
 
   eventMoved: { ...event, title: ({ event }: OfEvent) => `The time or place has changed: ${event}` },
   eventCancelled: { ...event, title: ({ event }: OfEvent) => `Cancelled: ${event}` },

@@ -6,7 +6,7 @@ import { inboxApi } from '@/store/api/inbox';
 import { useAppDispatch } from '@/store/hooks';
 import type { NotificationLink } from '@/utils/push/notification';
 
-const SCREENS: Record<InboxTarget, keyof StackParams> = {
+const SCREENS: Record<Exclude<InboxTarget, 'interested'>, keyof StackParams> = {
   scout: 'Scout',
   chat: 'Chat',
   company: 'Company',
@@ -14,7 +14,8 @@ const SCREENS: Record<InboxTarget, keyof StackParams> = {
 };
 
 function destinationOf({ target, targetId, url }: NotificationLink) {
-  if (target && targetId) return { name: SCREENS[target], params: { id: targetId } };
+  if (target && target !== 'interested' && targetId)
+    return { name: SCREENS[target], params: { id: targetId } };
   return url ? { name: 'Browser', params: { url } } : null;
 }
 
@@ -26,6 +27,10 @@ export function useOpenNotice() {
     (notice: NotificationLink) => {
       if (notice.id && !notice.read)
         void dispatch(inboxApi.endpoints.markInboxRead.initiate(notice.id, { track: false }));
+      if (notice.target === 'interested')
+        return navigation.dispatch(
+          StackActions.popTo('Tabs', { screen: 'Favorites', params: { filter: 'interested' } }),
+        );
       const destination = destinationOf(notice);
       if (!destination) return;
       const stack = navigation.getParent() ?? navigation;

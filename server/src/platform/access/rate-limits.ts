@@ -20,6 +20,7 @@ const RATES = {
   uploads: { most: 30, window: MINUTE, of: 'pictures a minute' },
   reports: { most: 30, window: HOUR, of: 'reports an hour' },
   exports: { most: 30, window: HOUR, of: 'exports an hour' },
+  renames: { most: 100, window: DAY, of: 'renames a day for a company' },
   favorites: { most: LIMITS.favoritesPerDay, window: DAY, of: 'new favorites a day for a company' },
 };
 export type Rate = keyof typeof RATES;
