@@ -31,6 +31,7 @@ export const scout = scoutState.extend({
   message: z.string(),
   terms: terms.nullable(),
   sender: signature.nullable(),
+  author: message.shape.author,
   conversationId: id,
   createdAt: instant,
   respondedAt: instant.nullable(),

@@ -2,11 +2,13 @@ import type { Scout } from '@job-scouting/contract/scouts';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useAppDispatch } from '@/store/hooks';
 import { threadFor } from '@/store/threads';
+import { countUnseen } from '@/utils/chat/reading';
 import type { Thread, ThreadState } from '@/utils/chat/thread';
+import { useSide } from './useSide';
 import { useTransport } from './useTransport';
 import { useWatching } from './useWatching';
 
-/** A scout's thread, joined and marked read for as long as the person can see this screen. */
+/** A scout's thread, joined for as long as the person can see this screen. */
 export function useThread(scout: Scout): Thread {
   const dispatch = useAppDispatch();
   const watching = useWatching();
@@ -21,4 +23,10 @@ export function useThread(scout: Scout): Thread {
 /** One part of a thread's state. The component draws again only when that part changes. */
 export function useThreadState<Key extends keyof ThreadState>(thread: Thread, key: Key): ThreadState[Key] {
   return useSyncExternalStore(thread.subscribe, () => thread.state[key]);
+}
+
+/** How many of the other side's messages have not been on screen. */
+export function useUnseenCount(thread: Thread): number {
+  const side = useSide();
+  return useSyncExternalStore(thread.subscribe, () => countUnseen(thread.state, side));
 }

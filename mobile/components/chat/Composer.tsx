@@ -11,15 +11,12 @@ import { chatTexts } from '@/constants/texts/chat';
 import { CONTENT_WIDTH, RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useDraft } from '@/hooks/useDraft';
-import { useOnline } from '@/hooks/useOnline';
-import { useSide } from '@/hooks/useSide';
 import { makeStyles } from '@/hooks/useTheme';
-import { useThreadState } from '@/hooks/useThread';
-import { useProfileQuery } from '@/store/api/profile';
 import type { Thread } from '@/utils/chat/thread';
-import { ComposerNote } from './ComposerNote';
+import { ComposerNote, DraftActions } from './ComposerNote';
 import { IdentityWarning } from './IdentityWarning';
 import { MessageInput } from './MessageInput';
+import { useComposerLock } from './useComposerLock';
 
 /** The counter appears this many characters before the limit. */
 const COUNTER_MARGIN = 200;
@@ -36,17 +33,12 @@ export function Composer({ scout, thread, onSend }: Props) {
   const input = useRef<TextInput>(null);
   const [draft, setDraft] = useDraft(`chat:${scout.conversationId}`);
   const [findings, setFindings] = useState<Finding[]>([]);
-  const closeReason = useThreadState(thread, 'closeReason') ?? scout.closeReason;
-  const link = useThreadState(thread, 'link');
-  const interrupted = !useOnline() || link === 'interrupted';
-  const anonymous = useSide() === 'seeker' && scout.seeker?.fullName === undefined;
-  const { data: profile } = useProfileQuery(undefined, { skip: !anonymous });
+  const lock = useComposerLock(scout, thread);
+  const { closeReason, anonymous, identity, editable } = lock;
 
   const text = draft.trim();
   const length = countCharacters(text);
   const tooLong = length > LIMITS.chatMessage;
-  // Without the profile, the seeker's own name would pass unnoticed.
-  const editable = !closeReason && !interrupted && !(anonymous && !profile);
   const sendable = editable && !isBlank(text) && !tooLong;
 
   function send() {
@@ -57,7 +49,7 @@ export function Composer({ scout, thread, onSend }: Props) {
 
   function checkAndSend() {
     if (!sendable) return;
-    const found = anonymous && profile ? findIdentifyingText(text, profile) : [];
+    const found = identity ? findIdentifyingText(text, identity) : [];
     if (found.length > 0) return setFindings(found);
     send();
     input.current?.focus();
@@ -67,7 +59,7 @@ export function Composer({ scout, thread, onSend }: Props) {
   return (
     <View style={[styles.bar, { paddingBottom: useBottomInset() }]}>
       <View style={styles.column}>
-        <ComposerNote closeReason={closeReason} interrupted={interrupted} onRetry={() => thread.retry()} />
+        <ComposerNote scout={scout} lock={lock} />
         {length > LIMITS.chatMessage - COUNTER_MARGIN && (
           <Text
             variant="caption"
@@ -100,6 +92,7 @@ export function Composer({ scout, thread, onSend }: Props) {
             onPress={checkAndSend}
           />
         </Row>
+        {closeReason && text ? <DraftActions draft={draft} onDiscard={() => setDraft('')} /> : null}
       </View>
       <IdentityWarning
         findings={sendable ? findings : []}

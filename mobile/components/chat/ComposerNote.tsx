@@ -1,44 +1,50 @@
-import type { CloseReason } from '@job-scouting/contract/scout-states';
-import { View } from 'react-native';
+import type { Scout } from '@job-scouting/contract/scouts';
+import { ClosedNote } from '@/components/scouts/ClosedNote';
 import { Button } from '@/components/ui/Button';
-import { IconDisc } from '@/components/ui/Icon';
 import { IconText } from '@/components/ui/IconText';
 import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { chatTexts } from '@/constants/texts/chat';
 import { commonTexts } from '@/constants/texts/common';
-
-interface Props {
-  closeReason: CloseReason | null;
-  interrupted: boolean;
-  onRetry: () => void;
-}
+import { copyText } from '@/utils/clipboard';
+import type { useComposerLock } from './useComposerLock';
 
 /** Why the input below is disabled. */
-export function ComposerNote({ closeReason, interrupted, onRetry }: Props) {
-  if (closeReason) {
-    return (
-      <Row gap="md" aria-live="polite">
-        <IconDisc name="lock-closed" size={36} />
-        <View style={{ flex: 1 }}>
-          <Text variant="label">{chatTexts.closed}</Text>
-          <Text variant="small">{chatTexts.closeReasons[closeReason]}</Text>
-        </View>
-      </Row>
-    );
-  }
-  if (!interrupted) return null;
+export function ComposerNote({ scout, lock }: { scout: Scout; lock: ReturnType<typeof useComposerLock> }) {
+  if (lock.closeReason) return <ClosedNote scout={scout} reason={lock.closeReason} />;
+  if (!lock.holdUp) return null;
   return (
     <Row spread aria-live="polite">
       <IconText icon="sync" color="secondary">
-        {chatTexts.reconnecting}
+        {lock.holdUp}
       </IconText>
       <Button
         variant="link"
         compact
         label={commonTexts.retry}
         aria-label={chatTexts.reconnect}
-        onPress={onRetry}
+        onPress={() => lock.retry()}
+      />
+    </Row>
+  );
+}
+
+/** For what was being typed when the conversation closed. */
+export function DraftActions({ draft, onDiscard }: { draft: string; onDiscard: () => void }) {
+  return (
+    <Row wrap>
+      <Button
+        variant="link"
+        compact
+        icon="copy-outline"
+        label={chatTexts.copyDraft}
+        onPress={() => copyText(draft)}
+      />
+      <Button
+        variant="link"
+        compact
+        icon="trash-outline"
+        label={chatTexts.discardDraft}
+        onPress={onDiscard}
       />
     </Row>
   );

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as Span, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row as Line } from '@/components/ui/Layout';
@@ -11,22 +11,33 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
 import type { Delivery, Row } from '@/utils/chat/rows';
 import { formatTime } from '@/utils/dates';
+import { splitAtLinks } from '@/utils/links';
 
 const ICONS: Record<Delivery, IconName> = {
   sending: 'time-outline',
+  unconfirmed: 'sync',
   sent: 'checkmark',
   read: 'checkmark-done',
   failed: 'alert-circle',
 };
 
-interface Props extends Omit<Row, 'key'> {
+interface Props extends Pick<Row, 'id' | 'text' | 'sentAt' | 'delivery'> {
+  writer: string | undefined;
   onOpen: (id: string) => void;
-  /** Absent once the conversation is closed. */
+  /** For a message that is stuck, and may yet go. */
   onRetry?: () => void;
 }
 
 /** Its props are plain values and stable functions, so it draws again only when its own message changes. */
-export const MessageRow = memo(function MessageRow({ id, text, sentAt, delivery, onOpen, onRetry }: Props) {
+export const MessageRow = memo(function MessageRow({
+  id,
+  text,
+  sentAt,
+  delivery,
+  writer,
+  onOpen,
+  onRetry,
+}: Props) {
   const styles = useStyles();
   const failed = delivery === 'failed';
   const tone = failed ? 'danger' : undefined;
@@ -34,13 +45,26 @@ export const MessageRow = memo(function MessageRow({ id, text, sentAt, delivery,
   const stampColor = delivery ? 'onBrandMuted' : 'secondary';
   return (
     <View testID="message" style={[styles.row, delivery && styles.ownRow]}>
+      {writer ? (
+        <Text variant="badge" color="secondary" numberOfLines={1} style={styles.writer}>
+          {writer}
+        </Text>
+      ) : null}
       <Touchable
         onPress={() => onOpen(id)}
         onLongPress={() => onOpen(id)}
         style={[styles.bubble, delivery ? styles.own : styles.theirs, failed && styles.failed]}
       >
         <Text color={delivery ? 'onBrand' : 'body'} tone={tone} style={!text && styles.removed}>
-          {text || chatTexts.removed}
+          {splitAtLinks(text || chatTexts.removed).map((piece, index) =>
+            piece.url ? (
+              <Span key={index} style={styles.link}>
+                {piece.text}
+              </Span>
+            ) : (
+              piece.text
+            ),
+          )}
         </Text>
         <Line gap="xs" style={styles.stamp}>
           <Text variant="caption" color={stampColor} tone={tone}>
@@ -49,7 +73,7 @@ export const MessageRow = memo(function MessageRow({ id, text, sentAt, delivery,
           {delivery && <Icon name={ICONS[delivery]} size={14} color={stampColor} tone={tone} />}
         </Line>
       </Touchable>
-      {failed && onRetry && (
+      {onRetry && (
         <Button
           variant="link"
           compact
@@ -81,6 +105,8 @@ const useStyles = makeStyles((colors) => ({
     borderBottomLeftRadius: SPACE.xs,
   },
   failed: { backgroundColor: colors.tones.danger.fill },
+  writer: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs, paddingBottom: 2 },
+  link: { textDecorationLine: 'underline' },
   removed: { fontStyle: 'italic' },
   stamp: { alignSelf: 'flex-end' },
 }));

@@ -9,9 +9,7 @@ import { chatTexts } from '@/constants/texts/chat';
 import { reportTexts } from '@/constants/texts/reports';
 import type { Row } from '@/utils/chat/rows';
 import { copyText } from '@/utils/clipboard';
-
-/** Up to the first character that is not printable ASCII, less any punctuation at the end. */
-const LINKS = /https:\/\/[!-~]*[\w/=#-]/g;
+import { splitAtLinks } from '@/utils/links';
 
 interface Props {
   row: Row;
@@ -45,8 +43,9 @@ export function MessageSheet({ row: { id, text, delivery }, failure, onDiscard, 
       {delivery === 'failed' && failure ? (
         <Callout tone="danger" icon="alert-circle" title={chatTexts.deliveries.failed} text={failure} />
       ) : null}
+      {delivery === 'unconfirmed' && <Callout tone="neutral" icon="sync" text={chatTexts.unconfirmed} />}
       <SettingsGroup>
-        {[...new Set(text.match(LINKS))].map((url) => (
+        {[...new Set(splitAtLinks(text).flatMap(({ url }) => url ?? []))].map((url) => (
           <SettingsRow
             key={url}
             icon="link"

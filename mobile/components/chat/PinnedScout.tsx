@@ -3,6 +3,7 @@ import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ContactRows } from '@/components/ContactRows';
+import { CompanyChangeNote, companyHasChanged } from '@/components/scouts/CompanyChangeNote';
 import { PartyPicture } from '@/components/scouts/PartyPicture';
 import { ScoutStatusLine, ScoutStatusPill } from '@/components/scouts/ScoutStatusPill';
 import { CardLink } from '@/components/ui/Card';
@@ -52,6 +53,11 @@ export function PinnedScout({ scout }: { scout: Scout }) {
           </Column>
           {!largeText && link}
         </Touchable>
+        {side === 'seeker' && !typing && !scout.closeReason && companyHasChanged(scout) && (
+          <View style={styles.change}>
+            <CompanyChangeNote scout={scout} />
+          </View>
+        )}
         {side === 'company' && !typing && scout.seeker && (
           <ContactRows seeker={scout.seeker} numberOfLines={2} />
         )}
@@ -67,5 +73,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.lg },
+  change: { paddingBottom: SPACE.sm },
   scout: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
 }));

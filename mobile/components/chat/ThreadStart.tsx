@@ -1,6 +1,7 @@
 import type { Scout } from '@job-scouting/contract/scouts';
 import { DisclosureNote } from '@/components/scouts/DisclosureNote';
 import { ScoutLetter } from '@/components/scouts/ScoutLetter';
+import { TermsCard } from '@/components/terms/TermsCard';
 import { Button } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -30,6 +31,7 @@ export function ThreadStart({ scout, thread }: { scout: Scout; thread: Thread })
   if (!history && link === 'opening') return <Loading />;
   return (
     <Column gap="md" style={{ paddingVertical: SPACE.md }}>
+      <TermsCard terms={scout.terms} />
       <ScoutLetter scout={scout} />
       {history ? (
         <DisclosureNote scout={scout} />

@@ -13,7 +13,6 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useProfileQuery, useSaveProfileMutation } from '@/store/api/profile';
 import { useMoveScoutMutation } from '@/store/api/scouts';
 import { isApiError } from '@/utils/apiError';
-import { showToast } from '@/utils/toast';
 
 const sharedIdentity = profileInput.pick({ phone: true }).extend({
   fullName: profileInput.shape.fullName.refine(Boolean, REQUIRED),
@@ -65,14 +64,15 @@ function Confirmation({ scout, profile, stale, onClose }: Props & { profile: Pro
   // A name that is added now can turn out to stand in the public text already.
   const findings = isApiError(saveError) ? saveError.findings : undefined;
 
-  const submit = form.submit(async (identity) => {
-    if (missing.some(({ name }) => identity[name])) {
-      await saveProfile({ ...profile, ...identity, acknowledged: !!findings }).unwrap();
-    }
-    await moveScout({ id: scout.id, move: 'accept' }).unwrap();
-    showToast('success', scoutTexts.accepted);
-    onClose();
-  });
+  const submit = form.submit(
+    async (identity) => {
+      if (missing.some(({ name }) => identity[name])) {
+        await saveProfile({ ...profile, ...identity, acknowledged: !!findings }).unwrap();
+      }
+      await moveScout({ id: scout.id, move: 'accept' }).unwrap();
+    },
+    { toast: scoutTexts.accepted, leave: onClose },
+  );
   function accept() {
     for (const { name } of known) form.setValue(name, profile[name]);
     void submit();
@@ -87,7 +87,7 @@ function Confirmation({ scout, profile, stale, onClose }: Props & { profile: Pro
       confirm={{
         label: findings ? scoutTexts.acceptAnyway : scoutTexts.acceptConfirm,
         icon: 'lock-open',
-        busy: stale || form.formState.isSubmitting,
+        busy: stale || form.saving,
         needsConnection: true,
         onPress: accept,
       }}

@@ -11,6 +11,7 @@ import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
 import { useMoveScoutMutation } from '@/store/api/scouts';
 import { AcceptSheet } from './AcceptSheet';
+import { DeclineSheet } from './DeclineSheet';
 
 /** The chat, and the moves that this side can still make. */
 export function ScoutActions({ scout }: { scout: Scout }) {
@@ -20,7 +21,7 @@ export function ScoutActions({ scout }: { scout: Scout }) {
   return (
     <>
       <Row wrap>
-        {open && <EndButton id={scout.id} move={answers ? 'decline' : 'withdraw'} />}
+        {open && (answers ? <DeclineButton scout={scout} /> : <WithdrawButton id={scout.id} />)}
         <Button
           label={scout.unreadCount ? scoutTexts.chatWithUnread(scout.unreadCount) : scoutTexts.chat}
           icon="chatbubbles-outline"
@@ -50,11 +51,32 @@ function AcceptButton({ scout }: { scout: Scout }) {
   );
 }
 
-function EndButton({ id, move }: { id: string; move: 'decline' | 'withdraw' }) {
-  const [moveScout] = useMoveScoutMutation();
-  const { label, ...texts } = scoutTexts[move];
+function DeclineButton({ scout }: { scout: Scout }) {
+  const [asking, setAsking] = useState(false);
   return (
-    <ConfirmButton label={label} texts={texts} style={styles.share} act={() => moveScout({ id, move })} />
+    <>
+      <Button
+        label={scoutTexts.decline.label}
+        variant="dangerOutline"
+        style={styles.share}
+        needsConnection
+        onPress={() => setAsking(true)}
+      />
+      {asking && <DeclineSheet scout={scout} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+function WithdrawButton({ id }: { id: string }) {
+  const [moveScout] = useMoveScoutMutation();
+  const { label, ...texts } = scoutTexts.withdraw;
+  return (
+    <ConfirmButton
+      label={label}
+      texts={texts}
+      style={styles.share}
+      act={() => moveScout({ id, move: 'withdraw' })}
+    />
   );
 }
 

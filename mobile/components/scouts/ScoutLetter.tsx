@@ -1,12 +1,15 @@
 import { isOpen } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
 import { IconText } from '@/components/ui/IconText';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { scoutTexts } from '@/constants/texts/scouts';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { formatDateTime } from '@/utils/dates';
+import { LinkedText } from './LinkedText';
 import { SCOUT_LOOKS } from './ScoutStatusPill';
 
 /** What the company wrote, when, and until when it could be answered. */
@@ -18,7 +21,16 @@ export function ScoutLetter({ scout }: { scout: Scout }) {
       <Text variant="title" role="heading">
         {scoutTexts.letter}
       </Text>
-      <Text selectable>{scout.message}</Text>
+      <LinkedText>{scout.message}</LinkedText>
+      {scout.sender && (
+        <Row gap="md">
+          <IconDisc name="person" tone="info" />
+          <View style={{ flex: 1 }}>
+            <Text variant="strong">{scout.sender.name}</Text>
+            {scout.sender.title ? <Text variant="small">{scout.sender.title}</Text> : null}
+          </View>
+        </Row>
+      )}
       <Column gap="xs">
         <IconText icon="calendar-outline" color="secondary">
           {scoutTexts.sentOn(formatDateTime(scout.createdAt))}

@@ -3,7 +3,7 @@ import type { ScoutQuota, ScoutSummary } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { scoutTexts } from '@/constants/texts/scouts';
+import { scoutFormTexts as texts } from '@/constants/texts/scoutForm';
 import { formatDate } from '@/utils/dates';
 
 interface Props {
@@ -20,30 +20,21 @@ export function ScoutObstacle({ unverified, quota, latest }: Props) {
   const navigation = useNavigation();
   if (unverified) {
     return (
-      <Callout
-        tone="warning"
-        icon="time"
-        title={scoutTexts.ownUnverifiedTitle}
-        text={scoutTexts.ownUnverified}
-      >
-        <Button
-          {...link}
-          label={scoutTexts.addDetails}
-          onPress={() => navigation.navigate('CompanyEditor')}
-        />
+      <Callout tone="warning" icon="time" title={texts.ownUnverifiedTitle} text={texts.ownUnverified}>
+        <Button {...link} label={texts.addDetails} onPress={() => navigation.navigate('CompanyEditor')} />
       </Callout>
     );
   }
   if (quota?.left === 0)
-    return (
-      <Callout tone="warning" icon="hourglass" text={scoutTexts.quotaUsed(formatDate(quota.resetsAt))} />
-    );
+    return <Callout tone="warning" icon="hourglass" text={texts.quotaUsed(formatDate(quota.resetsAt))} />;
+  if (latest?.waitUntil)
+    return <Callout tone="warning" icon="hourglass" text={texts.wait(formatDate(latest.waitUntil))} />;
   if (!latest || !isOpen(latest.status)) return null;
   return (
-    <Callout tone="warning" icon="paper-plane" text={scoutTexts.alreadyOpen(latest.position)}>
+    <Callout tone="warning" icon="paper-plane" text={texts.alreadyOpen(latest.position)}>
       <Button
         {...link}
-        label={scoutTexts.viewScout}
+        label={texts.viewScout}
         onPress={() => navigation.navigate('Scout', { id: latest.id })}
       />
     </Callout>

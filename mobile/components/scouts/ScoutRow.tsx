@@ -2,6 +2,7 @@ import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { isToday } from 'date-fns/isToday';
 import { StyleSheet, View } from 'react-native';
+import { PayLine } from '@/components/terms/PayLine';
 import { CountPill } from '@/components/ui/Badges';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
@@ -10,8 +11,9 @@ import { chatTexts } from '@/constants/texts/chat';
 import { scoutTexts } from '@/constants/texts/scouts';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
+import { useUser } from '@/hooks/useUser';
 import { formatDay, formatTime } from '@/utils/dates';
-import { partyName } from './party';
+import { partyName, writerName } from './party';
 import { PartyPicture } from './PartyPicture';
 import { ScoutStatusLine } from './ScoutStatusPill';
 
@@ -19,12 +21,14 @@ import { ScoutStatusLine } from './ScoutStatusPill';
 export function ScoutRow({ scout }: { scout: Scout }) {
   const navigation = useNavigation();
   const side = useSide();
+  const user = useUser();
   const status = useScoutStatus(scout);
   const { id, position, unreadCount } = scout;
-  const latest = scout.lastMessage ?? { from: 'company', text: scout.message, createdAt: scout.createdAt };
+  const latest = scout.lastMessage ?? { ...scout, from: 'company' as const, text: scout.message };
   // Every scout has a message, except in a saved list, which keeps no text at all.
   const text = scout.message ? latest.text.replace(/\s+/g, ' ') || chatTexts.removed : '…';
-  const preview = latest.from === side ? scoutTexts.ownMessage(text) : text;
+  const writer = latest.from === side && writerName(latest, { id: user?.id, side });
+  const preview = writer ? scoutTexts.writtenBy(writer, text) : text;
   const hasNews = unreadCount > 0 || (side === 'seeker' && status === 'sent');
 
   return (
@@ -46,6 +50,7 @@ export function ScoutRow({ scout }: { scout: Scout }) {
           <Text variant="small" color="body" numberOfLines={1}>
             {position}
           </Text>
+          <PayLine terms={scout.terms} />
           <Row spread>
             <Text variant={hasNews ? 'label' : 'small'} numberOfLines={1}>
               {preview}

@@ -1,5 +1,5 @@
 import { isOpen, type ScoutStatus } from '@job-scouting/contract/scout-states';
-import type { ScoutSummary } from '@job-scouting/contract/scouts';
+import type { Scout, ScoutSummary } from '@job-scouting/contract/scouts';
 import { MINUTE, type Instant } from '@job-scouting/contract/time';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useEffect, useState } from 'react';
@@ -11,6 +11,7 @@ import { scoutTexts } from '@/constants/texts/scouts';
 import type { Ink, Tone } from '@/constants/theme';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
+import { serverTime } from '@/utils/serverClock';
 
 export const SCOUT_LOOKS: Record<ScoutStatus, { icon: IconName; tone: Tone }> = {
   sent: { icon: 'paper-plane', tone: 'info' },
@@ -22,7 +23,7 @@ export const SCOUT_LOOKS: Record<ScoutStatus, { icon: IconName; tone: Tone }> = 
 };
 
 interface Props {
-  scout: Pick<ScoutSummary, 'status' | 'expiresAt'>;
+  scout: Pick<ScoutSummary, 'status' | 'expiresAt'> & Partial<Pick<Scout, 'closeReason' | 'declineReason'>>;
 }
 
 export function ScoutStatusPill({ scout }: Props) {
@@ -30,20 +31,28 @@ export function ScoutStatusPill({ scout }: Props) {
   return <StatusPill label={scoutTexts.statuses[useSide()][status]} {...SCOUT_LOOKS[status]} />;
 }
 
-/** The pill, and the time left while the scout is open. */
+/** The pill, then the time left, the reason for a decline, or that an accepted scout's chat is closed. */
 export function ScoutStatusLine({ scout, color }: Props & { color?: Ink }) {
+  const { status, closeReason, declineReason } = scout;
+  const closed = status === 'accepted' && closeReason && scoutTexts.chatClosed;
+  const remark = declineReason ? scoutTexts.reasonGiven(scoutTexts.declineReasons[declineReason]) : closed;
   return (
     <Row wrap>
       <ScoutStatusPill scout={scout} />
       {isOpen(useScoutStatus(scout)) && <TimeLeft until={scout.expiresAt} color={color} />}
+      {remark ? (
+        <Text variant="caption" color={color}>
+          {remark}
+        </Text>
+      ) : null}
     </Row>
   );
 }
 
 function TimeLeft({ until, color }: { until: Instant; color?: Ink }) {
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(serverTime);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE);
+    const timer = setInterval(() => setNow(serverTime()), MINUTE);
     return () => clearInterval(timer);
   }, []);
   return (

@@ -2,11 +2,14 @@ import { isOpen, statusAt } from '@job-scouting/contract/scout-states';
 import type { SeekerResult } from '@job-scouting/contract/search';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { IconText } from '@/components/ui/IconText';
+import { scoutFormTexts } from '@/constants/texts/scoutForm';
 import { seekerTexts } from '@/constants/texts/seekers';
-import { now } from '@/utils/dates';
+import { formatDate, now } from '@/utils/dates';
 import { seekerName } from './SeekerCard';
 
-/** Leads to the scout that is open or accepted, and otherwise to a new one. */
+/** Leads to the scout whose conversation is open, and otherwise to a new one, or says until when that must wait. */
 export function ScoutButton({
   seeker,
   scout,
@@ -14,7 +17,7 @@ export function ScoutButton({
 }: Omit<SeekerResult, 'favorite'> & { compact?: boolean }) {
   const navigation = useNavigation();
   const name = seekerName(seeker);
-  if (scout && (scout.status === 'accepted' || isOpen(statusAt(scout, now())))) {
+  if (scout && !scout.closeReason && (scout.status === 'accepted' || isOpen(statusAt(scout, now())))) {
     return (
       <Button
         compact={compact}
@@ -24,6 +27,16 @@ export function ScoutButton({
         aria-label={compact ? seekerTexts.openScoutTo(name) : undefined}
         onPress={() => navigation.navigate('Scout', { id: scout.id })}
       />
+    );
+  }
+  if (scout?.waitUntil) {
+    const day = formatDate(scout.waitUntil);
+    return compact ? (
+      <IconText icon="hourglass-outline" color="secondary">
+        {scoutFormTexts.shortWait(day)}
+      </IconText>
+    ) : (
+      <Callout tone="warning" icon="hourglass" text={scoutFormTexts.wait(day)} />
     );
   }
   return (

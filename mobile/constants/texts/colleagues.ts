@@ -20,8 +20,11 @@ export const colleagueTexts = {
     confirm: 'Remove colleague',
     done: 'Colleague removed',
   },
-  lastToLeave:
-    'If you are the last recruiter, the company closes for good: its open scouts are withdrawn, its events are cancelled and its page is unlisted.',
+  beingDeleted: 'Deletion requested',
+  last: 'You are the last active recruiter',
+  maybeLast: 'If you are the last active recruiter',
+  companyCloses:
+    'Leaving closes the company for good: its open scouts are withdrawn, its conversations closed, its events cancelled and its page unlisted.',
   leave: {
     label: 'Leave',
     title: () => 'Leave this company?',

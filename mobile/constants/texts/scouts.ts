@@ -1,5 +1,4 @@
-import { LIMITS } from '@job-scouting/contract/limits';
-import type { ScoutStatus, Side } from '@job-scouting/contract/scout-states';
+import type { DeclineReason, ScoutStatus, Side } from '@job-scouting/contract/scout-states';
 
 const companyStatuses: Record<ScoutStatus, string> = {
   sent: 'Sent',
@@ -21,7 +20,8 @@ export const scoutTexts = {
   listTitle: 'Your scouts',
   listSubtitle: 'Every approach and its chat, latest first.',
   all: 'All',
-  ownMessage: (text: string) => `You: ${text}`,
+  writtenBy: (writer: string, text: string) => `${writer}: ${text}`,
+  chatClosed: 'Chat closed',
   unread: (count: number) => `${count} unread`,
   emptyTitle: 'No scouts yet',
   empty: {
@@ -33,7 +33,6 @@ export const scoutTexts = {
   noMatch: 'No scout is in this state.',
   showAll: 'Show all scouts',
 
-  message: 'Message',
   letter: 'Scout message',
   sentOn: (date: string) => `Sent ${date}`,
   expiresOn: (date: string) => `Expires ${date}`,
@@ -48,6 +47,8 @@ export const scoutTexts = {
   revealed: (company: string) => `${company} can see your name and contacts.`,
   unverifiedTitle: 'Not verified',
   unverified: 'You can accept once the operators have checked this company.',
+  noLongerVerified: 'The operators no longer vouch for this company, so take care with what you share.',
+  formerly: (name: string) => `It was called “${name}” when it scouted you.`,
   chat: 'Chat',
   chatWithUnread: (count: number) => `Chat (${count} unread)`,
   view: { company: 'View company', seeker: 'View profile' },
@@ -73,8 +74,22 @@ export const scoutTexts = {
     title: 'Decline this scout?',
     text: 'The chat closes for good, and this scout shares no name or contacts. The company sees that you declined.',
     confirm: 'Decline scout',
+    reason: 'Reason (optional)',
+    reasonHint: 'The company sees the one that you pick.',
+    block: 'Also block this company',
+    blockHint: 'It can no longer find or scout you.',
     done: 'Scout declined',
+    doneAndBlocked: 'Scout declined and company blocked',
+    notBlocked: 'Scout declined, but the block failed. Use Block company to try again.',
   },
+  declineReasons: {
+    pay: 'Pay',
+    role: 'Role',
+    place: 'Place',
+    timing: 'Timing',
+    other: 'Other',
+  } satisfies Record<DeclineReason, string>,
+  reasonGiven: (reason: string) => `Reason: ${reason}`,
   withdraw: {
     label: 'Withdraw',
     title: 'Withdraw this scout?',
@@ -82,20 +97,22 @@ export const scoutTexts = {
     confirm: 'Withdraw scout',
     done: 'Scout withdrawn',
   },
-
-  to: (name: string) => `To ${name}`,
-  position: 'Position',
-  positionExample: 'Such as Backend engineer',
-  messageHint: `Say what in their profile caught your eye. They have ${LIMITS.scoutDays} days to answer.`,
-  quota: (left: number, limit: number) => `${left} of ${limit} scouts left this month`,
-  quotaUsed: (date: string) => `This month’s scouts are used up. You can send more from ${date}.`,
-  ownUnverifiedTitle: 'Your company is not verified yet',
-  ownUnverified:
-    'Scouts can be sent once the operators have checked your website and work e-mail. Your text stays here.',
-  addDetails: 'Add company details',
-  alreadyOpen: (position: string) =>
-    `They have not answered your company’s scout for ${position}. Only one can be open at a time.`,
-  viewScout: 'View scout',
-  send: 'Send scout',
-  sent: 'Scout sent',
+  end: {
+    label: 'End conversation',
+    title: 'End this conversation?',
+    text: {
+      seeker: 'The chat closes for good, any interview to come is cancelled, and the company is told.',
+      company: 'The chat closes for good, any interview to come is cancelled, and the seeker is told.',
+    },
+    alsoTakeName: 'Also take my name back',
+    done: 'Conversation ended',
+  },
+  takeNameBack: {
+    label: 'Take my name back',
+    title: 'Take your name back?',
+    text: 'The company stops seeing your name and contacts here. It keeps your messages, and whatever it has copied.',
+    done: 'Name taken back',
+  },
+  saveAsPosition: 'Save as position',
+  unconfirmed: 'No answer came, so this may have gone through. The scout shows it once you are connected.',
 };

@@ -1,5 +1,6 @@
 import { isOpen } from '@job-scouting/contract/scout-states';
 import type { ScoutSummary } from '@job-scouting/contract/scouts';
+import { serverTime } from '../serverClock';
 
 // A longer delay overflows, and the timer would fire at once.
 const LONGEST_TIMER = 2 ** 31 - 1;
@@ -11,7 +12,7 @@ export function onExpiry(
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function check() {
-    const left = Date.parse(scout.expiresAt) - Date.now();
+    const left = Date.parse(scout.expiresAt) - serverTime();
     if (left > 0) timer = setTimeout(check, Math.min(left, LONGEST_TIMER));
     else callback();
   }

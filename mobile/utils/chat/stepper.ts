@@ -2,6 +2,8 @@ import { SECOND } from '@job-scouting/contract/time';
 
 const LONGEST_PAUSE = 30 * SECOND;
 
+export const pauseAfter = (failures: number) => Math.min(SECOND * 2 ** failures, LONGEST_PAUSE);
+
 /** Resolves to whether it worked. */
 export type Step = () => Promise<boolean>;
 
@@ -22,7 +24,7 @@ export function createStepper(nextStep: () => Step | null): () => void {
       calledMeanwhile = false;
       if (await step()) failures = 0;
       else if (!calledMeanwhile) {
-        pause = setTimeout(run, Math.min(SECOND * 2 ** failures++, LONGEST_PAUSE));
+        pause = setTimeout(run, pauseAfter(failures++));
         break;
       }
     }

@@ -2,11 +2,13 @@ import type { Message, MessagePage, MessageQuery } from '@job-scouting/contract/
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { CloseReason, Side } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
+import { now } from '../dates';
 import { Emitter } from '../realtime/emitter';
 import type { TransportEvents } from '../realtime/transport';
 import { onExpiry } from './expiry';
 import { startingAt, withMessages, withOlder, type History } from './history';
 import { Outbox, type OutboxOptions, type OutboxState } from './outbox';
+import { caughtUpTo, countUnseen, NOTHING_SEEN, readMarkDue, type Reading } from './reading';
 import { createStepper, type Step } from './stepper';
 
 export interface ThreadState {
@@ -14,6 +16,7 @@ export interface ThreadState {
   readonly history: History | null;
   readonly outbox: OutboxState;
   readonly readSeq: MessagePage['readSeq'];
+  readonly reading: Reading;
   readonly closeReason: CloseReason | null;
   /** `live` once joined and caught up. A drop makes it `interrupted` until both hold again. */
   readonly link: 'opening' | 'live' | 'interrupted';
@@ -36,6 +39,7 @@ export class Thread {
   private readonly outbox: Outbox;
   private readonly advance = createStepper(() => this.nextStep());
   private watchers = 0;
+  private scrolledAway = false;
   private joined = false;
   /** Whether events may have been missed since the last fetch began. */
   private stale = true;
@@ -60,6 +64,7 @@ export class Thread {
       history: null,
       outbox: this.outbox.state,
       readSeq: { seeker: 0, company: 0 },
+      reading: NOTHING_SEEN,
       closeReason: null,
       link: transport.connected ? 'opening' : 'interrupted',
       older: 'idle',
@@ -70,6 +75,10 @@ export class Thread {
     this.listen('conversation:closed', ({ reason }) => {
       this.close(reason);
       this.refresh();
+    });
+    // Without an id, it says that the server's processes have lost events.
+    transport.on('changed', ({ changes }) => {
+      if (changes.some(({ type, id }) => type === 'messages' && !id)) this.refresh();
     });
     transport.on('connection', ({ connected }) => {
       this.joined = false;
@@ -104,8 +113,30 @@ export class Thread {
     return onExpiry(scout, () => this.set({ closeReason: this.serverCloseReason ?? 'expired' }));
   }
 
+  /** Takes the latest message that the person has before their eyes. */
+  see(seq: number): void {
+    const { reading } = this.state;
+    if (seq <= reading.seenSeq) return;
+    this.set({ reading: { ...reading, seenSeq: seq } });
+    this.advance();
+  }
+
+  setScrolledAway(away: boolean): void {
+    this.scrolledAway = away;
+  }
+
+  stopSeeking(): void {
+    this.set({ reading: { ...this.state.reading, seeking: false } });
+  }
+
+  /** For when its list goes. The next one opens at the first message that was not seen, or else at the end. */
+  forgetPlace(): void {
+    this.scrolledAway = false;
+    this.placeDivider();
+  }
+
   send(text: string): void {
-    this.outbox.add({ clientId: this.options.newClientId(), text, createdAt: new Date().toISOString() });
+    this.outbox.add({ clientId: this.options.newClientId(), text, createdAt: now() });
   }
 
   discard(clientId: string): void {
@@ -137,7 +168,8 @@ export class Thread {
     if (this.watchers === 0) return this.joined ? () => this.leave() : null;
     if (!this.joined && this.options.transport.connected) return () => this.join();
     if (this.stale || !history || history.syncedSeq < this.knownSeq) return () => this.catchUp();
-    return this.joined && this.hasUnread(history) ? () => this.markRead(history.syncedSeq) : null;
+    const mark = readMarkDue(this.state, this.options.side);
+    return this.joined && mark ? () => this.markRead(mark) : null;
   }
 
   private async join() {
@@ -167,19 +199,13 @@ export class Thread {
     }
     if (after === undefined) this.set({ history: startingAt(page.items) });
     else if (page.hasMore) this.stale = true;
-    this.receive(page.items);
     this.raiseRead('seeker', page.readSeq.seeker);
     this.raiseRead('company', page.readSeq.company);
+    this.receive(page.items, { isBacklog: true });
     if (page.closeReason) this.close(page.closeReason);
     if (this.joined && !this.stale) this.set({ link: 'live' });
     // A server that lacks a message it announced is asked again after a pause, not in a tight loop.
     return page.items.length > 0 || (after ?? 0) >= expected;
-  }
-
-  private hasUnread({ messages, firstSeq }: History) {
-    const { side } = this.options;
-    const read = this.state.readSeq[side];
-    return read + 1 < firstSeq || messages.some(({ from, seq }) => from !== side && seq > read);
   }
 
   private async markRead(seq: number) {
@@ -189,11 +215,22 @@ export class Thread {
     return result.ok;
   }
 
-  private receive(messages: readonly Message[]) {
+  private receive(messages: readonly Message[], { isBacklog = false } = {}) {
     const { history } = this.state;
+    const hasUnseen = () => countUnseen(this.state, this.options.side) > 0;
+    const wasCaughtUp = !hasUnseen();
     if (history) this.set({ history: withMessages(history, messages) });
+    if (wasCaughtUp && hasUnseen() && (isBacklog || this.scrolledAway)) this.placeDivider();
     this.outbox.remove(messages.filter(({ from }) => from === this.options.side).map((own) => own.clientId));
     this.notice(messages.at(-1)?.seq ?? 0);
+  }
+
+  private placeDivider() {
+    const { side } = this.options;
+    const newAfter = countUnseen(this.state, side) > 0 ? caughtUpTo(this.state, side) : null;
+    this.set({
+      reading: { ...this.state.reading, newAfter, seeking: newAfter !== null && !this.scrolledAway },
+    });
   }
 
   private raiseRead(side: Side, seq: number) {

@@ -117,11 +117,10 @@ export async function markRead(
     .set({
       [`${by}ReadSeq`]: isPrivate ? undefined : seq,
       [`${by}Unread`]: unreadCount,
-      // A notice stands for as long as anything is left unread.
-      [`${by}Notified`]: unreadCount > 0 && scout[`${by}Notified`],
+      [`${by}Notified`]: false,
     })
     .where(eq(scouts.id, scout.id));
-  if (unreadCount === 0 && scout[`${by}Notified`]) await settleNotices(tx, scout, by, 'chat');
+  if (scout[`${by}Notified`]) await settleNotices(tx, scout, by, 'chat');
   const watching = isPrivate ? rooms.thread(conversationId, by) : threadRooms(conversationId);
   tx.announce(
     emit(watching, 'message:read', { conversationId, by, seq }),

@@ -18,7 +18,7 @@ const isUnnoticed = (side: Side) => sql`${scouts[`${side}Unread`]} > 0 and not $
 const deservesNotice = ({ ending, status, opened }: ScoutRow) =>
   ending !== 'ended' && (status !== 'withdrawn' || opened);
 
-/** One notice for a burst: the next is due only after the side has read everything. */
+/** One notice for a burst: the next is due only after the side has read on. */
 async function giveNotice(tx: Transaction, unnoticed: ScoutRow[], side: Side): Promise<void> {
   if (unnoticed.length === 0) return;
   await tx.db

@@ -22,6 +22,7 @@ export const colleagueRoutes = [
         name: row.recruiterName,
         joinedAt: row.joinedCompanyAt ?? row.createdAt,
         isMe: row.id === actor.userId,
+        deletionRequested: row.deletionRequestedAt !== null,
       }),
     ),
   ),

@@ -41,6 +41,7 @@ function selectScouts(db: Db, side: Side) {
         message: scouts.message,
         terms: scouts.terms,
         sender: signatureOf(scouts.signatureId),
+        ...(side === 'company' && { author: authorOf(scouts.recruiterId) }),
         conversationId: scouts.conversationId,
         createdAt: scouts.createdAt,
         expiresAt: scouts.expiresAt,

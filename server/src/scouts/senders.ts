@@ -7,6 +7,7 @@ import { messages, scouts } from '../db/scouts';
 import { signatures } from '../db/signatures';
 import type { Context, Transaction } from '../platform/context';
 import { invalid } from '../platform/errors';
+import { changed, rooms } from '../platform/realtime/announcements';
 
 const inUseBy = (userId: SQLWrapper | string) =>
   sql`${signatures.userId} = ${userId} and ${signatures.inUse}`;
@@ -55,5 +56,6 @@ export async function saveSignature(
   if (isBlank(name) && !isBlank(title)) throw invalid({ name: 'A title needs a name to go with it' });
   await retireSignature(tx, userId);
   if (!isBlank(name)) await tx.db.insert(signatures).values({ userId, name, title });
+  tx.announce(changed(rooms.user(userId), 'signature'));
   return readSignature(tx, userId);
 }

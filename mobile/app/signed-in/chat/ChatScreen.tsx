@@ -9,14 +9,14 @@ import { usePartyMenu } from '@/components/scouts/usePartyMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { chatTexts } from '@/constants/texts/chat';
-import { useOpenedScout } from '@/hooks/useOpenedScout';
 import { useSide } from '@/hooks/useSide';
 import { useThread } from '@/hooks/useThread';
+import { useScoutQuery } from '@/store/api/scouts';
 
 /** A scout's conversation, for either side. */
 export default function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   return (
-    <QueryView query={useOpenedScout(route.params.id)}>
+    <QueryView query={useScoutQuery(route.params.id)}>
       {(scout) => <Conversation key={scout.id} scout={scout} navigation={navigation} />}
     </QueryView>
   );
@@ -28,22 +28,20 @@ function Conversation({ scout, navigation }: { scout: Scout } & Pick<ScreenProps
   const [menuOpen, setMenuOpen] = useState(false);
   const closeMenu = () => setMenuOpen(false);
   const menu = usePartyMenu(scout, closeMenu);
-  const hasMenu = menu.rows !== null;
 
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
-      headerRight: () =>
-        hasMenu && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            color="onBrand"
-            label={chatTexts.options}
-            onPress={() => setMenuOpen(true)}
-          />
-        ),
+      headerRight: () => (
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="onBrand"
+          label={chatTexts.options}
+          onPress={() => setMenuOpen(true)}
+        />
+      ),
     });
-  }, [navigation, title, hasMenu]);
+  }, [navigation, title]);
 
   return (
     <>

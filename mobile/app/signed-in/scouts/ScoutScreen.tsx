@@ -2,6 +2,8 @@ import type { Scout } from '@job-scouting/contract/scouts';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ContactRows } from '@/components/ContactRows';
 import { QueryView } from '@/components/data/QueryView';
+import { ClosedNote } from '@/components/scouts/ClosedNote';
+import { CompanyChangeNote } from '@/components/scouts/CompanyChangeNote';
 import { DisclosureNote } from '@/components/scouts/DisclosureNote';
 import { partyName } from '@/components/scouts/party';
 import { PartyPicture } from '@/components/scouts/PartyPicture';
@@ -9,17 +11,17 @@ import { ScoutActions } from '@/components/scouts/ScoutActions';
 import { ScoutLetter } from '@/components/scouts/ScoutLetter';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { usePartyMenu } from '@/components/scouts/usePartyMenu';
+import { TermsCard } from '@/components/terms/TermsCard';
 import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
-import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
-import { scoutTexts } from '@/constants/texts/scouts';
-import { useOpenedScout } from '@/hooks/useOpenedScout';
+import { useScoutOpening } from '@/hooks/useScoutOpening';
 import { useSide } from '@/hooks/useSide';
+import { useScoutQuery } from '@/store/api/scouts';
 
 /** One scout, for either side. A seeker's visit marks it read. */
 export default function ScoutScreen({ route }: ScreenProps<'Scout'>) {
-  const query = useOpenedScout(route.params.id);
+  const query = useScoutQuery(route.params.id);
   return (
     <QueryView query={query}>{(scout) => <ScoutDetail scout={scout} onRefresh={query.refetch} />}</QueryView>
   );
@@ -28,6 +30,7 @@ export default function ScoutScreen({ route }: ScreenProps<'Scout'>) {
 function ScoutDetail({ scout, onRefresh }: { scout: Scout; onRefresh: () => unknown }) {
   const side = useSide();
   const menu = usePartyMenu(scout);
+  useScoutOpening(scout);
   return (
     <Screen onRefresh={onRefresh} action={<ScoutActions scout={scout} />}>
       <Hero
@@ -37,21 +40,20 @@ function ScoutDetail({ scout, onRefresh }: { scout: Scout; onRefresh: () => unkn
       >
         <ScoutStatusLine scout={scout} color="onBrand" />
       </Hero>
-      {side === 'seeker' && !scout.company.verified && (
-        <Callout
-          tone="warning"
-          icon="alert-circle"
-          title={scoutTexts.unverifiedTitle}
-          text={scoutTexts.unverified}
-        />
+      {side === 'seeker' && <CompanyChangeNote scout={scout} />}
+      {scout.closeReason && (
+        <Card>
+          <ClosedNote scout={scout} reason={scout.closeReason} />
+        </Card>
       )}
       {side === 'company' && scout.seeker?.email ? (
         <Card>
           <ContactRows seeker={scout.seeker} />
         </Card>
       ) : null}
-      <DisclosureNote scout={scout} />
+      <TermsCard terms={scout.terms} />
       <ScoutLetter scout={scout} />
+      <DisclosureNote scout={scout} />
       {menu.rows}
       {menu.sheets}
     </Screen>

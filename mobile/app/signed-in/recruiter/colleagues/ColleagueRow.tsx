@@ -1,12 +1,12 @@
 import type { Member } from '@job-scouting/contract/accounts';
 import { useState } from 'react';
-import { Tag } from '@/components/ui/Badges';
+import { LastRecruiterWarning } from '@/components/LastRecruiterWarning';
+import { StatusPill, Tag } from '@/components/ui/Badges';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconDisc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { colleagueTexts } from '@/constants/texts/colleagues';
 import { useLargeText } from '@/hooks/useLargeText';
@@ -41,6 +41,9 @@ export function ColleagueRow({ member }: { member: Member }) {
               {name}
             </Text>
             {member.isMe && <Tag label={colleagueTexts.you} />}
+            {member.deletionRequested && (
+              <StatusPill label={colleagueTexts.beingDeleted} icon="hourglass" tone="warning" />
+            )}
           </Row>
           <Text variant="caption">{colleagueTexts.joined(formatDate(member.joinedAt))}</Text>
         </Column>
@@ -66,7 +69,7 @@ export function ColleagueRow({ member }: { member: Member }) {
           onPress: () => void remove(),
         }}
       >
-        {member.isMe && <Callout tone="warning" icon="warning" text={colleagueTexts.lastToLeave} />}
+        {member.isMe && <LastRecruiterWarning />}
       </ConfirmSheet>
     </Card>
   );

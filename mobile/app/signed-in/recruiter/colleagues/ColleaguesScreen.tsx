@@ -1,5 +1,6 @@
 import type { Member } from '@job-scouting/contract/accounts';
 import { byId, PagedList } from '@/components/data/PagedList';
+import { SignatureRow } from '@/components/scouts/SignatureRow';
 import { Button } from '@/components/ui/Button';
 import { ListHeading } from '@/components/ui/Headings';
 import { Callout } from '@/components/ui/Callout';
@@ -26,7 +27,12 @@ export default function ColleaguesScreen() {
         renderItem={renderMember}
         keyOf={byId}
         empty={{ icon: 'people-outline', ...texts.none }}
-        header={<ListHeading title={texts.title} subtitle={texts.subtitle} />}
+        header={
+          <>
+            <ListHeading title={texts.title} subtitle={texts.subtitle} />
+            <SignatureRow />
+          </>
+        }
       />
       <ActionBar>
         <Button

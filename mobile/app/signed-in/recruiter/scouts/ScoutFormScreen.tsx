@@ -1,23 +1,20 @@
-import { LIMITS } from '@job-scouting/contract/limits';
 import type { Seeker } from '@job-scouting/contract/profiles';
-import { scoutInput } from '@job-scouting/contract/scouts';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Missing, shownData } from '@/components/data/QueryView';
-import { FormSection } from '@/components/form/Field';
-import { TextField } from '@/components/form/TextField';
 import { ScoutObstacle } from '@/components/scouts/ScoutObstacle';
+import { SignatureRow } from '@/components/scouts/SignatureRow';
 import { SeekerPhoto } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { scoutTexts } from '@/constants/texts/scouts';
-import { useDraft } from '@/hooks/useDraft';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { scoutFormTexts as texts } from '@/constants/texts/scoutForm';
 import { useOwnCompanyQuery } from '@/store/api/ownCompany';
-import { useScoutQuotaQuery, useSendScoutMutation } from '@/store/api/scouts';
+import { useScoutQuotaQuery } from '@/store/api/scouts';
 import { useSeekerQuery } from '@/store/api/search';
-import { showToast } from '@/utils/toast';
+import { ScoutFields } from './ScoutFields';
+import { useScoutForm } from './useScoutForm';
 
 /** Writes a scout to one seeker. The text stays through a refusal, and through leaving the screen. */
 export default function ScoutFormScreen({ route, navigation }: ScreenProps<'ScoutForm'>) {
@@ -26,60 +23,54 @@ export default function ScoutFormScreen({ route, navigation }: ScreenProps<'Scou
   const card = shownData(seekerQuery);
   const { data: quota } = useScoutQuotaQuery();
   const unverified = useOwnCompanyQuery().data?.verified === false;
-  const [sendScout] = useSendScoutMutation();
-  const [position, keepPosition] = useDraft(`scout-position:${publicCode}`);
-  const [message, keepMessage] = useDraft(`scout-message:${publicCode}`);
-  const { control, submit, formState } = useSchemaForm(scoutInput, { publicCode, position, message });
+  // Past the seeker's card too, to the place in the list where the next person is.
+  const draft = useScoutForm(publicCode, () =>
+    navigation.pop(navigation.getState().routes.at(-2)?.name === 'SeekerCard' ? 2 : 1),
+  );
 
-  const send = submit(async (input) => {
-    const { id } = await sendScout(input).unwrap();
-    keepPosition('');
-    keepMessage('');
-    showToast('success', scoutTexts.sent);
-    navigation.replace('Chat', { id });
-  });
-
-  if (!card && !position && !message) return <Missing query={seekerQuery} />;
+  if (!card && !draft.form.formState.isDirty) return <Missing query={seekerQuery} />;
   return (
     <Screen
       action={
         <>
           {quota && (
             <Text variant="caption" centered>
-              {scoutTexts.quota(quota.left, quota.limit)}
+              {texts.quota(quota.left, quota.limit)}
             </Text>
           )}
           <Button
-            label={scoutTexts.send}
+            label={texts.send}
             icon="paper-plane"
-            busy={formState.isSubmitting}
-            disabled={unverified || quota?.left === 0}
+            busy={draft.form.saving}
+            disabled={unverified || quota?.left === 0 || !!card?.scout?.waitUntil}
             needsConnection
-            onPress={send}
+            onPress={draft.sendOrAsk}
           />
         </>
       }
     >
       {card && <Recipient seeker={card.seeker} />}
       <ScoutObstacle unverified={unverified} quota={quota} latest={card?.scout} />
-      <FormSection>
-        <TextField
-          control={control}
-          name="position"
-          label={scoutTexts.position}
-          placeholder={scoutTexts.positionExample}
-          onChangeText={keepPosition}
-        />
-        <TextField
-          control={control}
-          name="message"
-          label={scoutTexts.message}
-          hint={scoutTexts.messageHint}
-          limit={LIMITS.scoutMessage}
-          multiline
-          onChangeText={keepMessage}
-        />
-      </FormSection>
+      <ScoutFields draft={draft} />
+      <SignatureRow />
+      <Sheet
+        visible={draft.asking}
+        title={texts.impersonal.title}
+        onClose={() => draft.answer(false)}
+        footer={
+          <>
+            <Button label={texts.impersonal.write} onPress={() => draft.answer(false)} />
+            <Button
+              label={texts.impersonal.send}
+              variant="secondary"
+              needsConnection
+              onPress={() => draft.answer(true)}
+            />
+          </>
+        }
+      >
+        <Text>{texts.impersonal.text}</Text>
+      </Sheet>
     </Screen>
   );
 }
@@ -89,7 +80,7 @@ function Recipient({ seeker }: { seeker: Seeker }) {
     <Row gap="md">
       <SeekerPhoto photoUrl={seeker.photoUrl} />
       <Column gap="xs" grow>
-        <Text variant="title">{scoutTexts.to(seeker.fullName ?? seeker.publicCode)}</Text>
+        <Text variant="title">{texts.to(seeker.fullName ?? seeker.publicCode)}</Text>
         {seeker.skills.length > 0 && (
           <Text variant="small" numberOfLines={2}>
             {seeker.skills.join(' · ')}

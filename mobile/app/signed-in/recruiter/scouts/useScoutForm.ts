@@ -1,0 +1,77 @@
+import type { Position } from '@job-scouting/contract/positions';
+import { isBlank } from '@job-scouting/contract/text';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { termsValues } from '@/components/terms/termsForm';
+import { scoutFormTexts } from '@/constants/texts/scoutForm';
+import { useCatalog } from '@/hooks/useCatalog';
+import { editsOf } from '@/hooks/useFormDraft';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { usePositionsQuery } from '@/store/api/positions';
+import { useSendScoutMutation } from '@/store/api/scouts';
+import { scoutForm, wholeLetter } from './scoutForm';
+
+/** A scout being written, from a position or from nothing. */
+export function useScoutForm(publicCode: string, leave: () => void) {
+  const { currency } = useCatalog();
+  const positions = usePositionsQuery().data?.pages[0]?.items;
+  const [sendScout] = useSendScoutMutation();
+  const [question, setQuestion] = useState<'unasked' | 'open' | 'asked'>('unasked');
+  const [adjusting, setAdjusting] = useState(false);
+
+  const fieldsOf = (position?: Position) => ({
+    positionId: position?.id ?? '',
+    position: position?.title ?? '',
+    message: position?.message ?? '',
+    terms: termsValues(position?.terms, currency),
+  });
+  const form = useSchemaForm(
+    scoutForm,
+    { ...fieldsOf(), line: '' },
+    { draft: `scout:${publicCode}`, followsServer: true },
+  );
+  const [positionId, position, message, terms, line] = useWatch({
+    control: form.control,
+    name: ['positionId', 'position', 'message', 'terms', 'line'],
+  });
+  const picked = positions?.find(({ id }) => id === positionId);
+  const edits = editsOf({ positionId, position, message, terms }, fieldsOf(picked));
+
+  function pick(chosen?: Position) {
+    const fields = fieldsOf(chosen);
+    for (const name of ['positionId', 'position', 'message', 'terms'] as const)
+      form.setValue(name, fields[name], { shouldDirty: true });
+    form.clearErrors();
+    setAdjusting(false);
+  }
+
+  const send = form.submit(
+    (values, clientId) =>
+      sendScout({
+        publicCode,
+        clientId,
+        position: values.position,
+        terms: values.terms,
+        message: wholeLetter(values),
+      }).unwrap(),
+    { toast: scoutFormTexts.sent, leave },
+  );
+  const isImpersonal = !!picked && isBlank(line) && !('message' in edits);
+
+  return {
+    form,
+    positions,
+    picked,
+    pick,
+    adjust: () => setAdjusting(true),
+    /** The position's card can stand for the fields, since they hold just what it does. */
+    isAsPicked: !!picked?.message && !adjusting && Object.keys(edits).length === 0,
+    takesLine: !!picked || line !== '',
+    sendOrAsk: isImpersonal && question === 'unasked' ? form.check(() => setQuestion('open')) : send,
+    asking: question === 'open',
+    answer(sendAnyway: boolean) {
+      setQuestion('asked');
+      if (sendAnyway) void send();
+    },
+  };
+}
