@@ -81,7 +81,13 @@ export const roleChoice = z.discriminatedUnion(
 export type RoleChoice = z.output<typeof roleChoice>;
 export type RoleChoiceInput = z.input<typeof roleChoice>;
 
-export const member = z.object({ id, name: z.string(), joinedAt: instant, isMe: z.boolean() });
+export const member = z.object({
+  id,
+  name: z.string(),
+  joinedAt: instant,
+  isMe: z.boolean(),
+  deletionRequested: z.boolean(),
+});
 export type Member = z.output<typeof member>;
 
 export const invite = z.object({ invite: z.string(), expiresAt: instant });

@@ -2,7 +2,7 @@ import type { Catalog } from '@job-scouting/contract/catalog';
 import { useMemo } from 'react';
 import { referenceApi } from '@/store/api/reference';
 
-const EMPTY: Catalog = { jobTypes: [], areas: [], industries: [] };
+const EMPTY: Catalog = { jobTypes: [], areas: [], industries: [], currency: '' };
 
 /** The job types, areas and industries to choose from, and `label(list, id)` to show one. */
 export function useCatalog() {
@@ -13,7 +13,8 @@ export function useCatalog() {
   return useMemo(
     () => ({
       ...catalog,
-      label: (list: keyof Catalog, id: string) => catalog[list].find((entry) => entry.id === id)?.label ?? id,
+      label: (list: Exclude<keyof Catalog, 'currency'>, id: string) =>
+        catalog[list].find((entry) => entry.id === id)?.label ?? id,
     }),
     [catalog],
   );

@@ -4,11 +4,13 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { commonTexts } from '@/constants/texts/common';
+import { serverTime } from './serverClock';
 
 /** Shown in the device's time zone. */
 type Moment = Instant | Date;
 
-export const now = (): Instant => new Date().toISOString();
+/** By the server's clock, since the device's may be wrong. */
+export const now = (): Instant => new Date(serverTime()).toISOString();
 
 /** 6 Jan 2027 */
 export const formatDate = (moment: Moment) => format(moment, 'd MMM yyyy');
@@ -37,7 +39,9 @@ export function formatDay(moment: Moment): string {
 
 /** "Just now" or "3 hours ago", and the date after a week. */
 export function formatAgo(instant: Instant): string {
-  const age = Date.now() - Date.parse(instant);
+  const age = serverTime() - Date.parse(instant);
   if (age < MINUTE) return commonTexts.justNow;
-  return age < 7 * DAY ? formatDistanceStrict(instant, Date.now(), { addSuffix: true }) : formatDate(instant);
+  return age < 7 * DAY
+    ? formatDistanceStrict(instant, serverTime(), { addSuffix: true })
+    : formatDate(instant);
 }

@@ -51,6 +51,8 @@ const PATHS: Record<Audience, Paths> = {
     Notes: 'seekers/:publicCode/notes',
     InterviewForm: 'scouts/:id/interview',
     CompanyEditor: 'company',
+    Positions: 'company/positions',
+    PositionEditor: 'company/position/:id?',
     CompanyEvents: 'company/events',
     EventEditor: 'company/event/:id?',
     Attendees: 'company/event/:id/attendees',

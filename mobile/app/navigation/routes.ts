@@ -43,6 +43,9 @@ export type StackParams = {
   Notes: { publicCode: string };
   /** The scout's id. */
   InterviewForm: { id: string };
+  Positions: undefined;
+  /** Without an id, a new position, which `scoutId` fills from that scout. */
+  PositionEditor: { id?: string; scoutId?: string } | undefined;
   CompanyEditor: undefined;
   CompanyEvents: undefined;
   /** Without an id, a new event. */

@@ -30,6 +30,8 @@ export const navigationTexts = {
     ScoutForm: 'Send scout',
     Notes: 'Team notes',
     InterviewForm: 'Propose interview',
+    Positions: 'Positions',
+    PositionEditor: 'Position',
     CompanyEditor: 'Company page',
     CompanyEvents: 'Events',
     EventEditor: 'Event',

@@ -6,6 +6,7 @@ import { commonTexts } from '@/constants/texts/common';
 import type { ApiError } from '@/utils/apiError';
 import { reportFailedCall } from '@/utils/crashReports';
 import { bearer, http, toApiError } from '@/utils/http';
+import { settingClock } from '@/utils/serverClock';
 import { showToast } from '@/utils/toast';
 import { serverHeard, SLOW } from '../connection';
 import { signedOut, type Session } from '../session';
@@ -33,7 +34,7 @@ export interface CallOptions {
 async function send({ file, body, ...call }: Call, token: string | undefined) {
   // Without a body axios would still name a form as the content type.
   const headers = { ...bearer(token), 'Content-Type': body ? 'application/json' : false };
-  if (!file) return http.request<unknown>({ ...call, data: body, headers });
+  if (!file) return settingClock(http.request<unknown>({ ...call, data: body, headers }));
   const data = await (await fetch(file)).blob();
   headers['Content-Type'] = data.type || 'application/octet-stream';
   return http.request<unknown>({ ...call, data, headers, timeout: UPLOAD_TIMEOUT });

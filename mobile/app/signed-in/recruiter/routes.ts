@@ -11,6 +11,8 @@ import FavoritesScreen from './favorites/FavoritesScreen';
 import InterviewFormScreen from './hiring/InterviewFormScreen';
 import NotesScreen from './hiring/NotesScreen';
 import { COMPANY_MENU } from './menu';
+import PositionEditorScreen from './positions/PositionEditorScreen';
+import PositionsScreen from './positions/PositionsScreen';
 import ScoutFormScreen from './scouts/ScoutFormScreen';
 import ScoutsScreen from './scouts/ScoutsScreen';
 import SearchScreen from './search/SearchScreen';
@@ -34,6 +36,8 @@ const recruiterRoutes: RoleRoutes = {
     ScoutForm: ScoutFormScreen,
     Notes: NotesScreen,
     InterviewForm: InterviewFormScreen,
+    Positions: PositionsScreen,
+    PositionEditor: PositionEditorScreen,
     CompanyEditor: CompanyEditorScreen,
     CompanyEvents: CompanyEventsScreen,
     EventEditor: EventEditorScreen,

@@ -2,11 +2,13 @@ import type { User } from '@job-scouting/contract/accounts';
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, shift } from '@job-scouting/contract/time';
 import { useState } from 'react';
+import { LastRecruiterWarning } from '@/components/LastRecruiterWarning';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Callout } from '@/components/ui/Callout';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { settingsTexts } from '@/constants/texts/settings';
+import { useUser } from '@/hooks/useUser';
 import { useRequestDeletionMutation } from '@/store/api/account';
 import { formatDate } from '@/utils/dates';
 
@@ -28,6 +30,7 @@ export function DeletionStatus({ requestedAt }: { requestedAt: string }) {
 export function DeletionRequest({ role }: Pick<User, 'role'>) {
   const [requestDeletion, { isLoading }] = useRequestDeletionMutation();
   const [asking, setAsking] = useState(false);
+  const hasCompany = !!useUser()?.companyId;
   const effects = role === 'seeker' || role === 'recruiter' ? texts[role] : texts.other;
   return (
     <>
@@ -52,6 +55,7 @@ export function DeletionRequest({ role }: Pick<User, 'role'>) {
         cancelLabel={texts.keep}
         onClose={() => setAsking(false)}
       >
+        {hasCompany && <LastRecruiterWarning />}
         <Callout tone="neutral" icon="eye-off" title={texts.atOnce} text={effects.atOnce} />
         <Callout tone="neutral" icon="trash" title={texts.later} text={effects.later} />
         <Text variant="label" color="danger">
