@@ -1,44 +1,11 @@
-import { LIMITS } from '@job-scouting/contract/limits';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { companies } from '../db/companies';
-import { blocks, frozenCards } from '../db/profiles';
-import { scouts } from '../db/scouts';
+import { blocks } from '../db/profiles';
 import { companyColumns, withLogoUrl } from '../disclosure/companies';
-import { thawCards } from '../disclosure/frozen-cards';
-import { rebuildHidings } from '../disclosure/hidings';
-import { lockOwnProfile, revoke } from '../disclosure/seekers';
-import { favoriteOf, removeFavorites } from '../favorites/favorites';
-import { changed, rooms } from '../platform/realtime/announcements';
-import { transact, type Transaction } from '../platform/context';
-import { found, invalid } from '../platform/errors';
+import { transact } from '../platform/context';
 import { newestFirst } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
-import { endThreads } from '../scouts/endings';
-
-/** A company that had no favorite or scout hears nothing, so blocking one's employer is silent. */
-async function blockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
-  const { name } = found((await tx.db.select().from(companies).where(eq(companies.id, companyId)))[0]);
-  await lockOwnProfile(tx, seekerId);
-  await removeFavorites(tx, favoriteOf(companyId, seekerId));
-  await tx.db
-    .insert(blocks)
-    .values({ seekerId, companyId, companyName: name, createdAt: tx.now() })
-    .onConflictDoNothing();
-  if ((await tx.db.$count(blocks, eq(blocks.seekerId, seekerId))) > LIMITS.blocks)
-    throw invalid({ companyId: `You can block at most ${LIMITS.blocks} companies. Unblock one first.` });
-  await rebuildHidings(tx, seekerId, 'namesake');
-  await revoke(tx, { seekerId, companyId }, 'block');
-  await endThreads(tx, and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId)));
-  await thawCards(tx, eq(frozenCards.seekerId, seekerId));
-  tx.announce(changed(rooms.user(seekerId), 'blocks'));
-}
-
-async function unblockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
-  await lockOwnProfile(tx, seekerId);
-  await tx.db.delete(blocks).where(and(eq(blocks.seekerId, seekerId), eq(blocks.companyId, companyId)));
-  await rebuildHidings(tx, seekerId, 'namesake');
-  tx.announce(changed(rooms.user(seekerId), 'blocks'));
-}
+import { blockCompany, unblockCompany } from './blocking';
 
 export const blockRoutes = [
   route('GET /me/blocks', ({ context, actor, query }) =>

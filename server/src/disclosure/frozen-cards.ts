@@ -37,26 +37,13 @@ export async function freezeCards(tx: Transaction, seekerId: string): Promise<vo
   await freeze(tx.db).execute({ seekerId, now: tx.now() });
 }
 
-/** Deletes each of these photos that no profile has and no frozen card shows. */
-export async function dropUnusedPhotos({ db }: Transaction, ids: (string | null)[]): Promise<void> {
+/** Deletes each of these photos that no profile and no frozen card has. */
+async function dropUnusedPhotos({ db }: Transaction, ids: (string | null)[]): Promise<void> {
   const photoIds = ids.filter((id) => id !== null);
   if (photoIds.length === 0) return;
-  const isShown = or(
-    not(frozenCards.photoAfterAccept),
-    hasRevealed(frozenCards.seekerId, frozenCards.companyId),
-  );
-  await db.delete(images).where(
-    and(
-      inArray(images.id, photoIds),
-      notExists(db.select().from(profiles).where(eq(profiles.photoId, images.id))),
-      notExists(
-        db
-          .select()
-          .from(frozenCards)
-          .where(and(eq(frozenCards.photoId, images.id), isShown)),
-      ),
-    ),
-  );
+  const unusedBy = (table: typeof profiles | typeof frozenCards) =>
+    notExists(db.select().from(table).where(eq(table.photoId, images.id)));
+  await db.delete(images).where(and(inArray(images.id, photoIds), unusedBy(profiles), unusedBy(frozenCards)));
 }
 
 export async function dropFrozenCards(tx: Transaction, which: SQL | undefined): Promise<void> {
@@ -69,6 +56,19 @@ export async function dropFrozenCards(tx: Transaction, which: SQL | undefined): 
 export function thawCards(tx: Transaction, which: SQL): Promise<void> {
   const isOver = sql`${frozenCards.companyId} not in (${keepersOf(frozenCards.seekerId, tx.now())})`;
   return dropFrozenCards(tx, and(which, isOver));
+}
+
+/** After a photo has left the profile. It is kept only for the companies whose frozen card shows it. */
+export async function releasePhoto(tx: Transaction, seekerId: string, photoId: string | null): Promise<void> {
+  const isOwn = eq(frozenCards.seekerId, seekerId);
+  const isWithheld = and(frozenCards.photoAfterAccept, not(hasRevealed(seekerId, frozenCards.companyId)));
+  await thawCards(tx, isOwn);
+  const withheld = await tx.db
+    .select({ id: frozenCards.photoId })
+    .from(frozenCards)
+    .where(and(isOwn, isWithheld));
+  await tx.db.update(frozenCards).set({ photoId: null }).where(and(isOwn, isWithheld));
+  await dropUnusedPhotos(tx, [photoId, ...withheld.map(({ id }) => id)]);
 }
 
 export async function dropFrozenPhotos({ db }: Transaction, seekerId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { frozenCards, profiles, type ProfileRow } from '../db/profiles';
-import { dropFrozenPhotos, dropUnusedPhotos, thawCards } from '../disclosure/frozen-cards';
+import { profiles, type ProfileRow } from '../db/profiles';
+import { dropFrozenPhotos, releasePhoto } from '../disclosure/frozen-cards';
 import { gatedColumns, shownPhotoId } from '../disclosure/gate';
 import { lockProfile } from '../disclosure/seekers';
 import { partyOf, type Actor } from '../platform/access/actors';
@@ -10,11 +10,9 @@ import { found } from '../platform/errors';
 import { replaceImage } from '../platform/images/store';
 import { updateProfile } from './updating';
 
-/** The old photo is kept for as long as a frozen card shows it. */
 export async function setPhoto(tx: Transaction, before: ProfileRow, photo: Buffer | null): Promise<void> {
   await updateProfile(tx, before, { photoId: await replaceImage(tx, null, photo) });
-  await thawCards(tx, eq(frozenCards.seekerId, before.userId));
-  await dropUnusedPhotos(tx, [before.photoId]);
+  await releasePhoto(tx, before.userId, before.photoId);
 }
 
 /** For the operators: no company keeps an earlier photo either. */
