@@ -1,6 +1,7 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { cameraPicture } from '../server/src/testing/pictures';
-import { expect, expectAccessible, signIn, test } from './harness';
+import { PROFILE } from '../server/src/testing/server';
+import { expect, expectAccessible, screenshot, signIn, test } from './harness';
 import { button, field, text } from './harness/controls';
 import { COMPANY, HANA, pair, scouted } from './harness/scouted';
 
@@ -25,6 +26,11 @@ async function fromMenu(page, entry) {
   await page.getByRole('dialog').getByRole('button', { name: entry }).click();
 }
 
+async function fromPrivacy(page, entry) {
+  await fromMenu(page, 'Privacy');
+  await button(page, entry).click();
+}
+
 test(
   'a new seeker starts in the Profile editor, at completeness 0',
   { tag: '@check-1' },
@@ -34,7 +40,9 @@ test(
     await button(page, 'Continue').click();
     await button(page, 'Confirm').click();
     await expect(meter(page)).toHaveAttribute('aria-valuenow', '0');
-    await expect(text(page, 'Your profile is hidden')).toBeVisible();
+    await expect(meter(page)).toBeInViewport();
+    await expect(text(page, 'The employer that you name cannot find you.')).toBeInViewport();
+    await screenshot(page, 'profile-new');
     await expect(text(page, 'Private until you accept a scout')).toBeVisible();
     await expectAccessible(page);
 
@@ -53,7 +61,12 @@ test(
     await expectAccessible(page);
     await button(page, 'Edit').click();
     await expect(field(page, 'Intro')).toBeFocused();
-    await expect(text(page, /^This could identify you: Hana Mori/)).toBeVisible();
+    const findings = text(page, /^This could identify you: /);
+    await expect(findings).toHaveText(/Hana Mori, ０９０/);
+    await screenshot(page, 'profile-findings');
+    await field(page, 'Intro').fill('Call ０９０－１２３４－５６７８.');
+    await expect(findings).toHaveText(/you: ０９０/);
+    await findings.click();
     const account = await server.account('newcomer');
     expect(await account.get('/me/profile')).toMatchObject({ intro: '' });
 
@@ -69,6 +82,8 @@ test(
     // What was acknowledged does not ask again.
     await page.getByRole('switch', { name: 'Visible to companies' }).click();
     await button(page, 'Save profile').click();
+    await page.getByRole('checkbox', { name: 'Nowhere' }).click();
+    await button(page, 'Become visible').click();
     await expect(text(page, 'Your profile is visible')).toBeVisible();
   },
 );
@@ -102,6 +117,7 @@ test(
 
     await button(own, 'Edit profile').click();
     await button(own, 'Remove photo').click();
+    await button(own, 'Remove').click();
     await expect(meter(own)).toHaveAttribute('aria-valuenow', '90');
   },
 );
@@ -114,7 +130,7 @@ test('the open card gains the name on acceptance, and goes when the seeker block
   const path = `seekers/${seeker.publicCode}`;
   const theirs = await phone(recruiter, { path, permissions: ['clipboard-read', 'clipboard-write'] });
   const own = await phone(seeker);
-  await fromMenu(own, 'Who knows my name');
+  await fromPrivacy(own, 'Who knows my name');
   await expect(text(own, 'No company knows your name')).toBeVisible();
   await expect(card(theirs, seeker)).toContainText('Name kept private');
 
@@ -127,12 +143,16 @@ test('the open card gains the name on acceptance, and goes when the seeker block
   await expect(own.getByRole('button', { name: new RegExp(`${COMPANY}.*Shared on \\d`) })).toBeVisible();
   await expectAccessible(own);
 
+  await seeker.put('/me/profile', { ...PROFILE, fullName: HANA.fullName, email: '' });
+  await expect(text(theirs, /^This person has removed their e-mail and phone/)).toBeVisible();
+  await screenshot(theirs, 'card-without-contacts');
+
   await own.goto(`/app/scouts/${scout.id}`);
   await button(own, 'Block company').click();
   await button(own, 'Block').click();
   await expect(theirs.locator('body')).not.toContainText(/Hana Mori|hana\.mori/);
   await button(own, 'Back').click();
-  await fromMenu(own, 'Who knows my name');
+  await fromPrivacy(own, 'Who knows my name');
   await expect(text(own, /^Withdrawn on \d/)).toBeVisible();
 });
 
@@ -150,7 +170,7 @@ test('a hidden seeker blocks a company from a search by name, and another from i
   await expect(text(page, 'Rival is blocked')).toBeVisible();
 
   await button(page, 'Back').click();
-  await fromMenu(page, 'Blocked companies');
+  await fromPrivacy(page, 'Blocked companies');
   const search = page.getByLabel('Search for a company to block');
   await search.fill('nobody');
   await expect(text(page, 'No company by that name')).toBeVisible();

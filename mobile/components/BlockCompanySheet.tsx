@@ -30,6 +30,7 @@ export function BlockCompanySheet({ company, onClose }: Props) {
         variant: 'danger',
         busy: isLoading,
         needsConnection: true,
+        allowed: 'whileSuspended',
         onPress: block,
       }}
       onClose={onClose}

@@ -1,6 +1,7 @@
 import { dialString } from '@job-scouting/contract/contacts';
 import type { Seeker } from '@job-scouting/contract/profiles';
 import { View } from 'react-native';
+import { Callout } from '@/components/ui/Callout';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
@@ -10,7 +11,7 @@ import { contactTexts } from '@/constants/texts/contacts';
 import { copyText } from '@/utils/clipboard';
 import { openOutside } from '@/utils/openOutside';
 
-const KINDS: Record<keyof typeof contactTexts, { icon: IconName; link: (value: string) => string }> = {
+const KINDS: Record<'email' | 'phone', { icon: IconName; link: (value: string) => string }> = {
   // Encoded, so that an address cannot add a subject or a second recipient.
   email: { icon: 'mail-outline', link: (email) => `mailto:${encodeURIComponent(email).replace('%40', '@')}` },
   phone: { icon: 'call-outline', link: (phone) => `tel:${dialString(phone)}` },
@@ -23,6 +24,8 @@ interface Props {
 
 /** A seeker's e-mail and phone, to tap or copy. Shows nothing until they are revealed. */
 export function ContactRows({ seeker: { email, phone }, numberOfLines }: Props) {
+  if (email === '' && !phone)
+    return <Callout tone="neutral" icon="mail-outline" text={contactTexts.removed} />;
   return (
     <View>
       {email ? <Contact kind="email" value={email} numberOfLines={numberOfLines} /> : null}

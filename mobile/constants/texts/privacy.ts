@@ -1,4 +1,69 @@
+import type { HidingReason } from '@job-scouting/contract/privacy';
+import type { RevokeReason } from '@job-scouting/contract/profiles';
+
+const REVOKED_WHEN: Record<RevokeReason, string> = {
+  block: 'when you blocked it',
+  takenBack: 'when you took it back',
+  suspension: 'when the company was suspended',
+  deletion: 'when you asked for deletion',
+};
+
 export const privacyTexts = {
+  visible: 'You are visible, without your name',
+  visibleLine: (code: string) => `Companies know you only as ${code} until you accept a scout.`,
+  hidden: 'You are hidden from every company',
+  hiddenLine: 'Nobody finds you in search. Scouts that you already have go on.',
+  hideNow: 'Hide my profile',
+  hiddenNow: 'Your profile is hidden',
+
+  hiddenFrom: 'Who cannot find me',
+  hiddenFromNobody: 'You hide from no company in particular. If you have an employer, add its name below.',
+  reasons: {
+    employer: 'Named in "School or last employer"',
+    name: 'Named under "Hide me from"',
+    namesake: 'Has the name of a company that you blocked',
+  } satisfies Record<HidingReason, string>,
+  everyUnverified: 'Every company that is not verified',
+  everyUnverifiedLine: 'So that nobody can look for you from a new account',
+
+  hideMeFrom: 'Hide me from…',
+  hideMeFromLine:
+    'An employer, a parent company or a client, even one that has not registered. It is not told.',
+  companyName: 'Company name',
+  addName: 'Hide me from it',
+  nameListed: 'You are hidden from that name',
+  nameAdded: (name: string) => `You are hidden from ${name}`,
+  removeNameTitle: (name: string) => `Stop hiding from ${name}?`,
+  removeNameText: 'While your profile is visible, a company of this name may find you again.',
+  removeName: 'Stop hiding',
+  nameRemoved: (name: string) => `${name} is off the list`,
+
+  keepingCard: 'Still has an earlier card',
+  keepingCardLine:
+    'A scout that is open or accepted goes on. The company keeps your card as it last saw it, and sees no later change. Block it to end that.',
+
+  workplace: 'Where do you work now?',
+  workplaceHint: 'That company will not find you, even if it registers later. No company sees your answer.',
+  workplaceMissing: 'Type its name, or choose "Nowhere"',
+  nowhere: 'Nowhere',
+  workplacePrompt: 'Your profile is visible. Name your employer, and it will not find you.',
+  answerWorkplace: 'Answer',
+  workplaceTitle: 'Stay hidden at work',
+  saveWorkplace: 'Save answer',
+  workplaceSaved: 'Answer saved',
+  beforeVisible: 'Before you become visible',
+  becomeVisible: 'Become visible',
+  notYet: 'Not yet',
+  summary: {
+    seen: 'Companies will see',
+    seenLine: (withPhoto: boolean) =>
+      `A code, ${withPhoto ? 'your photo, ' : ''}your background, wishes, skills and intro.`,
+    withheld: 'Only after you accept a scout',
+    withheldLine: (withPhoto: boolean) => `Your name, ${withPhoto ? 'photo, ' : ''}e-mail and phone.`,
+    hidden: 'Hidden from',
+    nobody: 'No company so far.',
+  },
+
   ownCard: 'What companies see',
   ownCardLine: 'Your saved card, as a verified company gets it before you accept a scout.',
   withheld: 'Your name, e-mail and phone are not on it. A photo or a school can still give you away.',
@@ -11,18 +76,32 @@ export const privacyTexts = {
   noDisclosuresTitle: 'No company knows your name',
   noDisclosures: 'When you accept a scout, the company appears here with the date.',
   revealed: (date: string) => `Shared on ${date}`,
-  revoked: (date: string) => `Withdrawn on ${date}. Its recruiters may still remember you.`,
+  exported: (date: string) => `Exported to a file on ${date}. That copy cannot be taken back.`,
+  revoked: (date: string, reason: RevokeReason) =>
+    `Withdrawn on ${date}, ${REVOKED_WHEN[reason]}. Its recruiters may still remember you.`,
+  takeBack: 'Take my name back',
+  takingBack: (company: string) => ({
+    title: `Take your name back from ${company}?`,
+    text: 'It no longer sees your name or contacts, and your conversation with it ends.',
+    confirm: 'Take it back',
+    done: `${company} no longer sees your name`,
+  }),
 
-  blocksLine: 'A blocked company cannot find or contact you. You can block one while still hidden.',
+  blocks: 'Blocked companies',
+  blocksLine: 'A blocked company cannot find or contact you, and another of the same name cannot find you.',
   search: 'Search for a company to block',
   noBlocksTitle: 'No company is blocked',
-  noBlocks: 'Search above for one that should never see you, such as your employer.',
+  noBlocks: 'Search above for one that should never see or contact you.',
   noMatchTitle: 'No company by that name',
-  notRegistered: 'A company that has not registered cannot be blocked yet. Check again later.',
+  notRegistered: 'You can still hide from the name, in case it registers later.',
+  hideFrom: (name: string) => `Hide me from ${name}`,
   block: (company: string) => `Block ${company}`,
   unblock: 'Unblock',
   unblockOf: (company: string) => `Unblock ${company}`,
-  unblockTitle: (company: string) => `Unblock ${company}?`,
-  unblockText: 'While your profile is visible, it can find and scout you again.',
-  unblocked: (company: string) => `${company} is unblocked`,
+  unblocking: (company: string) => ({
+    title: `Unblock ${company}?`,
+    text: 'While your profile is visible, it can find and scout you again.',
+    confirm: 'Unblock',
+    done: `${company} is unblocked`,
+  }),
 };

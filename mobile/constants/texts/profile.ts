@@ -4,9 +4,25 @@ import {
   type CompletenessPart,
 } from '@job-scouting/contract/completeness';
 
+const MOST_NAMED = 3;
+
+function listOf(names: string[]): string {
+  const more = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
 export const profileTexts = {
+  firstSteps: {
+    title: 'Let companies come to you',
+    subtitle: 'Start with your skills and the job that you want. The rest can wait.',
+    hidden: 'Nobody sees anything until you turn on "Visible to companies".',
+    employer: 'The employer that you name cannot find you.',
+    name: 'Others see a code. They get your name only if you accept their scout.',
+  },
+
   completeness: 'Profile completeness',
   complete: 'Everything is filled in.',
+  notStarted: 'It fills up as you type. You can save at any point.',
   percentComplete: (score: number) => `${score}% complete`,
   missing: 'Still missing',
   parts: {
@@ -34,18 +50,25 @@ export const profileTexts = {
   willShow: 'Save to become visible.',
   onlyHidden: 'You are hidden now. The rest is not saved yet.',
   willHide: 'Save to hide your profile.',
-  blockFirst: 'Block your employer',
+  onlySwitches: 'Your privacy switches are saved. The rest is not saved yet.',
+  privacyLine: 'Who cannot find you, and who knows your name',
 
   photo: 'Photo',
   photoGuidance:
-    'An everyday photo works best: a hobby, a trip, you as you are. Companies see it before you accept, so avoid one that you use at work or on social media.',
+    'An everyday photo works best: a hobby, a trip, you as you are. A face is the surest give-away, so avoid one that you use at work or on social media.',
   photoNote: 'A photo is saved at once, without its location or file name.',
   photosDenied: "Photos are off for this app in your phone's settings. Your profile works without one.",
   addPhoto: 'Add photo',
   changePhoto: 'Change photo',
   removePhoto: 'Remove photo',
   photoSaved: 'Photo saved',
-  photoRemoved: 'Photo removed',
+  removingPhoto: {
+    title: 'Remove your photo?',
+    text: 'It leaves your profile at once, and cannot be brought back.',
+    confirm: 'Remove',
+    done: 'Photo removed',
+  },
+  photoAfterAccept: 'Show my photo only after I accept',
 
   identity: 'Name and contacts',
   private: 'Private until you accept a scout',
@@ -56,7 +79,12 @@ export const profileTexts = {
   background: 'Background',
   gradYear: 'Graduation year',
   schoolOrEmployer: 'School or last employer',
-  schoolHint: 'Companies see this. A description such as "a regional bank" gives less away.',
+  schoolHint: 'Verified companies see this.',
+  hideFromEmployer: 'Hide me from this employer',
+  hidesFrom: (companies: string[]) =>
+    `This hides you from ${listOf(companies)}, and from every company that is not verified.`,
+  employerUnknown: 'No verified company has this name. If one is verified later, you are hidden from it.',
+  employerCanFind: (companies: string[]) => `This does not hide you from ${listOf(companies) || 'anyone'}.`,
   wishes: 'What you are looking for',
   jobTypes: 'Job types',
   areas: 'Areas',
@@ -66,6 +94,7 @@ export const profileTexts = {
   addSkill: 'Add skill',
   intro: 'Intro',
   introHint: 'What you have done and what you want next. Leave out your name and contacts.',
+  introNames: (company: string) => `Your intro names ${company}. People there may recognise you.`,
 
   save: 'Save profile',
   saved: 'Profile saved',

@@ -8,6 +8,7 @@ import MyAreaScreen from './my-area/MyAreaScreen';
 import BlocksScreen from './privacy/BlocksScreen';
 import DisclosuresScreen from './privacy/DisclosuresScreen';
 import OwnCardScreen from './privacy/OwnCardScreen';
+import PrivacyScreen from './privacy/PrivacyScreen';
 import ProfileScreen from './profile/ProfileScreen';
 
 const seekerRoutes: RoleRoutes = {
@@ -25,15 +26,14 @@ const seekerRoutes: RoleRoutes = {
   },
   screens: {
     Profile: ProfileScreen,
+    Privacy: PrivacyScreen,
     OwnCard: OwnCardScreen,
     Disclosures: DisclosuresScreen,
     Blocks: BlocksScreen,
   },
   menu: [
     { screen: 'Profile', icon: 'person-outline' },
-    { screen: 'OwnCard', icon: 'eye-outline' },
-    { screen: 'Disclosures', icon: 'lock-open-outline' },
-    { screen: 'Blocks', icon: 'ban-outline' },
+    { screen: 'Privacy', icon: 'shield-checkmark-outline' },
   ],
   useDisplayName: () => useProfileQuery().data?.fullName,
 };

@@ -1,10 +1,11 @@
-import type { ListedCompany } from '@job-scouting/contract/companies';
+import type { Company, ListedCompany } from '@job-scouting/contract/companies';
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { Block } from '@job-scouting/contract/profiles';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { CompanyFacts } from '@/components/companies/CompanyFacts';
 import { byId, PagedList } from '@/components/data/PagedList';
-import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
 import { pageStyles } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,20 @@ import { privacyTexts } from '@/constants/texts/privacy';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useCompaniesInfiniteQuery } from '@/store/api/companies';
 import { useBlocksInfiniteQuery } from '@/store/api/privacy';
-import { BlockRow } from './BlockRow';
+import { BlockButton, UnblockButton } from './BlockButtons';
+import { CompanyLine } from './CompanyLine';
+import { useHideFrom } from './useHideFrom';
+
+function BlockRow({ company, blocked }: { company: Company; blocked: boolean }) {
+  return (
+    <Card>
+      <CompanyLine company={company}>
+        {blocked ? <UnblockButton company={company} /> : <BlockButton company={company} />}
+      </CompanyLine>
+      <CompanyFacts company={company} />
+    </Card>
+  );
+}
 
 const renderMatch = (company: ListedCompany) => <BlockRow company={company} blocked={company.blocked} />;
 const renderBlock = ({ company }: Block) => <BlockRow company={company} blocked />;
@@ -24,7 +38,12 @@ function Matches({ name }: { name: string }) {
       query={useCompaniesInfiniteQuery({ q: name })}
       renderItem={renderMatch}
       keyOf={byId}
-      empty={{ icon: 'search-outline', title: privacyTexts.noMatchTitle, text: privacyTexts.notRegistered }}
+      empty={{
+        icon: 'search-outline',
+        title: privacyTexts.noMatchTitle,
+        text: privacyTexts.notRegistered,
+        action: useHideFrom(name),
+      }}
     />
   );
 }
@@ -35,7 +54,6 @@ function Blocked() {
       query={useBlocksInfiniteQuery()}
       renderItem={renderBlock}
       keyOf={byCompany}
-      header={<Callout icon="information-circle" text={privacyTexts.notRegistered} />}
       empty={{ icon: 'ban-outline', title: privacyTexts.noBlocksTitle, text: privacyTexts.noBlocks }}
     />
   );

@@ -1,20 +1,37 @@
-import type { Company } from '@job-scouting/contract/companies';
+import type { CompanySummary } from '@job-scouting/contract/companies';
 import type { ReactNode } from 'react';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useLargeText } from '@/hooks/useLargeText';
 
-/** A logo and a name, with room for a button at the right. */
-export function CompanyLine({ company, children }: { company: Company; children?: ReactNode }) {
+interface Props {
+  note?: string;
+  /** A button at the right. */
+  children?: ReactNode;
+}
+
+export function PictureLine({
+  picture,
+  title,
+  note,
+  children,
+}: Props & { picture: ReactNode; title: string }) {
+  const largeText = useLargeText();
   return (
     <Row gap="md">
-      <CompanyLogo company={company} size={40} />
-      <Column grow>
+      {!largeText && picture}
+      <Column grow style={{ gap: 0 }}>
         <Text variant="strong" numberOfLines={4}>
-          {company.name}
+          {title}
         </Text>
+        {note ? <Text variant="small">{note}</Text> : null}
       </Column>
       {children}
     </Row>
   );
+}
+
+export function CompanyLine({ company, ...line }: Props & { company: CompanySummary }) {
+  return <PictureLine picture={<CompanyLogo company={company} size={40} />} title={company.name} {...line} />;
 }

@@ -26,13 +26,20 @@ test('a company found by name is blocked, then unblocked', async () => {
   expect(blocked).toBe(false);
 });
 
-test('a disclosure shows when the name was shared and withdrawn', async () => {
-  const disclosure = { company, revealedAt: '2027-03-01T12:00:00Z', revokedAt: '2027-03-05T12:00:00Z' };
+test('a disclosure shows when the name was shared, exported and withdrawn', async () => {
+  const disclosure = {
+    company,
+    revealedAt: '2027-03-01T12:00:00Z',
+    exportedAt: '2027-03-03T12:00:00Z',
+    revokedAt: '2027-03-05T12:00:00Z',
+    revokeReason: 'block',
+  };
   await renderApp({
     user: USERS.seeker,
     link: 'profile/disclosures',
     replies: { 'GET /me/disclosures': page([disclosure]) },
   });
   expect(await screen.findByText('Shared on 1 Mar 2027')).toBeOnTheScreen();
-  expect(screen.getByText(/Withdrawn on 5 Mar 2027/)).toBeOnTheScreen();
+  expect(screen.getByText(/Exported to a file on 3 Mar 2027/)).toBeOnTheScreen();
+  expect(screen.getByText(/Withdrawn on 5 Mar 2027, when you blocked it/)).toBeOnTheScreen();
 });

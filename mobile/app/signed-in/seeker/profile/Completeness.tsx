@@ -53,14 +53,14 @@ export function CompletenessCard(props: Props) {
       >
         <Bar score={score} />
       </View>
-      {missing.length > 0 ? (
+      {score > 0 && missing.length > 0 ? (
         <Callout
           icon="bulb"
           title={profileTexts.missing}
           text={missing.map((part) => profileTexts.parts[part]).join(' · ')}
         />
       ) : (
-        <Text variant="small">{profileTexts.complete}</Text>
+        <Text variant="small">{score > 0 ? profileTexts.complete : profileTexts.notStarted}</Text>
       )}
     </Card>
   );

@@ -1,21 +1,29 @@
 import { PermissionStatus, useMediaLibraryPermissions } from 'expo-image-picker';
+import { useWatch } from 'react-hook-form';
 import { FormSection } from '@/components/form/Field';
+import { SwitchField } from '@/components/form/SwitchField';
 import { SeekerPhoto } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { profileTexts } from '@/constants/texts/profile';
+import { useHideProfileMutation } from '@/store/api/hiding';
 import { useRemovePhotoMutation, useUploadPhotoMutation } from '@/store/api/profile';
-import { showToast } from '@/utils/toast';
 import { uploadPickedImage } from '@/utils/uploadPickedImage';
+import type { ProfileControl } from './profileForm';
 
-export function PhotoSection({ photoUrl }: { photoUrl: string | null }) {
+export function PhotoSection({ control, photoUrl }: { control: ProfileControl; photoUrl: string | null }) {
   const [uploadPhoto, upload] = useUploadPhotoMutation();
-  const [removePhoto, removal] = useRemovePhotoMutation();
+  const [removePhoto] = useRemovePhotoMutation();
+  const [hideProfile] = useHideProfileMutation();
   const [permission] = useMediaLibraryPermissions();
+  const photoAfterAccept = useWatch({ control, name: 'photoAfterAccept' });
 
-  async function remove() {
-    if (!(await removePhoto()).error) showToast('success', profileTexts.photoRemoved);
+  /** A photo is saved at once, so a switch that is on but not yet saved must get there first. */
+  async function send(file: string) {
+    const switched = photoAfterAccept ? await hideProfile({ photoAfterAccept }) : undefined;
+    return switched?.error ? switched : uploadPhoto(file);
   }
 
   return (
@@ -32,17 +40,16 @@ export function PhotoSection({ photoUrl }: { photoUrl: string | null }) {
               label={photoUrl ? profileTexts.changePhoto : profileTexts.addPhoto}
               busy={upload.isLoading}
               needsConnection
-              onPress={() => uploadPickedImage(uploadPhoto, profileTexts.photoSaved)}
+              onPress={() => uploadPickedImage(send, profileTexts.photoSaved)}
             />
           )}
           {photoUrl ? (
-            <Button
+            <ConfirmButton
               compact
               variant="link"
               label={profileTexts.removePhoto}
-              busy={removal.isLoading}
-              needsConnection
-              onPress={remove}
+              texts={profileTexts.removingPhoto}
+              act={removePhoto}
             />
           ) : null}
         </Column>
@@ -53,6 +60,7 @@ export function PhotoSection({ photoUrl }: { photoUrl: string | null }) {
         </Text>
         <Text variant="caption">{profileTexts.photoNote}</Text>
       </Column>
+      <SwitchField control={control} name="photoAfterAccept" label={profileTexts.photoAfterAccept} />
     </FormSection>
   );
 }

@@ -6,6 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Callout } from '@/components/ui/Callout';
 import { profileTexts as texts } from '@/constants/texts/profile';
 import { useCatalog } from '@/hooks/useCatalog';
+import { EmployerField } from './EmployerField';
+import { IntroOffers } from './IntroOffers';
 import type { ProfileControl } from './profileForm';
 import { SkillsField } from './SkillsField';
 
@@ -35,12 +37,7 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
       </FormSection>
       <FormSection title={texts.background}>
         <TextField control={control} name="gradYear" label={texts.gradYear} inputMode="numeric" />
-        <TextField
-          control={control}
-          name="schoolOrEmployer"
-          label={texts.schoolOrEmployer}
-          hint={texts.schoolHint}
-        />
+        <EmployerField control={control} />
       </FormSection>
       <FormSection title={texts.wishes}>
         <MultiSelectField control={control} name="jobTypes" label={texts.jobTypes} options={jobTypes} />
@@ -57,6 +54,7 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
           multiline
           style={{ minHeight: 200 }}
         />
+        <IntroOffers control={control} />
       </FormSection>
     </>
   );

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { FormSection } from '@/components/form/Field';
 import { SwitchField } from '@/components/form/SwitchField';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { navigationTexts } from '@/constants/texts/navigation';
 import { privacyTexts } from '@/constants/texts/privacy';
 import { profileTexts } from '@/constants/texts/profile';
 import type { ProfileControl } from './profileForm';
@@ -10,28 +11,18 @@ import { VisibilityCallout } from './VisibilityCallout';
 
 /** The notice tells the saved state, so that an unsaved switch never passes for being hidden. */
 export function VisibilitySection({ control, saved }: { control: ProfileControl; saved: boolean }) {
-  const navigation = useNavigation();
   const chosen = useWatch({ control, name: 'visible' });
   const pending = chosen ? profileTexts.willShow : profileTexts.willHide;
   return (
-    <>
-      <FormSection>
-        <SwitchField
-          control={control}
-          name="visible"
-          label={profileTexts.visibleSwitch}
-          hint={chosen === saved ? undefined : pending}
-        />
-        <VisibilityCallout visible={saved} />
-      </FormSection>
-      <SettingsGroup>
-        <SettingsRow
-          icon="ban-outline"
-          title={profileTexts.blockFirst}
-          onPress={() => navigation.navigate('Blocks')}
-        />
-      </SettingsGroup>
-    </>
+    <FormSection>
+      <SwitchField
+        control={control}
+        name="visible"
+        label={profileTexts.visibleSwitch}
+        hint={chosen === saved ? undefined : pending}
+      />
+      <VisibilityCallout visible={saved} />
+    </FormSection>
   );
 }
 
@@ -45,9 +36,10 @@ export function PrivacyLinks() {
         onPress={() => navigation.navigate('OwnCard')}
       />
       <SettingsRow
-        icon="lock-open-outline"
-        title={privacyTexts.disclosures}
-        onPress={() => navigation.navigate('Disclosures')}
+        icon="shield-checkmark-outline"
+        title={navigationTexts.titles.Privacy}
+        subtitle={profileTexts.privacyLine}
+        onPress={() => navigation.navigate('Privacy')}
       />
     </SettingsGroup>
   );

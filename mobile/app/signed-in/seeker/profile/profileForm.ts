@@ -23,7 +23,9 @@ export const profileForm = z
   .pipe(profileInput);
 
 export function draftOf(profile: Profile): ProfileDraft {
-  const { fullName, email, schoolOrEmployer, jobTypes, areas, skills, intro, visible } = profile;
+  const { fullName, email, schoolOrEmployer, jobTypes, areas, skills, intro } = profile;
+  const { visible, hideFromEmployer, photoAfterAccept } = profile;
+  const switches = { visible, hideFromEmployer, photoAfterAccept };
   const typed = { phone: profile.phone ?? '', gradYear: String(profile.gradYear ?? ''), newSkill: '' };
-  return { fullName, email, schoolOrEmployer, jobTypes, areas, skills, intro, visible, ...typed };
+  return { fullName, email, schoolOrEmployer, jobTypes, areas, skills, intro, ...switches, ...typed };
 }
