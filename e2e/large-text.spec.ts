@@ -62,6 +62,7 @@ test('at 200%, seekers can read every screen', async ({ server, phone }) => {
     [`scouts/${scout.id}`, OFFER.message, 'Accept'],
     [`scouts/${scout.id}/chat`, 'Shall we talk?'],
     ['profile', 'Full name'],
+    ['profile/privacy', 'Who cannot find me'],
     ['profile/card', 'Name kept private'],
     ['profile/disclosures', 'No company knows your name'],
     ['profile/blocks', 'No company is blocked'],

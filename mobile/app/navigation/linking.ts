@@ -37,6 +37,7 @@ const PATHS: Record<Audience, Paths> = {
     },
     ...MEMBER,
     Profile: 'profile',
+    Privacy: 'profile/privacy',
     OwnCard: 'profile/card',
     Disclosures: 'profile/disclosures',
     Blocks: 'profile/blocks',

@@ -35,6 +35,7 @@ export type StackParams = {
   /** The scout's id. */
   Chat: { id: string };
   Profile: undefined;
+  Privacy: undefined;
   OwnCard: undefined;
   Disclosures: undefined;
   Blocks: undefined;

@@ -23,6 +23,7 @@ export const navigationTexts = {
     Scout: 'Scout',
     Chat: 'Chat',
     Profile: 'Profile',
+    Privacy: 'Privacy',
     OwnCard: 'What companies see',
     Disclosures: 'Who knows my name',
     Blocks: 'Blocked companies',
