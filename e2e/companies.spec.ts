@@ -42,7 +42,8 @@ test('a seeker filters the companies, reads a page and reports it', async ({ ser
   await expect(button(page, /seats left/)).toHaveText([/Tasting.*Company not verified/]);
   await expectAccessible(page);
 
-  await button(page, 'Report').click();
+  await button(page, 'More options for Café Nord').click();
+  await button(page, 'Report company').click();
   await field(page, 'What is wrong?').fill('They asked for a fee.');
   await Promise.all([toast(page, 'Report sent').waitFor(), button(page, 'Send report').click()]);
   expect((await (await server.operator()).get('/operator/reports')).items).toMatchObject([
@@ -61,7 +62,10 @@ test('a recruiter edits the page and logo, is warned before a rename, and loses 
   await select(page, 'Industry').selectOption('energy');
 
   const logo = await plainPicture(600, 600).png().toBuffer();
-  await Promise.all([toast(page, 'The logo is saved').waitFor(), chooseLogo(page, logo)]);
+  await chooseLogo(page, logo);
+  await expect(text(page, 'The logo changes when you save.')).toBeVisible();
+  await field(page, 'Website').fill('pumps.example');
+  await field(page, 'Work e-mail').fill('hr@pumps.example');
   await field(page, 'Company name').fill('New Name');
   await expect(text(page, 'Renaming clears verification')).toBeVisible();
   await expectAccessible(page);
@@ -71,10 +75,24 @@ test('a recruiter edits the page and logo, is warned before a rename, and loses 
   await expect(field(page, 'Description')).toHaveValue('We make pumps.');
   await button(page, 'Rename and save').click();
   await expect(text(page, 'Waiting for verification')).toBeVisible();
+  await expect(button(page, 'Edit company details')).toBeHidden();
 
   const seeker = await phone(await server.seeker(), { path: `companies/${recruiter.companyId}` });
   await expect(heading(seeker, 'New Name')).toBeVisible();
   for (const words of ['We make pumps.', 'Quiet mornings.', 'Energy', 'Not verified'])
     await expect(text(seeker, words)).toBeVisible();
   await expect(seeker.locator('img[src*="/logos/"]').first()).toHaveJSProperty('naturalWidth', 256);
+
+  const savedLogo = async () => (await recruiter.get('/company')).logoUrl;
+  const kept = await savedLogo();
+  await button(page, 'Company page').click();
+  await chooseLogo(page, logo);
+  await expect(text(page, 'The logo changes when you save.')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await button(page, 'Company page').click();
+  expect(await savedLogo()).toBe(kept);
+  await button(page, 'Remove logo').click();
+  await button(page, 'Save').click();
+  await expect.poll(savedLogo).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { eventAt } from '../server/src/testing/events';
 import { expect, expectAccessible, test } from './harness';
 import { button, field, heading, inSheet, tab, text, toast } from './harness/controls';
 import { hostEvent } from './harness/events';
@@ -19,8 +20,9 @@ test(
     await expect(text(second, '1 seat in all')).toBeVisible();
     await expectAccessible(second);
 
-    await button(first, 'Book').click();
+    await button(first, 'Book').dblclick({ delay: 150 });
     await expect(text(first, /^Your ticket: \w{6}$/)).toBeVisible();
+    await expect(toast(first, 'already have a seat').or(first.getByRole('dialog'))).toBeHidden();
     await Promise.all([toast(second, 'Full').waitFor(), button(second, 'Book').click()]);
     await expect(button(second, 'Full')).toBeDisabled();
     expect((await host.get(`/events/${id}/bookings`)).items).toHaveLength(1);
@@ -87,12 +89,42 @@ test('a recruiter drafts, publishes, moves and cancels an event, and its guest h
   await expect(button(host, 'Edit')).toBeHidden();
 });
 
+test('a lost reply to Publish makes one event, which a seeker reports, and a draft is deleted', async ({
+  server,
+  phone,
+}) => {
+  const recruiter = await server.recruiter();
+  const draft = await recruiter.post('/events', { ...eventAt(server.now()), title: 'Idea' });
+  const host = await phone(recruiter, { path: 'company/events' });
+  await button(host, /Idea.*Draft/).click();
+  await expect(host).toHaveURL(`/app/events/${draft.id}`);
+  await button(host, 'Edit').click();
+  await field(host, 'Title').fill('Half an idea');
+  await button(host, 'Delete draft').click();
+  await inSheet(host, 'Delete draft').click();
+  await expect(text(host, 'No events yet')).toBeVisible();
+
+  await button(host, 'New event').click();
+  for (const [name, value] of Object.entries({ Title: 'Open day', Place: 'Hall A', Capacity: '5' }))
+    await field(host, name).fill(value);
+  for (const url of [`${server.url}/events`, '**/publish'])
+    await host.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await Promise.all([toast(host, 'The event is published').waitFor(), button(host, 'Publish').click()]);
+  const { items } = await recruiter.get('/company/events');
+  expect(items).toMatchObject([{ title: 'Open day', status: 'published' }]);
+
+  const guest = await phone(await server.seeker(), { path: `events/${items[0].id}` });
+  await button(guest, 'Report event').click();
+  await field(guest, 'What is wrong?').fill('They charge a fee.');
+  await Promise.all([toast(guest, 'Report sent').waitFor(), button(guest, 'Send report').click()]);
+});
+
 test('the host finds a ticket by its code and marks attendance, and never sees who it is', async ({
   server,
   phone,
 }) => {
   const recruiter = await server.recruiter();
-  const { id } = await hostEvent(recruiter);
+  const { id, startsAt } = await hostEvent(recruiter);
   const hana = await server.seeker(HANA);
   const { ticketCode } = await hana.post(`/events/${id}/book`);
   await (await server.seeker()).post(`/events/${id}/book`);
@@ -106,6 +138,9 @@ test('the host finds a ticket by its code and marks attendance, and never sees w
   await button(host, 'Discard').click();
 
   await button(host, 'Attendees').click();
+  await expect(button(host, `Mark attended: ${ticketCode}`)).toBeDisabled();
+  server.clock.set(startsAt);
+  await host.reload();
   await expect(button(host, /^Mark attended/)).toHaveCount(2);
   await expect(host.locator('body')).not.toContainText(new RegExp(`Hana|${hana.publicCode}`));
   await field(host, 'Find a ticket code').fill(ticketCode.toLowerCase());

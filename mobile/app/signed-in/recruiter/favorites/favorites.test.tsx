@@ -1,25 +1,38 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { page } from '@/testing/fakeServer';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { page, refuse } from '@/testing/fakeServer';
 import { renderApp, USERS } from '@/testing/render';
 import { ANONYMOUS_SEEKER } from '@/testing/scouts';
 
 const CODE = ANONYMOUS_SEEKER.publicCode;
+const heart = () => screen.getByLabelText(`Favorite ${CODE}`);
 
-test('a favorite removed from the list comes back with a tap on the toast', async () => {
-  const row = { seeker: ANONYMOUS_SEEKER, createdAt: '2026-01-05T12:00:00.000Z', scout: null };
-  let rows = [row];
-  await renderApp({
+test('a removed favorite keeps its row, and its heart stays empty if the undo is refused', async () => {
+  let rows = [
+    {
+      seeker: ANONYMOUS_SEEKER,
+      createdAt: '2026-01-05T12:00:00.000Z',
+      favorite: true,
+      interested: false,
+      scout: null,
+    },
+  ];
+  const { server } = await renderApp({
     user: USERS.recruiter,
     link: 'favorites',
     replies: {
       'GET /favorites': () => page(rows),
       [`DELETE /favorites/${CODE}`]: () => void (rows = []),
-      [`PUT /favorites/${CODE}`]: () => void (rows = [row]),
+      [`PUT /favorites/${CODE}`]: refuse(429, 'RATE_LIMITED', 'Too many'),
     },
   });
-  fireEvent.press(await screen.findByLabelText(`Favorite ${CODE}`));
-  const toast = screen.getByText(`Removed ${CODE}. Tap to undo.`);
-  await screen.findByText('No favorites yet');
-  fireEvent.press(toast);
-  expect(await screen.findByLabelText(`Favorite ${CODE}`)).toBeChecked();
+  await waitFor(heart);
+  const fetches = server.callsTo('GET /favorites').length;
+  fireEvent.press(heart());
+  await waitFor(() => expect(server.callsTo('GET /favorites')).toHaveLength(fetches + 1));
+  expect(heart()).not.toBeChecked();
+
+  fireEvent.press(heart());
+  expect(heart()).toBeChecked();
+  await screen.findByText('Too many');
+  await waitFor(() => expect(heart()).not.toBeChecked());
 });

@@ -10,6 +10,9 @@ const favoriteOf = (changes = {}) => ({
   company,
   createdAt: new Date().toISOString(),
   isNew: true,
+  answer: null,
+  hidden: false,
+  positions: [],
   scout: null,
   nextEvent: null,
   ...changes,
@@ -23,6 +26,7 @@ async function openMyArea(favorites, link = 'my-area') {
     link,
     replies: {
       'GET /scouts': page([]),
+      'GET /me/reach': { companiesViewed: 0, favorites: 0, scouts: 0, weeks: [] },
       'GET /me/bookings': page([]),
       'GET /me/favorited-by': ({ params }) =>
         params.cursor
@@ -92,8 +96,8 @@ test('a new favorite on a later page keeps its New mark', async () => {
 
 test('a company is blocked from its card', async () => {
   await openMyArea([favoriteOf({ isNew: false })]);
-  fireEvent.press(await screen.findByLabelText('Block Example Works'));
-  fireEvent.press(screen.getByLabelText('Block'));
+  for (const label of ['More options for Example Works', 'Block company', 'Block'])
+    fireEvent.press(await screen.findByLabelText(label));
   expect(await screen.findByText('No favorites yet')).toBeOnTheScreen();
 });
 
