@@ -7,6 +7,7 @@ import { CompanyFacts } from '@/components/companies/CompanyFacts';
 import { QueryView } from '@/components/data/QueryView';
 import { EventFacts } from '@/components/events/EventFacts';
 import { HostActions } from '@/components/events/HostActions';
+import { AddToCalendar } from '@/components/hiring/AddToCalendar';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
 import { Card, CardLink } from '@/components/ui/Card';
@@ -61,6 +62,7 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
         {event.mode === 'online' && mayBook && (
           <IconText icon="link-outline">{texts.linkAfterBooking}</IconText>
         )}
+        {mayCancel && <AddToCalendar kind="event" id={event.id} />}
         {mayCancel && <CancelBookingButton event={event} />}
       </Card>
       {event.description ? (

@@ -2,6 +2,7 @@ import { SCOUT_STATUSES, type ScoutStatus } from '@job-scouting/contract/scout-s
 import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryView } from '@/components/data/QueryView';
 import { EventCard } from '@/components/events/EventCard';
+import { NextInterview } from '@/components/hiring/NextInterview';
 import { SCOUT_LOOKS } from '@/components/scouts/ScoutStatusPill';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
@@ -44,6 +45,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
           )}
           {company && <CompanyStanding company={company} />}
           <InterestedSeekers favorites={interested.data?.pages[0]?.items ?? []} />
+          <NextInterview />
           <UnreadChats count={unreadChats} onPress={() => openScouts()} />
           <SectionTitle title={texts.scouts} onSeeAll={() => openScouts()} />
           <Row wrap gap="md" style={{ alignItems: 'stretch' }}>

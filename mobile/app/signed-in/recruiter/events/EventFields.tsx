@@ -9,7 +9,7 @@ import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
 import { eventTexts } from '@/constants/texts/events';
 import { useField } from '@/hooks/useField';
-import { deviceZone } from './eventDraft';
+import { deviceZone } from '@/utils/timeZone';
 
 const KINDS = EVENT_KINDS.map((id) => ({ id, label: eventTexts.kinds[id] }));
 const MODES = EVENT_MODES.map((id) => ({ id, label: eventTexts.modes[id] }));

@@ -3,6 +3,7 @@ import { HOUR, shift } from '@job-scouting/contract/time';
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfHour } from 'date-fns/startOfHour';
 import * as z from 'zod';
+import { deviceZone } from '@/utils/timeZone';
 
 /** The other mode's field keeps its text while it is hidden, but is neither checked nor sent. */
 export const eventForm = z
@@ -11,8 +12,6 @@ export const eventForm = z
     [draft.mode === 'online' ? 'place' : 'onlineUrl']: null,
   }))
   .pipe(eventInput);
-
-export const deviceZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** What the editor opens with. A new event lasts an hour, a week from now. */
 export function draftOf(event: CompanyEvent | undefined): EventInput {

@@ -2,6 +2,7 @@ import type { MyAreaTab, ScreenProps } from '@/app/navigation/routes';
 import { CompanyCard } from '@/components/companies/CompanyCard';
 import { QueryView } from '@/components/data/QueryView';
 import { EventCard } from '@/components/events/EventCard';
+import { NextInterview } from '@/components/hiring/NextInterview';
 import { SectionTitle } from '@/components/ui/Headings';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -17,6 +18,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   return (
     <Screen onRefresh={query.refetch}>
       <HomeHero />
+      <NextInterview />
       <QueryView query={query}>
         {({ newScouts, newFavorites, upcomingEvents, featuredCompanies }) => (
           <>
