@@ -4,6 +4,12 @@ import { id, pageOf, pageQuery } from '../fields';
 import type { Declarations } from './declaration';
 
 export const deletionEndpoints = {
+  'GET /me/export': {
+    summary: 'All that the service holds on your account, as one file',
+    access: 'account',
+    rate: 'exports',
+    reply: { file: 'application/json' },
+  },
   'POST /me/deletion': {
     summary: 'Request deletion of your data',
     access: 'account',

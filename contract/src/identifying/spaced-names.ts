@@ -20,6 +20,7 @@ const OPENS_SENTENCE = /(?:^|[\n.!?:•-])\s*$/;
 /** As in "Will you", "May I" and "Hope to". */
 const FOLLOWS_A_VERB =
   /^ (?:i|we|you|your|it|they|the|this|that|there|to|be|do|all|an?|our|not|send|call|get|let)\b/;
+const SENTENCE_BREAK = /[a-z]{2}\.\s/;
 const MONTH = /^(?:march|april|may|june|august)$/;
 const BEFORE_A_MONTH =
   /(?:\d(?:st|nd|rd|th)?|\b(?:in|of|by|from|until|since|early|mid|late|next|last|this))[ -]$/;
@@ -56,7 +57,7 @@ function readAmbiguous({ before, text, after, written }: Mention): Reading {
 /** Null when the letters are only part of a longer word. */
 export function readSpaced(mention: Mention): Reading | null {
   const { before, text, after, part } = mention;
-  if (!isWholeWord(mention)) return null;
+  if (!isWholeWord(mention) || SENTENCE_BREAK.test(text)) return null;
   // Run together, a short name such as Li Ke spells a word.
   if (part.isWhole && !/^[a-z]{1,5}$/.test(mention.written.text)) return 'name';
   if (isMarkedAsName(mention) || signsOff(mention)) return 'name';

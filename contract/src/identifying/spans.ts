@@ -18,15 +18,19 @@ const ATTACHED = String.raw`[\p{M}\uff9e\uff9f\u1160-\u11ff]`;
 const PIECE = new RegExp(`([\\0-~、。ぁ-ゖァ-ヶー一-鿿가-힣！-～]+)(?!${ATTACHED})|[^]${ATTACHED}*`, 'gu');
 
 export function foldWithPositions(original: string): FoldedText {
-  let folded = '';
-  const starts: number[] = [];
-  const ends: number[] = [];
-  for (const { 0: piece, 1: run, index } of original.matchAll(PIECE)) {
-    const plain = fold(piece);
-    folded += plain;
-    for (let offset = 0; offset < plain.length; offset++) {
-      starts.push(run ? index + offset : index);
-      ends.push(run ? index + offset + 1 : index + piece.length);
+  const pieces = Array.from(original.matchAll(PIECE), ({ 0: piece, 1: run, index }) => ({
+    plain: fold(piece),
+    isRun: run !== undefined,
+    start: index,
+    end: index + piece.length,
+  }));
+  const folded = pieces.map(({ plain }) => plain).join('');
+  const [starts, ends] = [new Uint32Array(folded.length), new Uint32Array(folded.length)];
+  let at = 0;
+  for (const { plain, isRun, start, end } of pieces) {
+    for (let offset = 0; offset < plain.length; offset++, at++) {
+      starts[at] = isRun ? start + offset : start;
+      ends[at] = isRun ? start + offset + 1 : end;
     }
   }
   const toOriginal = ({ start, end }: Span) => ({

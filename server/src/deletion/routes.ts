@@ -1,16 +1,20 @@
 import { id, instantInput } from '@job-scouting/contract/fields';
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, shift } from '@job-scouting/contract/time';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { users } from '../db/accounts';
+import { companies } from '../db/companies';
 import { transact } from '../platform/context';
 import { found, notFound, only } from '../platform/errors';
 import { readCursor, rowsToFetch, toPage } from '../platform/http/paging';
 import { route } from '../platform/http/routes';
-import { purge, requestDeletion } from './deletion';
+import { requestDeletion } from './deletion';
+import { exportAccount } from './export';
+import { purge } from './purge';
 
 export const deletionRoutes = [
+  route('GET /me/export', ({ context, actor }) => exportAccount(context, actor)),
   route('POST /me/deletion', ({ context, actor }) =>
     transact(context, async (tx) => {
       await requestDeletion(tx, actor.userId);
@@ -21,8 +25,9 @@ export const deletionRoutes = [
   route('GET /operator/deletions', async ({ context, query }) => {
     const after = readCursor(query.cursor, z.tuple([instantInput, id]));
     const rows = await context.db
-      .select()
+      .select({ ...getTableColumns(users), companySuspendedAt: companies.suspendedAt })
       .from(users)
+      .leftJoin(companies, eq(companies.id, users.companyId))
       .where(
         and(
           isNotNull(users.deletionRequestedAt),
@@ -43,11 +48,12 @@ export const deletionRoutes = [
           role: row.role,
           requestedAt,
           dueAt: shift(requestedAt, LIMITS.deletionDays * DAY),
+          suspended: Boolean(row.suspendedAt ?? row.companySuspendedAt),
         };
       },
     );
   }),
-  route('POST /operator/deletions/:userId/purge', async ({ context, params }) => {
-    if (!(await transact(context, (tx) => purge(tx, params.userId)))) throw notFound();
+  route('POST /operator/deletions/:userId/purge', async ({ context, actor, params }) => {
+    if (!(await purge(context, params.userId, actor.userId))) throw notFound();
   }),
 ];
