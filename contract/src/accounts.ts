@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { catalogId, id, instant, requiredText, text, typedCode } from './fields';
+import { clientId } from './client-id';
+import { catalogId, flag, id, instant, requiredText, text, typedCode } from './fields';
 import { LIMITS } from './limits';
 
 export const ROLES = ['seeker', 'recruiter', 'operator'] as const;
@@ -24,6 +25,8 @@ export const signInStart = z.object({
   redirectUri: requiredText(LIMITS.url),
   state: text(200).default(''),
   loginHint: text(100).optional(),
+  /** The last try failed, or never came back. */
+  retry: flag.optional(),
 });
 export type SignInStart = z.output<typeof signInStart>;
 
@@ -44,6 +47,7 @@ export const signInInput = z.object({
   code: requiredText(200),
   verifier: requiredText(200),
   qrCode: typedCode.optional(),
+  clientId,
 });
 export type SignInInput = z.output<typeof signInInput>;
 
@@ -98,5 +102,7 @@ export const deletionRequest = z.object({
   role: z.enum(ROLES).nullable(),
   requestedAt: instant,
   dueAt: instant,
+  /** A purge lets the person sign up again. */
+  suspended: z.boolean(),
 });
 export type DeletionRequest = z.output<typeof deletionRequest>;

@@ -9,6 +9,7 @@ import { secureStorage } from './secureStorage';
 const PENDING = 'pendingSignIn';
 
 interface Pending {
+  providerId: string;
   verifier: string;
   state: string;
   qrCode?: string;
@@ -24,26 +25,35 @@ async function challengeOf(verifier: string): Promise<string> {
   return base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 }
 
+async function readPending() {
+  return JSON.parse((await secureStorage.getItem(PENDING)) ?? 'null') as Pending | null;
+}
+
+const keepPending = (pending: Pending) => secureStorage.setItem(PENDING, JSON.stringify(pending));
+
 /** Leaves for the provider's page. The app may be closed meanwhile, so what the return needs is stored. */
-export async function startSignIn(providerId: string, qrCode?: string): Promise<void> {
-  const pending: Pending = { verifier: randomUUID() + randomUUID(), state: randomUUID(), qrCode };
-  await secureStorage.setItem(PENDING, JSON.stringify(pending));
+export async function startSignIn(providerId: string, qrCode?: string, lastTryFailed = false): Promise<void> {
+  const neverCameBack = (await readPending())?.providerId === providerId;
+  const pending: Pending = { providerId, verifier: randomUUID() + randomUUID(), state: randomUUID(), qrCode };
+  await keepPending(pending);
   const query = new URLSearchParams({
     challenge: await challengeOf(pending.verifier),
     redirectUri: REDIRECT_URI,
     state: pending.state,
+    ...((lastTryFailed || neverCameBack) && { retry: 'true' }),
   });
   // On the web this stays in the same tab.
   await Linking.openURL(`${SERVER_URL}/auth/${encodeURIComponent(providerId)}/start?${query}`);
 }
 
-async function readPending() {
-  return JSON.parse((await secureStorage.getItem(PENDING)) ?? 'null') as Pending | null;
-}
-
 /** The code that went with a sign-in which never came back. */
 export async function unfinishedQrCode(): Promise<string | undefined> {
   return (await readPending())?.qrCode;
+}
+
+export async function forgetQrCode(qrCode: string): Promise<void> {
+  const pending = await readPending();
+  if (pending?.qrCode === qrCode) await keepPending({ ...pending, qrCode: undefined });
 }
 
 export interface SignInReply {
@@ -62,5 +72,8 @@ export async function takeSignIn({
   if (!pending || pending.state !== state) return { failure: 'failed', qrCode: pending?.qrCode };
   await secureStorage.removeItem(PENDING);
   const { verifier, qrCode } = pending;
-  return code ? { code, verifier, qrCode } : { failure: error === 'cancelled' ? error : 'failed', qrCode };
+  // A phone may cut the first request as the app resumes. With a `clientId` it is sent again.
+  return code
+    ? { code, verifier, qrCode, clientId: randomUUID() }
+    : { failure: error === 'cancelled' ? error : 'failed', qrCode };
 }

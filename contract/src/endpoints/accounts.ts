@@ -1,4 +1,5 @@
 import {
+  newCompany,
   provider,
   providerCallback,
   providerParams,
@@ -9,6 +10,7 @@ import {
   signOutInput,
   user,
 } from '../accounts';
+import { companySummary } from '../companies';
 import { pageOf } from '../fields';
 import type { Declarations } from './declaration';
 
@@ -47,6 +49,12 @@ export const accountEndpoints = {
     access: 'account',
     body: roleChoice,
     reply: user,
+  },
+  'GET /namesakes': {
+    summary: 'Up to three companies that already have a name, verified ones first',
+    access: 'account',
+    query: newCompany.pick({ name: true }),
+    reply: pageOf(companySummary),
   },
   'POST /auth/sign-out': {
     summary: 'Revoke this token, its sockets and its push token, or those of every session',

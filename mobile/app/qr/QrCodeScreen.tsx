@@ -7,9 +7,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { qrTexts as texts } from '@/constants/texts/qr';
 import { useUser } from '@/hooks/useUser';
-import { BAD_CODE, useQrCodeQuery, useRedeemQrCodeMutation } from '@/store/api/qr';
-import { isApiError } from '@/utils/apiError';
+import { isBadCode, useQrCodeQuery, useRedeemQrCodeMutation } from '@/store/api/qr';
 import { showToast } from '@/utils/toast';
+import { reopenOutsideLine } from './lineBrowser';
 
 type Props = ScreenProps<'QrCode'>;
 
@@ -23,7 +23,9 @@ function Validate({ route, navigation }: Props) {
   const query = useQrCodeQuery(route.params.code, { refetchOnMountOrArgChange: true });
   const qrCode = query.isSuccess && !query.isFetching ? query.data.code : undefined;
   useEffect(() => {
-    if (qrCode) navigation.popTo('Welcome', { qrCode });
+    if (!qrCode) return;
+    reopenOutsideLine(qrCode);
+    navigation.popTo('Welcome', { qrCode });
   }, [qrCode, navigation]);
   return <Progress query={query} navigation={navigation} />;
 }
@@ -49,7 +51,7 @@ function Redeem({ route, navigation }: Props) {
 function Progress({ query, navigation }: { query: QueryState<unknown> } & Pick<Props, 'navigation'>) {
   return (
     <Screen>
-      {isApiError(query.error) && BAD_CODE.includes(query.error.code) ? (
+      {isBadCode(query.error) ? (
         <EmptyState
           icon="qr-code-outline"
           title={REFUSALS.QR_INVALID}

@@ -1,6 +1,6 @@
+import { REFUSALS } from '@job-scouting/contract/errors';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -14,9 +14,9 @@ import { commonTexts } from '@/constants/texts/common';
 import { welcomeTexts as texts } from '@/constants/texts/welcome';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
-import { unfinishedQrCode } from '@/utils/signIn';
 import { LegalLinks } from './LegalLinks';
 import { ProviderButtons } from './ProviderButtons';
+import { useScannedCode } from './useScannedCode';
 
 const PROMISES: [IconName, string][] = [
   ['lock-closed', texts.promises.hidden],
@@ -33,15 +33,7 @@ export default function WelcomeScreen({ route: { params }, navigation }: ScreenP
   const { top, bottom } = useSafeAreaInsets();
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const failure = params?.failure && texts.failures[params.failure];
-  const qrCode = params?.qrCode;
-
-  // Someone who closed the app at the provider starts again here, and need not find the poster again.
-  useEffect(() => {
-    if (qrCode) return;
-    let wanted = true;
-    void unfinishedQrCode().then((kept) => wanted && kept && navigation.setParams({ qrCode: kept }));
-    return () => void (wanted = false);
-  }, [qrCode, navigation]);
+  const scanned = useScannedCode(params?.qrCode, navigation);
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
@@ -81,8 +73,15 @@ export default function WelcomeScreen({ route: { params }, navigation }: ScreenP
         <View style={[styles.panel, { paddingBottom: bottom + SPACE.xxl }]}>
           <Column gap="md" style={styles.column}>
             {failure ? <Callout tone="warning" icon="alert-circle" text={failure} /> : null}
-            {qrCode ? <Callout tone="success" icon="qr-code" text={texts.qrPending} /> : null}
-            <ProviderButtons qrCode={qrCode} />
+            {scanned === 'valid' && <Callout tone="success" icon="qr-code" text={texts.qrPending} />}
+            {scanned === 'invalid' && (
+              <Callout tone="warning" icon="qr-code" title={REFUSALS.QR_INVALID} text={texts.qrLapsed} />
+            )}
+            <ProviderButtons
+              qrCode={scanned === 'invalid' ? undefined : params?.qrCode}
+              lastTryFailed={params?.failure === 'failed'}
+            />
+            <Callout tone="neutral" icon="briefcase-outline" text={texts.personalAccount} />
             <Button
               variant="link"
               icon="qr-code-outline"

@@ -16,6 +16,12 @@ export const onboardingTexts = {
   invite: 'Invite code',
   inviteHint: 'A colleague makes one under Colleagues.',
   next: 'Continue',
+  namesakes: {
+    title: 'This company is already here',
+    text: 'If you work there, ask a colleague for an invite: they make one under Colleagues. You will then share its favorites, scouts and chats.',
+    join: 'Join with an invite',
+    different: 'Mine is a different company',
+  },
   confirmTitle: (role: string) => `Continue as a ${role.toLowerCase()}?`,
   permanent: 'This choice is permanent. To use the other role, you would need another account.',
   confirm: 'Confirm',

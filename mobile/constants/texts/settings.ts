@@ -19,6 +19,19 @@ export const settingsTexts = {
   fileNotSaved: 'The file could not be saved. Free some space on this device, then try again.',
   noApp: (address: string) => `No app on this device opens ${address}`,
   account: 'Account',
+  everywhere: {
+    action: 'Sign out everywhere',
+    hint: 'Such as on a work laptop',
+    title: 'Sign out everywhere?',
+    text: 'Every phone and browser is signed out, this one too. One that is offline is signed out when it next connects.',
+    done: 'You are signed out on every device',
+  },
+  yourData: 'Your data',
+  download: {
+    action: 'Download my data',
+    hint: 'All that we hold on you, in one file',
+    busy: 'Preparing your file…',
+  },
   deletion: {
     request: 'Request data deletion',
     title: 'Delete your data?',
@@ -40,6 +53,6 @@ export const settingsTexts = {
     keep: 'Keep my account',
     pendingTitle: 'Deletion pending',
     pending: (requested: string, due: string) =>
-      `Requested on ${requested}. Your data will be erased by ${due}. Until then you can read and sign out.`,
+      `Requested on ${requested}. Your data will be erased by ${due}. Until then you can read, download your data and sign out.`,
   },
 };

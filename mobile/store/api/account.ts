@@ -32,12 +32,22 @@ export const accountApi = api.injectEndpoints({
       onQueryStarted: keepUser,
       invalidatesTags: TOPICS,
     }),
+    namesakes: build.query({ ...call('GET /namesakes'), keepUnusedDataFor: 0 }),
+    endSessions: build.mutation(call('POST /auth/sign-out')),
     requestDeletion: build.mutation({
       ...call('POST /me/deletion'),
+      extraOptions: { repeatable: true },
       onQueryStarted: keepUser,
       invalidatesTags: TOPICS,
     }),
   }),
 });
 
-export const { useMeQuery, useCountsQuery, useChooseRoleMutation, useRequestDeletionMutation } = accountApi;
+export const {
+  useMeQuery,
+  useCountsQuery,
+  useChooseRoleMutation,
+  useLazyNamesakesQuery,
+  useEndSessionsMutation,
+  useRequestDeletionMutation,
+} = accountApi;

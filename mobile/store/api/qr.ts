@@ -1,9 +1,12 @@
 import { call } from '@job-scouting/contract/calls';
 import type { ErrorCode } from '@job-scouting/contract/errors';
+import { isApiError } from '@/utils/apiError';
 import { api } from './base';
 
 /** A code too long to be one of ours fails validation. */
-export const BAD_CODE: ErrorCode[] = ['QR_INVALID', 'VALIDATION'];
+const BAD_CODE: ErrorCode[] = ['QR_INVALID', 'VALIDATION'];
+
+export const isBadCode = (error: unknown) => isApiError(error) && BAD_CODE.includes(error.code);
 
 const qrApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -51,7 +51,7 @@ async function startSignIn(context: Context, chosen: SignInProvider, start: Sign
     redirectUri: start.redirectUri,
     expiresAt: shift(context.now(), ATTEMPT_LIFETIME),
   };
-  const page = await chosen.pageFor(attempt, start.loginHint).catch(logFailure(context, chosen));
+  const page = await chosen.pageFor(attempt, start).catch(logFailure(context, chosen));
   if (!page) return backToApp(attempt, { error: 'failed' });
   await context.db.insert(signInAttempts).values(attempt);
   return page;

@@ -81,6 +81,8 @@ function line(settings: Settings, send: typeof fetch): ProviderConfig | undefine
     clientId: credentials.client_id,
     authentication: openid.ClientSecretPost(credentials.client_secret),
     parameters: { scope: 'openid' },
+    // Its automatic login fails in a private tab, and would fail again.
+    retryParameters: { disable_auto_login: 'true' },
     // Its discovery document lists only ES256.
     metadata: { id_token_signed_response_alg: 'HS256' },
     revoke: async (configuration, refreshToken) => {

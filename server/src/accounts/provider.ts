@@ -1,3 +1,4 @@
+import type { SignInStart } from '@job-scouting/contract/accounts';
 import * as openid from 'openid-client';
 
 export const PROVIDER_TIMEOUT_SECONDS = 10;
@@ -11,7 +12,7 @@ export interface Attempt {
 export interface SignInProvider {
   id: string;
   name: string;
-  pageFor: (attempt: Attempt, loginHint: string | undefined) => Promise<string>;
+  pageFor: (attempt: Attempt, start: Pick<SignInStart, 'loginHint' | 'retry'>) => Promise<string>;
   /** Completes the exchange. Of all that the provider says about the person, only its id for them is kept. */
   identify: (
     attempt: Attempt,
@@ -30,6 +31,8 @@ export interface ProviderConfig {
   authentication: openid.ClientAuth;
   /** For its sign-in page. */
   parameters: Record<string, string>;
+  /** Added to them after a try that failed. */
+  retryParameters?: Record<string, string>;
   /** The checks that it cannot take part in. */
   lacks?: ('pkce' | 'nonce')[];
   metadata?: Partial<openid.ClientMetadata>;
@@ -61,9 +64,10 @@ export function openIdProvider(
   return {
     id,
     name,
-    pageFor: async ({ state, nonce, providerVerifier }, loginHint) =>
+    pageFor: async ({ state, nonce, providerVerifier }, { loginHint, retry }) =>
       openid.buildAuthorizationUrl(await configuration(), {
         ...parameters,
+        ...(retry && providerConfig.retryParameters),
         redirect_uri: redirectUri,
         state,
         ...(hasNonce && { nonce }),

@@ -1,6 +1,7 @@
 import { MINUTE } from '@job-scouting/contract/time';
 import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { clientFor } from '../testing/client';
 import { readTables } from '../testing/database';
 import { QUIRKS } from '../testing/providers/quirks';
 import { PHONE_RETURN, PUBLIC_URL, startWithProviders } from '../testing/providers/server';
@@ -158,4 +159,26 @@ test('no table and no log line holds what a provider said, a code or a token', a
   expect(server.log.map((line) => JSON.parse(line))).toContainEqual(
     expect.objectContaining({ msg: 'sign-in failed', provider: 'line', answer: 'invalid_grant' }),
   );
+});
+
+test('a trade whose reply was lost can be repeated by its client alone, and leaves one session', async () => {
+  const answer = await server.approach('apple', { person: 'resumed' });
+  const { code } = await resultOf(answer);
+  const tradeAs = (clientId) =>
+    server.stranger.call('POST', '/auth/social', { code, verifier: answer.verifier, clientId });
+  const statusWith = async ({ body }) => (await clientFor(server.url, body.token).call('GET', '/me')).status;
+
+  const [lost, repeated] = [await tradeAs('phone'), await tradeAs('phone')];
+  expect(repeated.body.user).toEqual(lost.body.user);
+  expect((await tradeAs(undefined)).status).toBe(400);
+  expect((await tradeAs('phone')).status).toBe(400);
+  expect([await statusWith(lost), await statusWith(repeated)]).toEqual([401, 200]);
+});
+
+test('a second try turns off LINE’s automatic login, and nothing at other providers', async () => {
+  const pageOf = async (id, more?) =>
+    new URL((await server.start(id, PHONE_RETURN, more)).location).searchParams;
+  expect((await pageOf('line', { retry: 'true' })).get('disable_auto_login')).toBe('true');
+  expect((await pageOf('line')).has('disable_auto_login')).toBe(false);
+  expect((await pageOf('google', { retry: 'true' })).has('disable_auto_login')).toBe(false);
 });

@@ -90,6 +90,9 @@ export const signInCodes = pgTable('sign_in_codes', {
   appChallenge: text('app_challenge').notNull(),
   /** Moves to `provider_grants` once there is an account. */
   sealedToken: text('sealed_token'),
+  /** These two are set by a trade that may be repeated. */
+  clientId: text('client_id'),
+  tokenHash: text('token_hash'),
   expiresAt: instant('expires_at').notNull(),
 });
 
@@ -113,9 +116,13 @@ export const databasePurpose = pgTable(
   (table) => [check('database_purpose_only_row', sql`${table.onlyRow}`)],
 );
 
-export const invites = pgTable('invites', {
-  codeHash: text('code_hash').primaryKey(),
-  companyId: companyRef(),
-  createdBy: ownerRef('created_by'),
-  expiresAt: instant('expires_at').notNull(),
-});
+export const invites = pgTable(
+  'invites',
+  {
+    codeHash: text('code_hash').primaryKey(),
+    companyId: companyRef(),
+    createdBy: ownerRef('created_by'),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [index().on(table.createdBy)],
+);

@@ -29,7 +29,7 @@ async function signInWith(qrCode, name) {
 
 test('a visitor learns a valid code’s source and not its link, however the code is typed', async () => {
   const { code, link } = await create();
-  expect(link).toBe(`${server.url}/app/qr/${code}`);
+  expect(link).toBe(`${server.url}/app/qr/${code}?openExternalBrowser=1`);
   const wide = code.replace(/./g, (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0));
   for (const typed of [code, ` ${code.slice(0, 5)}-${code.slice(5)} `.toLowerCase(), wide]) {
     expect(await server.stranger.get(`/qr/${encodeURIComponent(typed)}`)).toEqual({

@@ -1,3 +1,4 @@
+import type { CompanySummary } from '@job-scouting/contract/companies';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
@@ -8,8 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { onboardingTexts as texts } from '@/constants/texts/onboarding';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUser } from '@/hooks/useUser';
-import { useChooseRoleMutation } from '@/store/api/account';
+import { useChooseRoleMutation, useLazyNamesakesQuery } from '@/store/api/account';
 import { DeletionStatus } from '../settings/Deletion';
+import { NamesakeSheet } from './NamesakeSheet';
 import { RecruiterFields } from './RecruiterFields';
 import { roleForm } from './roleForm';
 import { RoleOption } from './RoleOption';
@@ -20,7 +22,9 @@ const BLANK = { name: '', invite: '', company: { name: '', industry: '', area: '
 export default function RoleCheckScreen() {
   const user = useUser();
   const hasRole = user?.role === 'recruiter';
-  const [chooseRole, { isLoading }] = useChooseRoleMutation();
+  const [chooseRole] = useChooseRoleMutation();
+  const [findNamesakes, { isFetching }] = useLazyNamesakesQuery();
+  const [namesakes, setNamesakes] = useState<CompanySummary[]>([]);
   const [confirming, setConfirming] = useState(false);
   const form = useSchemaForm(roleForm, { ...BLANK, way: hasRole ? 'create' : undefined }, { draft: 'role' });
   const way = useWatch({ control: form.control, name: 'way' });
@@ -31,7 +35,14 @@ export default function RoleCheckScreen() {
       .unwrap()
       .finally(() => setConfirming(false)),
   );
-  const next = hasRole ? save : form.check(() => setConfirming(true));
+  const proceed = hasRole ? save : () => setConfirming(true);
+  const next = form.check(async (choice) => {
+    const name = 'company' in choice ? choice.company?.name : undefined;
+    // No name is ever refused, so a look-up that fails stops nothing.
+    const found = name ? (await findNamesakes({ name })).data?.items : [];
+    if (found?.length) setNamesakes(found);
+    else await proceed();
+  });
 
   if (user?.deletionRequestedAt) {
     return (
@@ -42,7 +53,15 @@ export default function RoleCheckScreen() {
   }
   return (
     <Screen
-      action={<Button label={texts.next} onPress={next} disabled={!way} busy={isLoading} needsConnection />}
+      action={
+        <Button
+          label={texts.next}
+          onPress={next}
+          disabled={!way}
+          busy={form.saving || isFetching}
+          needsConnection
+        />
+      }
     >
       {hasRole ? (
         <ListHeading title={texts.rejoinTitle} subtitle={texts.rejoinSubtitle} />
@@ -66,11 +85,17 @@ export default function RoleCheckScreen() {
         </>
       )}
       {recruiting && <RecruiterFields control={form.control} />}
+      <NamesakeSheet
+        companies={namesakes}
+        onJoin={() => form.setValue('way', 'join')}
+        onDifferent={proceed}
+        onClose={() => setNamesakes([])}
+      />
       <ConfirmSheet
         visible={confirming}
         title={texts.confirmTitle(recruiting ? texts.recruiter.title : texts.seeker.title)}
         text={texts.permanent}
-        confirm={{ label: texts.confirm, onPress: save, busy: isLoading, needsConnection: true }}
+        confirm={{ label: texts.confirm, onPress: save, busy: form.saving, needsConnection: true }}
         onClose={() => setConfirming(false)}
       />
     </Screen>

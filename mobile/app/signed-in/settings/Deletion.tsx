@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { LastRecruiterWarning } from '@/components/LastRecruiterWarning';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Callout } from '@/components/ui/Callout';
-import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
+import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { settingsTexts } from '@/constants/texts/settings';
 import { useUser } from '@/hooks/useUser';
@@ -34,14 +34,7 @@ export function DeletionRequest({ role }: Pick<User, 'role'>) {
   const effects = role === 'seeker' || role === 'recruiter' ? texts[role] : texts.other;
   return (
     <>
-      <SettingsGroup>
-        <SettingsRow
-          icon="trash-outline"
-          tone="danger"
-          title={texts.request}
-          onPress={() => setAsking(true)}
-        />
-      </SettingsGroup>
+      <SettingsRow icon="trash-outline" tone="danger" title={texts.request} onPress={() => setAsking(true)} />
       <ConfirmSheet
         visible={asking}
         title={texts.title}
@@ -50,6 +43,7 @@ export function DeletionRequest({ role }: Pick<User, 'role'>) {
           variant: 'danger',
           busy: isLoading,
           needsConnection: true,
+          allowed: 'whileDeleting',
           onPress: requestDeletion,
         }}
         cancelLabel={texts.keep}

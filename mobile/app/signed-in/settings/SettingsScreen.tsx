@@ -9,12 +9,14 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { THEME_CHOICES, themeChosen } from '@/store/preferences';
 import { signOut } from '@/store/signOut';
 import { AboutLinks } from './AboutLinks';
+import { DataDownload } from './DataDownload';
 import { DeletionRequest, DeletionStatus } from './Deletion';
 import { NotificationSettings } from './NotificationSettings';
+import { SignOutEverywhere } from './SignOutEverywhere';
 
 const THEMES = THEME_CHOICES.map((id) => ({ id, label: texts.themes[id] }));
 
-/** Notifications, the theme, the operator's links, and the two ways to leave. */
+/** Notifications, the theme, the operator's links, signing out, and the account's data. */
 export default function SettingsScreen() {
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => state.preferences.theme);
@@ -41,8 +43,12 @@ export default function SettingsScreen() {
           title={navigationTexts.signOut}
           onPress={() => dispatch(signOut())}
         />
+        <SignOutEverywhere />
       </SettingsGroup>
-      {deletionRequestedAt ? null : <DeletionRequest role={role} />}
+      <SettingsGroup title={texts.yourData}>
+        <DataDownload />
+        {deletionRequestedAt ? null : <DeletionRequest role={role} />}
+      </SettingsGroup>
     </Screen>
   );
 }

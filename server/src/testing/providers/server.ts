@@ -32,9 +32,14 @@ export async function startWithProviders() {
     return { status: response.status, text: await response.text(), location, result };
   }
 
-  async function start(id: ProviderId, redirectUri = PHONE_RETURN) {
+  async function start(id: ProviderId, redirectUri = PHONE_RETURN, more: Record<string, string> = {}) {
     const verifier = randomToken();
-    const query = new URLSearchParams({ challenge: sha256(verifier), redirectUri, state: 'app-state' });
+    const query = new URLSearchParams({
+      challenge: sha256(verifier),
+      redirectUri,
+      state: 'app-state',
+      ...more,
+    });
     return { verifier, ...(await visit(`/auth/${id}/start?${query}`)) };
   }
 
