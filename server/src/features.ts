@@ -5,7 +5,7 @@ import { noticeUnreadMessages } from './chat/unread-notices';
 import { colleagueRoutes } from './colleagues/routes';
 import { companyKeysBackfill } from './companies/name-keys';
 import { companyRoutes } from './companies/routes';
-import { purgeOverdue } from './deletion/deletion';
+import { purgeOverdue } from './deletion/purge';
 import { deletionRoutes } from './deletion/routes';
 import { checkedNamesBackfill, hidingsBackfill } from './disclosure/backfills';
 import { endEvents } from './events/hosting';

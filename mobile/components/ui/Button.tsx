@@ -1,4 +1,10 @@
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  Image,
+  type ImageSourcePropType,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { RADIUS, SPACE, TARGET, type Ink } from '@/constants/theme';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -19,6 +25,8 @@ export interface ButtonProps extends WriteProps {
   onPress: () => void;
   variant?: keyof typeof INKS;
   icon?: IconName;
+  /** A brand's own picture, in place of the icon. */
+  artwork?: ImageSourcePropType | null;
   /** A 44-point pill for use inside a card. */
   compact?: boolean;
   busy?: boolean;
@@ -32,6 +40,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  artwork,
   compact,
   busy,
   disabled,
@@ -53,6 +62,8 @@ export function Button({
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : artwork ? (
+        <Image aria-hidden source={artwork} resizeMode="contain" style={styles.artwork} />
       ) : (
         icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />
       )}
@@ -73,6 +84,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.lg,
   },
+  artwork: { width: 20, height: 20 },
   compact: { minHeight: TARGET, borderRadius: RADIUS.round },
   primary: { backgroundColor: colors.action },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },

@@ -1,4 +1,5 @@
 import { finished } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { ENDPOINTS, type Endpoint, type Endpoints } from '@job-scouting/contract/endpoints';
 import type { Declaration } from '@job-scouting/contract/endpoints/declaration';
 import { LIMITS } from '@job-scouting/contract/limits';
@@ -23,7 +24,7 @@ declare module 'fastify' {
 export interface Download {
   /** Never made of users' text, since it goes into a header. */
   name: string;
-  content: string;
+  content: string | Readable;
 }
 
 type Parsed<Declared, Part extends string> =

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { PGlite } from '@electric-sql/pglite';
+import { LEAVE_LINE } from '@job-scouting/contract/addresses';
 import { DAY } from '@job-scouting/contract/time';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -41,7 +42,9 @@ describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
     before = await readTables(query);
     server = await startTestServer({ open });
     after = await readTables(query);
-    recorded = JSON.parse(read(release, 'answers.json').replaceAll('PUBLIC_URL', server.url));
+    // A poster's link has since gained a parameter.
+    const answers = read(release, 'answers.json').replace(/PUBLIC_URL\/app\/qr\/\w+/g, `$&?${LEAVE_LINE}`);
+    recorded = JSON.parse(answers.replaceAll('PUBLIC_URL', server.url));
     server.clock.set(recorded.at);
   });
   afterAll(() => server.close());
