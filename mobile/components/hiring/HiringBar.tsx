@@ -1,4 +1,4 @@
-import { STAGES, type HiringInput } from '@job-scouting/contract/hiring';
+import { STAGES, type Hiring, type HiringInput } from '@job-scouting/contract/hiring';
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
@@ -7,8 +7,10 @@ import { Chooser } from '@/components/form/Chooser';
 import { PillFace, PillRow } from '@/components/ui/Pills';
 import { Touchable } from '@/components/ui/Touchable';
 import { hiringTexts as texts } from '@/constants/texts/hiring';
+import { useWriteObstacle } from '@/hooks/useWriteObstacle';
 import { useMembersInfiniteQuery } from '@/store/api/colleagues';
 import { useSetHiringMutation } from '@/store/api/hiring';
+import { HiringTags } from './HiringTags';
 import { ownerLabel, STAGE_OPTIONS } from './labels';
 
 function useOwnerOptions() {
@@ -19,18 +21,10 @@ function useOwnerOptions() {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
   const members = data?.pages.flatMap(({ items }) => items) ?? [];
-  return members.map(({ id, name }) => ({ id, label: ownerLabel(name) }));
+  return members.filter(({ leaving }) => !leaving).map(({ id, name }) => ({ id, label: ownerLabel(name) }));
 }
 
-/** An accepted scout's stage, owner and notes, which only the company sees. */
-export function HiringBar({
-  scout: { id, seeker },
-  hiring,
-}: {
-  scout: Scout;
-  hiring: NonNullable<Scout['hiring']>;
-}) {
-  const navigation = useNavigation();
+function StageAndOwner({ id, hiring }: { id: string; hiring: Hiring }) {
   const owners = useOwnerOptions();
   const [setHiring] = useSetHiringMutation();
   const [unsaved, setUnsaved] = useState<HiringInput>();
@@ -42,7 +36,7 @@ export function HiringBar({
     setUnsaved((latest) => (latest === input ? undefined : latest));
   }
   return (
-    <PillRow>
+    <>
       <Chooser
         label={texts.stage}
         options={STAGE_OPTIONS}
@@ -65,6 +59,17 @@ export function HiringBar({
           trailingIcon="chevron-down"
         />
       </Chooser>
+    </>
+  );
+}
+
+/** An accepted scout's stage, owner and notes, which only the company sees. */
+export function HiringBar({ scout: { id, seeker }, hiring }: { scout: Scout; hiring: Hiring }) {
+  const navigation = useNavigation();
+  const readOnly = useWriteObstacle();
+  return (
+    <PillRow>
+      {readOnly ? <HiringTags hiring={hiring} /> : <StageAndOwner id={id} hiring={hiring} />}
       {seeker && (
         <Touchable
           aria-label={texts.notes}

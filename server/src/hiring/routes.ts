@@ -1,4 +1,4 @@
-import { interviews } from '../db/hiring';
+import { interviews, seekerNotes } from '../db/hiring';
 import { transact } from '../platform/context';
 import { createOnce } from '../platform/database/create-once';
 import { route } from '../platform/http/routes';
@@ -6,6 +6,8 @@ import { eventCalendar, interviewCalendar } from './calendar';
 import { readFunnel } from './funnel';
 import { findInterview, listInterviews, nextInterviews } from './interview-lists';
 import { cancelInterview, chooseSlot, proposeInterview } from './interviews';
+import { addNote, deleteNote, editNote, listNotes } from './notes';
+import { exportCandidates } from './spreadsheet';
 import { setHiring } from './stages';
 
 export const hiringRoutes = [
@@ -13,6 +15,26 @@ export const hiringRoutes = [
     transact(context, (tx) => setHiring(tx, actor, params.id, body)),
   ),
   route('GET /company/funnel', ({ context, actor }) => readFunnel(context, actor.companyId)),
+  route('GET /company/candidates.csv', ({ context, actor }) =>
+    transact(context, (tx) => exportCandidates(tx, actor)),
+  ),
+
+  route('GET /seekers/:publicCode/notes', ({ context, actor, params, query }) =>
+    listNotes(context, actor, params.publicCode, query),
+  ),
+  route('POST /seekers/:publicCode/notes', ({ context, actor, params, body: { clientId, text } }) =>
+    createOnce(context, {
+      table: seekerNotes,
+      userId: actor.userId,
+      clientId,
+      create: (id) => transact(context, (tx) => addNote(tx, actor, params.publicCode, { id, text })),
+      repeat: (id) => editNote(context, actor, id, text),
+    }),
+  ),
+  route('PUT /notes/:id', ({ context, actor, params, body }) =>
+    editNote(context, actor, params.id, body.text),
+  ),
+  route('DELETE /notes/:id', ({ context, actor, params }) => deleteNote(context, actor, params.id)),
 
   route('GET /scouts/:id/interviews', ({ context, actor, params, query }) =>
     listInterviews(context, actor, params.id, query),
