@@ -21,7 +21,9 @@ function useOwnerOptions() {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
   const members = data?.pages.flatMap(({ items }) => items) ?? [];
-  return members.filter(({ leaving }) => !leaving).map(({ id, name }) => ({ id, label: ownerLabel(name) }));
+  return members
+    .filter(({ deletionRequested }) => !deletionRequested)
+    .map(({ id, name }) => ({ id, label: ownerLabel(name) }));
 }
 
 function StageAndOwner({ id, hiring }: { id: string; hiring: Hiring }) {
