@@ -8,11 +8,11 @@ import { reportTexts } from '@/constants/texts/reports';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useReportMutation } from '@/store/api/reports';
 
-interface Props extends Omit<ReportInput, 'reason'> {
+interface Props extends Pick<ReportInput, 'target' | 'targetId'> {
   onClose: () => void;
 }
 
-/** Reports a company, a seeker or a message to the operators. */
+/** Reports a company, a seeker, a message, a scout or an event to the operators. */
 export function ReportSheet({ visible, ...props }: Props & { visible: boolean }) {
   return visible ? <OpenReportSheet {...props} /> : null;
 }
@@ -25,7 +25,7 @@ function OpenReportSheet({ target, targetId, onClose }: Props) {
     { target, targetId, reason: '' },
     { draft: `report:${targetId}` },
   );
-  const send = submit((input, clientId) => report({ ...input, ...{ clientId } }).unwrap(), {
+  const send = submit((input, clientId) => report({ ...input, clientId }).unwrap(), {
     toast: reportTexts.sent,
     leave: onClose,
   });

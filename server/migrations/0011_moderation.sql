@@ -47,3 +47,6 @@ FOR EACH STATEMENT EXECUTE FUNCTION "refuse_log_change"();--> statement-breakpoi
 -- The foreign key that clears a purged seeker's id runs one trigger deep.
 CREATE TRIGGER "operator_log_keeps_values" BEFORE UPDATE ON "operator_log"
 FOR EACH STATEMENT WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION "refuse_log_change"();
+--> statement-breakpoint
+CREATE INDEX "users_created_at_index" ON "users" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "scouts_created_at_index" ON "scouts" USING btree ("created_at");

@@ -1,9 +1,11 @@
+import { one, TOPICS } from '@job-scouting/contract/changes';
 import { and, eq, isNull } from 'drizzle-orm';
 import { updateCompany } from '../companies/company';
 import { users } from '../db/accounts';
 import { lockCompany } from '../db/companies';
 import { events } from '../db/events';
 import { withLogoUrl } from '../disclosure/companies';
+import { announceToScouted } from '../disclosure/company-threads';
 import { revoke } from '../disclosure/seekers';
 import { cancelCompanyEvents, cancelEvent } from '../events/cancelling';
 import { lockEvents } from '../events/changing';
@@ -16,16 +18,24 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import { closeCompanyThreads } from '../scouts/endings';
 import { explanation, type Decision } from './decision';
 
+/** All that its recruiters see depends on it, and anyone may have the company or its events on screen. */
+function announceStanding(tx: Transaction, companyId: string): void {
+  tx.announce(
+    changed(rooms.company(companyId), ...TOPICS),
+    changed(rooms.everyone, one('company', companyId), 'events'),
+  );
+}
+
 export async function suspendCompany(tx: Transaction, companyId: string, decision: Decision) {
   const company = found((await lockCompany(tx.db, companyId))[0]);
   if (company.suspendedAt) return withLogoUrl(tx.publicUrl, company);
 
   const suspended = await updateCompany(tx, companyId, { suspendedAt: tx.now(), listed: false });
-  await revoke(tx, { companyId }, 'suspension');
   await closeCompanyThreads(tx, companyId);
+  await revoke(tx, { companyId }, 'suspension');
   await cancelCompanyEvents(tx, companyId);
 
-  tx.announce(changed(rooms.company(companyId), 'me'));
+  announceStanding(tx, companyId);
   await notify(tx, { companyId }, 'companySuspended', { values: explanation(tx, decision) });
   await logAction(tx, 'suspendCompany', { ...decision, companyId, label: company.name });
   return suspended;
@@ -39,7 +49,7 @@ export async function restoreCompany(tx: Transaction, companyId: string, decisio
     users,
     and(eq(users.companyId, companyId), isNull(users.deletionRequestedAt)),
   );
-  tx.announce(changed(rooms.company(companyId), 'me'));
+  announceStanding(tx, companyId);
   await notify(tx, { companyId }, 'suspensionLifted', { values: explanation(tx, decision) });
   await logAction(tx, 'restoreCompany', { ...decision, companyId, label: company.name });
   return updateCompany(tx, companyId, { suspendedAt: null, listed: staff > 0 });
@@ -49,6 +59,8 @@ export async function removeLogo(tx: Transaction, companyId: string, decision: D
   const company = found((await lockCompany(tx.db, companyId))[0]);
   if (!company.logoId) return withLogoUrl(tx.publicUrl, company);
 
+  tx.announce(changed(rooms.everyone, one('company', companyId), 'events'));
+  await announceToScouted(tx, companyId);
   await notify(tx, { companyId }, 'logoRemoved', { values: explanation(tx, decision) });
   await logAction(tx, 'removeLogo', { ...decision, companyId, label: company.name });
   return updateCompany(tx, companyId, { logoId: await replaceImage(tx, company.logoId, null) });
@@ -63,6 +75,7 @@ export async function removeEvent(tx: Transaction, eventId: string, decision: De
 
   const { companyId, title } = event;
   await cancelEvent(tx, event);
+  tx.announce(changed(rooms.everyone, one('events', eventId)));
   await notify(tx, { companyId }, 'eventRemoved', {
     values: { ...explanation(tx, decision), event: title },
     targetId: eventId,

@@ -5,7 +5,7 @@ import { DAY, shift, type Instant } from '@job-scouting/contract/time';
 import { format } from 'date-fns/format';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { subWeeks } from 'date-fns/subWeeks';
-import { and, count, eq, gte, isNotNull, isNull, min, not, sql, type Column } from 'drizzle-orm';
+import { and, count, eq, gte, isNotNull, isNull, min, not, sql, type Column, type SQL } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { companies } from '../db/companies';
 import { profiles } from '../db/profiles';
@@ -23,7 +23,7 @@ async function countWeeks({ db, now, settings }: Context): Promise<Figures['week
   const since = only(starts);
   const weekOf = (time: Column) =>
     sql<number>`width_bucket(${time}, ${sql.param(starts)}::timestamptz[]) - 1`.as('week');
-  const countScouts = (time: Column, which = sql`true`) =>
+  const countScouts = (time: Column, which?: SQL) =>
     db
       .select({ week: weekOf(time), all: count() })
       .from(scouts)
@@ -37,7 +37,9 @@ async function countWeeks({ db, now, settings }: Context): Promise<Figures['week
     .where(and(gte(users.createdAt, since), sql`${users.role} is distinct from 'operator'`))
     .groupBy(({ week }) => week);
   const sent = await countScouts(scouts.createdAt);
-  const accepted = await countScouts(scouts.respondedAt, eq(scouts.status, 'accepted'));
+  // No scout is answered later than this after it was sent, so one index serves both counts.
+  const sentInTime = gte(scouts.createdAt, shift(since, -LIMITS.scoutDays * DAY));
+  const accepted = await countScouts(scouts.respondedAt, and(eq(scouts.status, 'accepted'), sentInTime));
 
   return mondays.map((monday, index) => {
     const isThisWeek = ({ week }: { week: number }) => week === index;

@@ -11,6 +11,9 @@ import { setSeekerSuspended } from '../profiles/updating';
 import { explanation, type Decision } from './decision';
 import { readSeekerFile } from './seeker-files';
 
+/** Any recruiter may have the card on screen. Without its code, which a company that it hides from must not hear. */
+const CARDS_CHANGED = changed(rooms.everyone, 'seekers');
+
 /** The account, then the profile, as a deletion locks them. */
 async function lockByCode({ db }: Transaction, publicCode: string) {
   const [row] = await db
@@ -31,7 +34,7 @@ function settingSuspended(suspended: boolean) {
         .set({ suspendedAt: suspended ? tx.now() : null })
         .where(eq(users.id, seekerId));
       await setSeekerSuspended(tx, seekerId, suspended);
-      tx.announce(changed(rooms.user(seekerId), 'me'));
+      tx.announce(changed(rooms.user(seekerId), 'me'), CARDS_CHANGED);
       await notify(tx, { userIds: [seekerId] }, suspended ? 'seekerSuspended' : 'suspensionLifted', {
         values: explanation(tx, decision),
       });
@@ -48,6 +51,7 @@ export async function removePhoto(tx: Transaction, publicCode: string, decision:
   const { seekerId, photoId } = await lockByCode(tx, publicCode);
   if (photoId) {
     await erasePhotos(tx, seekerId);
+    tx.announce(CARDS_CHANGED);
     await notify(tx, { userIds: [seekerId] }, 'photoRemoved', { values: explanation(tx, decision) });
     await logAction(tx, 'removePhoto', { ...decision, seekerId });
   }

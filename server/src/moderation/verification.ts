@@ -21,7 +21,8 @@ export async function verifyCompany(
 
   await recordVerification(tx, company, { namesake: input?.namesake });
   await notify(tx, { companyId }, 'companyVerified', { values: {} });
-  await logAction(tx, 'verifyCompany', { operatorId, companyId, label: company.name });
+  const reason = input?.namesake ? 'Checked as a different company with the same name' : null;
+  await logAction(tx, 'verifyCompany', { operatorId, companyId, label: company.name, reason });
   return updateCompany(tx, companyId, { verified: true });
 }
 
