@@ -17,7 +17,11 @@ async function runUntilSignalled(options: ServerOptions) {
 }
 
 export async function demo(): Promise<void> {
-  const settings = readSettings({ LOG_LEVEL: 'warn', ...process.env });
+  const settings = readSettings({
+    LOG_LEVEL: 'warn',
+    CONTACT_EMAIL: 'operators@example.com',
+    ...process.env,
+  });
   const [{ setUpDemo }, { greeting, refuseProductionDatabase }] = await Promise.all([
     import('./demo/set-up'),
     import('./demo/launch'),

@@ -30,6 +30,7 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.companyId).where(isNotNull(table.companyId)),
+    index().on(table.createdAt),
     index().on(table.qrCode).where(isNotNull(table.qrCode)),
     index().on(table.deletionRequestedAt).where(isNotNull(table.deletionRequestedAt)),
     check('users_role', isOneOf(table.role, ROLES)),

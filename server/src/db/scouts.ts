@@ -66,6 +66,7 @@ export const scouts = pgTable(
     index().on(table.companyId, table.createdAt),
     index().on(table.seekerId, table.companyId, table.createdAt),
     index().on(table.recruiterId),
+    index().on(table.createdAt),
     index().on(table.signatureId).where(isNotNull(table.signatureId)),
     ...SIDES.map((side) =>
       index(`scouts_${side}_unnoticed`)
