@@ -1,5 +1,5 @@
 import type { Seeker } from '@job-scouting/contract/profiles';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SeekerPhoto } from '@/components/ui/Avatars';
 import { Tag } from '@/components/ui/Badges';
 import { Card } from '@/components/ui/Card';
@@ -10,23 +10,17 @@ import { seekerTexts } from '@/constants/texts/seekers';
 import { TARGET } from '@/constants/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 
-const BRIEF_SKILLS = 5;
-
-interface Props extends Pick<ComponentProps<typeof Card>, 'onPress' | 'corner' | 'footer'> {
+interface Props {
   seeker: Seeker;
-  /** Cuts long text and skills short, for a list. */
-  brief?: boolean;
+  corner?: ReactNode;
   children?: ReactNode;
 }
 
 export const seekerName = (seeker: Seeker) => seeker.fullName || seeker.publicCode;
 
 /** A seeker as a company gets them. The seeker's own preview is drawn by this too. */
-export function SeekerCard({ seeker, brief, children, ...card }: Props) {
+export function SeekerCard({ seeker, corner, children }: Props) {
   const { label } = useCatalog();
-  const lines = brief ? 2 : undefined;
-  const skills = brief ? seeker.skills.slice(0, BRIEF_SKILLS) : seeker.skills;
-  const moreSkills = seeker.skills.length - skills.length;
   const facts = [
     ['briefcase-outline', seeker.jobTypes.map((id) => label('jobTypes', id)).join(', ')],
     ['location-outline', seeker.areas.map((id) => label('areas', id)).join(', ')],
@@ -35,41 +29,34 @@ export function SeekerCard({ seeker, brief, children, ...card }: Props) {
   ] as const;
 
   return (
-    <Card {...card} testID={`seeker-${seeker.publicCode}`}>
-      <Row gap="md" style={card.corner ? { paddingRight: TARGET } : undefined}>
-        <SeekerPhoto photoUrl={seeker.photoUrl} size={brief ? 56 : 64} />
+    <Card corner={corner} testID={`seeker-${seeker.publicCode}`}>
+      <Row gap="md" style={corner ? { paddingRight: TARGET } : undefined}>
+        <SeekerPhoto photoUrl={seeker.photoUrl} size={64} />
         <Column gap="xs" grow>
-          <Text variant="title" numberOfLines={lines}>
-            {seekerName(seeker)}
-          </Text>
+          <Text variant="title">{seekerName(seeker)}</Text>
           <IconText icon={seeker.fullName === undefined ? 'lock-closed' : 'lock-open'} color="secondary">
             {seeker.fullName === undefined ? seekerTexts.nameWithheld : seekerTexts.code(seeker.publicCode)}
           </IconText>
         </Column>
       </Row>
+      {children}
       <Column gap="xs">
         {facts.map(([icon, text]) =>
           text ? (
-            <IconText key={icon} icon={icon} numberOfLines={lines}>
+            <IconText key={icon} icon={icon}>
               {text}
             </IconText>
           ) : null,
         )}
       </Column>
-      {seeker.intro ? (
-        <Text variant={brief ? 'small' : 'body'} numberOfLines={lines}>
-          {seeker.intro}
-        </Text>
-      ) : null}
-      {skills.length > 0 && (
+      {seeker.intro ? <Text>{seeker.intro}</Text> : null}
+      {seeker.skills.length > 0 && (
         <Row wrap>
-          {skills.map((skill) => (
+          {seeker.skills.map((skill) => (
             <Tag key={skill} label={skill} outlined />
           ))}
-          {moreSkills > 0 && <Tag label={seekerTexts.moreSkills(moreSkills)} />}
         </Row>
       )}
-      {children}
     </Card>
   );
 }

@@ -1,34 +1,84 @@
-import type { SeekerResult } from '@job-scouting/contract/search';
+import type { Match, SeekerResult } from '@job-scouting/contract/search';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { InterestedPill } from '@/components/favorites/InterestedPill';
 import { ScoutStatusPill } from '@/components/scouts/ScoutStatusPill';
-import { CardLink } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { SeekerPhoto } from '@/components/ui/Avatars';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { seekerTexts } from '@/constants/texts/seekers';
+import { TARGET } from '@/constants/theme';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useLargeText } from '@/hooks/useLargeText';
 import { FavoriteHeart } from './FavoriteHeart';
-import { SeekerCard } from './SeekerCard';
+import { seekerName } from './SeekerCard';
+import { SeekerMatch } from './SeekerMatch';
+
+interface Props extends Pick<SeekerResult, 'seeker' | 'favorite' | 'scout' | 'interested'> {
+  seen?: boolean;
+  match?: Match;
+  /** A button beside the heart. */
+  action?: ReactNode;
+  footer?: ReactNode;
+}
 
 export const byPublicCode = ({ seeker }: Pick<SeekerResult, 'seeker'>) => seeker.publicCode;
 
 /** A seeker in a recruiter's list, with the company's own marks on them. */
-export function SeekerRow({ seeker, favorite, scout, footer }: SeekerResult & { footer?: ReactNode }) {
+export function SeekerRow({ seeker, favorite, scout, interested, seen, match, action, footer }: Props) {
   const navigation = useNavigation();
+  const { label } = useCatalog();
+  const largeText = useLargeText();
+  const facts = [
+    seeker.jobTypes.map((id) => label('jobTypes', id)).join(', '),
+    seeker.areas.map((id) => label('areas', id)).join(', '),
+    seeker.gradYear,
+    seeker.schoolOrEmployer,
+  ].filter(Boolean);
+
   return (
-    <SeekerCard
-      brief
-      seeker={seeker}
-      corner={<FavoriteHeart seeker={seeker} saved={favorite} />}
+    <Card
+      testID={`seeker-${seeker.publicCode}`}
+      corner={
+        <Row style={{ gap: 0 }}>
+          {action}
+          <FavoriteHeart seeker={seeker} saved={favorite} />
+        </Row>
+      }
       footer={footer}
       onPress={() => navigation.navigate('SeekerCard', { publicCode: seeker.publicCode })}
     >
-      <Row spread wrap>
-        <Row>
-          <Text variant="caption">{scout ? seekerTexts.scouted : seekerTexts.notScouted}</Text>
-          {scout && <ScoutStatusPill scout={scout} />}
+      <Column style={{ gap: 6 }}>
+        <Row style={{ paddingRight: action ? 2 * TARGET : TARGET }}>
+          {!largeText && <SeekerPhoto photoUrl={seeker.photoUrl} size={40} />}
+          <Column grow style={{ gap: 0 }}>
+            <Row wrap gap="xs" style={{ rowGap: 0 }}>
+              <Text variant="strong" color={seen ? 'secondary' : 'heading'} numberOfLines={largeText ? 2 : 1}>
+                {seekerName(seeker)}
+              </Text>
+              {seeker.fullName === undefined && (
+                <Column role="img" aria-label={seekerTexts.nameWithheld}>
+                  <Icon name="lock-closed" size={12} />
+                </Column>
+              )}
+              {seen && <Text variant="caption">{seekerTexts.seen}</Text>}
+            </Row>
+            <Text variant="caption" color="body" numberOfLines={largeText ? 3 : 1}>
+              {facts.join(' · ') || seekerTexts.emptyProfile}
+            </Text>
+          </Column>
         </Row>
-        <CardLink label={seekerTexts.viewProfile} />
-      </Row>
-    </SeekerCard>
+        <SeekerMatch seeker={seeker} match={match} />
+        {(interested || scout) && (
+          <Row wrap>
+            {interested && <InterestedPill />}
+            {scout && <Text variant="caption">{seekerTexts.scouted}</Text>}
+            {scout && <ScoutStatusPill scout={scout} />}
+          </Row>
+        )}
+      </Column>
+    </Card>
   );
 }

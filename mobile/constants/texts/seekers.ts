@@ -5,8 +5,11 @@ export const seekerTexts = {
   moreSkills: (count: number) => `+${count}`,
   favorite: (name: string) => `Favorite ${name}`,
   scouted: 'Scouted',
-  notScouted: 'Not yet scouted',
-  viewProfile: 'View profile',
+  seen: 'Seen',
+  emptyProfile: 'Nothing filled in yet',
+  skillPlaceholder: 'A skill, or paste a list',
+  addTypedSkill: 'Add skill',
+  addSkill: (skill: string) => `Add skill ${skill}`,
   sendScout: 'Send scout',
   sendScoutTo: (name: string) => `Send scout to ${name}`,
   openScout: 'Open scout',
@@ -18,5 +21,5 @@ export const seekerTexts = {
   favoriteNote: 'A seeker sees which companies favorite them.',
   unverifiedTitle: 'Your company is not verified yet',
   unverified:
-    'Until an operator verifies it, cards have no photo, school or intro, and you cannot send scouts.',
+    'Some people appear only to verified companies. Until then, cards have no photo, school or intro, and you cannot send scouts.',
 };

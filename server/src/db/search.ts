@@ -1,27 +1,99 @@
-import { bigint, bit, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { SavedSearch } from '@job-scouting/contract/search';
+import { sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { ownerRef } from './accounts';
+import { instant, ordinal, randomId } from './columns';
+import { companyRef } from './companies';
 
-/** One narrow row for each visible profile: all that talent search filters and sorts by. */
-export const searchEntries = pgTable('search_entries', {
-  seekerId: ownerRef('seeker_id').primaryKey(),
-  ordinal: bigint('ordinal', { mode: 'number' }).notNull().unique(),
-  tags: text('tags').array().notNull(),
-});
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
-/** Just large enough for PostgreSQL to compress the block of a rare tag. */
-export const BLOCK_SIZE = 16_384;
+/** How many ordinals share an era. One index look-up reads one era, so this bounds its cost. */
+export const ERA_SIZE = 4096;
+
+export const verifiedOrdinals = pgSequence('search_ordinals_verified');
+export const unverifiedOrdinals = pgSequence('search_ordinals_unverified');
+
+/** In a token on its way to the database, where `eraPrefix` will go. No token holds it otherwise. */
+export const ERA_MARK = '@';
+
+export const eraPrefix = (verified: SQLWrapper | boolean, era: SQLWrapper | number) =>
+  sql`(case when ${verified} then 'v' else 'u' end || ${era}::int)`;
 
 /**
- * Which entries have a tag: a bit for each ordinal of a block, the highest first. Combining whole blocks
- * costs the same whether the values are common, rare or never meet, which no index on `tags` does.
+ * A profile that has ever been visible has two: its card as verified companies see it, and as the others do.
+ * Each has a place of its own in the order, so an edit of the intro moves nothing for those who cannot read it.
  */
-export const searchBlocks = pgTable(
-  'search_blocks',
+export const searchEntries = pgTable(
+  'search_entries',
   {
-    /** The tag's MD5, since a skill can be longer than an index key. */
-    tagKey: uuid('tag_key').notNull(),
-    block: integer('block').notNull(),
-    bits: bit('bits', { dimensions: BLOCK_SIZE }).notNull(),
+    seekerId: ownerRef('seeker_id'),
+    verified: boolean('verified').notNull(),
+    /** Never more than `ordinal / ERA_SIZE`, and never less than that of a lower ordinal. */
+    era: integer('era').notNull(),
+    ordinal: bigint('ordinal', { mode: 'number' }).notNull(),
+    /** When an edit last renewed the ordinal. */
+    liftedAt: instant('lifted_at'),
+    /** Tells an edit from indexing the same card again. Null until an upgraded entry is first indexed. */
+    cardDigest: text('card_digest'),
+    /** Those that ranking reads, without a prefix. Few enough to stay in the row. */
+    rankTokens: tsvector('rank_tokens').notNull(),
+    /** Each starts with `eraPrefix`. None while the profile is hidden. */
+    tokens: tsvector('tokens').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.tagKey, table.block] })],
+  (table) => [
+    primaryKey({ columns: [table.seekerId, table.verified] }),
+    index().on(table.verified, table.era, table.ordinal),
+    // With `fastupdate`, each era's look-up would read the whole list of pending tokens.
+    index().using('gin', table.tokens).with({ fastupdate: 'off' }),
+  ],
+);
+
+/** The skills of visible profiles, to complete what a recruiter types. */
+export const searchSkills = pgTable(
+  'search_skills',
+  { seekerId: ownerRef('seeker_id'), key: text('key').notNull(), label: text('label').notNull() },
+  (table) => [
+    primaryKey({ columns: [table.seekerId, table.key] }),
+    index('search_skills_key_index').on(table.key.op('text_pattern_ops')),
+  ],
+);
+
+export const passes = pgTable(
+  'passes',
+  {
+    seekerId: ownerRef('seeker_id'),
+    companyId: companyRef(),
+    ordinal: ordinal(),
+    createdAt: instant('created_at').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.seekerId, table.companyId] }),
+    index().on(table.companyId, table.ordinal),
+  ],
+);
+
+export const savedSearches = pgTable(
+  'saved_searches',
+  {
+    id: randomId(),
+    companyId: companyRef(),
+    ordinal: ordinal(),
+    name: text('name').notNull(),
+    query: jsonb('query').$type<SavedSearch['query']>().notNull(),
+    /** The newest entry of each kind when it was last seen. Both, since the company may be verified later. */
+    seenVerified: bigint('seen_verified', { mode: 'number' }).notNull(),
+    seenUnverified: bigint('seen_unverified', { mode: 'number' }).notNull(),
+  },
+  (table) => [index().on(table.companyId, table.ordinal)],
 );

@@ -1,70 +1,89 @@
-import { and, eq, ne, not, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { DAY, shift } from '@job-scouting/contract/time';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { hidingTexts } from '../db/hiding';
 import { profiles } from '../db/profiles';
-import { BLOCK_SIZE, searchBlocks, searchEntries } from '../db/search';
-import type { Db } from '../platform/database/queries';
+import { searchEntries } from '../db/search';
+import { cardColumnsOf, isSearchable, presentSeeker } from '../disclosure/gate';
+import type { Transaction } from '../platform/context';
+import type { Backfill } from '../platform/database/backfills';
+import { opaqueParam, prepared } from '../platform/database/queries';
+import { found } from '../platform/errors';
+import { tokensOfCard } from '../vocabulary/card-tokens';
+import { digest, TOKEN_RULES_VERSION } from '../vocabulary/tokens';
+import { writeEntries, type EntryToWrite } from './search-writing';
 
-export const TAG_PREFIX = { jobType: 'j:', area: 'a:', gradYear: 'y:', skill: 's:' };
+type StoredEntry = Pick<
+  typeof searchEntries.$inferSelect,
+  'verified' | 'era' | 'ordinal' | 'liftedAt' | 'cardDigest'
+>;
 
-/** Every entry has this one. */
-export const ANYONE = '*';
+const profilesToIndex = prepared((db) => {
+  const hiddenNames = db
+    .select({ text: hidingTexts.text })
+    .from(hidingTexts)
+    .where(and(eq(hidingTexts.seekerId, profiles.userId), eq(hidingTexts.because, 'name')));
+  // Locked, or an entry could be put back into an era that a merge has just moved it from.
+  const entries = sql`select to_json(entry) from (
+    select verified, era, ordinal, lifted_at as "liftedAt", card_digest as "cardDigest"
+    from ${searchEntries} where ${searchEntries.seekerId} = ${profiles.userId} for no key update) as entry`;
+  return db
+    .select({
+      seekerId: profiles.userId,
+      card: { publicCode: profiles.publicCode, ...cardColumnsOf(profiles) },
+      searchable: sql<boolean>`${isSearchable}`,
+      hiddenNames: sql<string[]>`array${hiddenNames}`,
+      entries: sql<StoredEntry[]>`to_json(array(${entries}))`,
+    })
+    .from(profiles)
+    .where(sql`${profiles.userId} = any(${opaqueParam('ids', 'uuid[]')})`);
+});
 
-export const blockSize = sql.raw(String(BLOCK_SIZE));
+type ProfileToIndex = Awaited<ReturnType<ReturnType<typeof profilesToIndex>['execute']>>[number];
 
-export const tagKey = (tag: SQLWrapper) => sql`md5(${tag})::uuid`;
+function entryOf(tx: Transaction, profile: ProfileToIndex, verified: boolean): EntryToWrite[] {
+  const { seekerId } = profile;
+  const stored = profile.entries.find((entry) => entry.verified === verified);
+  // A hidden profile keeps its place, so that hiding and showing it again gains nothing.
+  if (!profile.searchable)
+    return stored ? [{ ...stored, seekerId, tokens: [], rankTokens: [], skills: [] }] : [];
 
-const prefixed = (prefix: string, values: SQLWrapper) =>
-  sql`array(select ${prefix}::text || value from unnest(${values}) as value where value is not null)`;
+  const stranger = { gone: false, cardOpen: true, frozen: null, identity: null };
+  const card = found(presentSeeker('', { ...profile.card, ...stranger }, verified));
+  const { isEmpty, ...content } = tokensOfCard(tx.catalog, card, profile.hiddenNames);
+  const entry = { seekerId, verified, cardDigest: digest(JSON.stringify(card)), ...content };
+  if (!stored) return [{ ...entry, liftedAt: null }];
 
-const profileTags = sql`${prefixed(TAG_PREFIX.jobType, profiles.jobTypes)}
-  || ${prefixed(TAG_PREFIX.area, profiles.areas)}
-  || ${prefixed(TAG_PREFIX.skill, profiles.skillKeys)}
-  || ${prefixed(TAG_PREFIX.gradYear, sql`array[${profiles.gradYear}::text]`)}`;
-
-/** Runs a statement that adds or removes entries, and flips their bits. */
-async function flipBitsOf(db: Db, change: SQL): Promise<void> {
-  // Locking a block's ANYONE row first makes its writers take turns, so they cannot deadlock.
-  const flipped = db.$with('flipped', {
-    key: sql<string>`tag_key`.as('tag_key'),
-    block: sql<number>`block`.as('block'),
-  }).as(sql`
-    insert into ${searchBlocks} (tag_key, block, bits)
-    select ${tagKey(sql`tag`)}, ordinal / ${blockSize},
-      bit_xor(set_bit(B'0'::bit(${blockSize}), (${blockSize} - 1 - ordinal % ${blockSize})::int, 1))
-    from changed, unnest(tags || ${ANYONE}::text) as tag
-    group by tag, 2 order by 2, tag <> ${ANYONE}
-    on conflict (tag_key, block) do update set bits = ${searchBlocks.bits} # excluded.bits
-    returning tag_key, block, bit_count(bits) as entries`);
-  const emptied = await db
-    .with(
-      db.$with('changed', {}).as(sql`${change} returning ${searchEntries.ordinal}, ${searchEntries.tags}`),
-      flipped,
-    )
-    .select()
-    .from(flipped)
-    .where(sql`entries = 0`);
-  if (emptied.length === 0) return;
-  await db.delete(searchBlocks).where(
-    sql`(${searchBlocks.tagKey}, ${searchBlocks.block}) in
-      (select * from json_to_recordset(${JSON.stringify(emptied)}::text::json) as emptied (key uuid, block int))`,
-  );
+  const isEdit = stored.cardDigest !== null && stored.cardDigest !== entry.cardDigest;
+  const mayLift = !isEmpty && (stored.liftedAt === null || shift(stored.liftedAt, DAY) <= tx.now());
+  return [isEdit && mayLift ? { ...entry, liftedAt: tx.now() } : { ...stored, ...entry }];
 }
 
-/** Brings talent search up to date with these profiles, whose rows the transaction has locked. */
-export async function syncSearchEntries(db: Db, which: SQL): Promise<void> {
-  const stale = or(not(profiles.visible), ne(profiles.ordinal, searchEntries.ordinal));
-  await flipBitsOf(
-    db,
-    sql`delete from ${searchEntries} using ${profiles}
-      where ${and(eq(profiles.userId, searchEntries.seekerId), which, stale)}`,
+export async function indexProfiles(tx: Transaction, ids: string[]): Promise<void> {
+  const rows = await profilesToIndex(tx.db).execute({ ids });
+  const entries = rows.flatMap((profile) =>
+    [true, false].flatMap((verified) => entryOf(tx, profile, verified)),
   );
-  await flipBitsOf(
-    db,
-    sql`insert into ${searchEntries} (seeker_id, ordinal, tags)
-      select ${profiles.userId}, ${profiles.ordinal}, ${profileTags} from ${profiles}
-      where ${and(which, profiles.visible.getSQL())} on conflict (seeker_id) do nothing`,
-  );
+  if (entries.length > 0) await writeEntries(tx.db, entries);
 }
 
-/** Follows any change to a profile's public fields, its visibility or the names that it hides from. */
-export const indexProfile = ({ db }: { db: Db }, userId: string) =>
-  syncSearchEntries(db, eq(profiles.userId, userId));
+/** Follows any change to a locked profile's public fields, its visibility or the names that it hides from. */
+export const indexProfile = (tx: Transaction, userId: string) => indexProfiles(tx, [userId]);
+
+const BACKFILL_BATCH = 200;
+
+export const searchIndexBackfill: Backfill = {
+  name: 'the search index',
+  version: ({ catalog }) => digest(JSON.stringify([TOKEN_RULES_VERSION, catalog.jobTypes, catalog.skills])),
+  async step(tx, after) {
+    const batch = await tx.db
+      .select({ id: profiles.userId })
+      .from(profiles)
+      .where(after ? gt(profiles.userId, after) : undefined)
+      .orderBy(profiles.userId)
+      .limit(BACKFILL_BATCH)
+      .for('no key update');
+    const ids = batch.map(({ id }) => id);
+    await indexProfiles(tx, ids);
+    return ids;
+  },
+};

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ContactRows } from '@/components/ContactRows';
 import { Missing, shownData } from '@/components/data/QueryView';
+import { InterestedPill } from '@/components/favorites/InterestedPill';
 import { ReportSheet } from '@/components/ReportSheet';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { FavoriteHeart } from '@/components/seekers/FavoriteHeart';
@@ -14,20 +15,32 @@ import { IconText } from '@/components/ui/IconText';
 import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { searchTexts } from '@/constants/texts/search';
 import { seekerTexts } from '@/constants/texts/seekers';
+import { useRecordViewMutation } from '@/store/api/favorites';
 import { useSeekerQuery } from '@/store/api/search';
+import { LatestNote } from '../hiring/LatestNote';
+import { PassButton } from './PassButton';
 
+/** One seeker in full, with all that the company can do about them. */
 export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
   const query = useSeekerQuery(route.params.publicCode);
   const [reporting, setReporting] = useState(false);
   const result = shownData(query);
+  const shownCode = result?.seeker.publicCode;
+  const [recordView] = useRecordViewMutation();
+  useEffect(() => {
+    if (shownCode) void recordView(shownCode);
+  }, [recordView, shownCode]);
   if (!result) return <Missing query={query} />;
-  const { seeker, favorite, scout } = result;
+  const { seeker, favorite, scout, interested, passed } = result;
 
   return (
     <Screen onRefresh={query.refetch} action={<ScoutButton seeker={seeker} scout={scout} />}>
       <UnverifiedNote />
-      <SeekerCard seeker={seeker} corner={<FavoriteHeart seeker={seeker} saved={favorite} />} />
+      <SeekerCard seeker={seeker} corner={<FavoriteHeart seeker={seeker} saved={favorite} />}>
+        {interested && <InterestedPill />}
+      </SeekerCard>
       {seeker.fullName === undefined ? (
         <Callout text={seekerTexts.revealNote} />
       ) : (
@@ -47,9 +60,19 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
           <ScoutStatusLine scout={scout} />
         </Card>
       )}
+      <LatestNote publicCode={seeker.publicCode} />
       <IconText icon="heart-outline" color="secondary">
         {seekerTexts.favoriteNote}
       </IconText>
+      <PassButton seeker={seeker} passed={passed} />
+      {passed && (
+        <Callout
+          tone="neutral"
+          icon="close-circle"
+          title={searchTexts.passed}
+          text={searchTexts.passedNote}
+        />
+      )}
       <Button
         compact
         variant="secondary"

@@ -1,0 +1,97 @@
+import type { SavedSearch, SearchCriteria } from '@job-scouting/contract/search';
+import { useState } from 'react';
+import { QueryView } from '@/components/data/QueryView';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { SettingsGroup } from '@/components/ui/SettingsRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { searchTexts as texts } from '@/constants/texts/search';
+import { SPACE } from '@/constants/theme';
+import { useDeleteSearchMutation, useSavedSearchesQuery } from '@/store/api/search';
+import { SavedSearchRow } from './SavedSearches';
+import { SaveSearchForm } from './SaveSearchForm';
+
+interface Props {
+  /** The search on screen, if it is worth saving. */
+  criteria?: SearchCriteria;
+  onOpen: (search: SavedSearch) => void;
+}
+
+function SavedSearchesSheet({ criteria, onOpen, onClose }: Props & { onClose: () => void }) {
+  const query = useSavedSearchesQuery();
+  const [deleteSearch, { isLoading }] = useDeleteSearchMutation();
+  const [deleting, setDeleting] = useState<SavedSearch>();
+
+  function open(search: SavedSearch) {
+    onClose();
+    onOpen(search);
+  }
+
+  if (deleting) {
+    const back = () => setDeleting(undefined);
+    return (
+      <ConfirmSheet
+        visible
+        title={texts.deleting.title}
+        text={texts.deleting.text(deleting.name)}
+        confirm={{
+          label: texts.deleting.confirm,
+          variant: 'danger',
+          busy: isLoading,
+          needsConnection: true,
+          onPress: () => deleteSearch(deleting.id).then(back),
+        }}
+        onClose={back}
+      />
+    );
+  }
+  return (
+    <Sheet visible title={texts.savedSearches} onClose={onClose}>
+      {criteria ? (
+        <SaveSearchForm criteria={criteria} onSaved={onClose} />
+      ) : (
+        <Text color="secondary">{texts.nothingToSave}</Text>
+      )}
+      <QueryView query={query}>
+        {({ items }) =>
+          items.length > 0 && (
+            <SettingsGroup>
+              {items.map((search) => (
+                <Row key={search.id} style={{ gap: 0, paddingRight: SPACE.xs }}>
+                  <Column grow>
+                    <SavedSearchRow search={search} onPress={() => open(search)} />
+                  </Column>
+                  <IconButton
+                    needsConnection
+                    icon="trash-outline"
+                    color="secondary"
+                    label={texts.deleteSearch(search.name)}
+                    onPress={() => setDeleting(search)}
+                  />
+                </Row>
+              ))}
+            </SettingsGroup>
+          )
+        }
+      </QueryView>
+    </Sheet>
+  );
+}
+
+/** Opens a sheet to save the search on screen, or to run or delete a saved one. */
+export function SavedSearchesButton(props: Props) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="bookmark-outline"
+        fill="subtle"
+        label={texts.savedSearches}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <SavedSearchesSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Seeker } from '@job-scouting/contract/profiles';
+import type { Match } from '@job-scouting/contract/search';
+import { readTag } from '../vocabulary/card-tokens';
+import { evidenceFor, holds, type Condition } from '../vocabulary/conditions';
+import { readKeywords, skillToken } from '../vocabulary/keywords';
+import { occurrencesIn, TOKEN, type Occurrence } from '../vocabulary/tokens';
+import { unitsOf } from '../vocabulary/units';
+import type { Vocabulary } from '../vocabulary/vocabulary';
+import type { Plan } from './plan';
+
+const SENTENCE_END = /\n|(?<=[。！？])|(?<=[.!?])\s/;
+/** A card shows one line, so the first match must come early in it: after a few words, or a few characters. */
+const LEAD_IN = /(?<=\s)[ -~]{0,20}$|[^\s\p{M}]?[^\s -~]{0,7}$/u;
+
+function inParts(sentence: string, marks: Occurrence[]): Match['line'] {
+  const parts: Match['line'] = [];
+  for (let at = 0; at < sentence.length; at++) {
+    const marked = marks.some(({ start, end }) => start <= at && at < end);
+    const last = parts.at(-1);
+    if (last?.marked === marked) last.text += sentence.charAt(at);
+    else parts.push({ text: sentence.charAt(at), marked });
+  }
+  const [lead, ...rest] = parts;
+  if (!lead || lead.marked) return parts;
+  const shown = LEAD_IN.exec(` ${lead.text}`)?.[0] ?? '';
+  return [{ text: shown === lead.text ? shown : `…${shown}`, marked: false }, ...rest];
+}
+
+/** The first of the sentences that have the most of what was asked for. */
+function bestLine(vocabulary: Vocabulary, intro: string, asked: Condition[]): Match['line'] {
+  let best = { sentence: '', marks: [] as Occurrence[], answered: 0 };
+  for (const sentence of intro.split(SENTENCE_END).map((text) => text.trim())) {
+    if (best.answered === asked.length) break;
+    const occurrences = occurrencesIn(vocabulary, unitsOf(sentence), 'prose');
+    const tokens = occurrences.map(({ token }) => token);
+    const evidence = asked
+      .map((condition) => evidenceFor(condition, tokens))
+      .filter(({ length }) => length > 0);
+    if (evidence.length <= best.answered) continue;
+    const shown = new Set(evidence.flat());
+    best = {
+      sentence,
+      marks: occurrences.filter(({ token }) => shown.has(token)),
+      answered: evidence.length,
+    };
+  }
+  return inParts(best.sentence, best.marks);
+}
+
+/** Says why a card was found, from that card alone. A search by no word or skill needs no reason. */
+export function explainerOf(vocabulary: Vocabulary, { keywords, skills }: Plan) {
+  if (keywords.length + skills.length === 0) return undefined;
+  const inSkills = [...keywords, ...skills.map((typed) => skillToken(vocabulary, typed))];
+  const inIntro =
+    keywords.length > 0 ? keywords : skills.map((typed) => readKeywords(vocabulary, typed).match);
+
+  function matches(tag: string): boolean {
+    const read = readTag(vocabulary, tag);
+    const tokens = [...read.words, ...read.skills.map(({ key }) => TOKEN.skill(key))];
+    return inSkills.some((condition) => holds(condition, tokens));
+  }
+
+  return (seeker: Seeker): Match => ({
+    skills: seeker.skills.filter(matches),
+    line: bestLine(vocabulary, seeker.intro, inIntro),
+  });
+}

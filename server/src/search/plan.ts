@@ -1,0 +1,39 @@
+import type { SearchCriteria } from '@job-scouting/contract/search';
+import { orderOf } from '@job-scouting/contract/search-criteria';
+import { isBlank } from '@job-scouting/contract/text';
+import { mapTokens, type Condition } from '../vocabulary/conditions';
+import { readKeywords, skillToken } from '../vocabulary/keywords';
+import { TOKEN } from '../vocabulary/tokens';
+import type { Vocabulary } from '../vocabulary/vocabulary';
+
+/** A search's criteria, in tokens. */
+export function planSearch(vocabulary: Vocabulary, criteria: SearchCriteria) {
+  const tokensOf = (skills: string[]) => [...new Set(skills.map((typed) => skillToken(vocabulary, typed)))];
+  const [required, anyOf] = [tokensOf(criteria.skill), tokensOf(criteria.anySkill)];
+  const typed = isBlank(criteria.q) ? undefined : readKeywords(vocabulary, criteria.q);
+  const keywords = typed?.each ?? [];
+  const choices = [
+    anyOf,
+    criteria.jobType.map(TOKEN.jobType),
+    criteria.area.map(TOKEN.area),
+    criteria.gradYear.map(TOKEN.gradYear),
+  ];
+  const wanted: Condition[] = [
+    ...(typed ? [typed.match] : []),
+    ...required,
+    ...choices.filter(({ length }) => length > 0).map((any) => ({ any })),
+  ];
+  const unwanted = tokensOf(criteria.notSkill).map((not) => ({ not }));
+  const merits: Condition[] = [...anyOf, ...keywords.map((keyword) => mapTokens(keyword, TOKEN.inSkills))];
+  return {
+    // With nothing but "not", the index would be read whole.
+    match: { all: [...(wanted.length > 0 ? wanted : [TOKEN.anyone]), ...unwanted] },
+    /** Each one that a card has ranks it higher. */
+    merits: orderOf(criteria) === 'match' ? merits : [],
+    exclude: criteria.exclude,
+    keywords,
+    skills: [...criteria.skill, ...criteria.anySkill],
+  };
+}
+
+export type Plan = ReturnType<typeof planSearch>;

@@ -1,0 +1,71 @@
+import { LIMITS } from '@job-scouting/contract/limits';
+import type { Recruiter } from '../platform/access/actors';
+import type { Context } from '../platform/context';
+import { atLeast, type Condition } from '../vocabulary/conditions';
+import { TOKEN } from '../vocabulary/tokens';
+import type { Plan } from './plan';
+import { walk, type Hit } from './walk';
+
+export type Place = Pick<Hit, 'score' | 'ordinal'>;
+
+interface Band {
+  least: number;
+  most: number;
+  before?: number;
+}
+
+const NOT_EMPTY: Condition = { not: TOKEN.emptyCard };
+
+const byRank = (a: Hit, b: Hit) => b.score - a.score || b.ordinal - a.ordinal;
+
+/** Orders a plan's matches: a point for not being empty and one for each merit, then the newest first. */
+export function rankingOf(context: Context, actor: Recruiter, { match, merits, exclude }: Plan) {
+  const points = [NOT_EMPTY, ...merits];
+  // Merits are skills, so a card that has one is not empty.
+  const reaches = (score: number) => (score === 1 ? NOT_EMPTY : atLeast(score - 1, merits));
+  const staysAt = (score: number) => (score === 0 ? TOKEN.emptyCard : { not: reaches(score + 1) });
+
+  function newestIn({ least, most, before }: Band, limit: number) {
+    const bounds = [least > 0 ? reaches(least) : [], most < points.length ? staysAt(most) : []].flat();
+    return walk(context, actor, { match: { all: [match, ...bounds] }, points, exclude, before, limit });
+  }
+
+  /**
+   * Once a page is full, an older card gets on it only by a higher score than its last. So each step goes on
+   * where the one before stopped and asks for more, and the index is walked at most once.
+   */
+  async function bestIn(band: Band, size: number, firstStep = size) {
+    let step = await newestIn(band, firstStep);
+    const counted = step.length;
+    let hits = step.toSorted(byRank).slice(0, size);
+    for (let asked = firstStep; step.length === asked; asked = size) {
+      const least = (hits.at(-1)?.score ?? 0) + 1;
+      if (least > band.most) break;
+      step = await newestIn({ least, most: band.most, before: step.at(-1)?.ordinal }, size);
+      hits = [...hits, ...step].sort(byRank).slice(0, size);
+    }
+    return { hits, counted };
+  }
+
+  async function firstPage(size: number) {
+    const { hits, counted } = await bestIn(
+      { least: 0, most: points.length },
+      size,
+      LIMITS.countedMatches + 1,
+    );
+    return {
+      hits,
+      total: Math.min(counted, LIMITS.countedMatches),
+      totalCapped: counted > LIMITS.countedMatches,
+    };
+  }
+
+  async function pageAfter({ score, ordinal }: Place, size: number) {
+    const tied = await newestIn({ least: score, most: score, before: ordinal }, size);
+    if (tied.length === size || score === 0) return { hits: tied };
+    const lower = await bestIn({ least: 0, most: score - 1 }, size - tied.length);
+    return { hits: [...tied, ...lower.hits] };
+  }
+
+  return { firstPage, pageAfter, highestScore: points.length };
+}

@@ -1,0 +1,29 @@
+import { matchKey } from '@job-scouting/contract/text';
+
+const VARIANTS: [RegExp, string][] = [
+  [/is(?=ation)|(?<=optim|visual|organ|local|special|custom|priorit|modern|standard)is(?=e|ing)/g, 'iz'],
+  [/analys(?=e|ing)/g, 'analyz'],
+  [/(col|behavi|lab|flav)our/g, '$1or'],
+  [/(model|counsel|label|travel)l(?=ing|e[dr]|or)/g, '$1'],
+  [/(cent|theat|fib)re/g, '$1er'],
+  [/(licen|defen)ce/g, '$1se'],
+  [/programme(?![dr])/g, 'program'],
+  // Katakana, as `fold` leaves it: ヴァ and バ, ウェブ and ウエブ, サーバー and サーバ.
+  [/ゔぁ/g, 'ば'],
+  [/ゔぃ|ゔ(?=ゅ)/g, 'び'],
+  [/ゔぇ/g, 'べ'],
+  [/ゔぉ/g, 'ぼ'],
+  [/うぃ/g, 'うい'],
+  [/うぇ/g, 'うえ'],
+  [/(?<=[ぁ-ゖー]{3})ー/g, ''],
+];
+
+const ANY_VARIANT = new RegExp(VARIANTS.map(([variant]) => variant.source).join('|'));
+
+/** One spelling for British and American words, and for a loanword's forms in katakana. Takes folded text. */
+export function respell(folded: string): string {
+  if (!ANY_VARIANT.test(folded)) return folded;
+  return VARIANTS.reduce((text, [variant, usual]) => text.replace(variant, usual), folded);
+}
+
+export const spellingOf = (name: string) => respell(matchKey(name));

@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+import { stem } from 'porter2';
+import { mentionsIn, type Mention } from './mentions';
+import { respell } from './spelling';
+import { continues, type Unit } from './units';
+import type { Vocabulary } from './vocabulary';
+
+/** Raise it with any change to what a text's tokens are, and every profile is indexed again. */
+export const TOKEN_RULES_VERSION = 1;
+
+export const digest = (text: string) => createHash('sha256').update(text).digest('base64url').slice(0, 16);
+
+const PLAIN = /^[\p{L}\p{M}\p{N}+#.-]{1,40}$/u;
+
+/** Anything but a short, plain value is hashed, so no token can hold an operator or outgrow the index. */
+const kind = (letter: string) => (value: string) => letter + (PLAIN.test(value) ? value : digest(value));
+
+export const TOKEN = {
+  stem: kind('w'),
+  /** An everyday word that is also a skill, unstemmed: "go", but not "going". */
+  everydayWord: kind('x'),
+  /** Two neighbouring characters, or the last one of a run. */
+  pair: kind('p'),
+  mention: kind('m'),
+  skill: kind('t'),
+  jobType: kind('j'),
+  area: kind('a'),
+  gradYear: (year: number) => `y${year}`,
+  /** One of the first four, found among the skills. */
+  inSkills: (token: string) => `s${token}`,
+  anyone: 'o',
+  emptyCard: 'e',
+};
+
+/** They join keywords in a sentence, and say nothing of a person. */
+export const LINKING_WORDS = new Set('a an and at for in it of the to with'.split(' '));
+
+export const stemToken = (folded: string) => TOKEN.stem(stem(respell(folded).replace(/(?<=.{3})js$/, '')));
+
+export interface Occurrence {
+  token: string;
+  start: number;
+  end: number;
+}
+
+/** "I write Go" names the skill, and "I go hiking" does not. */
+function isEverydayUse({ everydayWords }: Vocabulary, units: Unit[], { spelling, from }: Mention): boolean {
+  const asSkill = everydayWords.get(spelling);
+  const typed = units[from]?.typed ?? '';
+  if (asSkill === undefined) return false;
+  return typed === typed.toLowerCase() || (typed !== asSkill && typed !== asSkill.toUpperCase());
+}
+
+/** Everything that a keyword can find in a text, and where. */
+export function occurrencesIn(vocabulary: Vocabulary, units: Unit[], style: 'label' | 'prose'): Occurrence[] {
+  const found: Occurrence[] = [];
+  const add = (token: string, from: number, to = from + 1) =>
+    found.push({ token, start: units[from]?.start ?? 0, end: units[to - 1]?.end ?? 0 });
+
+  // A tool's name is kept from the stemmer, which would merge Rails with "rail" and Excel with "excellent".
+  const toolWords = new Set<number>();
+  for (const mention of mentionsIn(vocabulary, units)) {
+    const { skill, spelling, from, to } = mention;
+    if (style === 'prose' && isEverydayUse(vocabulary, units, mention)) {
+      if (!LINKING_WORDS.has(spelling)) add(TOKEN.everydayWord(spelling), from, to);
+      continue;
+    }
+    add(TOKEN.mention(skill.key), from, to);
+    if (skill.isTool && to === from + 1) toolWords.add(from);
+  }
+
+  units.forEach((unit, at) => {
+    const next = units[at + 1];
+    if (unit.isCharacter && next && continues(next)) add(TOKEN.pair(unit.folded + next.folded), at, at + 2);
+    else if (unit.isCharacter) add(TOKEN.pair(unit.folded), at);
+    else if (!toolWords.has(at) && !LINKING_WORDS.has(unit.folded)) add(stemToken(unit.folded), at);
+  });
+  return found;
+}

@@ -1,0 +1,200 @@
+import { describe, expect, test } from 'vitest';
+import { PACKAGE_FILES } from '../package-files';
+import { readCatalog } from '../platform/config/catalog';
+import { tokensOfCard } from './card-tokens';
+import { atLeast, holds } from './conditions';
+import { readKeywords, skillToken } from './keywords';
+import { vocabularyOf } from './vocabulary';
+
+const catalog = readCatalog(PACKAGE_FILES.catalog);
+const vocabulary = vocabularyOf(catalog);
+const groups = [...catalog.skills.tools, ...catalog.skills.subjects];
+
+const BLANK = {
+  publicCode: 'K7M2QX4P',
+  gradYear: null,
+  jobTypes: [],
+  areas: [],
+  skills: [],
+  intro: '',
+  schoolOrEmployer: '',
+};
+const tokensOf = (fields, hiddenNames = []) =>
+  tokensOfCard(catalog, { ...BLANK, ...fields }, hiddenNames).tokens;
+const finds = (typed, fields, hiddenNames) =>
+  holds(readKeywords(vocabulary, typed).match, tokensOf(fields, hiddenNames));
+const hasSkill = (typed, tag, hiddenNames) =>
+  tokensOf({ skills: [tag] }, hiddenNames).includes(skillToken(vocabulary, typed));
+
+describe('the catalogue', () => {
+  test('has at least 400 groups of several names', () => {
+    expect(groups.filter((names) => names.length > 1).length).toBeGreaterThanOrEqual(400);
+  });
+
+  test('gives no spelling to two skills', () => {
+    const { names, listed } = vocabulary;
+    expect(
+      names.filter(({ spelling, skill }) => listed.get(spelling) !== skill).map(({ name }) => name),
+    ).toEqual([]);
+  });
+
+  test('has only everyday words that are names of skills', () => {
+    expect([...vocabulary.everydayWords.keys()].filter((word) => !vocabulary.listed.has(word))).toEqual([]);
+  });
+
+  test('lets each name of a group find its usual name and be found by it, as a skill and as a keyword', () => {
+    const pairs = groups.flatMap(([usual, ...others]) =>
+      others.flatMap((name) => [
+        [usual, name],
+        [name, usual],
+      ]),
+    );
+    expect(pairs.filter(([typed, tag]) => !hasSkill(typed, tag))).toEqual([]);
+    expect(pairs.filter(([typed, tag]) => !finds(typed, { skills: [tag] }))).toEqual([]);
+  });
+});
+
+test.each([
+  ['spacing', 'Snow Pipe', 'snowpipe'],
+  ['punctuation', 'Front\u2011end', 'front end'],
+  ['width', 'Ｃ＋＋', 'c++'],
+  ['a sharp', 'C♯', 'C#'],
+  ['kana', 'きつけ', 'ｷﾂｹ'],
+  ['a long vowel', 'プリンター修理', 'プリンタ修理'],
+  ['Arabic letters', 'إدارة', 'ادارة'],
+  ['a js ending', 'Preact.js', 'preact'],
+  ['a js ending of a known skill', 'ReduxJS', 'Redux'],
+  ['a maker', 'Adobe Photoshop', 'フォトショ'],
+  ['a maker of an unknown skill', 'Apache Druid', 'Druid'],
+  ['a version', 'Python 3.12', 'python'],
+  ['a version without a space', 'C++17', 'cpp'],
+  ['a maker and a version', 'MS Excel 2019', 'Excel'],
+  ['a js ending and a version', 'Vue.js 3', 'VueJS'],
+  ['a kind of tool', 'Go言語', 'golang'],
+  ['British spelling', 'Colour grading', 'Color grading'],
+  ['a plural', 'Design pattern', 'design patterns'],
+  ['a plural of an unknown skill', 'Greenhouses', 'greenhouse'],
+  ['a filler', '経理経験', 'Accounting skills'],
+  ['letters in katakana', 'シーエスエス', 'CSS'],
+  ['an abbreviation in brackets', 'Natural Language Processing (NLP)', 'nlp'],
+  ['an abbreviation', 'k8s', 'Kubernetes'],
+  ['a former name', 'G Suite', 'Google Workspace'],
+  ['its own name', 'Deutsch', 'German'],
+])('one skill, whatever the %s: %s, %s', (_, one, other) => {
+  expect([hasSkill(one, other), hasSkill(other, one)]).toEqual([true, true]);
+});
+
+test.each([
+  ['C', 'C++'],
+  ['C', 'C#'],
+  ['C', 'C2'],
+  ['R', 'A/R'],
+  ['Java', 'JavaScript'],
+  ['Angular', 'AngularJS'],
+  ['Angular 17', 'Angular.js'],
+  ['React', 'React Native'],
+  ['.NET', 'net'],
+  ['Photoshop', 'PS5'],
+  ['TOEIC 600', 'TOEIC 900'],
+  ['TOEIC', 'TOEIC 900'],
+  ['IELTS 6.5', 'IELTS 7.5'],
+  ['JLPT N1', 'JLPT N2'],
+  ['簿記2級', '簿記3級'],
+  ['ISO 9001', 'ISO 27001'],
+  ['Google Analytics', 'Adobe Analytics'],
+  ['Google Forms', 'Microsoft Forms'],
+  ['Google Marketing', 'Marketing'],
+  ['English (basic)', 'English (native)'],
+])('two skills: %s, %s', (one, other) => {
+  expect([hasSkill(one, other), hasSkill(other, one)]).toEqual([false, false]);
+});
+
+test.each([
+  ['CSS', 'HTML/CSS'],
+  ['英語', 'English (business)'],
+  ['Zig', 'Rust, Zig'],
+])('%s is among the skills of the tag %s', (typed, tag) => expect(hasSkill(typed, tag)).toBe(true));
+
+describe('keywords', () => {
+  test.each([
+    ['backend', 'Six years of back-end work.'],
+    ['back end', 'サーバーサイドエンジニアです。'],
+    ['Go with PostgreSQL', 'I write Golang against Postgres 15.'],
+    ['golang', 'Mostly Go, lately.'],
+    ['go', 'mostly go and rust'],
+    ['AWS', 'We ran on Amazon Web Services.'],
+    ['Python 3', 'Python3で開発'],
+    ['react', 'Apps in React Native.'],
+    ['.net', 'ASP.NET since school.'],
+    ['designing', 'A designer of shops.'],
+    ['team', 'I led two teams.'],
+    ['project management', 'I managed large projects.'],
+    ['エンジニア', 'ウェブエンジニアでした'],
+    ['machine learning', '大学で機械学習を学びました'],
+    ['経理の経験', '経理経験は五年です'],
+    ['プリンター', 'プリンタを直します'],
+    ['ﾃﾞｻﾞｲﾝ', 'でざいんが好き'],
+    ['猫', '子猫と暮らす'],
+    ['猫', '好きなのは猫'],
+    ['cafe', 'I ran a Café.'],
+    ['🎨', 'I paint 🎨'],
+  ])('%s finds "%s"', (typed, intro) => expect(finds(typed, { intro })).toBe(true));
+
+  test.each([
+    ['Go', 'I am going places.'],
+    ['golang', 'I go hiking.'],
+    ['Next.js', 'Ready for my next job.'],
+    ['IT', 'It is what I like about it.'],
+    ['Rails', 'I worked in rail.'],
+    ['iOS', 'Fast IO matters.'],
+    ['Excel', 'An excellent listener.'],
+    ['C', 'C++ and C# only.'],
+    ['C++', 'Plain C.'],
+    ['R', 'Five years in R&D.'],
+    ['Java', 'JavaScript, or Java Script.'],
+    ['JavaScript', 'Node.js only.'],
+    ['.NET', 'A safety net.'],
+    ['ML', 'I fixed the machine. Learning is fun.'],
+    ['Go Rust', 'Only Go.'],
+    ['京都', '東京の都市'],
+    ['%', 'Anything at all.'],
+    ["a' | !b:*", 'Anything at all.'],
+  ])('%s does not find "%s"', (typed, intro) => expect(finds(typed, { intro })).toBe(false));
+
+  test('are looked for in the job types, the school and the public code too', () => {
+    const card = { jobTypes: ['human-resources'], schoolOrEmployer: 'Lakeside College' };
+    for (const typed of ['HR', '人事', 'lakeside', 'k7m2qx4p', 'K7M2-QX4P'])
+      expect(finds(typed, card), typed).toBe(true);
+  });
+});
+
+describe('a name under "Hide me from"', () => {
+  test.each([
+    ['Marlowick Software, Inc.', 'At MARLOWICK SOFTWARE since 2021.', 'marlowick'],
+    ['Marlowick Software', 'I built Marlowick’s shop.', 'marlowick'],
+    ['Marlo Wick', 'Known as one of the Marlowicks.', 'marlowick'],
+    ['Hale & Brandt', 'Counsel at Hale and Brandt.', 'brandt'],
+    ['株式会社タヌキ商事', '現在はタヌキで働いています', 'たぬき'],
+    ['山猫電機(株)', '前職は山猫電機製造部です', '山猫'],
+  ])('%s is cut from "%s"', (name, text, typed) => {
+    for (const card of [{ intro: text }, { schoolOrEmployer: text }, { skills: [text] }])
+      expect([finds(typed, card), finds(typed, card, [name])]).toEqual([true, false]);
+  });
+
+  test('leaves the rest of the text, and the skill that a maker is cut from', () => {
+    const card = { intro: 'I design software at Marlowick Software and at Design Partners.' };
+    expect(finds('design software', card, ['Marlowick Software', 'Design Partners'])).toBe(true);
+    expect(hasSkill('Excel', 'Microsoft Excel', ['Microsoft'])).toBe(true);
+    expect(hasSkill('Marlowick Suite', 'Marlowick Suite', ['Marlowick'])).toBe(false);
+  });
+});
+
+test('"at least" holds for exactly the sets that are large enough', () => {
+  const parts = [...'abcdefg'];
+  for (let set = 0; set < 2 ** parts.length; set++) {
+    const held = parts.filter((_, bit) => set & (1 << bit));
+    expect(parts.map((_, less) => holds(atLeast(less + 1, parts), held))).toEqual(
+      parts.map((_, less) => held.length > less),
+    );
+  }
+});
