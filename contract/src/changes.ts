@@ -46,7 +46,7 @@ export const one = (type: Topic, id: string) => ({ type, id });
 
 /** A change so frequent that it brings its new value, and no client has to ask. Never a profile or a text. */
 export type Patch =
-  | { patch: 'card'; publicCode: string; marks: { favorite?: boolean; seen?: boolean } }
+  | { patch: 'card'; publicCode: string; marks: { favorite?: boolean; seen?: boolean; passed?: boolean } }
   | { patch: 'chat'; scoutId: string; unreadBefore: number; unreadCount: number }
   | { patch: 'inbox'; unreadInbox: number; readIds: string[] };
 

@@ -27,6 +27,8 @@ export const REFUSALS = {
   BOOKING_CANCELLED: 'This booking was cancelled. Ask the guest for a current ticket.',
   ROLE_CHOSEN: 'This account already has a role. Sign in with another account to use the other one.',
   INVITE_INVALID: 'This invite is used or has expired. Ask your colleague for a new one.',
+  SEARCH_LIMIT: `Your company has ${LIMITS.savedSearches} saved searches, which is the most it may. Delete one, then save this.`,
+  PASS_LIMIT: `Your company has passed on ${LIMITS.passes} people, which is the most it may. Undo some passes first.`,
   NAME_TAKEN: 'A verified company already has this name. Verify this one only if it is a true namesake.',
   SCOUT_WAIT: 'This person has declined your company twice. Wait before you scout them again.',
   SCOUT_NOT_ACCEPTED: 'This scout has not been accepted. Try again once it is.',

@@ -4,7 +4,7 @@ import { ROOT } from '../lib/run.js';
 /** The server's folders, lowest floor first. `assembly` stands for the files directly in server/src. */
 const FLOORS = [
   ['db', 'platform'],
-  ['disclosure', 'inbox'],
+  ['disclosure', 'inbox', 'vocabulary'],
   ['profiles', 'companies', 'events', 'scouts', 'positions', 'qr'],
   ['search', 'favorites', 'chat', 'colleagues', 'hiring'],
   ['accounts', 'home', 'blocks', 'deletion', 'reports', 'moderation', 'push'],

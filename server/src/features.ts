@@ -24,11 +24,13 @@ import { positionRoutes } from './positions/routes';
 import { hidingRoutes } from './profiles/hiding-routes';
 import { profileRoutes } from './profiles/routes';
 import { pushRoutes } from './push/routes';
+import { searchIndexBackfill } from './profiles/search-entry';
 import { qrRoutes } from './qr/routes';
 import { reportRoutes } from './reports/routes';
 import { closeOrphanedThreads } from './scouts/endings';
 import { expireScouts, warnOfExpiry } from './scouts/expiry';
 import { scoutRoutes } from './scouts/routes';
+import { mergeThinEras } from './search/merging-eras';
 import { searchRoutes } from './search/routes';
 
 export const featureRoutes = [
@@ -64,6 +66,7 @@ export const featureJobs = {
   endEvents,
   deleteOldViews,
   purgeOverdue,
+  mergeThinEras,
 };
 
 /** Run in this order, before the first request. */
@@ -71,5 +74,6 @@ export const featureBackfills: Backfill[] = [
   companyKeysBackfill,
   checkedNamesBackfill,
   hidingsBackfill,
+  searchIndexBackfill,
   closeOrphanedThreads,
 ];

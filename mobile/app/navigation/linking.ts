@@ -48,6 +48,7 @@ const PATHS: Record<Audience, Paths> = {
     },
     ...MEMBER,
     SeekerCard: 'seekers/:publicCode',
+    Passes: 'search/passed',
     ScoutForm: 'seekers/:publicCode/scout',
     Notes: 'seekers/:publicCode/notes',
     InterviewForm: 'scouts/:id/interview',

@@ -12,7 +12,8 @@ export type TabParams = {
   Events: undefined;
   MyArea: { tab?: MyAreaTab } | undefined;
   Dashboard: undefined;
-  Search: undefined;
+  /** `saved` is the id of a saved search to run. */
+  Search: { saved?: string } | undefined;
   Favorites: { filter?: FavoritesFilter } | undefined;
   Scouts: { status?: ScoutStatus } | undefined;
   Inbox: undefined;
@@ -40,6 +41,7 @@ export type StackParams = {
   Disclosures: undefined;
   Blocks: undefined;
   SeekerCard: { publicCode: string };
+  Passes: undefined;
   ScoutForm: { publicCode: string };
   Notes: { publicCode: string };
   /** The scout's id. */

@@ -14,7 +14,7 @@ export function ScoutButton({
   seeker,
   scout,
   compact,
-}: Omit<SeekerResult, 'favorite'> & { compact?: boolean }) {
+}: Pick<SeekerResult, 'seeker' | 'scout'> & { compact?: boolean }) {
   const navigation = useNavigation();
   const name = seekerName(seeker);
   if (scout && !scout.closeReason && (scout.status === 'accepted' || isOpen(statusAt(scout, now())))) {

@@ -28,6 +28,7 @@ export const navigationTexts = {
     Disclosures: 'Who knows my name',
     Blocks: 'Blocked companies',
     SeekerCard: 'Seeker',
+    Passes: 'Passed',
     ScoutForm: 'Send scout',
     Notes: 'Team notes',
     InterviewForm: 'Propose interview',

@@ -91,7 +91,6 @@ export const profileTexts = {
   about: 'About you',
   skills: 'Skills',
   skillsHint: 'Add one at a time, or several with commas.',
-  addSkill: 'Add skill',
   intro: 'Intro',
   introHint: 'What you have done and what you want next. Leave out your name and contacts.',
   introNames: (company: string) => `Your intro names ${company}. People there may recognise you.`,

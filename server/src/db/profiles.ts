@@ -38,13 +38,9 @@ export const profiles = pgTable(
   'profiles',
   {
     userId: ownerRef().primaryKey(),
-    /** Rises with a change to a public field only, so the search order tells nothing private. */
-    ordinal: ordinal(),
     publicCode: text('public_code').notNull().unique(),
     photoId: photoRef().unique(),
     ...cardColumns(),
-    /** The match key of each skill, in the same order. */
-    skillKeys: textList('skill_keys'),
     visible: boolean('visible').notNull().default(false),
     hideFromEmployer: boolean('hide_from_employer').notNull().default(true),
     workplaceAnswered: boolean('workplace_answered').notNull().default(false),

@@ -1,15 +1,15 @@
-import type { Catalog } from '@job-scouting/contract/catalog';
 import type { Instant } from '@job-scouting/contract/time';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Announcement } from './realtime/announcements';
 import type { Db } from './database/queries';
 import { errorCode } from './errors';
+import type { CatalogFile } from './config/catalog';
 import type { Settings } from './config/settings';
 
 export interface Context {
   settings: Settings;
   publicUrl: string;
-  catalog: Catalog;
+  catalog: CatalogFile;
   db: Db;
   log: FastifyBaseLogger;
   now: () => Instant;

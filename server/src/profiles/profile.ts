@@ -1,7 +1,6 @@
 import { completeness } from '@job-scouting/contract/completeness';
 import { findInProfile } from '@job-scouting/contract/identifying-text';
 import { hidingIn, type Identity, type Profile, type ProfileValues } from '@job-scouting/contract/profiles';
-import { matchKey } from '@job-scouting/contract/text';
 import { eq } from 'drizzle-orm';
 import { identities, identityColumns } from '../db/identity';
 import { profiles, type ProfileRow } from '../db/profiles';
@@ -89,6 +88,6 @@ export async function saveProfile(tx: Transaction, userId: string, input: Profil
     await announceIdentity(tx, userId);
     await tx.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
   }
-  const saved = await updateProfile(tx, before, { ...shown, skillKeys: shown.skills.map(matchKey) });
+  const saved = await updateProfile(tx, before, shown);
   return present(tx, { ...saved, fullName, email, phone });
 }

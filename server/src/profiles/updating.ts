@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
-import { NEXT_ORDINAL } from '../db/columns';
 import { favorites } from '../db/favorites';
 import { frozenCards, profiles, type ProfileRow } from '../db/profiles';
 import { scouts } from '../db/scouts';
@@ -42,10 +41,7 @@ export async function updateProfile(tx: Transaction, before: ProfileRow, changes
   // First, so that the company that this very edit hides from keeps the card from before it.
   if (employerOf(before) !== employerOf(after)) await hideFromEmployer(tx, userId, employerOf(after));
   if (isPublicChange) await freezeCards(tx, userId);
-  await tx.db
-    .update(profiles)
-    .set({ ...values, ...(isPublicChange && { ordinal: NEXT_ORDINAL }) })
-    .where(eq(profiles.userId, userId));
+  await tx.db.update(profiles).set(values).where(eq(profiles.userId, userId));
   if (isPublicChange || cameOrWent) await indexProfile(tx, userId);
   // A deletion must send a company just what a block does.
   if (cameOrWent && !after.deletionRequested) await announceVisibility(tx, userId);

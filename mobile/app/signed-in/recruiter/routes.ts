@@ -15,6 +15,7 @@ import PositionEditorScreen from './positions/PositionEditorScreen';
 import PositionsScreen from './positions/PositionsScreen';
 import ScoutFormScreen from './scouts/ScoutFormScreen';
 import ScoutsScreen from './scouts/ScoutsScreen';
+import PassesScreen from './search/PassesScreen';
 import SearchScreen from './search/SearchScreen';
 import SeekerCardScreen from './search/SeekerCardScreen';
 
@@ -33,6 +34,7 @@ const recruiterRoutes: RoleRoutes = {
   },
   screens: {
     SeekerCard: SeekerCardScreen,
+    Passes: PassesScreen,
     ScoutForm: ScoutFormScreen,
     Notes: NotesScreen,
     InterviewForm: InterviewFormScreen,

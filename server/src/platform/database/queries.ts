@@ -17,7 +17,7 @@ export function param(name: string): SQL {
 }
 
 /** Hidden from the planner by a subquery, for a value that would tempt it to plan every run anew. */
-export function opaqueParam(name: string, type: 'text[]' | 'int[]' | 'timestamptz'): SQL {
+export function opaqueParam(name: string, type: 'text[]' | 'uuid[]' | 'timestamptz'): SQL {
   return sql`(select ${param(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 }
 

@@ -54,8 +54,10 @@ describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
     expect(user).toMatchObject(recorded.answers.seeker['/me']);
   });
 
-  test('the migrations keep every value of every table', () => {
-    for (const [table, rows] of Object.entries(before)) {
+  test('the migrations keep every value of every table, but for the old search index', () => {
+    const profiles = before.profiles.map(({ ordinal: _, skill_keys: __, ...kept }) => kept);
+    for (const [table, rows] of Object.entries({ ...before, profiles })) {
+      if (table.startsWith('search_')) continue;
       expect(rows, table).not.toEqual([]);
       expect(after[table], table).toHaveLength(rows.length);
       for (const row of rows) expect(after[table], table).toContainEqual(expect.objectContaining(row));

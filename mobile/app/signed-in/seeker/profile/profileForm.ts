@@ -4,7 +4,8 @@ import {
   type ProfileInput,
   type ProfileValues,
 } from '@job-scouting/contract/profiles';
-import { isBlank, withoutRepeats } from '@job-scouting/contract/text';
+import { splitSkills } from '@job-scouting/contract/skill-list';
+import { withoutRepeats } from '@job-scouting/contract/text';
 import type { Control } from 'react-hook-form';
 import * as z from 'zod';
 
@@ -12,10 +13,8 @@ import * as z from 'zod';
 export type ProfileDraft = ProfileInput & { newSkill: string };
 export type ProfileControl = Control<ProfileDraft, unknown, ProfileValues>;
 
-export function allSkills({ skills, newSkill }: Pick<ProfileDraft, 'skills' | 'newSkill'>): string[] {
-  const typed = newSkill.split(/[,，、]/).filter((skill) => !isBlank(skill));
-  return withoutRepeats([...skills, ...typed.map((skill) => skill.trim())]);
-}
+export const allSkills = ({ skills, newSkill }: Pick<ProfileDraft, 'skills' | 'newSkill'>) =>
+  withoutRepeats([...skills, ...splitSkills(newSkill)]);
 
 export const profileForm = z
   .custom<ProfileDraft>()
