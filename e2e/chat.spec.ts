@@ -1,10 +1,13 @@
 import { DAY } from '@job-scouting/contract/time';
 import { addColleague } from '../server/src/testing/companies';
 import { openSocket } from '../server/src/testing/socket';
-import { expect, expectAccessible, test } from './harness';
+import { expect, expectAccessible, screenshot, test } from './harness';
 import { button, field, text } from './harness/controls';
 import { messages, say } from './harness/conversation';
 import { HANA, OFFER, scouted } from './harness/scouted';
+
+// The long threads here are all from one side.
+test.use({ environment: { RATE_LIMITS: 'off' } });
 
 async function bothInChat(server, phone) {
   const { chat, ...accounts } = await scouted(server);
@@ -111,7 +114,7 @@ test('an unsent message and a draft outlive the app, and are not stored as plain
   const storedLength = () => recruiter.evaluate(() => localStorage.getItem('drafts')?.length ?? 0);
   link.mode = 'hold';
   await say(recruiter, 'Dear Hana, on its way');
-  await expect(messages(recruiter)).toContainText([/Sending|Not sent/]);
+  await expect(messages(recruiter)).toContainText([/Sending|Checking/]);
   const draft = 'Hana さん、'.repeat(100);
   await field(recruiter, 'Message').fill(draft);
   await expect.poll(storedLength).toBeGreaterThan(draft.length);
@@ -145,6 +148,9 @@ test('scrolling back loads older messages under their days, down to the scout', 
     server.clock.advance(days * DAY);
   }
   await write(3);
+  await (
+    await openSocket(server.url, accounts.seeker)
+  ).succeed('message:read', { conversationId: scout.conversationId });
   // A zone where it is noon now, so that no midnight falls within the test.
   const hours = new Date().getUTCHours() - 12;
   const page = await phone(accounts.seeker, {
@@ -167,9 +173,69 @@ test('scrolling back loads older messages under their days, down to the scout', 
   await scrollBackTo(text(page, OFFER.message));
   await expect(text(page, 'Note 1.')).toBeInViewport();
 
+  await expect(button(page, 'Go to the latest message')).toBeVisible();
   await write(1);
-  await button(page, 'Go to the latest message').click();
+  await button(page, '1 new message').click();
   await expect(text(page, 'Note 114.')).toBeInViewport();
+});
+
+test('a chat opens at its first unread message, and only what has been on screen is read', async ({
+  server,
+  phone,
+}) => {
+  const {
+    chat,
+    scout: { conversationId },
+    ...accounts
+  } = await scouted(server);
+  const company = await openSocket(server.url, accounts.recruiter);
+  const readSeq = async () =>
+    (await accounts.recruiter.get(`/conversations/${conversationId}/messages`)).readSeq.seeker;
+  async function write(first, last) {
+    for (let note = first; note <= last; note++)
+      await company.succeed('message:send', { conversationId, text: `Note ${note}.` });
+  }
+  await write(1, 60);
+  const page = await phone(accounts.seeker, chat);
+  const pill = button(page, /^\d+ new messages$/);
+  await expect.poll(readSeq).toBeGreaterThan(0);
+  for (const words of ['New messages', 'Note 1.', `Note ${await readSeq()}.`])
+    await expect(text(page, words)).toBeInViewport();
+  await screenshot(page, 'new-messages');
+  await pill.click();
+  await expect.poll(readSeq).toBe(60);
+
+  await text(page, 'Note 60.').hover();
+  await page.mouse.wheel(0, -900);
+  await expect(button(page, 'Go to the latest message')).toBeVisible();
+  await expect(text(page, 'Note 44.')).toBeInViewport();
+  await write(61, 72);
+  await expect(pill).toHaveAccessibleName('12 new messages');
+  await expectAccessible(page);
+  await expect(text(page, 'Note 44.')).toBeInViewport();
+  expect(await readSeq()).toBe(60);
+  await pill.click();
+  await expect.poll(readSeq).toBe(72);
+});
+
+test('each message names its writer: to colleagues by name, and to the seeker by signature', async ({
+  server,
+  phone,
+}) => {
+  const { chat, scout, ...accounts } = await scouted(server);
+  const colleague = await addColleague(server, accounts.recruiter, 'Ren Sato');
+  await colleague.put('/me/signature', { name: 'Ren', title: 'Team lead' });
+  await (
+    await openSocket(server.url, colleague)
+  ).succeed('message:send', { conversationId: scout.conversationId, text: 'I lead the team.' });
+  const seeker = await phone(accounts.seeker, chat);
+  const recruiter = await phone(accounts.recruiter, { path: 'scouts' });
+  await text(recruiter, 'Ren Sato: I lead the team.').click();
+  await say(recruiter, 'And I do the hiring.');
+
+  await expect(messages(recruiter)).toHaveText([/^YouAnd I do/, /^Ren SatoI lead/]);
+  await expect(messages(seeker)).toHaveText([new RegExp(`^${COMPANY}And I do`), /^Ren · Team leadI lead/]);
+  await screenshot(recruiter, 'writers');
 });
 
 test('a draft survives leaving the screen', async ({ server, phone }) => {

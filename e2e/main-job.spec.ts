@@ -58,6 +58,8 @@ test('from sign-up to a revealed name, with both people on screen and no reload'
   await field(recruiter, 'Position').fill(OFFER.position);
   await field(recruiter, 'Message').fill(OFFER.message);
   await button(recruiter, 'Send scout').click();
+  await tab(recruiter, /Scouts/).click();
+  await text(recruiter, OFFER.position).click();
   await expect(recruiter.getByTestId('pinned-scout')).toContainText('Sent');
 
   await tab(seeker, /Scouts/).click();

@@ -1,6 +1,6 @@
 import { DAY } from '@job-scouting/contract/time';
-import { expect, expectAccessible, test } from './harness';
-import { button, field, heading, text } from './harness/controls';
+import { expect, expectAccessible, screenshot, test } from './harness';
+import { button, field, heading, inSheet, tab, text, toast } from './harness/controls';
 import { messages, say } from './harness/conversation';
 import { COMPANY, HANA, OFFER, pair, scouted } from './harness/scouted';
 
@@ -32,6 +32,8 @@ test(
       expect(seeker.getByRole('alert')).toContainText(COMPANY),
       sendScout(recruiter, OFFER),
     ]);
+    await tab(recruiter, /Scouts/).click();
+    await button(recruiter, /Pay not stated/).click();
     await expect(recruiter.getByTestId('pinned-scout')).toContainText('Sent');
 
     await button(seeker, new RegExp(COMPANY)).click();
@@ -99,12 +101,15 @@ test(
     await say(recruiter, 'Any questions?');
     await button(seeker, /Respond/).click();
     await button(seeker, 'Decline').click();
+    await seeker.getByRole('checkbox', { name: 'Pay' }).click();
     await expectAccessible(seeker);
     await button(seeker, 'Decline scout').click();
     await button(seeker, /^Chat/).click();
 
+    await expectClosed(seeker, 'You declined the scout.');
+    await expectClosed(recruiter, 'The seeker declined the scout.');
     for (const page of [seeker, recruiter]) {
-      await expectClosed(page, 'The scout was declined.');
+      await expect(text(page, 'Reason: Pay').last()).toBeVisible();
       await expect(messages(page)).toContainText(['Any questions?']);
     }
     await expectAccessible(seeker);
@@ -124,8 +129,62 @@ test('withdrawing closes both open chats at once, and keeps what was being typed
   await button(otherDevice, 'Withdraw').click();
   await button(otherDevice, 'Withdraw scout').click();
 
-  for (const page of [seeker, recruiter]) await expectClosed(page, 'The company withdrew the scout.');
+  await expectClosed(seeker, 'The company withdrew the scout.');
+  await expectClosed(recruiter, 'Your company withdrew the scout.');
   await expect(field(seeker, 'Conversation closed')).toHaveValue('I was about to ask');
+  await seeker.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(seeker, 'Copy draft').click();
+  await expect.poll(() => seeker.evaluate(() => navigator.clipboard.readText())).toBe('I was about to ask');
+  await button(seeker, 'Discard draft').click();
+  await expect(field(seeker, 'Conversation closed')).toHaveValue('');
+});
+
+test('a rename shows in the thread, the seeker ends it and takes their name back, and can be scouted again', async ({
+  server,
+  phone,
+}) => {
+  const { chat, scout, ...accounts } = await scouted(server);
+  await accounts.seeker.post(`/scouts/${scout.id}/accept`);
+  const seeker = await phone(accounts.seeker, chat);
+  const recruiter = await phone(accounts.recruiter, chat);
+  await say(recruiter, 'Welcome!');
+  await accounts.recruiter.put('/company', {
+    ...(await accounts.recruiter.get('/company')),
+    name: 'Famous Bank',
+  });
+  await expect(text(seeker, `“${COMPANY}” changed its name to “Famous Bank”`)).toBeVisible();
+  await expect(text(seeker, 'Not verified')).toBeVisible();
+  await screenshot(seeker, 'renamed');
+
+  await button(seeker, 'Chat options').click();
+  await button(seeker, 'End conversation').click();
+  await seeker.getByRole('switch', { name: 'Also take my name back' }).click();
+  await expectAccessible(seeker);
+  await inSheet(seeker, 'End conversation').click();
+  await expectClosed(seeker, 'You ended the conversation.');
+  await expectClosed(recruiter, 'The seeker ended the conversation.');
+  await expect(recruiter.locator('body')).not.toContainText(/Hana|hana\.mori/);
+
+  await button(recruiter, 'Chat options').click();
+  await button(recruiter, 'View profile').click();
+  await expect(button(recruiter, 'Send scout')).toBeVisible();
+});
+
+test('a device whose clock runs a month fast can still answer, and block as it declines', async ({
+  server,
+  phone,
+}) => {
+  const { detail, ...accounts } = await scouted(server);
+  const seeker = await phone(accounts.seeker, detail);
+  await seeker.clock.setSystemTime(Date.now() + 30 * DAY);
+  await seeker.reload();
+  await expect(text(seeker, '14 days left')).toBeVisible();
+  await expect(button(seeker, 'Accept')).toBeEnabled();
+
+  await button(seeker, 'Decline').click();
+  await seeker.getByRole('switch', { name: /^Also block this company/ }).click();
+  await Promise.all([toast(seeker, 'company blocked').waitFor(), button(seeker, 'Decline scout').click()]);
+  expect((await accounts.seeker.get('/me/blocks')).items).toMatchObject([{ company: { name: COMPANY } }]);
 });
 
 test(

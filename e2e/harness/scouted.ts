@@ -14,9 +14,9 @@ export async function pair(server: TestServer, profile = {}) {
 }
 
 /** A seeker with a scout from a verified company, and the paths of its two screens. */
-export async function scouted(server: TestServer, profile = {}) {
+export async function scouted(server: TestServer, profile = {}, offer = {}) {
   const { seeker, recruiter } = await pair(server, profile);
-  const scout = await sendScout(recruiter, seeker);
+  const scout = await sendScout(recruiter, seeker, offer);
   return {
     seeker,
     recruiter,

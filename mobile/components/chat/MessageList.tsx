@@ -1,5 +1,6 @@
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { ChatInterviews } from '@/components/hiring/ChatInterviews';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useSide } from '@/hooks/useSide';
@@ -82,6 +83,9 @@ export function MessageList({ scout, thread }: { scout: Scout; thread: Thread })
         listProps={{
           ...readingProps,
           contentContainerStyle: styles.content,
+          ListHeaderComponent: (
+            <ChatInterviews scout={scout} lastMessageAt={items.find(({ row }) => row)?.row?.sentAt} />
+          ),
           ListFooterComponent: <ThreadStart scout={scout} thread={thread} />,
           ListEmptyComponent: null,
           initialNumToRender: 20,

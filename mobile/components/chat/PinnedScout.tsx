@@ -3,6 +3,7 @@ import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ContactRows } from '@/components/ContactRows';
+import { HiringBar } from '@/components/hiring/HiringBar';
 import { CompanyChangeNote, companyHasChanged } from '@/components/scouts/CompanyChangeNote';
 import { PartyPicture } from '@/components/scouts/PartyPicture';
 import { ScoutStatusLine, ScoutStatusPill } from '@/components/scouts/ScoutStatusPill';
@@ -61,6 +62,7 @@ export function PinnedScout({ scout }: { scout: Scout }) {
         {side === 'company' && !typing && scout.seeker && (
           <ContactRows seeker={scout.seeker} numberOfLines={2} />
         )}
+        {scout.hiring && !typing && <HiringBar scout={scout} hiring={scout.hiring} />}
       </View>
     </View>
   );

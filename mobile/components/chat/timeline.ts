@@ -42,6 +42,8 @@ export function timelineOf(rows: Row[], { formerNames, companyName, reader, newA
   const isShared = rows.some(
     ({ from }, index) => from === reader.side && writers[index] !== chatTexts.writers.you,
   );
+  // Beside signed messages, an unsigned one must not pass for the same person's.
+  const unsigned = reader.side === 'seeker' && rows.some(({ sender }) => sender) ? companyName : undefined;
 
   const items: Item[] = [];
   for (const [index, row] of rows.entries()) {
@@ -49,7 +51,11 @@ export function timelineOf(rows: Row[], { formerNames, companyName, reader, newA
       items.push(...renames.splice(0, 1));
     if (row === firstNew) items.push(item(DIVIDER, row.sentAt));
     const isNamed = writers[index] !== writers[index - 1] && (isShared || row.from !== reader.side);
-    items.push({ ...item(row.key, row.sentAt, row.text), row, writer: isNamed ? writers[index] : undefined });
+    items.push({
+      ...item(row.key, row.sentAt, row.text),
+      row,
+      writer: isNamed ? (writers[index] ?? unsigned) : undefined,
+    });
   }
   return [...items, ...renames].reverse();
 }

@@ -2,6 +2,7 @@ import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { isToday } from 'date-fns/isToday';
 import { StyleSheet, View } from 'react-native';
+import { HiringTags } from '@/components/hiring/HiringTags';
 import { PayLine } from '@/components/terms/PayLine';
 import { CountPill } from '@/components/ui/Badges';
 import { Card } from '@/components/ui/Card';
@@ -62,6 +63,7 @@ export function ScoutRow({ scout }: { scout: Scout }) {
             )}
           </Row>
           <ScoutStatusLine scout={scout} />
+          {scout.hiring && <HiringTags hiring={scout.hiring} />}
         </Column>
       </Row>
     </Card>

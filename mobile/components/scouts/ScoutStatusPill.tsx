@@ -1,17 +1,16 @@
 import { isOpen, type ScoutStatus } from '@job-scouting/contract/scout-states';
 import type { Scout, ScoutSummary } from '@job-scouting/contract/scouts';
-import { MINUTE, type Instant } from '@job-scouting/contract/time';
+import type { Instant } from '@job-scouting/contract/time';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { useEffect, useState } from 'react';
 import { StatusPill } from '@/components/ui/Badges';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { scoutTexts } from '@/constants/texts/scouts';
 import type { Ink, Tone } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
-import { serverTime } from '@/utils/serverClock';
 
 export const SCOUT_LOOKS: Record<ScoutStatus, { icon: IconName; tone: Tone }> = {
   sent: { icon: 'paper-plane', tone: 'info' },
@@ -50,11 +49,7 @@ export function ScoutStatusLine({ scout, color }: Props & { color?: Ink }) {
 }
 
 function TimeLeft({ until, color }: { until: Instant; color?: Ink }) {
-  const [now, setNow] = useState(serverTime);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(serverTime()), MINUTE);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow();
   return (
     <Text variant="caption" color={color}>
       {scoutTexts.timeLeft(formatDistanceStrict(until, now))}

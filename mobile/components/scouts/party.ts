@@ -8,7 +8,7 @@ import { commonTexts } from '@/constants/texts/common';
 /** What `side` calls the other party. A seeker's public code stands in until their name is revealed. */
 export function partyName({ company, seeker }: Scout, side: Side): string {
   if (side === 'seeker') return company.name;
-  return seeker ? (seeker.fullName ?? seeker.publicCode) : commonTexts.deletedUser;
+  return seeker ? seeker.fullName || seeker.publicCode : commonTexts.deletedUser;
 }
 
 export const formatSignature = ({ name, title }: Signature) => [name, title].filter(Boolean).join(' · ');

@@ -18,7 +18,6 @@ export const scoutTexts = {
   timeLeft: (distance: string) => `${distance} left`,
 
   listTitle: 'Your scouts',
-  listSubtitle: 'Every approach and its chat, latest first.',
   all: 'All',
   writtenBy: (writer: string, text: string) => `${writer}: ${text}`,
   chatClosed: 'Chat closed',
@@ -66,7 +65,6 @@ export const scoutTexts = {
   accepted: 'Scout accepted',
   fullName: 'Full name',
   email: 'E-mail',
-  phone: 'Phone',
   optionalPhone: 'Phone (optional)',
 
   decline: {

@@ -1,4 +1,4 @@
-import { otherSide, SIDES, type Side } from '@job-scouting/contract/scout-states';
+import { CLOSE_REASONS, otherSide, SIDES, type Side } from '@job-scouting/contract/scout-states';
 import * as fc from 'fast-check';
 import { Network } from './testing/network';
 import { deliverAll, openThread, react } from './testing/party';
@@ -12,6 +12,8 @@ const WEIGHTS = {
   drop: 2,
   look: 2,
   lookAway: 1,
+  scrollAway: 2,
+  scrollBack: 2,
   retry: 1,
   older: 1,
   wait: 1,
@@ -28,22 +30,18 @@ const action = fc.record({
 const scenario = fc.record({
   earlierMessages: fc.constantFrom(0, 3, 70),
   actions: fc.array(action, { maxLength: 150, size: 'max' }),
-  closeAt: fc.nat(400),
+  closeAt: fc.nat(200),
+  closeReason: fc.constantFrom(...CLOSE_REASONS),
   /** Socket.IO loses events only with the connection. Between two servers it can lose them silently. */
   silentLoss: fc.boolean(),
 });
 
 function person(network: Network, side: Side) {
-  const party = { ...openThread(network, side), typed: [] as string[], watching: true, seenSeq: 0 };
-  party.thread.subscribe(() => {
-    if (party.watching) party.seenSeq = party.thread.state.history?.syncedSeq ?? 0;
-  });
-  return party;
+  return { ...openThread(network, side), typed: [] as string[], watching: true };
 }
 
 function watch(party: ReturnType<typeof person>, watching: boolean) {
   party.watching = watching;
-  if (watching) party.seenSeq = party.thread.state.history?.syncedSeq ?? 0;
   party.setWatched(watching);
 }
 
@@ -51,7 +49,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('through drops, retries, duplicates and reordering, both clients end as the server does', async () => {
-  const property = fc.asyncProperty(scenario, async ({ earlierMessages, actions, closeAt, silentLoss }) => {
+  const property = fc.asyncProperty(scenario, async ({ earlierMessages, actions, silentLoss, ...ending }) => {
     jest.clearAllTimers();
     const network = new Network();
     for (let count = 0; count < earlierMessages; count++) network.store('company', 'earlier');
@@ -62,13 +60,14 @@ test('through drops, retries, duplicates and reordering, both clients end as the
       const readBefore = SIDES.map((each) => people[each].thread.state.readSeq[otherSide(each)]);
       const position = pick % network.packets.length;
       const take = () => network.packets.splice(position, 1)[0];
-      if (index === closeAt) network.close('withdrawn');
+      if (index === ending.closeAt) network.close(ending.closeReason);
       if (kind === 'deliver') take()?.deliver();
       if (kind === 'duplicate') network.packets[position]?.duplicate?.();
       if (kind === 'lose' && silentLoss) take()?.lose();
       if (kind === 'drop') party.device.close();
       if (kind === 'reconnect') party.device.reconnectNow();
       if (kind === 'look' || kind === 'lookAway') watch(party, kind === 'look');
+      if (kind === 'scrollAway' || kind === 'scrollBack') party.setAtEnd(kind === 'scrollBack');
       if (kind === 'retry') party.thread.retry();
       if (kind === 'older') void party.thread.loadOlder();
       if (kind === 'wait') jest.runOnlyPendingTimers();
@@ -78,11 +77,14 @@ test('through drops, retries, duplicates and reordering, both clients end as the
       }
       await react();
 
-      // At every moment: "Read" is true and is never taken back, and no row shows twice.
+      // At every moment: "Read", "Not sent" and the ending are true, "Read" is never taken back, and no row shows twice.
       for (const [number, each] of SIDES.entries()) {
         expect(people[each].thread.state.readSeq[otherSide(each)]).not.toBeLessThan(readBefore[number] ?? 0);
         const own = people[each].shown().filter(([text]) => text !== 'earlier');
-        expect(network.readSeq[each]).toBeLessThanOrEqual(people[each].seenSeq);
+        expect(network.readSeq[each]).toBeLessThanOrEqual(people[each].screen.seenSeq);
+        const notSent = own.flatMap(([text, delivery]) => (delivery === 'failed' ? text : []));
+        expect(network.messages.filter(({ text }) => notSent.includes(text))).toEqual([]);
+        expect([null, network.closeReason]).toContain(people[each].thread.state.closeReason);
         expect(new Set(own.map(([text]) => text)).size).toBe(own.length);
       }
     }
@@ -90,6 +92,7 @@ test('through drops, retries, duplicates and reordering, both clients end as the
     // The network heals. A silently lost last event leaves no trace, so that case needs a return to the app.
     for (const party of Object.values(people)) {
       party.device.reconnectNow();
+      party.setAtEnd(true);
       if (silentLoss || !party.watching) watch(party, true);
     }
     jest.runOnlyPendingTimers();

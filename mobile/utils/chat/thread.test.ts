@@ -30,7 +30,7 @@ test('a message shows as sending, then sent, and read only once the other side i
   expect(seeker.shown()).toEqual([['Hello', 'read']]);
 });
 
-test('a send whose answer is lost fails, and goes once and in order after reconnecting', async () => {
+test('a send whose answer is lost is not called unsent, and goes once and in order after reconnecting', async () => {
   const { network, seeker } = await conversation();
   seeker.thread.send('One');
   seeker.thread.send('Two');
@@ -39,14 +39,34 @@ test('a send whose answer is lost fails, and goes once and in order after reconn
   await deliverAll(network);
   expect(seeker.thread.state.link).toBe('interrupted');
   expect(seeker.shown()).toEqual([
-    ['One', 'failed'],
-    ['Two', 'failed'],
+    ['One', 'unconfirmed'],
+    ['Two', 'unconfirmed'],
   ]);
 
   seeker.device.reconnectNow();
   await deliverAll(network);
   expect(network.messages.map(({ text }) => text)).toEqual(['One', 'Two']);
   expect(seeker.thread.state.link).toBe('live');
+});
+
+test('what arrives while the reader has scrolled away waits under a divider, and is read as far as they get', async () => {
+  const { network, seeker } = await conversation(2);
+  seeker.thread.stopSeeking();
+  network.store('company', 'Seen as it arrives');
+  await deliverAll(network);
+  expect(seeker.thread.state.reading).toEqual({ seenSeq: 3, newAfter: 0, seeking: false });
+
+  seeker.setAtEnd(false);
+  for (const text of ['One', 'Two', 'Three']) network.store('company', text);
+  await deliverAll(network);
+  expect(seeker.thread.state.reading).toEqual({ seenSeq: 3, newAfter: 3, seeking: false });
+  expect(network.readSeq.seeker).toBe(3);
+
+  seeker.thread.see(4);
+  await deliverAll(network);
+  expect(network.readSeq.seeker).toBe(4);
+  seeker.thread.forgetPlace();
+  expect(seeker.thread.state.reading).toEqual({ seenSeq: 4, newAfter: 4, seeking: true });
 });
 
 test('unsent messages still go after leaving the screen, even across a drop', async () => {

@@ -7,16 +7,13 @@ import { inBatches, type Job } from '../platform/jobs';
 import { rooms } from '../platform/realtime/announcements';
 import type { Caller } from '../platform/realtime/socket-calls';
 import { isAmong, notifyParty, type Parties } from '../scouts/notices';
+import { isPestering } from '../scouts/sending';
 import { lockScouts } from '../scouts/state';
 
 /** Someone who is really looking at a thread has read a message by then. */
 const READING_TIME = 20 * SECOND;
 
 const isUnnoticed = (side: Side) => sql`${scouts[`${side}Unread`]} > 0 and not ${scouts[`${side}Notified`]}`;
-
-/** Nobody wants news from a party that they blocked, or of a scout that was withdrawn before they opened it. */
-const deservesNotice = ({ ending, status, opened }: ScoutRow) =>
-  ending !== 'ended' && (status !== 'withdrawn' || opened);
 
 /** One notice for a burst: the next is due only after the side has read on. */
 async function giveNotice(tx: Transaction, unnoticed: ScoutRow[], side: Side): Promise<void> {
@@ -25,10 +22,11 @@ async function giveNotice(tx: Transaction, unnoticed: ScoutRow[], side: Side): P
     .update(scouts)
     .set({ [`${side}Notified`]: true })
     .where(isAmong(unnoticed));
-  await notifyParty(tx, unnoticed.filter(deservesNotice), side, 'newMessage', {
-    subject: 'chat',
-    toOwner: true,
-  });
+  // After a block or a deletion, neither side wants news of the other.
+  for (const scout of unnoticed.filter(({ ending }) => ending !== 'ended')) {
+    const silent = !scout.opened && (await isPestering(tx, scout));
+    await notifyParty(tx, [scout], side, 'newMessage', { subject: 'chat', toOwner: true, silent });
+  }
 }
 
 export async function noticeIfAway({ context, realtime }: Caller, scout: Parties, side: Side): Promise<void> {

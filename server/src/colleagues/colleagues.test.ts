@@ -11,6 +11,7 @@ import { addColleague, createInvite, hostEvent } from '../testing/companies';
 import { OFFER, sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
+import { removeMember } from './membership';
 
 let server;
 beforeAll(async () => {
@@ -54,6 +55,30 @@ describe('an invite', () => {
     expect(replies.filter(({ body }) => body.code === 'INVITE_INVALID')).toHaveLength(4);
     const users = await Promise.all(people.map((person) => person.get('/me')));
     expect(users.map(({ role }) => role).filter(Boolean)).toEqual(['recruiter']);
+  });
+
+  test('is called used or expired only if it ever existed', async () => {
+    const company = await server.recruiter();
+    const [used, expired] = [await createInvite(company), await createInvite(company)];
+    const answerTo = async (invite) => (await join(await server.account(), invite)).body;
+    await answerTo(used);
+    expect(await answerTo(`${expired.slice(0, -1)}A`)).toEqual({
+      code: 'INVITE_INVALID',
+      message: 'No invite has this code. Check it for a typing mistake.',
+    });
+    expect((await answerTo(used)).message).toMatch('used or has expired');
+    server.clock.advance(LIMITS.inviteDays * DAY);
+    expect((await answerTo(expired)).message).toMatch('used or has expired');
+    server.clock.advance(-LIMITS.inviteDays * DAY);
+  });
+
+  test('is one of at most 100 that are open', async () => {
+    const company = await server.recruiter();
+    let invite;
+    for (let made = 0; made < LIMITS.openInvites; made++) invite = await createInvite(company);
+    expect((await company.call('POST', '/company/invites')).body.code).toBe('INVITE_LIMIT');
+    await join(await server.account(), invite);
+    expect((await company.call('POST', '/company/invites')).status).toBe(200);
   });
 
   test('is not used up by an account that cannot join', async () => {
@@ -138,6 +163,40 @@ test('of two colleagues who remove each other at once, one stays', async () => {
     second.call('DELETE', member(first)),
   ]);
   expect(replies.map(({ status }) => status).sort()).toEqual([204, 401]);
+});
+
+test('a colleague who has asked for deletion is marked so', async () => {
+  const company = await server.recruiter();
+  await (await addColleague(server, company)).post('/me/deletion');
+  expect(await itemsOf(company, '/company/members')).toMatchObject([
+    { deletionRequested: true },
+    { deletionRequested: false },
+  ]);
+});
+
+test("a suspended company's recruiters can neither leave it, free each other, found another nor join one", async () => {
+  const recruiter = await server.recruiter();
+  const colleague = await addColleague(server, recruiter);
+  const [ownInvite, otherInvite] = [
+    await createInvite(recruiter),
+    await createInvite(await server.recruiter()),
+  ];
+  const admitted = await findActor(server.context, recruiter.token);
+  await (
+    await server.operator()
+  ).post(`/operator/companies/${recruiter.companyId}/suspend`, { reason: 'Asks for fees' });
+
+  const company = { name: 'Fresh Start', industry: 'software', area: 'tokyo' };
+  const replies = [
+    await recruiter.call('DELETE', member(recruiter)),
+    await recruiter.call('DELETE', member(colleague)),
+    await recruiter.call('POST', '/me/role', { role: 'recruiter', company }),
+    await join(recruiter, otherInvite),
+  ];
+  expect(replies.map(({ body }) => body.code)).toEqual(Array(4).fill('SUSPENDED'));
+  const leavingMeanwhile = transact(server.context, (tx) => removeMember(tx, admitted, recruiter.id));
+  await expect(leavingMeanwhile).rejects.toThrow('SUSPENDED');
+  expect(await refusalOfJoining(ownInvite)).toBe('INVITE_INVALID');
 });
 
 test('nobody outside the company can be removed', async () => {

@@ -33,12 +33,19 @@ export async function finishConversation(tx: Transaction, actor: Actor, id: stri
   const scout = found((await lockScouts(tx, and(eq(scouts.id, id), isPartyTo(actor))))[0]);
   if (scout.status !== 'accepted') throw refusal('SCOUT_NOT_ACCEPTED');
 
-  if (takesNameBack) await revoke(tx, { seekerId: actor.userId, companyId: scout.companyId }, 'takenBack');
-  if (!scout.ending) {
-    await closeThreads(tx, [scout], 'finished', side);
-    await announceScouts(tx, [scout]);
-    await notifyParty(tx, [scout], otherSide(side), 'conversationFinished');
-  }
+  const tookNameBack =
+    takesNameBack && (await revoke(tx, { seekerId: actor.userId, companyId: scout.companyId }, 'takenBack'));
+  // The name went to the company, not to one scout, so all that rests on it ends together.
+  const accepted = tookNameBack
+    ? await lockScouts(
+        tx,
+        and(isPartyTo(actor), eq(scouts.companyId, scout.companyId), eq(scouts.status, 'accepted')),
+      )
+    : [scout];
+  const open = accepted.filter(({ ending }) => !ending);
+  await closeThreads(tx, open, 'finished', side);
+  await announceScouts(tx, tookNameBack ? accepted : open);
+  await notifyParty(tx, open, otherSide(side), 'conversationFinished');
   return readScout(tx, actor, id);
 }
 

@@ -123,7 +123,7 @@ describe('expiry', () => {
     expect((await titlesOf(recruiter)).filter((title) => title.endsWith('expired'))).toHaveLength(1);
   });
 
-  test('the job closes the thread for both and tells the company, once, and spares an accepted scout', async () => {
+  test('the job closes the thread and tells both, once, and spares an accepted scout', async () => {
     const { seeker, recruiter, scout } = await scoutedPair(server);
     const hired = await server.seeker();
     const accepted = await hired.post(`/scouts/${(await sendScout(recruiter, hired)).id}/accept`);
@@ -141,7 +141,10 @@ describe('expiry', () => {
     expect(await sockets[1].heard('inbox:new')).toMatchObject([
       { title: `Your scout to ${seeker.publicCode} expired`, target: 'scout', targetId: scout.id },
     ]);
-    expect(await titlesOf(seeker)).toEqual(['Example Company sent you a scout']);
+    expect(await titlesOf(seeker)).toEqual([
+      'Example Company sent you a scout',
+      'The scout from Example Company has expired',
+    ]);
     expect(await hired.get(`/scouts/${accepted.id}`)).toMatchObject({
       status: 'accepted',
       closeReason: null,
@@ -186,7 +189,6 @@ describe('notices', () => {
     const notice = (scout, title) => ({ kind: 'scout', target: 'scout', targetId: ids[scout], title });
     const toSeeker = [
       notice(0, 'Acme sent you a scout'),
-      notice(0, 'Acme withdrew its scout'),
       notice(1, 'Acme sent you a scout'),
       notice(2, 'Acme sent you a scout'),
     ];
@@ -200,6 +202,16 @@ describe('notices', () => {
     expect(await noticesOf(seeker)).toMatchObject(toSeeker);
     for (const client of [recruiter, colleague])
       expect((await noticesOf(client)).filter(({ kind }) => kind === 'scout')).toMatchObject(toCompany);
+  });
+
+  test('the seeker hears that a scout is withdrawn once they have opened it', async () => {
+    const { seeker, recruiter, path } = await scoutedPair(server);
+    await seeker.post(`${path}/read`);
+    await recruiter.post(`${path}/withdraw`);
+    expect((await noticesOf(seeker)).at(-1)).toMatchObject({
+      title: 'Example Company withdrew its scout',
+      read: false,
+    });
   });
 
   test("opening a scout makes its Inbox item read, and no other scout's", async () => {

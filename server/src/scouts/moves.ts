@@ -7,7 +7,7 @@ import {
   type PartyMove,
   type ScoutMove,
 } from '@job-scouting/contract/scout-states';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { lockCompany } from '../db/companies';
 import { scouts, type ScoutRow } from '../db/scouts';
 import { lockOwnProfile, reveal } from '../disclosure/seekers';
@@ -49,7 +49,11 @@ export async function applyMove(
     read: { opened: true },
     accept: { opened: true, respondedAt: now },
     decline: { opened: true, respondedAt: now, declineReason },
-    withdraw: { withdrawnAt: now },
+    // An unopened one leaves no badge behind either.
+    withdraw: {
+      withdrawnAt: now,
+      seekerUnread: sql`case when ${scouts.opened} then ${scouts.seekerUnread} else 0 end`,
+    },
     expire: {},
   };
   await tx.db

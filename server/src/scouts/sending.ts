@@ -14,13 +14,20 @@ import { requireStaffed, type Recruiter } from '../platform/access/actors';
 import type { Context, Transaction } from '../platform/context';
 import { notFound, only, refusal } from '../platform/errors';
 import { applyMove } from './moves';
-import { announceScouts, notifyParty } from './notices';
+import { announceScouts, notifyParty, type Parties } from './notices';
 import { readScout } from './reading';
 import { signatureInUse } from './senders';
 import { isOpenAt, lockScouts, storedOpen } from './state';
 
-/** After this many scouts to one seeker were withdrawn unopened in a day, the next comes without a push. */
-const PUSHED_RESENDS = 3;
+const PESTERING_WITHDRAWALS = 3;
+
+/** The company keeps withdrawing scouts that this seeker has not opened, so it gets no more pushes for a day. */
+export async function isPestering(context: Context, { companyId, seekerId }: Parties): Promise<boolean> {
+  if (!seekerId) return false;
+  const ofPair = and(eq(scouts.companyId, companyId), eq(scouts.seekerId, seekerId));
+  const withdrawnUnopened = and(not(scouts.opened), gt(scouts.withdrawnAt, shift(context.now(), -DAY)));
+  return (await context.db.$count(scouts, and(ofPair, withdrawnUnopened))) >= PESTERING_WITHDRAWALS;
+}
 
 export async function readQuota(context: Context, companyId: string): Promise<ScoutQuota> {
   const month = startOfMonth(context.now(), { in: tz(context.settings.TIME_ZONE) });
@@ -80,10 +87,6 @@ export async function sendScout(
       .returning(),
   );
   await announceScouts(tx, [scout]);
-  const takenBack = await tx.db.$count(
-    scouts,
-    and(ofPair, not(scouts.opened), gt(scouts.withdrawnAt, shift(now, -DAY))),
-  );
-  await notifyParty(tx, [scout], 'seeker', 'scoutSent', { silent: takenBack >= PUSHED_RESENDS });
+  await notifyParty(tx, [scout], 'seeker', 'scoutSent', { silent: await isPestering(tx, scout) });
   return readScout(tx, actor, scout.id);
 }

@@ -1,17 +1,27 @@
 import type { InboxMessage } from '@job-scouting/contract/inbox';
-import type { Scout } from '@job-scouting/contract/scouts';
+import type { Scout, ScoutInput } from '@job-scouting/contract/scouts';
 import type { Client } from './client';
 import type { TestServer } from './server';
 import { openSocket } from './socket';
 
 export const OFFER = { position: 'Backend engineer', message: 'We liked your work on queues.' };
 
+export const TERMS = {
+  payMin: 6_000_000,
+  payMax: 8_500_000,
+  currency: 'JPY',
+  payPeriod: 'year',
+  employment: 'fullTime',
+  workStyle: 'hybrid',
+  place: 'Shibuya, Tokyo',
+} as const;
+
 export async function sendScout(
   recruiter: Client,
   { publicCode }: { publicCode: string },
-  text: Partial<typeof OFFER> = {},
+  input: Partial<ScoutInput> = {},
 ) {
-  return (await recruiter.post('/scouts', { publicCode, ...OFFER, ...text })) as unknown as Scout;
+  return (await recruiter.post('/scouts', { publicCode, ...OFFER, ...input })) as unknown as Scout;
 }
 
 /** A new seeker with an unopened scout from a new, verified company. */

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { AppState, FlatList, DeviceEventEmitter } from 'react-native';
+import { refuse } from '@/testing/fakeServer';
 import { renderApp, USERS } from '@/testing/render';
 import { ANONYMOUS_SEEKER, scoutOf } from '@/testing/scouts';
 import { Device, Network } from '@/utils/chat/testing/network';
@@ -26,12 +27,18 @@ async function setAppState(state) {
   await act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
 
-async function openChat(earlier = []) {
+/** Nothing is laid out under Jest, so the list is told that all of it is on screen. */
+function showAllRows() {
+  const list = screen.UNSAFE_getByType(FlatList);
+  fireEvent(list, 'viewableItemsChanged', { viewableItems: list.props.data.map((item) => ({ item })) });
+}
+
+async function openChat(earlier = [], replies = {}) {
   AppState.currentState = 'active';
   const network = new Network();
   for (const text of earlier) network.store('company', text);
   const device = new Device(network, 'seeker');
-  await renderApp({
+  const { server } = await renderApp({
     user: USERS.seeker,
     transport: device,
     link: 'scouts/scout-1/chat',
@@ -39,16 +46,18 @@ async function openChat(earlier = []) {
       'GET /scouts/scout-1': scoutOf(),
       'GET /me/profile': { fullName: 'Hana Mori', email: '', phone: null },
       'GET /conversations/conversation/messages': ({ params }) => network.page(params),
+      ...replies,
     },
   });
   fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', { nativeEvent: { layout: { height: 600 } } });
   const until = (check) =>
     waitFor(async () => {
       await deliverAll(network);
+      showAllRows();
       check();
     });
   await until(() => expect(screen.getByText('We liked your profile.')).toBeTruthy());
-  return { network, device, until };
+  return { server, network, device, until };
 }
 
 function send(text) {
@@ -107,6 +116,27 @@ test('a refused message shows as not sent, with its cause, and goes on a retry',
   await until(() => expect(screen.getByText(/· Sent/)).toBeTruthy());
   expect(network.messages).toHaveLength(1);
 });
+
+test.each([
+  ['marking the scout read', 'POST /scouts/scout-1/read', 'sent', scoutOf()],
+  ['loading the profile', 'GET /me/profile', 'read', { fullName: 'Hana Mori', email: '', phone: null }],
+])(
+  'after a failure of %s, the chat offers Retry and tries again by itself',
+  async (_, route, status, reply) => {
+    const { server, until } = await openChat([], {
+      'GET /scouts/scout-1': scoutOf({ status }),
+      [route]: refuse(500, 'INTERNAL'),
+    });
+    await screen.findByText('The chat could not be opened. Trying again…');
+    expect(screen.getByLabelText('Message')).toBeDisabled();
+    const tries = server.callsTo(route).length;
+    await act(async () => fireEvent.press(screen.getByLabelText('Retry connecting')));
+    expect(server.callsTo(route)).toHaveLength(tries + 1);
+
+    Object.assign(server.replies, { [route]: reply, 'GET /scouts/scout-1': scoutOf() });
+    await until(() => expect(screen.getByLabelText('Message')).toBeEnabled());
+  },
+);
 
 test('the limit counts characters as people see them, and a longer text is kept but not sent', async () => {
   await openChat();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { AppState, Linking } from 'react-native';
-import { refuse } from '@/testing/fakeServer';
+import { NO_REPLY, refuse } from '@/testing/fakeServer';
 import { renderApp, USERS } from '@/testing/render';
 import { ANONYMOUS_SEEKER, scoutOf } from '@/testing/scouts';
 
@@ -71,6 +71,23 @@ test('a name added while accepting is not saved silently when the public text ho
     fullName: 'Hana Mori',
     acknowledged: true,
   });
+});
+
+test.each([
+  ['went through', scoutOf({ status: 'accepted' }), 'Scout accepted'],
+  ['cannot be checked', NO_REPLY, /this may have gone through/],
+])('an acceptance that got no answer and %s is reported as that', async (_, afterwards, report) => {
+  const { server } = await openScout(scoutOf(), {
+    'POST /scouts/scout-1/accept'() {
+      server.replies['GET /scouts/scout-1'] = afterwards;
+      return NO_REPLY;
+    },
+  });
+  await press('Accept');
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Ren Sato');
+  server.replies['PUT /me/profile'] = ({ body }) => body;
+  await press('Accept and reveal');
+  expect(await screen.findAllByText(report)).not.toEqual([]);
 });
 
 test('a company is blocked from its scout, after a question', async () => {

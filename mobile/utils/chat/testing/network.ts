@@ -55,7 +55,16 @@ export class Network {
     const seq = this.messages.length + 1;
     // The clock runs backwards, so anything that orders by time gets it wrong.
     const createdAt = new Date(Date.UTC(2027, 0, 1) - seq).toISOString();
-    const message = { id: `message-${seq}`, conversationId, seq, clientId, from, text, createdAt };
+    const message = {
+      id: `message-${seq}`,
+      conversationId,
+      seq,
+      clientId,
+      from,
+      text,
+      createdAt,
+      sender: null,
+    };
     this.messages.push(message);
     this.tellRoom('message:new', message);
     return message;

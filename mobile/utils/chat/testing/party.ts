@@ -16,12 +16,27 @@ export function openThread(network: Network, side: Side) {
     newClientId: () => `client-${++clientIds}`,
   });
   let stopWatching: (() => void) | undefined = thread.watch();
+  /** Stands in for the list: at its end, each message comes on screen as it arrives. */
+  const screen = { atEnd: true, seenSeq: 0 };
+  function look() {
+    if (!stopWatching || !screen.atEnd) return;
+    screen.seenSeq = Math.max(screen.seenSeq, thread.state.history?.messages.at(-1)?.seq ?? 0);
+    thread.see(screen.seenSeq);
+  }
+  thread.subscribe(() => void Promise.resolve().then(look));
+
   function setWatched(watched: boolean) {
     stopWatching?.();
     stopWatching = watched ? thread.watch() : undefined;
+    look();
+  }
+  function setAtEnd(atEnd: boolean) {
+    screen.atEnd = atEnd;
+    thread.setScrolledAway(!atEnd);
+    look();
   }
   const shown = () => rowsOf(thread.state, side).map(({ text, delivery }) => [text, delivery]);
-  return { device, thread, setWatched, shown };
+  return { device, thread, screen, setWatched, setAtEnd, shown };
 }
 
 /** Lets the promises that a packet resolved run to their next wait. */

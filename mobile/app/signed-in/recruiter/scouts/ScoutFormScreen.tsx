@@ -80,7 +80,7 @@ function Recipient({ seeker }: { seeker: Seeker }) {
     <Row gap="md">
       <SeekerPhoto photoUrl={seeker.photoUrl} />
       <Column gap="xs" grow>
-        <Text variant="title">{texts.to(seeker.fullName ?? seeker.publicCode)}</Text>
+        <Text variant="title">{texts.to(seeker.fullName || seeker.publicCode)}</Text>
         {seeker.skills.length > 0 && (
           <Text variant="small" numberOfLines={2}>
             {seeker.skills.join(' · ')}
