@@ -76,6 +76,16 @@ describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
     expect(await sharp(await photo.arrayBuffer()).metadata()).toMatchObject({ width: 8, height: 8 });
   });
 
+  test('a scout that was accepted is at Talking, and owned by its sender', async () => {
+    const { id: ownerId } = await as('recruiter').get('/me');
+    const { items } = await as('recruiter').get('/scouts');
+    expect(items.map(({ status }) => status)).toContain('accepted');
+    for (const { status, hiring } of items)
+      expect(hiring).toEqual(
+        status === 'accepted' ? expect.objectContaining({ stage: 'talking', ownerId }) : null,
+      );
+  });
+
   test('the work goes on: the thread, an invite and the jobs', async () => {
     const { conversationId, invite } = recorded;
     const socket = await openSocket(server.url, as('seeker'));

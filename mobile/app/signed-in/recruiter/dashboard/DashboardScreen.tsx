@@ -20,6 +20,7 @@ import { scoutTexts } from '@/constants/texts/scouts';
 import { useFavoritesInfiniteQuery } from '@/store/api/favorites';
 import { useDashboardQuery } from '@/store/api/home';
 import { useOwnCompanyQuery } from '@/store/api/ownCompany';
+import { HiringFunnel } from '../hiring/HiringFunnel';
 import { COMPANY_MENU } from '../menu';
 import { CompanyStanding } from './CompanyStanding';
 import { InterestedSeekers } from './InterestedSeekers';
@@ -59,6 +60,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
               />
             ))}
           </Row>
+          <HiringFunnel />
           <SectionTitle title={texts.upcoming} onSeeAll={() => navigation.navigate('CompanyEvents')} />
           {upcomingEvents.map((event) => (
             <EventCard key={event.id} event={event} />
