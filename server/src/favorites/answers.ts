@@ -14,7 +14,7 @@ import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
-import { markSeen } from './notices';
+import { markSeen } from './seen';
 
 /** An interest that is taken back and given again renews its notice only after this long. */
 const NOTICE_INTERVAL = 30 * DAY;

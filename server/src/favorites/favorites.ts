@@ -1,11 +1,13 @@
 import { one } from '@job-scouting/contract/changes';
 import { DAY } from '@job-scouting/contract/time';
 import { and, eq, exists, not, type SQL } from 'drizzle-orm';
+import { deleteFavorites } from '../companies/delete-favorites';
 import { companies } from '../db/companies';
 import { favoriteOf, favorites } from '../db/favorites';
 import { profiles } from '../db/profiles';
 import { canOpenCard } from '../disclosure/gate';
 import { lockSeeker } from '../disclosure/seekers';
+import { FAVORITE_SUBJECT } from '../inbox/favorite-notices';
 import { notify } from '../inbox/notify';
 import { requireStaffed, type Recruiter } from '../platform/access/actors';
 import { spend } from '../platform/access/rate-limits';
@@ -13,7 +15,6 @@ import type { Transaction } from '../platform/context';
 import { only } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { dropInterest, hasDismissed } from './answers';
-import { FAVORITE_SUBJECT, markFavoriteNoticesRead } from './notices';
 
 export { favoriteOf };
 
@@ -55,15 +56,6 @@ export async function addFavorite(
   });
 }
 
-/** Tells the seekers, and returns whether there was any. */
-async function deleteFavorites(tx: Transaction, which: SQL | undefined): Promise<boolean> {
-  await markFavoriteNoticesRead(tx, which);
-  const removed = await tx.db.delete(favorites).where(which).returning({ seekerId: favorites.seekerId });
-  const seekerRooms = new Set(removed.map(({ seekerId }) => rooms.user(seekerId)));
-  tx.announce(changed([...seekerRooms], 'favorites'));
-  return removed.length > 0;
-}
-
 /** The seeker's answer stays, so that a heart removed by mistake can be put back. */
 export async function removeHeart(tx: Transaction, companyId: string, publicCode: string): Promise<void> {
   const { seekerId } = await lockSeeker(tx, companyId, publicCode);
@@ -84,7 +76,7 @@ export async function clearHiddenFavorites(tx: Transaction, companyId: string): 
 }
 
 /**
- * For a block, a deletion or a company's going, and any interest ends with them. Only a company that still lists
+ * For a block or a deletion, with which any interest ends too. Only a company that still lists
  * the seeker is told, so call this before the card closes.
  */
 export async function removeFavorites(tx: Transaction, which: SQL | undefined): Promise<void> {

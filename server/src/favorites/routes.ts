@@ -5,7 +5,7 @@ import { route } from '../platform/http/routes';
 import { answerFavorite } from './answers';
 import { listFavoritedBy } from './favorited-by';
 import { addFavorite, clearHiddenFavorites, removeHeart } from './favorites';
-import { markSeen } from './notices';
+import { markSeen } from './seen';
 import { readReach, recordView } from './reach';
 import { listFavorites } from './shortlist';
 

@@ -1,18 +1,8 @@
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, type SQL } from 'drizzle-orm';
 import { favorites } from '../db/favorites';
-import { inboxMessages } from '../db/inbox';
-import { markNoticesRead } from '../inbox/mark-read';
+import { markFavoriteNoticesRead } from '../inbox/favorite-notices';
 import type { Transaction } from '../platform/context';
 import { changed, rooms } from '../platform/realtime/announcements';
-
-/** Followed by the company's id, so that its new favorite notice replaces its earlier one. */
-export const FAVORITE_SUBJECT = 'favorite:';
-
-/** `which` chooses among the favorites. */
-export async function markFavoriteNoticesRead(tx: Transaction, which: SQL | undefined): Promise<void> {
-  const notices = sql`select ${favorites.seekerId}, ${FAVORITE_SUBJECT}::text || ${favorites.companyId} from ${favorites} where ${which}`;
-  await markNoticesRead(tx, sql`(${inboxMessages.userId}, ${inboxMessages.subject}) in (${notices})`);
-}
 
 /** Clears the "New" marks of a seeker's favorites, and marks their notices read. */
 export async function markSeen(tx: Transaction, seekerId: string, which: SQL | undefined): Promise<void> {
