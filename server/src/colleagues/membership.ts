@@ -2,6 +2,7 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, shift } from '@job-scouting/contract/time';
 import { and, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
 import { updateCompany } from '../companies/company';
+import { deleteFavorites } from '../companies/delete-favorites';
 import { invites, sessions, users } from '../db/accounts';
 import { companies, lockCompany } from '../db/companies';
 import { favorites } from '../db/favorites';
@@ -75,13 +76,7 @@ export async function afterDeparture(tx: Transaction, companyId: string, userId:
     return;
   await closeCompanyThreads(tx, companyId);
   await cancelCompanyEvents(tx, companyId);
-  const admired = await tx.db.delete(favorites).where(eq(favorites.companyId, companyId)).returning();
-  tx.announce(
-    changed(
-      admired.map(({ seekerId }) => rooms.user(seekerId)),
-      'favorites',
-    ),
-  );
+  await deleteFavorites(tx, eq(favorites.companyId, companyId));
   await updateCompany(tx, companyId, { listed: false });
 }
 

@@ -8,5 +8,7 @@ export function listedPositions(companyId: SQLWrapper | string, most?: number) {
   const listed = sql`select ${id}, ${title}, ${terms} from ${positions}
     where ${positions.companyId} = ${companyId} and ${positions.listed}
     order by ${ordinal} desc limit ${sql.raw(String(most ?? 'all'))}`;
-  return sql<ListedPosition[]>`(select coalesce(json_agg(listed), '[]') from (${listed}) as listed)`;
+  return sql<
+    ListedPosition[]
+  >`(select coalesce(json_agg(listed_position), '[]') from (${listed}) as listed_position)`;
 }
