@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { createInvite } from '../server/src/testing/companies';
 import { expect, expectAccessible, test } from './harness';
 import { button, text } from './harness/controls';
 import { SMALL_PHONE } from './harness/windows';
@@ -24,6 +26,7 @@ test('Welcome offers each provider and the terms, on a small phone too', async (
   await page.reload();
   await expect(button(page, /^Continue with/)).toHaveText(names.map((name) => new RegExp(name)));
   await expect(button(page, 'Continue with LinkedIn')).toBeInViewport();
+  await expect(page.getByText('Use a personal account')).toBeInViewport();
   await expectAccessible(page);
   await expectOpens(page, 'Terms', LINKS.TERMS_URL);
   const [start] = await Promise.all([
@@ -74,6 +77,36 @@ test('a new recruiter creates a company, and stays signed in until signing out',
   await expectAccessible(page);
 });
 
+test('a second recruiter of a company is pointed to an invite, and later signs out everywhere', async ({
+  server,
+  phone,
+}) => {
+  const colleague = await server.recruiter({ name: 'Lark & Finch' });
+  const page = await phone('second-recruiter');
+  await page.getByRole('radio', { name: 'Recruiter' }).click();
+  await page.getByLabel('Your name').fill('Ren Sato');
+  await page.getByLabel('Company name').fill('lark and finch inc.');
+  await page.getByLabel('Industry').selectOption({ index: 1 });
+  await page.getByLabel('Area').selectOption({ index: 1 });
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('dialog', { name: 'This company is already here' })).toContainText(
+    'Lark & Finch',
+  );
+  await expectAccessible(page);
+  await button(page, 'Join with an invite').click();
+  await page.getByLabel('Invite code').fill(await createInvite(colleague));
+  await button(page, 'Continue').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+  expect((await colleague.get('/company/members')).items).toHaveLength(2);
+
+  const otherDevice = await phone('second-recruiter', { path: 'settings' });
+  await button(otherDevice, /^Sign out everywhere/).click();
+  await button(otherDevice.getByRole('dialog'), 'Sign out everywhere').click();
+  await expect(otherDevice.getByText('You are signed out on every device')).toBeVisible();
+  await expect(button(page, 'Scan QR')).toBeVisible();
+});
+
 test(
   'a seeker who requests deletion no longer appears in search',
   { tag: '@check-12' },
@@ -92,6 +125,12 @@ test(
     await expect(text(seeker, /Your data will be erased by/)).toBeVisible();
     await expect(seeker.getByRole('switch')).toHaveCount(0);
     await expectAccessible(seeker);
+    const [download] = await Promise.all([
+      seeker.waitForEvent('download'),
+      button(seeker, /^Download my data/).click(),
+    ]);
+    const file = JSON.parse(await readFile(await download.path(), 'utf8'));
+    expect(file.profile.publicCode).toBe(account.publicCode);
     await seeker.goto('/app/');
     await expect(text(seeker, 'Deletion pending')).toBeInViewport();
 

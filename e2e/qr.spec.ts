@@ -1,3 +1,4 @@
+import { DAY } from '@job-scouting/contract/time';
 import { expect, expectAccessible, signIn } from './harness';
 import { test } from './harness/camera';
 import { button } from './harness/controls';
@@ -118,4 +119,25 @@ test('the picture’s link leads to sign-up, through a cancelled sign-in and a c
   await page.goto(link);
   await expect(page.getByText('The link is in your Inbox.')).toBeVisible();
   await expect(page.getByText('Your link from Spring fair')).toHaveCount(1);
+});
+
+test('inside LINE, a bare link asks once for the real browser; a code that lapses is then not called valid', async ({
+  server,
+  phone,
+}) => {
+  const { code, link } = await createQrCode(server);
+  const page = await phone(undefined, { userAgent: 'Mozilla/5.0 (iPhone) Mobile/15E148 Safari Line/15.1.0' });
+  const loaded: string[] = [];
+  page.on('request', (request) => request.isNavigationRequest() && loaded.push(request.url()));
+  await page.goto(`/app/qr/${code}`);
+  await expect.poll(() => loaded).toContain(link);
+  await expect(page.getByText(VALID)).toBeVisible();
+  await button(page, /^Continue with/).click();
+  await page.getByRole('link', { name: 'New account' }).waitFor();
+  expect(loaded.filter((url) => url === link)).toHaveLength(1);
+
+  server.clock.advance(8 * DAY);
+  await page.goto('/app/');
+  await expect(page.getByText(INVALID)).toBeVisible();
+  await expect(page.getByText(VALID)).toBeHidden();
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { companies } from '../db/companies';
+import { fetchSignInCode } from '../testing/client';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 import { grantOperator, listOperators, revokeOperator } from './operators';
@@ -95,4 +96,53 @@ describe('a token', () => {
     server.clock.advance(DAY);
     expect([await statusOf(used, '/me'), await statusOf(idle, '/me')]).toEqual([200, 401]);
   });
+});
+
+test('signing out everywhere ends each session and socket of that account, and nobody else’s', async () => {
+  const [phone, other] = [await server.seeker(), await server.seeker()];
+  const laptop = await server.account(phone.loginHint);
+  const socket = await openSocket(server.url, laptop);
+  await phone.post('/me/deletion');
+  await phone.post('/auth/sign-out', { everywhere: true });
+  await socket.dropped;
+  expect(await Promise.all([phone, laptop, other].map((one) => statusOf(one, '/me')))).toEqual([
+    401, 401, 200,
+  ]);
+});
+
+test('every reply that holds the user tells of a suspension', async () => {
+  const [seeker, recruiter, operator] = [
+    await server.seeker(),
+    await server.recruiter(),
+    await server.operator(),
+  ];
+  expect((await choose(await server.account(), SEEKER)).body.suspended).toBe(false);
+  await operator.post(`/operator/seekers/${seeker.publicCode}/suspend`, { reason: 'Spam' });
+  await operator.post(`/operator/companies/${recruiter.companyId}/suspend`, { reason: 'Spam' });
+  for (const account of [seeker, recruiter]) {
+    const { user } = await server.stranger.post(
+      '/auth/social',
+      await fetchSignInCode(server.url, account.loginHint),
+    );
+    const users = [user, await account.get('/me'), await account.post('/me/deletion')];
+    expect(users.map(({ suspended }) => suspended)).toEqual([true, true, true]);
+    expect((await operator.get('/operator/deletions')).items.at(-1)).toMatchObject({
+      userId: account.id,
+      suspended: true,
+    });
+  }
+});
+
+test('a newcomer learns which companies have a name, however it is written', async () => {
+  const claimed = await server.recruiter({ name: 'Lark & Finch', verified: false });
+  const verified = await server.recruiter({ name: 'Lark and Finch, Inc.' });
+  await server.recruiter({ name: 'Lark & Finch Foods' });
+  await (await server.recruiter({ name: 'Lark & Finch' })).post('/me/deletion');
+  const newcomer = await server.account();
+  const find = async (name) => (await newcomer.get(`/namesakes?${new URLSearchParams({ name })}`)).items;
+  expect(await find(' ＬＡＲＫ & finch Ltd')).toMatchObject([
+    { id: verified.companyId },
+    { id: claimed.companyId },
+  ]);
+  expect(await find('Lark')).toEqual([]);
 });

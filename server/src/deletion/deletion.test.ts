@@ -82,6 +82,7 @@ test('a pending account reads and signs out, changes nothing, and keeps its firs
   expect((await pending()).at(-1)).toEqual({
     userId: seeker.id,
     role: 'seeker',
+    suspended: false,
     requestedAt: deletionRequestedAt,
     dueAt: new Date(Date.parse(deletionRequestedAt) + 30 * DAY).toISOString(),
   });

@@ -17,6 +17,7 @@ const NOT_EXPORTED = {
   'seeker_notes.author_id': COMPANY_WORK,
   'seeker_notes.seeker_id': COMPANY_SECRET,
   'passes.seeker_id': COMPANY_SECRET,
+  'reports.seeker_id': 'A report on them would give its author away',
   'hidings.seeker_id': 'Derived from the exported entries and blocks',
   'search_entries.seeker_id': 'Derived from the exported profile',
   'search_skills.seeker_id': 'Derived from the exported profile',

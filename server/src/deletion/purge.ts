@@ -1,8 +1,9 @@
 import { DAY, shift } from '@job-scouting/contract/time';
-import { and, eq, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, like, lte } from 'drizzle-orm';
 import { dropOrphanedWorkEmail } from '../colleagues/membership';
 import { sessions, signInCodes, users } from '../db/accounts';
 import { profiles } from '../db/profiles';
+import { rateWindows } from '../db/shared-state';
 import { revokeSessions } from '../platform/access/sessions';
 import { transact, type Context, type Transaction } from '../platform/context';
 import { loggable } from '../platform/errors';
@@ -32,6 +33,7 @@ async function eraseAccount(
   if (user.companyId) await dropOrphanedWorkEmail(tx, user.companyId);
   await revokeSessions(tx, eq(sessions.userId, userId));
   await tx.db.delete(signInCodes).where(eq(signInCodes.authId, user.authId));
+  await tx.db.delete(rateWindows).where(like(rateWindows.key, `%:${userId}`));
   await tx.db.delete(users).where(eq(users.id, userId));
   if (operatorId) await logAction(tx, 'purgeAccount', { operatorId, label: `Account ${userId.slice(0, 8)}` });
   return true;

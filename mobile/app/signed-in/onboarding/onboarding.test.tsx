@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { refuse } from '@/testing/fakeServer';
+import { page, refuse } from '@/testing/fakeServer';
 import { choose, renderApp, USERS } from '@/testing/render';
 
 const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
@@ -70,4 +70,26 @@ test('a recruiter with no company joins by invite, and a refusal keeps what was 
 test('an operator is pointed to the back office', async () => {
   await renderApp({ user: USERS.operator });
   expect(screen.getByLabelText('Open the back office')).toBeOnTheScreen();
+});
+
+test('a true namesake goes on from "already here" to the confirmation', async () => {
+  const namesake = {
+    id: 'other',
+    name: 'Kumo Works Inc.',
+    industry: 'software',
+    area: 'tokyo',
+    verified: true,
+  };
+  const replies = { ...becomes('recruiter'), 'GET /namesakes': page([namesake]) };
+  await renderApp({ user: USERS.newcomer, replies });
+  await press('Recruiter');
+  type('Your name', 'Ren');
+  type('Company name', 'Kumo Works');
+  choose('Industry', 'software');
+  choose('Area', 'osaka');
+  await press('Continue');
+  expect(await screen.findByText('Kumo Works Inc.')).toBeOnTheScreen();
+  await press('Mine is a different company');
+  await press('Confirm');
+  expect(await screen.findByLabelText('Search')).toBeOnTheScreen();
 });

@@ -50,3 +50,18 @@ test('signing out revokes the token and returns to Welcome', async () => {
   expect(await screen.findByLabelText('Continue with Google')).toBeOnTheScreen();
   expect(server.callsTo('POST /auth/sign-out')[0].headers.Authorization).toBe('Bearer token');
 });
+
+test('signing out everywhere stays signed in until the server has done it', async () => {
+  const replies = { 'POST /auth/sign-out': refuse(500, 'INTERNAL', 'Not done') };
+  const { server, store } = await renderApp({ user: USERS.seeker, link: 'settings', replies });
+  fireEvent.press(await screen.findByText('Sign out everywhere'));
+  await press('Sign out everywhere');
+  await screen.findByText('Not done');
+  expect(store.getState().session).not.toBeNull();
+
+  server.replies['POST /auth/sign-out'] = undefined;
+  await waitFor(() => expect(screen.getByLabelText('Sign out everywhere')).toBeEnabled());
+  await press('Sign out everywhere');
+  expect(await screen.findByLabelText('Continue with Google')).toBeOnTheScreen();
+  expect(server.callsTo('POST /auth/sign-out').at(-1).body).toEqual({ everywhere: true });
+});
