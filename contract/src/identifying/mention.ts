@@ -22,10 +22,10 @@ export const endingWith = (phrases: string, tail: string) =>
   new RegExp(`(?<![a-zа-я])(?:${phrases.replaceAll("'", "['’]?")})${tail}$`);
 
 const INTRODUCTION = endingWith(
-  "(?:sur|nick)?name(?: is|'s| ?:)|calls? me|i'm called|i am called|i go by|ask for|(?:mrs?|m[sx]|dr|prof|herr|frau|mme|sra?)\\.?|" +
+  "(?:sur|nick)?name(?: is|'s| ?:| -)|calls? me|i'm called|i am called|i go by|ask for|(?:mrs?|m[sx]|dr|prof|herr|frau|mme|sra?)\\.?|" +
     "m'appelle|mon (?:pre)?nom est|me llamo|nombre es|heisse|name ist|mi chiamo|me chamo|nome e|ik heet|naam is|jag heter|" +
-    'nazywam sie|na imie|nama saya|ten(?: toi)? la|adim|зовут|имя|фамилия|اسمي|שמי|नाम|' +
-    '(?:名前|なまえ|氏名|名字|苗字|姓名?|이름|성함)[は、은是叫:]{0,2}|我[叫姓]|叫我|ชื่อ|คุณ',
+    'nazywam sie|na imie|nama saya|ten(?: toi)? la|adim|λενε|зовут|имя|фамилия|اسمي|שמי|नाम|' +
+    '(?:名前|なまえ|氏名|名字|苗字|姓名?|이름|성함)[は、은是叫:]{0,2}|我[叫姓]|叫我[小老]?|ชื่อ|คุณ',
   `[\\s"“«「'‘]{0,3}`,
 );
 const AFTER_A_NAME = new RegExp(
@@ -45,7 +45,9 @@ const CLOSING = endingWith(
   '[\\s!,.)‐-―~〜、。،।\\ud800-\\udfff-]{1,8}',
 );
 /** After a finished sentence, a dash or a line of its own. An item of a list has no such sentence before it. */
-const SIGNATURE_LINE = /(?:[.!?。।؟)\udc00-\udfff]\s*[\n‐-―~〜-]|\n\n|\n[‐-―~〜]|^[^-]*\n-)[\s‐-―~〜-]*$/;
+const SIGNATURE_LINE =
+  /(?:[.!?。।؟)\udc00-\udfff]\s*[\n‐-―~〜-]|(?<!:)\n\n|(?:^|\n)[‐-―~〜]|[ぁ-ゖ] ?-|^[^-]*\n-)[\s‐-―~〜-]*$/;
+export const ABBREVIATION = /^[A-Z]{2}$/;
 /** At most an initial, punctuation and emoji. */
 export const LINE_ENDS = /^(?: \p{L}\.?)?(?:より|拝)?[^\p{L}\d\n]*(?:\n|$)/u;
 
@@ -56,6 +58,9 @@ export function isMarkedAsName({ before, after }: InContext): boolean {
 }
 
 export function signsOff({ before, after, written }: Mention): boolean {
-  const isAbbreviation = /^[A-Z]{2}$/.test(written.text);
-  return !isAbbreviation && LINE_ENDS.test(after) && (CLOSING.test(before) || SIGNATURE_LINE.test(before));
+  return (
+    !ABBREVIATION.test(written.text) &&
+    LINE_ENDS.test(after) &&
+    (CLOSING.test(before) || SIGNATURE_LINE.test(before))
+  );
 }

@@ -11,6 +11,7 @@ export const EVERYDAY_WORDS = setOf(
     'ray dawn sky summer winter autumn spring day west north south park hall hill field wood stone brown gray ' +
     'cook price power case chance love law lane bell king major best little small read ward bank banks wells son sun ' +
     'man song tan ton hang guy chip jack fair rice bond low golden early ' +
+    'gene angel baker hunter ocean river forest marine sales story church house post penny cash star street ' +
     '未来 希望 大地 勇気 元気 真実 自由 成功 文化 文明 建国 国际 高中 なお 하늘 사랑 지원 유지 경영 성장 수상 정보 지혜 ' +
     'امل نور سعيد جميل كريم حسن علي आशा प्रेम विकास प्रकाश ज्ञान',
 );
@@ -18,6 +19,6 @@ export const EVERYDAY_WORDS = setOf(
 /** Names that are also months, technologies or places, and so have a capital anyway. */
 export const CAPITALISED_WORDS = setOf(
   'march april may june august julia ruby ada go swift spring pascal haskell crystal jasmine jenkins hugo maya ' +
-    'cassandra apollo aurora athena claude alexa watson hudson mac excel ai austin paris sydney georgia virginia ' +
+    'sage django cassandra apollo aurora athena claude alexa watson hudson mac excel ai austin paris sydney georgia virginia ' +
     'victoria jordan india london washington dallas houston phoenix charlotte florence chad israel english french german',
 );

@@ -28,7 +28,7 @@ const NAMES = {
     ],
     ...['I am @⟦rubythornton⟧92', 'Ms. ⟦thornton⟧', 'see you\n- ⟦ruby⟧ 🙂'],
     ...['Ruby', 'I write Go and Ruby.', "I'm Ruby certified", 'Languages:\n- Go\n- Ruby', 'Go\nRuby'],
-    ...['This is Ruby code', '得意な言語はRubyです', 'What I know best: Ruby'],
+    ...['This is Ruby code', 'Main language - Ruby', '得意な言語はRubyです', 'What I know best: Ruby'],
   ],
   'Mark Young': [
     ...[
@@ -36,6 +36,7 @@ const NAMES = {
       'This is ⟦Mark⟧.',
       'Just write to ⟦Mark⟧ any time',
       'NAME: ⟦MARK⟧',
+      'Sounds good - ⟦Mark⟧',
       '⟦young, mark⟧',
     ],
     ...['Mark my words', 'I hit the mark.', "I'm young, and I learn fast", 'Won the Young Designer prize'],
@@ -46,11 +47,20 @@ const NAMES = {
   ],
   'Bo Li': ['I am ⟦Bo⟧.', 'my surname is ⟦li⟧', 'cheers ~⟦bo⟧', '⟦Li⟧-san', 'Li-ion cells, SAP BO'],
   'Li Ke': ['⟦Li Ke⟧', 'I like maths'],
-  'Ai Kondo': ['call me ⟦ai⟧', 'I am AI engineer', 'AI', 'I love AI.', 'Two years of research.\nAI'],
+  'Ai Kondo': [
+    'call me ⟦ai⟧',
+    'I am AI engineer',
+    'AI',
+    'I love AI.',
+    'My field? It’s AI.',
+    'im ⟦ai⟧ from osaka',
+    'Two years of research.\nAI',
+  ],
   'Nadia Oyelaran': [
     ...[
       'hey im ⟦nadia⟧ and i like maps',
       '⟦nadia⟧ here',
+      'see you then. ⟦nadia⟧',
       '⟦nadia⟧',
       'Talk soon! — ⟦oyelaran⟧',
       "je m'appelle ⟦nadia⟧",

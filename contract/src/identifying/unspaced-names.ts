@@ -17,7 +17,7 @@ const scriptOf = (letter = '') =>
 const firstScript = (text: string) => scriptOf(Array.from(text.slice(0, 2))[0]);
 const lastScript = (text: string) => scriptOf(Array.from(text.slice(-2)).at(-1));
 
-const WORD_BEFORE = /(?:[はのて私僕叫姓]|名前|氏名|姓名|担当|我是|叫我|[저나]는|ชื่อ|คุณ)$/;
+const WORD_BEFORE = /(?:[はのて私僕叫姓]|名前|氏名|姓名|担当|我是|叫我[小老]?|[저나]는|ชื่อ|คุณ)$/;
 const ENDING =
   /^(?:[はがのをにともへ]|です|より|[은는이가을를의와과도야아요]|입니|예요|라고|에게|한테|께|ครับ|ค่ะ)/;
 const HONORIFIC =
