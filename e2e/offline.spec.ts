@@ -124,12 +124,16 @@ test('saved lists hold no revealed name, and go at sign-out', async ({ server, p
     await tab(page, name).click();
     await expect(text(page, HANA.fullName).first()).toBeVisible();
   }
-  await expect.poll(() => stored(page)).toContain(OFFER.position);
+  await expect.poll(() => stored(page)).toContain(scout.conversationId);
+  expect(await stored(page)).not.toContain(OFFER.position);
   expect(await stored(page)).not.toMatch(/Hana|hana\.mori|090-1234/);
 
   await restartWithoutServer(page);
   await expect(text(page, seeker.publicCode)).toBeVisible();
   await expect(page.getByText('Message removed')).toBeHidden();
+  await tab(page, 'Favorites').click();
+  await expect(text(page, seeker.publicCode)).toBeVisible();
+  await expect(text(page, 'Name kept private')).toBeHidden();
   await button(page, 'Account menu').click();
   await button(page, 'Sign out').click();
   await expect.poll(() => stored(page)).not.toContain('savedLists');

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, signIn, test } from './harness';
+import { expect, expectAccessible, screenshot, signIn, test } from './harness';
 import { button, heading, text } from './harness/controls';
 import { hostEvent } from './harness/events';
 import { scouted } from './harness/scouted';
@@ -89,4 +89,41 @@ test('scripts come compressed and are cached for good, and pages are not', async
       });
     }
   }
+});
+
+test('while an account is suspended or being deleted, buttons that write are disabled with the reason', async ({
+  server,
+  phone,
+}) => {
+  const { seeker, recruiter, detail } = await scouted(server);
+  const page = await phone(seeker, detail);
+  await expect(button(page, 'Accept')).toBeEnabled();
+  await (await server.operator()).post(`/operator/seekers/${seeker.publicCode}/suspend`, { reason: 'Spam' });
+  await expect(button(page, 'Accept')).toBeDisabled();
+  await expect(text(page, /^This account is suspended/).first()).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'suspended');
+
+  await page.goto('/app/profile');
+  await page.getByRole('switch', { name: /^Visible/ }).click();
+  await button(page, /^Save/).click();
+  await expect.poll(async () => (await seeker.get('/me/profile')).visible).toBe(false);
+
+  const editor = await phone(recruiter, { path: 'company' });
+  await expect(button(editor, /^Save/)).toBeEnabled();
+  await recruiter.post('/me/deletion');
+  await expect(text(editor, /^This account is being deleted/).first()).toBeVisible();
+  await expect(button(editor, /^Save/)).toBeDisabled();
+});
+
+test('Welcome loads without the schemas and the forms', async ({ phone }) => {
+  const page = await phone();
+  await expect(button(page, /^Continue with/)).toBeVisible();
+  const scripts = await page.evaluate(() =>
+    Promise.all([...document.scripts].map(({ src }) => fetch(src).then((reply) => reply.text()))),
+  );
+  const loaded = ['configureStore', 'ZodError', 'shouldUnregister'].filter((name) =>
+    scripts.join().includes(name),
+  );
+  expect(loaded).toEqual(['configureStore']);
 });

@@ -14,10 +14,10 @@ import { draftsSlice } from './drafts';
 import { heartTapsSlice } from './heartTaps';
 import { failedRefreshesSlice } from './live/failedRefreshes';
 import { staleSlice } from './live/stale';
-import { withOfflineCache } from './offlineCache';
+import { withOfflineCache } from './offline/offlineCache';
 import { preferencesSlice } from './preferences';
 import { refreshEverything } from './refresh';
-import { savedListsSlice } from './savedLists';
+import { savedListsSlice } from './offline/savedLists';
 import { sessionSlice, signedOut } from './session';
 
 const slices = combineSlices(
@@ -65,7 +65,7 @@ function createListener() {
 export function createStore(preloadedState?: Partial<RootState>) {
   return configureStore({
     reducer: (state: Partial<RootState> | undefined, action: UnknownAction) =>
-      withOfflineCache(slices(state, action), action),
+      withOfflineCache(slices(state, action), action, state),
     preloadedState,
     middleware: (defaults) =>
       // Both development checks walk every cached list on every action.

@@ -4,21 +4,29 @@ import { sealedStorage } from '@/utils/sealedStorage';
 import { secureStorage } from '@/utils/secureStorage';
 import { selectDraftsToKeep } from './drafts';
 import { createStore, type AppStore, type RootState } from './index';
+import { preferencesSlice } from './preferences';
+import { upgradeDrafts, upgradeLists } from './upgradeStorage';
 
 type Storage = typeof secureStorage;
 
 /** One value of the state, kept between runs. Null leaves nothing behind. */
-function kept<Value>(storage: Storage, key: string, select: (state: RootState) => Value | null) {
+function kept<Value>(
+  storage: Storage,
+  key: string,
+  select: (state: RootState) => Value | null,
+  upgrade = (stored: Value) => stored,
+) {
   return {
     /** Storage that is damaged or locked counts as empty. */
     read: () =>
       storage
         .getItem(key)
-        .then((json) => (json ? (JSON.parse(json) as Value) : undefined))
+        .then((json) => (json ? upgrade(JSON.parse(json) as Value) : undefined))
         .catch(() => undefined),
     forget: () => storage.removeItem(key),
-    follow(store: AppStore) {
-      let value = select(store.getState());
+    /** With `rewrite`, the value that was read is stored again too. */
+    follow(store: AppStore, { rewrite = false } = {}) {
+      let value = rewrite ? null : select(store.getState());
       let writing = Promise.resolve();
       store.subscribe(() => {
         const next = select(store.getState());
@@ -37,9 +45,17 @@ function kept<Value>(storage: Storage, key: string, select: (state: RootState) =
 }
 
 export const keptSession = kept(secureStorage, 'session', (state) => state.session);
-export const keptPreferences = kept(AsyncStorage, 'preferences', (state) => state.preferences);
-const keptLists = kept(AsyncStorage, 'savedLists', (state) => state.savedLists);
-const keptDrafts = kept(sealedStorage, 'drafts', selectDraftsToKeep);
+export const keptPreferences = kept(
+  AsyncStorage,
+  'preferences',
+  (state) => state.preferences,
+  (chosen) => ({ ...preferencesSlice.getInitialState(), ...chosen }),
+);
+const keptLists = kept(AsyncStorage, 'savedLists', (state) => state.savedLists, upgradeLists);
+const keptDrafts = kept(sealedStorage, 'drafts', selectDraftsToKeep, (typed) => ({
+  ...typed,
+  drafts: upgradeDrafts(typed.drafts),
+}));
 
 /** The store as the last run left it. */
 export async function openStore(): Promise<AppStore> {
@@ -59,6 +75,8 @@ export async function openStore(): Promise<AppStore> {
     savedLists: ownLists ? lists : null,
     drafts: ownDrafts ? typed?.drafts : undefined,
   });
-  for (const value of [keptSession, keptPreferences, keptLists, keptDrafts]) value.follow(store);
+  for (const value of [keptSession, keptPreferences, keptDrafts]) value.follow(store);
+  // An earlier release may have stored fields that this one withholds.
+  keptLists.follow(store, { rewrite: true });
   return store;
 }

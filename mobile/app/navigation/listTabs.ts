@@ -12,6 +12,8 @@ export const LIST_TABS: Partial<Record<keyof TabParams, EmptyStateProps>> = {
 const HOME_LISTS: Partial<Record<keyof StackParams, keyof TabParams>> = {
   SeekerCard: 'Search',
   ScoutForm: 'Search',
+  Notes: 'Search',
+  InterviewForm: 'Scouts',
   Scout: 'Scouts',
   Chat: 'Scouts',
 };

@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 import { SERVER_URL } from '@/constants/server';
 import { useOnline } from '@/hooks/useOnline';
 import { TransportContext } from '@/hooks/useTransport';
+import { useUser } from '@/hooks/useUser';
 import { useMeQuery } from '@/store/api/account';
+import { useBookingsInfiniteQuery } from '@/store/api/events';
 import { useCatalogQuery } from '@/store/api/reference';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { listenTo } from '@/store/live/listen';
@@ -14,6 +16,8 @@ import type { Transport } from '@/utils/realtime/transport';
 function SessionQueries() {
   useMeQuery();
   useCatalogQuery();
+  // A ticket is needed at a door that may have no signal, so the saved ones are kept up to date.
+  useBookingsInfiniteQuery(undefined, { skip: useUser()?.role !== 'seeker' });
   return null;
 }
 

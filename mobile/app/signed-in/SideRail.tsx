@@ -12,10 +12,10 @@ export function SideRail({ state, descriptors, navigation, menu }: BottomTabBarP
   const styles = useStyles();
   const stack = useNavigation();
 
-  function open(name: string) {
-    if (!stack.isFocused()) stack.dispatch(StackActions.popToTop());
-    // An editor with unsaved changes stays, and asks.
-    if (stack.isFocused()) navigation.navigate(name, undefined, { merge: true });
+  function open(screen: string, params: object | undefined) {
+    if (stack.isFocused()) navigation.navigate(screen, params);
+    // Through the stack, so that an editor with unsaved changes can ask first.
+    else stack.dispatch(StackActions.popTo('Tabs', { screen, params }));
   }
 
   return (
@@ -23,7 +23,7 @@ export function SideRail({ state, descriptors, navigation, menu }: BottomTabBarP
       <HeaderBar>{menu}</HeaderBar>
       <ScrollView style={styles.edge}>
         <View role="tablist" style={styles.tabs}>
-          {state.routes.map(({ key, name }, index) => {
+          {state.routes.map(({ key, name, params }, index) => {
             const { tabBarIcon, tabBarLabel, tabBarAccessibilityLabel } = descriptors[key]?.options ?? {};
             const look = { focused: index === state.index, color: '' };
             return (
@@ -32,7 +32,7 @@ export function SideRail({ state, descriptors, navigation, menu }: BottomTabBarP
                 role="tab"
                 aria-selected={look.focused}
                 aria-label={tabBarAccessibilityLabel}
-                onPress={() => open(name)}
+                onPress={() => open(name, params)}
                 style={[styles.tab, look.focused && styles.current]}
               >
                 {tabBarIcon?.({ ...look, size: 24 })}

@@ -3,7 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
+import { useWide } from '@/hooks/useWide';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -62,6 +64,13 @@ export function Chip({ label, onRemove }: { label: string; onRemove: () => void 
 /** One line of pills that scrolls sideways to the screen's edges. */
 export function PillRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   const styles = useStyles();
+  // A mouse cannot drag a row sideways.
+  if (useWide())
+    return (
+      <Row wrap style={styles.wrapped}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       ref={ref}
@@ -92,6 +101,7 @@ const useStyles = makeStyles((colors) => ({
   },
   active: { backgroundColor: colors.action, borderColor: colors.action },
   chip: { backgroundColor: colors.tones.success.fill, borderWidth: 0, paddingRight: 10 },
+  wrapped: { rowGap: 0 },
   scroller: { flexGrow: 0, marginHorizontal: -SPACE.lg },
   row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, alignItems: 'center' },
 }));

@@ -2,23 +2,26 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { keychain } from 'expo-secure-store';
-import { NO_REPLY, page, refuse } from '@/testing/fakeServer';
+import { page, refuse } from '@/testing/fakeServer';
 import { notice } from '@/testing/notices';
 import { renderApp, renderPart, USERS } from '@/testing/render';
-import { accountApi } from './api/account';
-import { companiesApi } from './api/companies';
-import { eventsApi } from './api/events';
-import { profileApi } from './api/profile';
-import { scoutsApi } from './api/scouts';
-import { draftChanged } from './drafts';
-import { openStore } from './persistence';
-import { signedIn } from './session';
-import { signOut } from './signOut';
+import { accountApi } from '../api/account';
+import { companiesApi } from '../api/companies';
+import { eventsApi } from '../api/events';
+import { profileApi } from '../api/profile';
+import { scoutsApi } from '../api/scouts';
+import { searchApi } from '../api/search';
+import { draftChanged } from '../drafts';
+import { openStore } from '../persistence';
+import { signedIn } from '../session';
+import { signOut } from '../signOut';
 
 const IDENTITY = { fullName: 'Aki Mori', email: 'aki@example.com', phone: '090-1234-5678' };
 const SCOUT = {
   id: 'scout-1',
-  position: 'Designer',
+  position: 'Designer, for Aki Mori',
+  terms: { payMin: 500, place: 'Near Aki Mori' },
+  addedLater: 'Aki Mori',
   message: 'Dear Aki Mori',
   lastMessage: { text: 'I am Aki Mori' },
   seeker: { publicCode: 'ABCD2345', ...IDENTITY },
@@ -33,8 +36,8 @@ async function signedInStore(user = USERS.seeker) {
 }
 
 /** A running app with no screen, and `ask` to run one of its queries. */
-async function start(replies, user = USERS.seeker) {
-  const app = await renderPart(null, { store: await signedInStore(user), replies });
+async function run(options) {
+  const app = await renderPart(null, options);
   const ask = async (endpoint, arg) => {
     let result;
     await act(
@@ -44,6 +47,15 @@ async function start(replies, user = USERS.seeker) {
   };
   return { ...app, ask };
 }
+
+const start = async (replies, user = USERS.seeker) => run({ store: await signedInStore(user), replies });
+
+async function restartOffline() {
+  screen.unmount();
+  return run({ store: await openStore(), down: true });
+}
+
+const rows = ({ data }) => data.pages[0].items;
 
 test('after a restart with no server, saved lists show under the banner until Retry works', async () => {
   await renderApp({
@@ -65,11 +77,90 @@ test('after a restart with no server, saved lists show under the banner until Re
   expect(screen.queryByText('Offline')).toBeNull();
 });
 
-test('offline, an event that was only seen in a list can still be opened', async () => {
-  const event = { id: 'event-1', title: 'Open day', capacity: 10 };
-  const { ask } = await start({ 'GET /events': page([event]), 'GET /events/event-1': NO_REPLY });
-  await ask(eventsApi.endpoints.events, {});
-  expect((await ask(eventsApi.endpoints.event, 'event-1')).data).toEqual(event);
+describe('offline, an event opens with the newest that is known of it', () => {
+  const booked = {
+    id: 'event-1',
+    title: 'Open day',
+    status: 'published',
+    seatsLeft: 9,
+    myTicket: { id: 'booking-1', ticketCode: 'TCKT23', status: 'booked' },
+  };
+  const booking = (event) => ({ id: 'booking-1', eventId: event.id, event });
+  const { event, cancelBooking, bookings, events } = eventsApi.endpoints;
+
+  test.each([
+    ['a list', {}, events, {}, booked],
+    [
+      'its page',
+      { 'GET /events/event-1': { ...booked, status: 'cancelled', myTicket: null } },
+      event,
+      'event-1',
+      { status: 'cancelled', myTicket: null },
+    ],
+    [
+      'giving up the seat',
+      { 'DELETE /events/event-1/book': booking({ ...booked, myTicket: null }) },
+      cancelBooking,
+      'event-1',
+      { myTicket: null },
+    ],
+    [
+      'the bookings, which lack it',
+      { 'GET /me/bookings': page([]) },
+      bookings,
+      undefined,
+      { myTicket: null },
+    ],
+  ])('from %s', async (_, replies, endpoint, input, known) => {
+    const { ask } = await start({ 'GET /events': page([booked]), ...replies });
+    await ask(events, {});
+    await ask(endpoint, input);
+    const restarted = await restartOffline();
+    expect((await restarted.ask(event, 'event-1')).data).toMatchObject({ title: 'Open day', ...known });
+    expect(rows(await restarted.ask(events, {}))).toMatchObject([known]);
+  });
+});
+
+test('offline, filters narrow the saved rows', async () => {
+  const day = (date) => `2030-03-0${date}T00:00:00.000Z`;
+  const card = (publicCode, skills) => ({
+    seeker: { publicCode, skills, jobTypes: [], areas: ['tokyo'], intro: '', schoolOrEmployer: '' },
+  });
+  const [events, companies, scouts, seekers] = [
+    eventsApi.endpoints.events,
+    companiesApi.endpoints.companies,
+    scoutsApi.endpoints.scouts,
+    searchApi.endpoints.seekers,
+  ];
+  const online = await start({
+    'GET /events': page([
+      { id: 'fair', mode: 'inPerson', startsAt: day(1), endsAt: day(4) },
+      { id: 'talk', mode: 'online', startsAt: day(6), endsAt: day(7) },
+    ]),
+    'GET /companies': page([
+      { id: 'a', name: "O'Dwyer", area: 'tokyo' },
+      { id: 'b', name: 'Kumo', area: 'osaka' },
+    ]),
+    'GET /scouts': page([
+      { ...SCOUT, status: 'sent' },
+      { ...SCOUT, id: 'scout-2', status: 'accepted' },
+    ]),
+    'GET /seekers': page([card('GO', ['Go', 'SQL']), card('RUST', ['Rust'])]),
+  });
+  for (const list of [events, companies, scouts, seekers]) await online.ask(list, {});
+
+  const { ask } = await restartOffline();
+  for (const [list, filters, ids] of [
+    [events, { mode: 'online' }, ['talk']],
+    [events, { from: day(2), to: day(3) }, ['fair']],
+    [companies, { q: 'ＯＤＷＹＥＲ' }, ['a']],
+    [companies, { q: 'odwyer', area: 'osaka' }, []],
+    [scouts, { status: ['accepted'] }, ['scout-2']],
+    [seekers, { skill: ['sql'], area: ['osaka', 'tokyo'] }, ['GO']],
+    [seekers, { notSkill: ['Go'] }, ['RUST']],
+  ]) {
+    expect(rows(await ask(list, filters)).map((row) => row.id ?? row.seeker.publicCode)).toEqual(ids);
+  }
 });
 
 test('no name, contact or message reaches the disk', async () => {
@@ -110,11 +201,11 @@ test.each([
   const app = await start({ 'GET /scouts': page([SCOUT]), 'GET /me': refuse(401, 'UNAUTHENTICATED') });
   app.store.dispatch(draftChanged({ key: 'chat', text: 'Hello Aki' }));
   await app.ask(scoutsApi.endpoints.scouts, {});
-  await waitFor(async () => expect(await onDisk()).toContain('Designer'));
+  await waitFor(async () => expect(await onDisk()).toContain('ABCD2345'));
 
   await leave(app);
   await waitFor(async () => expect([await onDisk(), keychain.size]).toEqual(['', 0]));
-  expect(JSON.stringify(app.store.getState())).not.toMatch(/Aki|Designer/);
+  expect(JSON.stringify(app.store.getState())).not.toMatch(/Aki|ABCD2345/);
   expect(Image.clearMemoryCache).toHaveBeenCalled();
 });
 
@@ -129,7 +220,7 @@ test('a reply that comes after a sign-out does not reach the next account', asyn
     answer(page([SCOUT]));
     await asking;
   });
-  expect(JSON.stringify(store.getState())).not.toContain('Designer');
+  expect(JSON.stringify(store.getState())).not.toContain('ABCD2345');
 });
 
 test("another account's lists, and damaged storage, are not loaded", async () => {
