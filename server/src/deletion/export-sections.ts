@@ -158,9 +158,7 @@ export const SEEKER_SECTIONS: Record<string, Section> = {
 
 /** For every other account. Nothing here may come from, or be about, a seeker. */
 export const RECRUITER_SECTIONS: Record<string, Section> = {
-  account: single(
-    listOf(users, 'id', [...ACCOUNT, 'recruiterName', 'joinedCompanyAt'], { fields: companyOf(users) }),
-  ),
+  account: single(listOf(users, 'id', [...ACCOUNT, 'recruiterName', 'joinedCompanyAt'], companyOf(users))),
   signatures: listOf(signatures, 'userId', ['name', 'title', 'inUse']),
   invites: listOf(invites, 'createdBy', ['expiresAt']),
   reports: listOf(reports, 'reporterId', [...REPORT], {
