@@ -49,20 +49,19 @@ export function companyKey(name: string): string {
   return Array.from(companyTerms(name).join('')).slice(0, LONGEST_KEY).join('');
 }
 
-/** How many of the words, from `start` on, spell the key. Spacing is free: "Heron Wick" spells "heronwick". */
-function wordsSpelling(key: string, words: string[], start: number): number {
+/** Whether some words, from `start` on, spell the key. Spacing is free: "Heron Wick" spells "heronwick". */
+function spell(key: string, words: string[], start: number): boolean {
   let spelled = 0;
   for (let index = start; index < words.length; index++) {
     const word = words[index] ?? '';
     if (!key.startsWith(word, spelled)) break;
     spelled += word.length;
-    if (spelled === key.length) return index - start + 1;
+    if (spelled === key.length) return true;
   }
-  return 0;
+  return false;
 }
 
-const holds = (words: string[], key: string) =>
-  words.some((_, start) => wordsSpelling(key, words, start) > 0);
+const holds = (words: string[], key: string) => words.some((_, start) => spell(key, words, start));
 
 /** Whether the text holds the name as whole words, or is its first words. */
 export function namesCompany(text: string, name: string): boolean {
@@ -70,23 +69,12 @@ export function namesCompany(text: string, name: string): boolean {
   const textKey = textWords.join('');
   return (
     holds(textWords, nameWords.join('')) ||
-    (ALL_UNSPACED.test(textKey) ? holds(nameWords, textKey) : wordsSpelling(textKey, nameWords, 0) > 0)
+    (ALL_UNSPACED.test(textKey) ? holds(nameWords, textKey) : spell(textKey, nameWords, 0))
   );
 }
 
-/** The text, folded, with a line break in the place of each of these names. */
-export function withoutCompanyNames(text: string, names: readonly string[]): string {
-  const folded = fold(text);
-  const keys = names.map((name) => companyWords(name).join(''));
-  const found = [...folded.matchAll(WORD)].filter(([word]) => word !== 'and');
-  const words = found.map(([word]) => word);
-  let [kept, from] = ['', 0];
-  for (const [start, { index }] of found.entries()) {
-    const length = Math.max(0, ...keys.map((key) => wordsSpelling(key, words, start)));
-    const last = length > 0 && found[start + length - 1];
-    if (!last) continue;
-    kept += `${folded.slice(from, index)}\n`;
-    from = Math.max(from, last.index + last[0].length);
-  }
-  return kept + folded.slice(from);
+/** Keeps the first spelling of each. */
+export function distinctNames(names: readonly string[]): string[] {
+  const keys = names.map(companyKey);
+  return names.filter((name, index) => keys.indexOf(companyKey(name)) === index);
 }

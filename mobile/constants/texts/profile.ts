@@ -14,7 +14,7 @@ function listOf(names: string[]): string {
 export const profileTexts = {
   firstSteps: {
     title: 'Let companies come to you',
-    subtitle: 'Start with your skills and the job that you want. The rest can wait.',
+    subtitle: 'Start with the job that you want and your skills. The rest can wait.',
     hidden: 'Nobody sees anything until you turn on "Visible to companies".',
     employer: 'The employer that you name cannot find you.',
     name: 'Others see a code. They get your name only if you accept their scout.',

@@ -9,10 +9,6 @@ const privacyApi = api.injectEndpoints({
       ...call('PUT /me/blocks/:companyId'),
       invalidatesTags: ['blocks', 'favorites', 'scouts', 'disclosures', 'inbox'],
     }),
-    endConversation: build.mutation({
-      ...call('POST /scouts/:id/end'),
-      invalidatesTags: ['disclosures', 'scouts'],
-    }),
     unblockCompany: build.mutation({ ...call('DELETE /me/blocks/:companyId'), invalidatesTags: ['blocks'] }),
   }),
 });
@@ -20,7 +16,6 @@ const privacyApi = api.injectEndpoints({
 export const {
   useDisclosuresInfiniteQuery,
   useBlocksInfiniteQuery,
-  useEndConversationMutation,
   useBlockCompanyMutation,
   useUnblockCompanyMutation,
 } = privacyApi;

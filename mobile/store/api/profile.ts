@@ -10,7 +10,15 @@ export const profileApi = api.injectEndpoints({
       extraOptions: { quiet: ['CONTACT_IN_PROFILE'] },
       invalidatesTags: ['profile'],
     }),
-    uploadPhoto: build.mutation({ ...upload('PUT /me/photo'), invalidatesTags: ['profile'] }),
+    uploadPhoto: build.mutation({
+      ...upload('PUT /me/photo'),
+      invalidatesTags: ['profile'],
+      // So that the photo is there when "Photo saved" is, also on a slow line.
+      async onQueryStarted(_file, { dispatch, queryFulfilled }): Promise<void> {
+        const saved = await queryFulfilled.catch(() => undefined);
+        if (saved) dispatch(profileApi.util.updateQueryData('profile', undefined, () => saved.data));
+      },
+    }),
     removePhoto: build.mutation({ ...call('DELETE /me/photo'), invalidatesTags: ['profile'] }),
   }),
 });

@@ -1,12 +1,13 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { and, eq } from 'drizzle-orm';
 import { companies } from '../db/companies';
+import { favoriteOf } from '../db/favorites';
 import { blocks, frozenCards } from '../db/profiles';
 import { scouts } from '../db/scouts';
 import { thawCards } from '../disclosure/frozen-cards';
 import { rebuildHidings } from '../disclosure/hidings';
 import { lockOwnProfile, revoke } from '../disclosure/seekers';
-import { favoriteOf, removeFavorites } from '../favorites/favorites';
+import { removeFavorites } from '../favorites/favorites';
 import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found, invalid } from '../platform/errors';

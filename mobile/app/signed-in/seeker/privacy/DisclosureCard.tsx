@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { IconText } from '@/components/ui/IconText';
 import { privacyTexts as texts } from '@/constants/texts/privacy';
-import { useEndConversationMutation } from '@/store/api/privacy';
+import { useEndConversationMutation } from '@/store/api/scouts';
 import { formatDate } from '@/utils/dates';
 import { CompanyLine } from './CompanyLine';
 

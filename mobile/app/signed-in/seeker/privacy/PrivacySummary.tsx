@@ -1,5 +1,5 @@
+import { distinctNames } from '@job-scouting/contract/company-names';
 import type { Profile } from '@job-scouting/contract/profiles';
-import { withoutRepeats } from '@job-scouting/contract/text';
 import { Callout } from '@/components/ui/Callout';
 import { Column } from '@/components/ui/Layout';
 import { privacyTexts } from '@/constants/texts/privacy';
@@ -26,7 +26,7 @@ function useHiddenFrom({ profile: { schoolOrEmployer, hideFromEmployer }, workpl
   const blocks = useBlocksInfiniteQuery().data?.pages[0]?.items ?? [];
   const others = [...companies.filter(({ because }) => because !== 'employer'), ...blocks];
   const named = [...employers, ...names, ...others.map(({ company }) => company)].map(({ name }) => name);
-  const all = withoutRepeats([workplace, ...named].filter(Boolean));
+  const all = distinctNames([workplace, ...named].filter(Boolean));
   return all.length > 0 ? [...all, privacyTexts.everyUnverified] : [];
 }
 

@@ -1,4 +1,5 @@
-import { isBlank, withoutRepeats } from '@job-scouting/contract/text';
+import { distinctNames } from '@job-scouting/contract/company-names';
+import { isBlank } from '@job-scouting/contract/text';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { SwitchField } from '@/components/form/SwitchField';
@@ -12,7 +13,7 @@ function WhoItHidesFrom({ control }: { control: ProfileControl }) {
   const hides = useWatch({ control, name: 'hideFromEmployer' });
   const { employers } = useProfileCheck(control, ({ schoolOrEmployer }) => ({ schoolOrEmployer }));
   if (!employers) return null;
-  const names = withoutRepeats(employers.map(({ name }) => name));
+  const names = distinctNames(employers.map(({ name }) => name));
   if (!hides) return <Callout tone="warning" icon="eye" text={texts.employerCanFind(names)} />;
   if (names.length === 0) return <Callout tone="neutral" icon="eye-off" text={texts.employerUnknown} />;
   return <Callout tone="success" icon="eye-off" text={texts.hidesFrom(names)} />;

@@ -11,34 +11,10 @@ import { IntroOffers } from './IntroOffers';
 import type { ProfileControl } from './profileForm';
 import { SkillsField } from './SkillsField';
 
-export function ProfileFields({ control }: { control: ProfileControl }) {
+export function PublicFields({ control }: { control: ProfileControl }) {
   const { jobTypes, areas } = useCatalog();
-  const locked = { control, aside: <Icon name="lock-closed" size={14} />, accessibilityHint: texts.private };
   return (
     <>
-      <FormSection title={texts.identity}>
-        <Callout text={texts.private} />
-        <TextField
-          {...locked}
-          name="fullName"
-          label={texts.fullName}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
-        <TextField
-          {...locked}
-          name="email"
-          label={texts.email}
-          autoComplete="email"
-          inputMode="email"
-          autoCapitalize="none"
-        />
-        <TextField {...locked} name="phone" label={texts.phone} autoComplete="tel" inputMode="tel" />
-      </FormSection>
-      <FormSection title={texts.background}>
-        <TextField control={control} name="gradYear" label={texts.gradYear} inputMode="numeric" />
-        <EmployerField control={control} />
-      </FormSection>
       <FormSection title={texts.wishes}>
         <MultiSelectField control={control} name="jobTypes" label={texts.jobTypes} options={jobTypes} />
         <MultiSelectField control={control} name="areas" label={texts.areas} options={areas} />
@@ -56,6 +32,35 @@ export function ProfileFields({ control }: { control: ProfileControl }) {
         />
         <IntroOffers control={control} />
       </FormSection>
+      <FormSection title={texts.background}>
+        <TextField control={control} name="gradYear" label={texts.gradYear} inputMode="numeric" />
+        <EmployerField control={control} />
+      </FormSection>
     </>
+  );
+}
+
+export function IdentityFields({ control }: { control: ProfileControl }) {
+  const locked = { control, aside: <Icon name="lock-closed" size={14} />, accessibilityHint: texts.private };
+  return (
+    <FormSection title={texts.identity}>
+      <Callout text={texts.private} />
+      <TextField
+        {...locked}
+        name="fullName"
+        label={texts.fullName}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        {...locked}
+        name="email"
+        label={texts.email}
+        autoComplete="email"
+        inputMode="email"
+        autoCapitalize="none"
+      />
+      <TextField {...locked} name="phone" label={texts.phone} autoComplete="tel" inputMode="tel" />
+    </FormSection>
   );
 }

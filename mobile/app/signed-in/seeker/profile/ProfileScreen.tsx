@@ -10,7 +10,7 @@ import { CompletenessCard, CompletenessStrip } from './Completeness';
 import { FindingsLeft, FindingsSheet } from './Findings';
 import { FirstSteps } from './FirstSteps';
 import { PhotoSection } from './PhotoSection';
-import { ProfileFields } from './ProfileFields';
+import { IdentityFields, PublicFields } from './ProfileFields';
 import { SaveButton } from './SaveButton';
 import { useProfileEditor } from './useProfileEditor';
 import { PrivacyLinks, VisibilitySection } from './VisibilitySection';
@@ -40,8 +40,9 @@ function ProfileEditor({ profile }: { profile: Profile }) {
       {isNew && <FirstSteps />}
       <CompletenessCard {...scored} />
       {!isNew && visibility}
+      <PublicFields control={control} />
       <PhotoSection control={control} photoUrl={profile.photoUrl} />
-      <ProfileFields control={control} />
+      <IdentityFields control={control} />
       {isNew && visibility}
       <PrivacyLinks />
       {sheet === 'findings' && (
@@ -56,7 +57,8 @@ function ProfileEditor({ profile }: { profile: Profile }) {
           onClose={editor.closeSheet}
         />
       )}
-      <LeaveGuard form={form} />
+      {/* A Back that waited for the save is forgotten when the warning comes, so only one sheet is open. */}
+      <LeaveGuard key={sheet} form={form} />
     </Screen>
   );
 }
