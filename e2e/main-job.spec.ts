@@ -28,6 +28,8 @@ test('from sign-up to a revealed name, with both people on screen and no reload'
   await seeker.getByRole('switch', { name: 'Visible to companies' }).click();
   await expect(meter(seeker)).toHaveAttribute('aria-valuenow', '50');
   await button(seeker, 'Save profile').click();
+  await seeker.getByRole('checkbox', { name: 'Nowhere' }).click();
+  await button(seeker, 'Become visible').click();
   await expect(text(seeker, 'Profile saved')).toBeVisible();
   await button(seeker, 'Back').click();
   await screenshot(seeker, 'home');

@@ -15,6 +15,7 @@ test('on a small phone, the menu, titles, offline banner and toasts hide nothing
 
   await button(page, 'Account menu').click();
   await expectAccessible(page);
+  await button(page, 'Privacy').click();
   await button(page, 'Who knows my name').click();
   const title = heading(page, 'Who knows my name');
   await expect(title).toBeVisible();

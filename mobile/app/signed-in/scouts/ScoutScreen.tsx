@@ -46,7 +46,7 @@ function ScoutDetail({ scout, onRefresh }: { scout: Scout; onRefresh: () => unkn
           <ClosedNote scout={scout} reason={scout.closeReason} />
         </Card>
       )}
-      {side === 'company' && scout.seeker?.email ? (
+      {side === 'company' && scout.seeker?.email !== undefined ? (
         <Card>
           <ContactRows seeker={scout.seeker} />
         </Card>

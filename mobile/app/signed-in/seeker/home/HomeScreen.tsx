@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StatTile } from '@/components/ui/StatTile';
 import { homeTexts as texts } from '@/constants/texts/home';
 import { useHomeQuery } from '@/store/api/home';
+import { WorkplacePrompt } from '../privacy/WorkplacePrompt';
 import { Carousel } from './Carousel';
 import { HomeHero } from './HomeHero';
 
@@ -18,6 +19,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   return (
     <Screen onRefresh={query.refetch}>
       <HomeHero />
+      <WorkplacePrompt />
       <NextInterview />
       <QueryView query={query}>
         {({ newScouts, newFavorites, upcomingEvents, featuredCompanies }) => (
