@@ -20,7 +20,7 @@ test('a seeker says "Interested", and the recruiter is one tap from a scout', as
   await expect(
     mine.getByRole('img', { name: /opened your card: 1\..*: 0\..*: 0\..*: 1\..*: 0$/ }),
   ).toBeVisible();
-  await expect(button(mine, /Write an intro.*Best next step/)).toBeVisible();
+  await expect(button(mine, /Write a fuller intro.*Best next step/)).toBeVisible();
   await expect(tab(mine, 'Inbox')).toHaveAccessibleName('Inbox');
   await expectAccessible(mine);
 
@@ -58,7 +58,7 @@ test('"Not for me" puts a card away, to be undone at once or later', async ({ se
     button(page, `Undo: bring back ${COMPANY}`),
   ];
   await dismiss.click();
-  await expect(pill(page, 'Put away (1)')).toBeVisible();
+  await expect(button(page, 'Put away (1)')).toBeVisible();
   await undo.click();
   await dismiss.click();
   await expect(undo).toBeEnabled();
@@ -66,7 +66,7 @@ test('"Not for me" puts a card away, to be undone at once or later', async ({ se
   await tab(page, 'Home').click();
   await tab(page, 'My area').click();
   await expect(text(page, 'Nothing to answer')).toBeVisible();
-  await pill(page, 'Put away (1)').click();
+  await button(page, 'Put away (1)').click();
   await undo.click();
   await expect(tab(page, 'Favorited me')).toHaveText('Favorited me1');
 });

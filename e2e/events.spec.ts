@@ -2,7 +2,7 @@ import { eventAt } from '../server/src/testing/events';
 import { expect, expectAccessible, test } from './harness';
 import { button, field, heading, inSheet, tab, text, toast } from './harness/controls';
 import { hostEvent } from './harness/events';
-import { failOnce } from './harness/faults';
+import { failOnce, loseReplies } from './harness/faults';
 import { HANA } from './harness/scouted';
 
 const pill = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -107,8 +107,7 @@ test('a lost reply to Publish makes one event, which a seeker reports, and a dra
   await button(host, 'New event').click();
   for (const [name, value] of Object.entries({ Title: 'Open day', Place: 'Hall A', Capacity: '5' }))
     await field(host, name).fill(value);
-  for (const url of [`${server.url}/events`, '**/publish'])
-    await host.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  for (const url of [`${server.url}/events`, '**/publish']) await loseReplies(host, url, 1);
   await Promise.all([toast(host, 'The event is published').waitFor(), button(host, 'Publish').click()]);
   const { items } = await recruiter.get('/company/events');
   expect(items).toMatchObject([{ title: 'Open day', status: 'published' }]);

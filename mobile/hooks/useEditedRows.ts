@@ -1,6 +1,6 @@
 import type { Page } from '@job-scouting/contract/fields';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
+import { useInView } from './useInView';
 
 interface Edit<Row> {
   /** As the server last listed it. */
@@ -39,7 +39,7 @@ interface ListQuery<Row> {
  */
 export function useEditedRows<Row, Query extends ListQuery<Row>>(query: Query, keyOf: (row: Row) => string) {
   const [allEdits, setEdits] = useState<Edits<Row>>({});
-  useFocusEffect(useCallback(() => () => setEdits({}), []));
+  const inView = useInView();
   const filter = JSON.stringify(query.originalArgs ?? {});
   const edits = useMemo(
     () => Object.fromEntries(Object.entries(allEdits).filter(([, edit]) => edit.filter === filter)),
@@ -54,7 +54,8 @@ export function useEditedRows<Row, Query extends ListQuery<Row>>(query: Query, k
       ? [[keyOf(row), { ...edit, row, values: null }] as const]
       : [];
   });
-  if (confirmed.length > 0) setEdits({ ...allEdits, ...Object.fromEntries(confirmed) });
+  if (!inView && Object.keys(allEdits).length > 0) setEdits({});
+  else if (confirmed.length > 0) setEdits({ ...allEdits, ...Object.fromEntries(confirmed) });
 
   const rows = useMemo(() => applyEdits(listed, edits, keyOf), [listed, edits, keyOf]);
   const currentData = useMemo(

@@ -19,9 +19,10 @@ export const tapHeart =
     for (let tap = lastTap(); tap !== undefined && tap !== sent; tap = lastTap()) {
       sent = tap;
       const write = favoritesApi.endpoints[tap ? 'addFavorite' : 'removeFavorite'].initiate(publicCode);
-      if (!(await dispatch(write)).error) saved = tap;
+      if ((await dispatch(write)).error) continue;
+      saved = tap;
+      dispatch(applyPatch({ patch: 'card', publicCode, marks: { favorite: saved } }));
     }
-    dispatch(applyPatch({ patch: 'card', publicCode, marks: { favorite: saved } }));
     dispatch(heartSettled(publicCode));
     return saved;
   };

@@ -3,7 +3,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE, type Ink } from '@/constants/theme';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 
-const TALLEST = 32;
+const TALLEST = 24;
 /** Even a zero has a stub, so that every column can be seen. */
 const SHORTEST = 3;
 

@@ -1,6 +1,7 @@
 export const myAreaTexts = {
   tabs: { favorites: 'Favorited me', bookings: 'Booked events', scouts: 'Scouts' },
-  current: 'Current',
+  putAway: 'Put away',
+  backToFavorites: 'Back to the list',
   dismissed: (count: number) => `Put away (${count})`,
   isNew: 'New',
   favorited: 'Favorited you',

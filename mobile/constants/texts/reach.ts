@@ -2,7 +2,7 @@ import type { CompletenessPart } from '@job-scouting/contract/completeness';
 
 export const reachTexts = {
   title: 'Your reach',
-  subtitle: 'Companies, in each of the last 4 weeks',
+  subtitle: 'Companies, last 4 weeks',
   measures: { companiesViewed: 'Opened', favorites: 'Favorited', scouts: 'Scouted' },
   spokenMeasures: {
     companiesViewed: 'Companies that opened your card',
@@ -13,11 +13,11 @@ export const reachTexts = {
   nextStep: 'Best next step',
   /** The most useful first. */
   steps: {
-    jobTypes: 'Choose the jobs that you want',
+    jobTypes: 'Choose your job types',
     skills: 'List at least three skills',
-    visible: 'Make your card visible to companies',
+    visible: 'Make your card visible',
     areas: 'Say where you want to work',
-    intro: 'Write an intro of 200 characters or more',
+    intro: 'Write a fuller intro',
     gradYear: 'Add your graduation year',
     schoolOrEmployer: 'Add your school or last employer',
     photo: 'Add an everyday photo',

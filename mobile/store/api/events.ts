@@ -1,4 +1,5 @@
 import { call, pagedCall } from '@job-scouting/contract/calls';
+import { one } from '@job-scouting/contract/changes';
 import { api } from './base';
 
 const providesTags = ['events'] as const;
@@ -7,7 +8,10 @@ const invalidatesTags = providesTags;
 export const eventsApi = api.injectEndpoints({
   endpoints: (build) => ({
     events: build.infiniteQuery({ ...pagedCall('GET /events'), providesTags: ['events', 'blocks'] }),
-    event: build.query({ ...call('GET /events/:id'), providesTags }),
+    event: build.query({
+      ...call('GET /events/:id'),
+      providesTags: (event) => (event ? [one('events', event.id)] : providesTags),
+    }),
     bookings: build.infiniteQuery({ ...pagedCall('GET /me/bookings'), providesTags }),
     bookEvent: build.mutation({
       ...call('POST /events/:id/book'),

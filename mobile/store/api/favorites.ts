@@ -1,6 +1,7 @@
 import { call, pagedCall } from '@job-scouting/contract/calls';
 import { one } from '@job-scouting/contract/changes';
 import { api, rowTags } from './base';
+import { companiesApi } from './companies';
 
 /** A heart reaches the cards as a patch, so only the lists of favorites are fetched again. */
 const FAVORITE_LISTS = [one('favorites', 'LIST')];
@@ -31,12 +32,18 @@ export const favoritesApi = api.injectEndpoints({
     }),
     answerFavorite: build.mutation({
       ...call('PUT /me/favorited-by/:companyId'),
+      onQueryStarted({ companyId, answer }, { dispatch, queryFulfilled }) {
+        const shown = dispatch(
+          companiesApi.util.updateQueryData('company', companyId, (page) => ({ ...page, answer })),
+        );
+        queryFulfilled.catch(shown.undo);
+      },
       invalidatesTags: ['favorites'],
     }),
     markFavoritesSeen: build.mutation({
       ...call('POST /me/favorited-by/seen'),
       extraOptions: { quiet: true },
-      invalidatesTags: ['favorites', 'inbox'],
+      invalidatesTags: ['favorites'],
     }),
     reach: build.query({ ...call('GET /me/reach'), providesTags: ['favorites', 'scouts'] }),
   }),

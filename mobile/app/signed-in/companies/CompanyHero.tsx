@@ -1,5 +1,6 @@
 import type { CompanyDetail } from '@job-scouting/contract/companies';
 import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
 import { CompanyFacts } from '@/components/companies/CompanyFacts';
 import { CompanyMenu } from '@/components/companies/CompanyMenu';
 import { CompanyLogo } from '@/components/ui/Avatars';
@@ -13,6 +14,8 @@ import { useSide } from '@/hooks/useSide';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { openOutside } from '@/utils/openOutside';
 
+const RING = 2;
+
 /** Carries on from the header to the page's edges. */
 export function CompanyHero({ company }: { company: CompanyDetail }) {
   const styles = useStyles();
@@ -20,7 +23,9 @@ export function CompanyHero({ company }: { company: CompanyDetail }) {
   return (
     <LinearGradient colors={useTheme().hero} style={styles.hero}>
       <Row spread style={styles.top}>
-        <CompanyLogo company={company} size={72} />
+        <View style={styles.ring}>
+          <CompanyLogo company={company} size={64} />
+        </View>
         {isSeeker && <CompanyMenu company={company} onBrand />}
       </Row>
       <Text variant="display" color="onBrand" role="heading">
@@ -62,6 +67,8 @@ const useStyles = makeStyles((colors) => ({
     borderBottomLeftRadius: RADIUS.xl,
     borderBottomRightRadius: RADIUS.xl,
   },
+  /** Sets off a logo that is as dark as the hero. */
+  ring: { borderWidth: RING, borderRadius: RADIUS.md + RING, borderColor: colors.onBrand },
   top: { alignItems: 'flex-start' },
   website: {
     flexDirection: 'row',

@@ -29,7 +29,7 @@ export default function InboxScreen() {
               <Button
                 compact
                 variant="link"
-                icon="checkmark-done"
+
                 label={texts.markAllRead}
                 busy={isLoading}
                 needsConnection

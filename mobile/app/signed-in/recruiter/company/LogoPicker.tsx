@@ -28,7 +28,7 @@ export function LogoPicker({ company, logo: { choice, choose }, disabled }: Prop
   }
   return (
     <Column>
-      <Row wrap gap="md">
+      <Row wrap>
         {choice ? (
           <Image source={choice} alt="" contentFit="contain" style={styles.preview} />
         ) : (

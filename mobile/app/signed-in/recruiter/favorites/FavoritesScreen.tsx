@@ -1,4 +1,5 @@
 import type { Favorite } from '@job-scouting/contract/favorites';
+import { View } from 'react-native';
 import type { FavoritesFilter, ScreenProps } from '@/app/navigation/routes';
 import { PagedList } from '@/components/data/PagedList';
 import { HeartListener } from '@/components/seekers/FavoriteHeart';
@@ -51,17 +52,20 @@ export default function FavoritesScreen({ route, navigation }: ScreenProps<'Favo
         }}
         header={
           <>
-            <Row spread wrap gap="xs">
-              <ListHeading title={texts.title} subtitle={texts.subtitle} />
-              <ConfirmButton
-                compact
-                variant="link"
-                label={texts.clearHidden}
-                aria-label={texts.clearHiddenInFull}
-                texts={texts.clearing}
-                act={clearHidden}
-              />
-            </Row>
+            <View>
+              <ListHeading title={texts.title} />
+              <Row spread>
+                <Text color="secondary">{texts.subtitle}</Text>
+                <ConfirmButton
+                  compact
+                  variant="link"
+                  label={texts.clearHidden}
+                  aria-label={texts.clearHiddenInFull}
+                  texts={texts.clearing}
+                  act={clearHidden}
+                />
+              </Row>
+            </View>
             <PillRow>
               {FILTERS.map((id) => (
                 <FilterPill

@@ -11,14 +11,15 @@ import { DeletionStatus } from '../../settings/Deletion';
 export function HomeHero() {
   const navigation = useNavigation();
   const profile = useProfileQuery().data;
-  const requestedAt = useUser()?.deletionRequestedAt;
-  if (requestedAt) return <DeletionStatus requestedAt={requestedAt} />;
+  const user = useUser();
+  if (user?.deletionRequestedAt) return <DeletionStatus requestedAt={user.deletionRequestedAt} />;
+  const visible = profile?.visible && !user?.suspended;
   return (
     <Hero title={texts.title} subtitle={texts.subtitle}>
       {profile && (
         <>
-          <IconText icon={profile.visible ? 'eye' : 'eye-off'} color="onBrand" iconColor="onBrand">
-            {profile.visible ? texts.visible : texts.hidden}
+          <IconText icon={visible ? 'eye' : 'eye-off'} color="onBrand" iconColor="onBrand">
+            {visible ? texts.visible : texts.hidden}
           </IconText>
           {profile.completeness < 100 ? (
             <Button

@@ -7,9 +7,7 @@ import { AnswerButtons } from '@/components/favorites/AnswerButtons';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { PayLine } from '@/components/terms/PayLine';
 import { CompanyLogo } from '@/components/ui/Avatars';
-import { StatusPill } from '@/components/ui/Badges';
 import { Card } from '@/components/ui/Card';
-import { IconText } from '@/components/ui/IconText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { myAreaTexts as texts } from '@/constants/texts/myArea';
@@ -46,7 +44,6 @@ export function FavoritedByCard({ favorite, isNew, onEdit }: Props) {
       corner={<CompanyMenu company={company} />}
       footer={
         <Column gap="md">
-          {isOpen && <Leads favorite={favorite} />}
           <AnswerButtons
             company={company.name}
             answer={answer}
@@ -54,6 +51,7 @@ export function FavoritedByCard({ favorite, isNew, onEdit }: Props) {
             disabled={isLoading}
             onAnswer={give}
           />
+          {isOpen && <Leads favorite={favorite} />}
         </Column>
       }
     >
@@ -64,17 +62,20 @@ export function FavoritedByCard({ favorite, isNew, onEdit }: Props) {
             {company.name}
           </Text>
           {isOpen && (
-            <IconText icon="heart" iconColor="heart" color="secondary">
-              {`${texts.favorited} · ${formatAgo(createdAt)}`}
-            </IconText>
+            <Row wrap gap="xs">
+              <Text variant="caption">{`${texts.favorited} · ${formatAgo(createdAt)}`}</Text>
+              {isNew && (
+                <Text variant="badge" color="action">
+                  {texts.isNew}
+                </Text>
+              )}
+            </Row>
           )}
         </Column>
       </Row>
       {isOpen && (
         <>
-          <CompanyFacts company={company}>
-            {isNew && <StatusPill icon="sparkles" tone="info" label={texts.isNew} />}
-          </CompanyFacts>
+          <CompanyFacts company={company} />
           <Positions favorite={favorite} />
         </>
       )}

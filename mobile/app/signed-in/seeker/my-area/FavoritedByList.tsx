@@ -1,7 +1,9 @@
 import type { FavoritedBy } from '@job-scouting/contract/favorites';
 import { useCallback, useState } from 'react';
 import { PagedList } from '@/components/data/PagedList';
-import { FilterPill, PillRow } from '@/components/ui/Pills';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/Headings';
+import { Row } from '@/components/ui/Layout';
 import { myAreaTexts as texts } from '@/constants/texts/myArea';
 import { useEditedRows } from '@/hooks/useEditedRows';
 import { useCountsQuery } from '@/store/api/account';
@@ -27,6 +29,8 @@ export function FavoritedByList() {
   const noneOpen = dismissedCount > 0 ? texts.allDismissed : texts.noFavorites;
   return (
     <PagedList
+      // The other list starts at its top.
+      key={String(dismissed)}
       query={query}
       renderItem={renderFavorite}
       keyOf={byCompany}
@@ -36,19 +40,31 @@ export function FavoritedByList() {
           : { icon: 'heart-outline', ...noneOpen }
       }
       header={
-        <>
+        dismissed ? (
+          <Row spread wrap>
+            <SectionTitle title={texts.putAway} />
+            <Button
+              compact
+              variant="link"
+              label={texts.backToFavorites}
+              onPress={() => setDismissed(false)}
+            />
+          </Row>
+        ) : (
           <ReachCard />
-          {(dismissed || dismissedCount + rows.length > 0) && (
-            <PillRow>
-              <FilterPill label={texts.current} active={!dismissed} onPress={() => setDismissed(false)} />
-              <FilterPill
-                label={texts.dismissed(dismissedCount)}
-                active={dismissed}
-                onPress={() => setDismissed(!dismissed)}
-              />
-            </PillRow>
-          )}
-        </>
+        )
+      }
+      footer={
+        !dismissed &&
+        dismissedCount > 0 && (
+          <Button
+            compact
+            variant="link"
+            icon="archive-outline"
+            label={texts.dismissed(dismissedCount)}
+            onPress={() => setDismissed(true)}
+          />
+        )
       }
     />
   );

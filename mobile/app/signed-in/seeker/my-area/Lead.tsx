@@ -18,7 +18,7 @@ export function Lead({ icon, title, onPress, children }: Props) {
       <Row gap="md">
         <IconDisc name={icon} size={36} tone="info" square />
         <Column gap="xs" grow>
-          <Text variant="label" color="heading" numberOfLines={2}>
+          <Text variant="label" color="heading" numberOfLines={3}>
             {title}
           </Text>
           {children}

@@ -42,7 +42,7 @@ function Measures({ reach }: { reach: Reach }) {
   const flexBasis = useLargeText() ? '100%' : 0;
   const most = Math.max(...reach.weeks.flatMap((week) => MEASURES.map(([measure]) => week[measure])));
   return (
-    <Row wrap gap="lg" style={styles.measures}>
+    <Row wrap gap="md" style={styles.measures}>
       {MEASURES.map(([measure, color]) => {
         const weeks = reach.weeks.map((week) => texts.week(formatDate(week.startsAt), week[measure]));
         const spoken = [`${texts.spokenMeasures[measure]}: ${reach[measure]}`, ...weeks].join('. ');
@@ -56,7 +56,7 @@ function Measures({ reach }: { reach: Reach }) {
             style={{ flexGrow: 1, flexBasis }}
           >
             <Row wrap gap="xs" style={styles.total}>
-              <Text variant="figure">{reach[measure]}</Text>
+              <Text variant="title">{reach[measure]}</Text>
               <Text variant="caption">{texts.measures[measure]}</Text>
             </Row>
             <ColumnChart values={reach.weeks.map((week) => week[measure])} most={most} color={color} />
