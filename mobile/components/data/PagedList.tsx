@@ -30,6 +30,7 @@ interface Props<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the list, and stays through its loading and empty states. */
   header?: ReactNode;
+  footer?: ReactNode;
 }
 
 function PlainRow<Item>({
@@ -55,7 +56,7 @@ function useNextPage({ currentData, isFetching, error, fetchNextPage }: PagedQue
 }
 
 /** Every list: loading, empty, failed and offline states, pull to refresh and endless paging. */
-export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Props<Item>) {
+export function PagedList<Item>({ query, renderItem, keyOf, empty, header, footer }: Props<Item>) {
   const bottom = useBottomInset();
   const pages = shownData(query)?.pages;
   const onEndReached = useNextPage(query);
@@ -86,7 +87,12 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pro
       onEndReached={onEndReached}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={pages ? <EmptyState {...empty} /> : <Missing query={query} />}
-      ListFooterComponent={<ListEnd query={query} />}
+      ListFooterComponent={
+        <>
+          <ListEnd query={query} />
+          {footer}
+        </>
+      }
       contentContainerStyle={[pageStyles.page, styles.list, { paddingBottom: SPACE.md + bottom }]}
     />
   );

@@ -50,7 +50,7 @@ export function SectionTitle({ title, onSeeAll }: { title: string; onSeeAll?: ()
 }
 
 const useStyles = makeStyles((colors) => ({
-  section: { minHeight: TARGET },
+  section: { minHeight: TARGET, alignContent: 'center' },
   seeAll: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: 6,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { makeStyles } from '@/hooks/useTheme';
@@ -14,9 +14,13 @@ interface Props<Id> {
   onChange: (id: Id) => void;
 }
 
+/** Below this width, tabs that shrink in proportion would break a short label's one word. */
+const NARROW_PHONE = 360;
+
 export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Props<Id>) {
   const styles = useStyles();
-  const largeText = useLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const isTight = useLargeText() || isNarrow;
   return (
     <View role="tablist" style={styles.tray}>
       {tabs.map(({ id, label, count, hasNews }) => {
@@ -27,7 +31,7 @@ export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Prop
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(id)}
-            style={[styles.tab, largeText && styles.equal, selected && styles.selected]}
+            style={[styles.tab, isTight && styles.equal, selected && styles.selected]}
           >
             <Text
               variant="label"
