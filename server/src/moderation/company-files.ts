@@ -1,9 +1,9 @@
 import { id, instantInput, type PageQuery } from '@job-scouting/contract/fields';
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { CompanyFile, OperatorCompanyQuery } from '@job-scouting/contract/moderation/subjects';
-import { matchKey } from '@job-scouting/contract/text';
 import { and, count, desc, eq, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { nameMatches } from '../companies/listing';
 import { users } from '../db/accounts';
 import { companies } from '../db/companies';
 import { events } from '../db/events';
@@ -17,9 +17,7 @@ import { newestFirst, ordinalKey, readCursor, rowsToFetch, toPage } from '../pla
 
 function matching({ q, verified, suspended }: OperatorCompanyQuery) {
   return and(
-    q
-      ? sql`strpos(${companies.nameKey}, ${matchKey(q)}) > 0`
-      : or(companies.listed, isNotNull(companies.suspendedAt)),
+    q ? nameMatches(q) : or(companies.listed, isNotNull(companies.suspendedAt)),
     verified === undefined ? undefined : eq(companies.verified, verified),
     suspended === undefined ? undefined : (suspended ? isNotNull : isNull)(companies.suspendedAt),
   );

@@ -1,6 +1,6 @@
 import { one, TOPICS } from '@job-scouting/contract/changes';
 import { and, eq, isNull } from 'drizzle-orm';
-import { updateCompany } from '../companies/company';
+import { setLogo, updateCompany } from '../companies/company';
 import { users } from '../db/accounts';
 import { lockCompany } from '../db/companies';
 import { events } from '../db/events';
@@ -12,7 +12,6 @@ import { lockEvents } from '../events/changing';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
-import { replaceImage } from '../platform/images/store';
 import { logAction } from '../platform/operator-log';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { closeCompanyThreads } from '../scouts/endings';
@@ -63,7 +62,7 @@ export async function removeLogo(tx: Transaction, companyId: string, decision: D
   await announceToScouted(tx, companyId);
   await notify(tx, { companyId }, 'logoRemoved', { values: explanation(tx, decision) });
   await logAction(tx, 'removeLogo', { ...decision, companyId, label: company.name });
-  return updateCompany(tx, companyId, { logoId: await replaceImage(tx, company.logoId, null) });
+  return setLogo(tx, companyId, null);
 }
 
 export async function removeEvent(tx: Transaction, eventId: string, decision: Decision) {
