@@ -18,10 +18,11 @@ const OUTCOMES: Record<ReportOutcome, string> = {
   noAction: 'found that it breaks no rule.',
 };
 
-const explained = (news: string, reason: string) => (reason ? `${news} Reason: “${reason}”` : news);
+/** The first line is the headline. */
+const explained = (news: string, reason: string) => (reason ? `${news}\nReason: ${reason}` : news);
 
 const appealable = (news: string, { reason, contact }: Decision) =>
-  `${explained(news, reason)} To appeal, write to ${contact ?? 'the people who run this service.'}`;
+  `${explained(news, reason)}\nTo appeal, write to ${contact ?? 'the people who run this service.'}`;
 
 const system = <Values>(title: (values: Values) => string) => ({ kind: 'system' as const, title });
 
