@@ -6,7 +6,7 @@ import { scout as scoutSchema } from '@job-scouting/contract/scouts';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { ROOT } from '../scripts/lib/run.js';
-import { recruiterAccount, seekerAccount } from '../server/src/demo/sample-people';
+import { recruiterAccount, seekerAccount } from '../server/src/demo/sample/people';
 import { startTestServer } from '../server/src/testing/server';
 import { Windows } from './harness/windows';
 import config from './playwright.config';

@@ -15,7 +15,8 @@ export const toastNotifier: Notifier = {
   async askPermission() {},
   async setReminders() {},
   async show(message) {
-    showToast('info', message.title, () => pressed(message));
+    const [headline = ''] = message.title.split('\n');
+    showToast('info', headline, () => pressed(message));
   },
   onPress(listener) {
     handler = listener;

@@ -29,13 +29,15 @@ export function InboxCard({ message }: { message: InboxMessage }) {
   const styles = useStyles();
   const open = useOpenNotice();
   const { title, read, url, target, createdAt } = message;
+  const [headline, ...details] = title.split('\n');
   const { icon, tone, label } = lookOf(message);
   return (
     <Card edge={read ? undefined : 'action'} onPress={() => open(message)}>
       <Row gap="md">
         <IconDisc name={icon} tone={tone} />
         <Column gap="xs" grow>
-          <Text variant={read ? 'body' : 'strong'}>{title}</Text>
+          <Text variant={read ? 'body' : 'strong'}>{headline}</Text>
+          {details.length > 0 && <Text selectable>{details.join('\n')}</Text>}
           {url ? (
             <Text variant="small" color="link" numberOfLines={1}>
               {url}
