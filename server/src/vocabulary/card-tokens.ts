@@ -2,7 +2,7 @@ import type { Seeker } from '@job-scouting/contract/profiles';
 import { splitSkills } from '@job-scouting/contract/skill-list';
 import { isBlank } from '@job-scouting/contract/text';
 import type { CatalogFile } from '../platform/config/catalog';
-import { spellingsOfCompany, withoutSpellings } from './hidden-names';
+import { cutterOf, spellingsOfCompany } from './hidden-names';
 import { respell, spellingOf } from './spelling';
 import { occurrencesIn, stemToken, TOKEN } from './tokens';
 import { spell, unitsOf } from './units';
@@ -21,9 +21,9 @@ function skillsInTag({ lookUp }: Vocabulary, tag: string): string[] {
 }
 
 /** The skills that a card's tag stands for, and the keywords that find it. */
-export function readTag(vocabulary: Vocabulary, tag: string, hiddenSpellings: string[] = []) {
+export function readTag(vocabulary: Vocabulary, tag: string, cutNames = cutterOf([])) {
   const whole = unitsOf(tag);
-  const units = withoutSpellings(whole, hiddenSpellings);
+  const units = cutNames(whole);
   const labels =
     units.length === whole.length
       ? skillsInTag(vocabulary, tag)
@@ -43,8 +43,8 @@ export function readTag(vocabulary: Vocabulary, tag: string, hiddenSpellings: st
 /** All that search knows of a card. The companies in `hiddenNames` are cut from its text first. */
 export function tokensOfCard(catalog: CatalogFile, card: Seeker, hiddenNames: string[]) {
   const vocabulary = vocabularyOf(catalog);
-  const hidden = hiddenNames.flatMap((name) => spellingsOfCompany(vocabulary, name));
-  const tags = card.skills.map((tag) => readTag(vocabulary, tag, hidden));
+  const cutNames = cutterOf(hiddenNames.flatMap((name) => spellingsOfCompany(vocabulary, name)));
+  const tags = card.skills.map((tag) => readTag(vocabulary, tag, cutNames));
   const skills = tags.flatMap((tag) => tag.skills);
   const skillWords = tags.flatMap((tag) => tag.words);
   const otherWords = [
@@ -52,7 +52,7 @@ export function tokensOfCard(catalog: CatalogFile, card: Seeker, hiddenNames: st
       .filter(({ id }) => card.jobTypes.includes(id))
       .flatMap(({ label }) => occurrencesIn(vocabulary, unitsOf(label), 'label')),
     ...[card.intro, card.schoolOrEmployer].flatMap((text) =>
-      occurrencesIn(vocabulary, withoutSpellings(unitsOf(text), hidden), 'prose'),
+      occurrencesIn(vocabulary, cutNames(unitsOf(text)), 'prose'),
     ),
   ];
   const isEmpty = card.skills.length === 0 && card.jobTypes.length === 0 && isBlank(card.intro);

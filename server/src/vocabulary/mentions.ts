@@ -25,7 +25,7 @@ export function mentionsAt(
     const last = units[to - 1];
     if (!last || (folded && last.gap === 'stop')) break;
     folded += last.folded;
-    const spelling = respell(folded);
+    const spelling = beginnings.has(folded) ? folded : respell(folded);
     const skill = last.isCharacter ? listed.get(spelling) : lookUp(spelling);
     const isInsideWord = units[from]?.gap === 'none' || units[to]?.gap === 'none';
     if (skill && !(isInsideWord && TOO_SHORT_INSIDE_A_WORD.test(folded)))
@@ -43,7 +43,8 @@ function swallows(outer: Mention, inner: Mention): boolean {
 }
 
 export function mentionsIn(vocabulary: Vocabulary, units: Unit[]): Mention[] {
-  const mentions = units.flatMap((_, from) => mentionsAt(vocabulary, units, from));
+  const mentions: Mention[] = [];
+  for (const from of units.keys()) mentions.push(...mentionsAt(vocabulary, units, from));
   const long = mentions.filter(({ from, to }) => to - from > 1);
   return mentions.filter((inner) => !long.some((outer) => swallows(outer, inner)));
 }

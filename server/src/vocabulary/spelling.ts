@@ -1,7 +1,8 @@
 import { matchKey } from '@job-scouting/contract/text';
 
 const VARIANTS: [RegExp, string][] = [
-  [/is(?=ation)|(?<=optim|visual|organ|local|special|custom|priorit|modern|standard)is(?=e|ing)/g, 'iz'],
+  [/isation/g, 'ization'],
+  [/(optim|visual|organ|local|special|custom|priorit|modern|standard)is(?=e|ing)/g, '$1iz'],
   [/analys(?=e|ing)/g, 'analyz'],
   [/(col|behavi|lab|flav)our/g, '$1or'],
   [/(model|counsel|label|travel)l(?=ing|e[dr]|or)/g, '$1'],
@@ -15,7 +16,7 @@ const VARIANTS: [RegExp, string][] = [
   [/ゔぉ/g, 'ぼ'],
   [/うぃ/g, 'うい'],
   [/うぇ/g, 'うえ'],
-  [/(?<=[ぁ-ゖー]{3})ー/g, ''],
+  [/ー(?<=[ぁ-ゖー]{4})/g, ''],
 ];
 
 const ANY_VARIANT = new RegExp(VARIANTS.map(([variant]) => variant.source).join('|'));
@@ -27,3 +28,11 @@ export function respell(folded: string): string {
 }
 
 export const spellingOf = (name: string) => respell(matchKey(name));
+
+/** Every beginning of each, so that a scan of a text knows when to give up. */
+export function beginningsOf(spellings: Iterable<string>): Set<string> {
+  const beginnings = new Set<string>();
+  for (let start of spellings)
+    for (; start && !beginnings.has(start); start = start.slice(0, -1)) beginnings.add(start);
+  return beginnings;
+}

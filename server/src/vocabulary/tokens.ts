@@ -48,7 +48,7 @@ function isEverydayUse({ everydayWords }: Vocabulary, units: Unit[], { spelling,
   const asSkill = everydayWords.get(spelling);
   const typed = units[from]?.typed ?? '';
   if (asSkill === undefined) return false;
-  return typed === typed.toLowerCase() || (typed !== asSkill && typed !== asSkill.toUpperCase());
+  return asSkill === asSkill.toLowerCase() || (typed !== asSkill && typed !== asSkill.toUpperCase());
 }
 
 /** Everything that a keyword can find in a text, and where. */

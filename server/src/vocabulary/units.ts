@@ -38,30 +38,32 @@ const withPlainSigns = (text: string) =>
     .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .replaceAll('♯', '#');
 
-function charactersOf(run: Unit): Unit[] {
-  const keepsPlaces = run.folded.length === run.typed.length;
-  let place = run.start;
-  return Array.from(run.folded, (folded, index) => ({
-    folded,
-    typed: run.typed,
-    start: keepsPlaces ? place : run.start,
-    end: keepsPlaces ? (place += folded.length) : run.end,
-    isCharacter: true,
-    gap: index === 0 ? run.gap : 'none',
-  }));
+function addCharacters(units: Unit[], { folded: run, typed, start, end, gap }: Unit): void {
+  const keepsPlaces = run.length === typed.length;
+  for (const folded of run) {
+    if (keepsPlaces) end = start + folded.length;
+    units.push({ folded, typed, start, end, isCharacter: true, gap });
+    if (keepsPlaces) start = end;
+    gap = 'none';
+  }
 }
 
 export function unitsOf(text: string): Unit[] {
   const plain = withPlainSigns(text);
+  const pieces = [...plain.matchAll(PIECE)];
+  // In one call, since a Japanese intro has a hundred pieces or more.
+  const foldedPieces = fold(pieces.map(([typed]) => typed).join('\n')).split('\n');
   const units: Unit[] = [];
-  for (const { 0: typed, 1: run, index: start } of plain.matchAll(PIECE)) {
-    const folded = run ? fold(typed) : matchKey(typed);
-    if (folded === '') continue;
+  pieces.forEach(({ 0: typed, 1: run, index: start }, at) => {
+    const simple = foldedPieces[at] ?? '';
+    const folded = run || /^[a-z\d]+$/.test(simple) ? simple : matchKey(typed);
+    if (folded === '') return;
     const between = plain.slice(units.at(-1)?.end, start);
     const gap = units.length === 0 || STOP.test(between) ? 'stop' : between ? 'space' : 'script';
     const unit: Unit = { folded, typed, start, end: start + typed.length, isCharacter: false, gap };
-    units.push(...(run ? charactersOf(unit) : [unit]));
-  }
+    if (run) addCharacters(units, unit);
+    else units.push(unit);
+  });
   return units;
 }
 

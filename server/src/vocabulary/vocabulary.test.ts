@@ -173,6 +173,8 @@ describe('a name under "Hide me from"', () => {
     ['Marlowick Software, Inc.', 'At MARLOWICK SOFTWARE since 2021.', 'marlowick'],
     ['Marlowick Software', 'I built Marlowick’s shop.', 'marlowick'],
     ['Marlo Wick', 'Known as one of the Marlowicks.', 'marlowick'],
+    ['Tester at Larkfield Robotics since 2020', 'I test arms for Larkfield.', 'larkfield'],
+    ['開発部 株式会社タヌキ', 'タヌキの社員です', 'タヌキ'],
     ['Hale & Brandt', 'Counsel at Hale and Brandt.', 'brandt'],
     ['株式会社タヌキ商事', '現在はタヌキで働いています', 'たぬき'],
     ['山猫電機(株)', '前職は山猫電機製造部です', '山猫'],

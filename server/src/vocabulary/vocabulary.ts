@@ -1,6 +1,6 @@
 import type { CatalogFile } from '../platform/config/catalog';
 import { inLatinLetters } from './spelled-letters';
-import { spellingOf } from './spelling';
+import { beginningsOf, spellingOf } from './spelling';
 
 export interface Skill {
   /** The spelling of its usual name. */
@@ -23,14 +23,6 @@ const NEVER_TELLING = /^apache(?=.{3})|(?<=.{3})js$/g;
 
 const singular = (spelling: string) => spelling.replace(PLURAL, (ending) => (ending === 'ies' ? 'y' : ''));
 
-/** The longest version first, since "Angular 17" is no version of "Angular 1". */
-function withoutVersion(spelling: string): string[] {
-  if (!/\d|cc$/.test(spelling)) return [];
-  return Array.from({ length: LONGEST_VERSION }, (_, index) => index - LONGEST_VERSION)
-    .filter((cut) => VERSION.test(spelling.slice(cut)))
-    .map((cut) => spelling.slice(0, cut));
-}
-
 function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFile['skills']) {
   const names = [...tools, ...subjects].flatMap((group, index) => {
     const [usualName = ''] = group;
@@ -46,27 +38,39 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
   const inSingular = new Map(names.map(({ spelling, skill }) => [singular(spelling), skill]));
   const makerSpellings = makers.map(spellingOf);
 
-  const withoutMaker = (spelling: string) =>
-    makerSpellings.filter((maker) => spelling.startsWith(maker)).map(({ length }) => spelling.slice(length));
+  /** Two letters and a number are seldom a version: "PS5" is no Photoshop. */
+  function toolNamed(spelling: string): Skill | undefined {
+    const skill = listed.get(spelling);
+    return skill?.isTool && (spelling.length > 2 || spelling === skill.key) ? skill : undefined;
+  }
 
-  function toolInside(spelling: string): Skill | undefined {
-    for (const unversioned of [spelling, ...withoutVersion(spelling)]) {
-      for (const name of new Set([unversioned, unversioned.replace(KIND_OF_TOOL, '')])) {
-        for (const bare of [name, ...withoutMaker(name)]) {
-          const skill = listed.get(bare);
-          // Two letters and a number are seldom a version: "PS5" is no Photoshop, and "C2" no C.
-          if (skill?.isTool && (bare.length > 2 || (bare === skill.key && spelling.length > 2))) return skill;
-        }
-      }
-    }
-    return undefined;
+  function lessMaker(spelling: string): Skill | undefined {
+    let tool = toolNamed(spelling);
+    for (const maker of makerSpellings)
+      if (spelling[0] === maker[0] && spelling.startsWith(maker))
+        tool ??= toolNamed(spelling.slice(maker.length));
+    return tool;
+  }
+
+  const lessKind = (spelling: string) =>
+    lessMaker(spelling) ??
+    (KIND_OF_TOOL.test(spelling) ? lessMaker(spelling.replace(KIND_OF_TOOL, '')) : undefined);
+
+  /** The longest version first, since "Angular 17" is no version of "Angular 1". Nor is "C2" one of C. */
+  function lessVersion(spelling: string): Skill | undefined {
+    if (spelling.length <= 2 || !/\d|cc$/.test(spelling)) return undefined;
+    let tool;
+    for (let cut = Math.max(1, spelling.length - LONGEST_VERSION); cut < spelling.length; cut++)
+      if (VERSION.test(spelling.slice(cut))) tool ??= lessKind(spelling.slice(0, cut));
+    return tool;
   }
 
   /** The catalogue's skill of this spelling, or of the one that a rule leads to. */
   const lookUp = (spelling: string) =>
     listed.get(spelling) ??
     inSingular.get(singular(spelling)) ??
-    toolInside(spelling) ??
+    lessKind(spelling) ??
+    lessVersion(spelling) ??
     listed.get(inLatinLetters(spelling) ?? spelling.replace(FILLER, ''));
 
   /** Two labels are of the same skill when their keys are the same. */
@@ -87,12 +91,7 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
     listed,
     lookUp,
     keyOf,
-    /** Every beginning of a listed spelling, so that a scan of a text knows when to give up. */
-    beginnings: new Set(
-      [...listed.keys()].flatMap((spelling) =>
-        spelling.split('').map((_, last) => spelling.slice(0, last + 1)),
-      ),
-    ),
+    beginnings: beginningsOf(listed.keys()),
     everydayWords: new Map(everydayWords.map((word) => [spellingOf(word), word])),
   };
 }

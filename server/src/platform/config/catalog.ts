@@ -16,7 +16,7 @@ const catalogFile = catalog.extend({
       /** Fields of work, languages and certificates, where a number is a level. */
       subjects: groups,
       makers: names.default([]),
-      /** In a sentence, each names its skill only when written with these capitals. */
+      /** In a sentence, each names its skill only when written with these capitals, and never if it has none. */
       everydayWords: names.default([]),
     })
     .prefault({}),

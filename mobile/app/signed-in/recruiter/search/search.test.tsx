@@ -1,10 +1,17 @@
+import { REFUSALS } from '@job-scouting/contract/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { page, refuse } from '@/testing/fakeServer';
 import { choose, renderApp, USERS } from '@/testing/render';
 import { ANONYMOUS_SEEKER, scoutOf } from '@/testing/scouts';
 
 const CODE = ANONYMOUS_SEEKER.publicCode;
-const result = (changes = {}) => ({ seeker: ANONYMOUS_SEEKER, favorite: false, scout: null, ...changes });
+const result = (changes = {}) => ({
+  seeker: ANONYMOUS_SEEKER,
+  favorite: false,
+  scout: null,
+  passed: false,
+  ...changes,
+});
 const open = (link, replies) => renderApp({ user: USERS.recruiter, link, replies });
 const heart = () => screen.getByLabelText(`Favorite ${CODE}`);
 
@@ -19,13 +26,32 @@ test('filters reach the server, and a chip removes its own', async () => {
   const asked = () => server.callsTo('GET /seekers').at(-1).params;
   choose('Area', 'osaka');
   choose('Graduation year', '2024');
-  fireEvent.changeText(screen.getByLabelText('Search by skill'), 'go');
+  fireEvent.press(screen.getByLabelText('Skills'));
+  fireEvent.changeText(await screen.findByLabelText('Search by skill'), 'go');
   fireEvent.press(await screen.findByLabelText('Add skill Golang'));
   await waitFor(() =>
     expect(asked()).toMatchObject({ area: ['osaka'], gradYear: [2024], skill: ['Golang'] }),
   );
+  fireEvent.press(screen.getByLabelText('Close'));
   fireEvent.press(screen.getByLabelText('Remove Osaka'));
-  await waitFor(() => expect(asked()).toMatchObject({ area: [], gradYear: [2024], skill: ['Golang'] }));
+  await waitFor(() => expect(asked()).toEqual({ gradYear: [2024], skill: ['Golang'] }));
+});
+
+test('a pasted list that is too long is refused with the limit, and stays in the box', async () => {
+  await openSearch({ 'GET /skills': { items: [] } });
+  const pasted = Array.from({ length: 50 }, (_, number) => `技能${number}`).join('、');
+  fireEvent.press(screen.getByLabelText('Skills'));
+  fireEvent.changeText(await screen.findByLabelText('Search by skill'), pasted);
+  expect(await screen.findByText('Search by at most 30 skills in all')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search by skill')).toHaveDisplayValue(pasted);
+});
+
+test('a refused pass brings the card back and says why', async () => {
+  await openSearch({ [`PUT /passes/${CODE}`]: refuse(409, 'PASS_LIMIT', REFUSALS.PASS_LIMIT) });
+  fireEvent.press(screen.getByLabelText(`Pass on ${CODE}`));
+  expect(screen.getByText(`Passed on ${CODE}`)).toBeOnTheScreen();
+  await screen.findByText(REFUSALS.PASS_LIMIT);
+  expect(await screen.findByLabelText(`Pass on ${CODE}`)).toBeEnabled();
 });
 
 test('a refused heart rolls back and says why', async () => {
