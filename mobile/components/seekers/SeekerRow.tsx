@@ -1,6 +1,7 @@
 import type { Match, SeekerResult } from '@job-scouting/contract/search';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { InterestedPill } from '@/components/favorites/InterestedPill';
 import { ScoutStatusPill } from '@/components/scouts/ScoutStatusPill';
 import { SeekerPhoto } from '@/components/ui/Avatars';
@@ -9,9 +10,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { seekerTexts } from '@/constants/texts/seekers';
-import { TARGET } from '@/constants/theme';
+import { RADIUS, TARGET } from '@/constants/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLargeText } from '@/hooks/useLargeText';
+import { makeStyles } from '@/hooks/useTheme';
 import { FavoriteHeart } from './FavoriteHeart';
 import { seekerName } from './SeekerCard';
 import { SeekerMatch } from './SeekerMatch';
@@ -25,6 +27,20 @@ interface Props extends Pick<SeekerResult, 'seeker' | 'favorite' | 'scout' | 'in
 }
 
 export const byPublicCode = ({ seeker }: Pick<SeekerResult, 'seeker'>) => seeker.publicCode;
+
+function Portrait({ seeker }: Pick<Props, 'seeker'>) {
+  const styles = useStyles();
+  return (
+    <View>
+      <SeekerPhoto photoUrl={seeker.photoUrl} size={40} />
+      {seeker.fullName === undefined && (
+        <View role="img" aria-label={seekerTexts.nameWithheld} style={styles.lock}>
+          <Icon name="lock-closed" size={11} />
+        </View>
+      )}
+    </View>
+  );
+}
 
 /** A seeker in a recruiter's list, with the company's own marks on them. */
 export function SeekerRow({ seeker, favorite, scout, interested, seen, match, action, footer }: Props) {
@@ -52,17 +68,12 @@ export function SeekerRow({ seeker, favorite, scout, interested, seen, match, ac
     >
       <Column style={{ gap: 6 }}>
         <Row style={{ paddingRight: action ? 2 * TARGET : TARGET }}>
-          {!largeText && <SeekerPhoto photoUrl={seeker.photoUrl} size={40} />}
+          {!largeText && <Portrait seeker={seeker} />}
           <Column grow style={{ gap: 0 }}>
             <Row wrap gap="xs" style={{ rowGap: 0 }}>
               <Text variant="strong" color={seen ? 'secondary' : 'heading'} numberOfLines={largeText ? 2 : 1}>
                 {seekerName(seeker)}
               </Text>
-              {seeker.fullName === undefined && (
-                <Column role="img" aria-label={seekerTexts.nameWithheld}>
-                  <Icon name="lock-closed" size={12} />
-                </Column>
-              )}
               {seen && <Text variant="caption">{seekerTexts.seen}</Text>}
             </Row>
             <Text variant="caption" color="body" numberOfLines={largeText ? 3 : 1}>
@@ -82,3 +93,14 @@ export function SeekerRow({ seeker, favorite, scout, interested, seen, match, ac
     </Card>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  lock: {
+    position: 'absolute',
+    right: -3,
+    bottom: -3,
+    padding: 3,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.card,
+  },
+}));

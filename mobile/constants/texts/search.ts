@@ -1,5 +1,8 @@
+import { LIMITS } from '@job-scouting/contract/limits';
+
+const counted = (count: number, capped?: boolean) => `${count.toLocaleString('en')}${capped ? '+' : ''}`;
 const people = (count: number, capped?: boolean) =>
-  `${count.toLocaleString('en')}${capped ? '+' : ''} ${count === 1 ? 'person' : 'people'}`;
+  `${counted(count, capped)} ${count === 1 ? 'person' : 'people'}`;
 
 export const searchTexts = {
   keywords: 'Keywords or a code',
@@ -53,8 +56,8 @@ export const searchTexts = {
   saved: 'Search saved',
   saveHint: 'Your colleagues see it too, and the Dashboard counts its new matches.',
   nothingToSave: 'Type keywords or choose a filter, and you can save that search here.',
-  newMatches: (count: number) => (count === 1 ? '1 new match' : `${count.toLocaleString('en')} new matches`),
-  noNewMatches: 'No new matches',
+  newMatches: (count: number) =>
+    `${count === 0 ? 'No' : counted(count, count === LIMITS.countedMatches)} new ${count === 1 ? 'match' : 'matches'}`,
   deleteSearch: (name: string) => `Delete ${name}`,
   deleting: {
     title: 'Delete this saved search?',

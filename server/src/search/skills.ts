@@ -11,19 +11,26 @@ const SUGGESTIONS = 10;
 const [CANDIDATES, OWNERS] = [sql.raw('20'), sql.raw('20')];
 const LAST_CHARACTER = '\u{10ffff}';
 
-/** One name for each of the catalogue's skills that has the text in a name: whole names, then beginnings, then the rest. */
+/** How well a name completes what was typed. */
+const CLOSENESS = { whole: 5, firstWord: 4, beginning: 3, beginningOfOtherName: 2, middle: 1, none: 0 };
+
+function closenessOf({ name, spelling, words, skill }: Vocabulary['names'][number], typed: string): number {
+  if (spelling === typed) return CLOSENESS.whole;
+  if (name !== skill.usualName)
+    return spelling.startsWith(typed) ? CLOSENESS.beginningOfOtherName : CLOSENESS.none;
+  if (spelling.startsWith(typed)) return words[0] === typed ? CLOSENESS.firstWord : CLOSENESS.beginning;
+  return typed.length > 1 && words.some((word) => word.includes(typed)) ? CLOSENESS.middle : CLOSENESS.none;
+}
+
+/** The catalogue's skills that complete the text, the closest first, each by its closest name. */
 function listedLike({ names }: Vocabulary, typed: string) {
-  const closeness = ({ spelling }: { spelling: string }) =>
-    Number(spelling === typed) + Number(spelling.startsWith(typed));
-  const best = new Map<string, { key: string; name: string; closeness: number }>();
-  const alike = names.filter(
-    ({ spelling, words }) => spelling.startsWith(typed) || words.some((word) => word.includes(typed)),
-  );
-  for (const entry of alike.sort((a, b) => closeness(b) - closeness(a))) {
-    const { key } = entry.skill;
-    if (!best.has(key)) best.set(key, { key, name: entry.name, closeness: closeness(entry) });
-  }
-  return [...best.values()];
+  const alike = names
+    .filter(({ spelling }) => spelling.includes(typed))
+    .map((entry) => ({ key: entry.skill.key, name: entry.name, closeness: closenessOf(entry, typed) }))
+    .filter(({ closeness }) => closeness > CLOSENESS.none)
+    .sort((a, b) => b.closeness - a.closeness);
+  const offered = new Set<string>();
+  return alike.filter(({ key }) => !offered.has(key) && offered.add(key));
 }
 
 /** For a seeker, who must learn nothing of the others. */
@@ -64,9 +71,13 @@ export async function suggestHeldSkills(
 ): Promise<string[]> {
   const typed = spellingOf(text);
   const vocabulary = vocabularyOf(catalog);
-  const listed = [{ key: vocabulary.keyOf(text), closeness: 2 }, ...listedLike(vocabulary, typed)];
+  const listed = [
+    { key: vocabulary.keyOf(text), closeness: CLOSENESS.whole },
+    ...listedLike(vocabulary, typed),
+  ];
   const held = await heldSkills(db).execute({ companyId, typed, listed: listed.map(({ key }) => key) });
-  const closeness = (key: string) => listed.find((skill) => skill.key === key)?.closeness ?? 1;
+  const closeness = (key: string) =>
+    listed.find((skill) => skill.key === key)?.closeness ?? CLOSENESS.beginning;
   return held
     .sort((a, b) => closeness(b.key) - closeness(a.key) || b.owners - a.owners)
     .slice(0, SUGGESTIONS)

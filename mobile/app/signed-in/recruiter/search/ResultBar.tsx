@@ -16,7 +16,7 @@ export function ResultBar(props: FilterProps) {
   const other = order === 'match' ? 'newest' : 'match';
   return (
     <Row spread wrap style={{ gap: 0 }}>
-      <Text variant="strong" aria-live="polite">
+      <Text variant="label" color="heading" aria-live="polite">
         {count ? texts.count(count.people, count.capped) : ''}
       </Text>
       <Row wrap style={{ gap: 0, flexShrink: 1, marginRight: -SPACE.sm }}>

@@ -1,4 +1,3 @@
-import type { SavedSearch } from '@job-scouting/contract/search';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { SectionTitle } from '@/components/ui/Headings';
@@ -7,19 +6,6 @@ import { searchTexts as texts } from '@/constants/texts/search';
 import { useSavedSearchesQuery } from '@/store/api/search';
 
 const SHOWN_AT_FIRST = 3;
-
-export function SavedSearchRow({ search, onPress }: { search: SavedSearch; onPress: () => void }) {
-  const { name, newCount } = search;
-  return (
-    <SettingsRow
-      icon={newCount > 0 ? 'bookmark' : 'bookmark-outline'}
-      tone={newCount > 0 ? 'success' : 'neutral'}
-      title={name}
-      subtitle={newCount > 0 ? texts.newMatches(newCount) : texts.noNewMatches}
-      onPress={onPress}
-    />
-  );
-}
 
 /** For the Dashboard: the saved searches, those with the most new matches first. */
 export function SavedSearches() {
@@ -35,11 +21,14 @@ export function SavedSearches() {
         onSeeAll={shown.length < searches.length ? () => setShowsAll(true) : undefined}
       />
       <SettingsGroup>
-        {shown.map((search) => (
-          <SavedSearchRow
-            key={search.id}
-            search={search}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Search', params: { saved: search.id } })}
+        {shown.map(({ id, name, newCount }) => (
+          <SettingsRow
+            key={id}
+            icon={newCount > 0 ? 'bookmark' : 'bookmark-outline'}
+            tone={newCount > 0 ? 'success' : 'neutral'}
+            title={name}
+            subtitle={texts.newMatches(newCount)}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Search', params: { saved: id } })}
           />
         ))}
       </SettingsGroup>

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { QueryView } from '@/components/data/QueryView';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
-import { SettingsGroup } from '@/components/ui/SettingsRow';
+import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { searchTexts as texts } from '@/constants/texts/search';
-import { SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { makeStyles } from '@/hooks/useTheme';
 import { useDeleteSearchMutation, useSavedSearchesQuery } from '@/store/api/search';
-import { SavedSearchRow } from './SavedSearches';
 import { SaveSearchForm } from './SaveSearchForm';
 
 interface Props {
@@ -20,6 +20,7 @@ interface Props {
 }
 
 function SavedSearchesSheet({ criteria, onOpen, onClose }: Props & { onClose: () => void }) {
+  const styles = useStyles();
   const query = useSavedSearchesQuery();
   const [deleteSearch, { isLoading }] = useDeleteSearchMutation();
   const [deleting, setDeleting] = useState<SavedSearch>();
@@ -56,24 +57,25 @@ function SavedSearchesSheet({ criteria, onOpen, onClose }: Props & { onClose: ()
       )}
       <QueryView query={query}>
         {({ items }) =>
-          items.length > 0 && (
-            <SettingsGroup>
-              {items.map((search) => (
-                <Row key={search.id} style={{ gap: 0, paddingRight: SPACE.xs }}>
-                  <Column grow>
-                    <SavedSearchRow search={search} onPress={() => open(search)} />
-                  </Column>
-                  <IconButton
-                    needsConnection
-                    icon="trash-outline"
-                    color="secondary"
-                    label={texts.deleteSearch(search.name)}
-                    onPress={() => setDeleting(search)}
-                  />
-                </Row>
-              ))}
-            </SettingsGroup>
-          )
+          items.map((search) => (
+            <Row key={search.id} style={styles.row}>
+              <Touchable onPress={() => open(search)} style={styles.opener}>
+                <Text variant="strong" numberOfLines={2}>
+                  {search.name}
+                </Text>
+                <Text variant="small" color={search.newCount > 0 ? 'action' : 'secondary'}>
+                  {texts.newMatches(search.newCount)}
+                </Text>
+              </Touchable>
+              <IconButton
+                needsConnection
+                icon="trash-outline"
+                color="secondary"
+                label={texts.deleteSearch(search.name)}
+                onPress={() => setDeleting(search)}
+              />
+            </Row>
+          ))
         }
       </QueryView>
     </Sheet>
@@ -95,3 +97,8 @@ export function SavedSearchesButton(props: Props) {
     </>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  row: { paddingRight: SPACE.xs, borderRadius: RADIUS.md, borderWidth: 1, borderColor: colors.border },
+  opener: { flex: 1, paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
+}));

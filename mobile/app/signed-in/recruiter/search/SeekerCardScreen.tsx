@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { Callout } from '@/components/ui/Callout';
+import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { searchTexts } from '@/constants/texts/search';
@@ -64,7 +65,6 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
       <IconText icon="heart-outline" color="secondary">
         {seekerTexts.favoriteNote}
       </IconText>
-      <PassButton seeker={seeker} passed={passed} />
       {passed && (
         <Callout
           tone="neutral"
@@ -73,13 +73,16 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
           text={searchTexts.passedNote}
         />
       )}
-      <Button
-        compact
-        variant="secondary"
-        icon="flag-outline"
-        label={seekerTexts.report}
-        onPress={() => setReporting(true)}
-      />
+      <Row wrap>
+        <PassButton seeker={seeker} passed={passed} />
+        <Button
+          compact
+          variant="secondary"
+          icon="flag-outline"
+          label={seekerTexts.report}
+          onPress={() => setReporting(true)}
+        />
+      </Row>
       <ReportSheet
         visible={reporting}
         target="seeker"

@@ -1,3 +1,4 @@
+import { describeChanges, one } from '@job-scouting/contract/changes';
 import { REFUSALS } from '@job-scouting/contract/errors';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { page, refuse } from '@/testing/fakeServer';
@@ -88,7 +89,7 @@ test('an open card gains the name and contacts on acceptance', async () => {
     seeker: { ...ANONYMOUS_SEEKER, fullName: 'Mio Example', email: 'mio@example.com', phone: null },
     scout: scoutOf({ status: 'accepted' }),
   });
-  await transport.emit('changed', { topics: ['scouts'] });
+  await transport.emit('changed', describeChanges(one('seekers', CODE)));
   expect(await screen.findByText('Mio Example')).toBeOnTheScreen();
   expect(screen.getByLabelText('Write to mio@example.com')).toBeOnTheScreen();
 });
