@@ -78,6 +78,7 @@ test('at 200%, recruiters can read every screen', async ({ server, phone }) => {
   await expectReadable(await phone(recruiter), [
     ['', COMPANY],
     ['search', stranger.publicCode],
+    ['search/passed', 'Nobody passed'],
     ['favorites', HANA.fullName],
     ['scouts', HANA.fullName],
     ['inbox', 'accepted'],

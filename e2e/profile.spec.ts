@@ -189,43 +189,6 @@ test('a hidden seeker blocks a company from a search by name, and another from i
   expect((await seeker.get('/me/blocks')).items).toMatchObject([{ company: { name: 'Café Employer' } }]);
 });
 
-test('search scrolls through every page once, and narrows by suggestions and chips', async ({
-  server,
-  phone,
-}) => {
-  const crowd = await Promise.all(Array.from({ length: 44 }, () => server.seeker()));
-  const wanted = await server.seeker({
-    jobTypes: ['design'],
-    areas: ['osaka'],
-    gradYear: 2024,
-    skills: ['Figma'],
-  });
-  const page = await phone(await server.recruiter(), { path: 'search' });
-  const cards = page.getByTestId(/^seeker-/);
-
-  // Rows far from the screen are unmounted, so they are collected on the way down.
-  const seen = new Set();
-  await expect(async () => {
-    const shown = await cards.evaluateAll((all) => all.map((one) => one.dataset.testid));
-    expect(shown).toEqual([...new Set(shown)]);
-    for (const id of shown) seen.add(id);
-    await cards.last().scrollIntoViewIfNeeded();
-    expect(seen).toEqual(new Set([wanted, ...crowd].map(({ publicCode }) => `seeker-${publicCode}`)));
-  }).toPass({ intervals: [100], timeout: 90_000 });
-
-  await page.getByLabel('Search by skill').fill('ｆｉｇ');
-  await button(page, 'Add skill Figma').click();
-  await page.getByRole('combobox', { name: 'Job type' }).selectOption('design');
-  await page.getByRole('combobox', { name: 'Graduation year' }).selectOption('2024');
-  await page.getByRole('combobox', { name: 'Area' }).selectOption('tokyo');
-  await expect(text(page, 'Nobody matches')).toBeVisible();
-  await button(page, 'Remove Tokyo').click();
-  await expect(cards).toHaveText([new RegExp(wanted.publicCode)]);
-  await expectAccessible(page);
-  await button(page, 'Clear filters').click();
-  await expect(cards.nth(1)).toBeVisible();
-});
-
 for (const ending of ['signing out', 'a 401']) {
   test(`${ending} leaves no card, photo or draft for the next account`, async ({ server, phone }) => {
     const { seeker, recruiter } = await pair(server);

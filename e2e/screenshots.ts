@@ -61,7 +61,7 @@ try {
   const scout = items.find(({ status }) => status === 'read');
   if (!scout) throw new Error('The sample has no scout that is read and still open.');
 
-  const search = await openPhone(recruiterAccount(0), 'search', 'Name kept private');
+  const search = await openPhone(recruiterAccount(0), 'search', ' people');
   const favorites = await openPhone(seeker, 'my-area', 'Favorited you');
   const chat = await openPhone(seeker, `scouts/${scout.id}/chat`, 'three days a week');
   await chat.getByRole('textbox', { name: 'Message' }).fill('That suits me. Who would I work with?');

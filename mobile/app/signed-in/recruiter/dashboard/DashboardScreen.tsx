@@ -22,6 +22,7 @@ import { useDashboardQuery } from '@/store/api/home';
 import { useOwnCompanyQuery } from '@/store/api/ownCompany';
 import { HiringFunnel } from '../hiring/HiringFunnel';
 import { COMPANY_MENU } from '../menu';
+import { SavedSearches } from '../search/SavedSearches';
 import { CompanyStanding } from './CompanyStanding';
 import { InterestedSeekers } from './InterestedSeekers';
 import { UnreadChats } from './UnreadChats';
@@ -48,6 +49,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
           <InterestedSeekers favorites={interested.data?.pages[0]?.items ?? []} />
           <NextInterview />
           <UnreadChats count={unreadChats} onPress={() => openScouts()} />
+          <SavedSearches />
           <SectionTitle title={texts.scouts} onSeeAll={() => openScouts()} />
           <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
             {SCOUT_STATUSES.map((status) => (
