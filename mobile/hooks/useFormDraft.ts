@@ -26,7 +26,7 @@ function createDraft<Values extends FieldValues>(
   form: Form<Values>,
   base: Values,
   store: Store<RootState>,
-  name: string | null | undefined,
+  name: string,
 ) {
   const token = store.getState().session?.token;
   let clientId: string = randomUUID();
@@ -34,7 +34,7 @@ function createDraft<Values extends FieldValues>(
 
   function keep() {
     // An answer that comes after a sign-out must not leave text behind for the next account.
-    if (!name || store.getState().session?.token !== token) return;
+    if (store.getState().session?.token !== token) return;
     // A copy, since the store freezes what it is given.
     store.dispatch(formEdited({ name, edits: structuredClone(edits()), clientId }));
   }
@@ -61,7 +61,7 @@ function createDraft<Values extends FieldValues>(
       rebase(stored, onTop);
     },
     open() {
-      const kept = name ? store.getState().drafts.forms[name] : undefined;
+      const kept = store.getState().drafts.forms[name];
       clientId = kept?.clientId ?? clientId;
       apply((kept?.edits ?? {}) as Partial<Values>);
       return form.subscribe({ formState: { values: true }, callback: keep });
@@ -73,11 +73,7 @@ function createDraft<Values extends FieldValues>(
   };
 }
 
-export function useFormDraft<Values extends FieldValues>(
-  form: Form<Values>,
-  base: Values,
-  name?: string | null,
-) {
+export function useFormDraft<Values extends FieldValues>(form: Form<Values>, base: Values, name: string) {
   const store = useStore<RootState>();
   const [draft] = useState(() => createDraft(form, base, store, name));
   useLayoutEffect(() => draft.open(), [draft]);

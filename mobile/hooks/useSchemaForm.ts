@@ -12,7 +12,7 @@ import { BesideContext } from './useInView';
 
 interface Options {
   /** The name under which unsaved edits outlive the screen and a restart, such as `event:${id}`. */
-  draft?: string | null;
+  draft: string;
   /** For an editor of a stored record. A save replaces it whole, so an untouched field must never be stale. */
   followsServer?: boolean;
 }
@@ -33,7 +33,7 @@ interface Outcome<Input, Reply> {
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   stored: NoInfer<DefaultValues<Input>>,
-  { draft: draftName, followsServer }: Options = {},
+  { draft: draftName, followsServer }: Options,
 ) {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),

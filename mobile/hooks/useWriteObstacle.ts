@@ -9,9 +9,7 @@ export type WriteException = 'whileDeleting' | 'whileSuspended';
 export function selectRestriction({ session }: RootState, allowed?: WriteException): string | undefined {
   if (!session || allowed === 'whileDeleting') return undefined;
   if (session.user.deletionRequestedAt) return commonTexts.restrictions.deleting;
-  return 'suspended' in session.user && session.user.suspended && !allowed
-    ? commonTexts.restrictions.suspended
-    : undefined;
+  return session.user.suspended && !allowed ? commonTexts.restrictions.suspended : undefined;
 }
 
 /** Why a write cannot be made now, if it cannot. */
