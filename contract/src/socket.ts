@@ -4,8 +4,6 @@ import type { ErrorBody } from './errors';
 import type { InboxMessage } from './inbox';
 import type { CloseReason, Side } from './scout-states';
 
-export { TOPICS, type Topic } from './changes';
-
 export type Acknowledgement<Reply = object> = ({ ok: true } & Reply) | ({ ok: false } & ErrorBody);
 
 /** What a client emits, and what the acknowledgement adds to `ok`. */

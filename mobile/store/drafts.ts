@@ -17,6 +17,9 @@ export interface Drafts {
   unsent: Record<string, Unsent[]>;
 }
 
+/** The form that was left longest ago makes room, so that the stored value stays within Android's limit. */
+const MOST_FORMS = 100;
+
 const NONE: Drafts = { texts: {}, forms: {}, unsent: {} };
 
 /** Text that has not reached the server. It can hold a name, so it reaches the disk only encrypted. */
@@ -28,9 +31,10 @@ export const draftsSlice = createSlice({
       if (text) texts[key] = text;
       else delete texts[key];
     },
-    formEdited({ forms }, { payload: { name, ...draft } }: PayloadAction<FormDraft & { name: string }>) {
-      if (Object.keys(draft.edits).length > 0) forms[name] = draft;
-      else delete forms[name];
+    formEdited(drafts, { payload: { name, ...draft } }: PayloadAction<FormDraft & { name: string }>) {
+      const others = Object.entries(drafts.forms).filter(([other]) => other !== name);
+      const edited = Object.keys(draft.edits).length > 0 ? [[name, draft] as const] : [];
+      drafts.forms = Object.fromEntries([...others, ...edited].slice(-MOST_FORMS));
     },
     unsentChanged(
       { unsent },

@@ -17,8 +17,7 @@ export const preferencesSlice = createSlice({
     },
   },
   // The next account on this device starts discreet.
-  extraReducers: (builder) =>
-    builder.addCase(signedOut, (state) => ({ ...state, notificationDetails: false })),
+  extraReducers: (builder) => builder.addCase(signedOut, (state) => void (state.notificationDetails = false)),
 });
 
 export const { themeChosen, notificationDetailsChosen } = preferencesSlice.actions;

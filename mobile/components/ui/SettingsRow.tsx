@@ -7,11 +7,11 @@ import { Icon, IconDisc, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
-import { Touchable } from './Touchable';
+import { Touchable, type WriteProps } from './Touchable';
 
 const PAST_ICON = 68;
 
-interface Props {
+interface Props extends WriteProps {
   icon: IconName;
   title: string;
   subtitle?: string;
@@ -22,7 +22,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export function SettingsRow({ icon, title, subtitle, tone = 'info', onPress, checked, disabled }: Props) {
+export function SettingsRow({ icon, title, subtitle, tone = 'info', onPress, checked, ...control }: Props) {
   const styles = useStyles();
   const largeText = useLargeText();
   const isSwitch = checked !== undefined;
@@ -44,7 +44,7 @@ export function SettingsRow({ icon, title, subtitle, tone = 'info', onPress, che
       aria-checked={checked}
       // A browser has no hints, so a row with a subtitle is named by all of its text.
       aria-label={subtitle ? undefined : title}
-      disabled={disabled}
+      {...control}
       onPress={onPress}
       style={styles.row}
     >

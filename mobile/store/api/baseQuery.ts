@@ -1,5 +1,6 @@
 import type { HttpRequest } from '@job-scouting/contract/calls';
 import type { ErrorCode } from '@job-scouting/contract/errors';
+import type { Side } from '@job-scouting/contract/scout-states';
 import { MINUTE, SECOND } from '@job-scouting/contract/time';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { commonTexts } from '@/constants/texts/common';
@@ -10,6 +11,7 @@ import { settingClock } from '@/utils/serverClock';
 import { showToast } from '@/utils/toast';
 import { serverHeard, SLOW } from '../connection';
 import { signedOut, type Session } from '../session';
+import { selectSide } from '../side';
 import { queriesReleased } from './queryHold';
 
 const UPLOAD_TIMEOUT = 2 * MINUTE;
@@ -18,6 +20,11 @@ const REPEAT_PAUSE = SECOND / 2;
 export interface Call extends HttpRequest {
   /** The address of a local file whose bytes are the body. */
   file?: string;
+}
+
+/** Comes with each reply, for a query whose tags depend on who asks. */
+interface Caller {
+  side: Side;
 }
 
 export interface CallOptions {
@@ -58,19 +65,20 @@ async function sendOrRepeat(call: Call, token: string | undefined) {
   });
 }
 
-export const baseQuery: BaseQueryFn<Call, unknown, ApiError, CallOptions> = async (
+export const baseQuery: BaseQueryFn<Call, unknown, ApiError, CallOptions, Caller> = async (
   call,
   { dispatch, getState, type, endpoint },
   { quiet = [], repeatable } = {},
 ) => {
-  const currentToken = () => (getState() as { session: Session | null }).session?.token;
+  const state = () => getState() as { session: Session | null };
+  const currentToken = () => state().session?.token;
   const token = currentToken();
   if (type === 'query') await queriesReleased();
   const slow = call.file ? undefined : setTimeout(() => dispatch(serverHeard(false)), SLOW);
   try {
     const { data } = await (repeatable || isRepeatable(call) ? sendOrRepeat : send)(call, token);
     dispatch(serverHeard(true));
-    return { data };
+    return { data, meta: { side: selectSide(state()) } };
   } catch (failure) {
     const error = toApiError(failure);
     dispatch(serverHeard(error.code !== 'UNAVAILABLE'));
