@@ -58,7 +58,7 @@ export function AcceptSheet({ scout, onClose }: Props) {
 function Confirmation({ scout, profile, stale, onClose }: Props & { profile: Profile; stale: boolean }) {
   const [saveProfile, { error: saveError }] = useSaveProfileMutation();
   const [moveScout] = useMoveScoutMutation();
-  const form = useSchemaForm(sharedIdentity, { fullName: '', email: '', phone: '' });
+  const form = useSchemaForm(sharedIdentity, { fullName: '', email: '', phone: '' }, { draft: 'identity' });
   const known = FIELDS.filter(({ name }) => profile[name]);
   const missing = FIELDS.filter(({ name }) => !profile[name]);
   // A name that is added now can turn out to stand in the public text already.

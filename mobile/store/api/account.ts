@@ -1,6 +1,6 @@
 import { call } from '@job-scouting/contract/calls';
 import type { User } from '@job-scouting/contract/accounts';
-import { TOPICS } from '@job-scouting/contract/changes';
+import { one, TOPICS } from '@job-scouting/contract/changes';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { userLoaded } from '../session';
 import { api } from './base';
@@ -25,7 +25,11 @@ export const accountApi = api.injectEndpoints({
     }),
     counts: build.query({
       ...call('GET /me/counts'),
-      providesTags: ['inbox', 'scouts', 'favorites', 'events'],
+      // A company's unread messages come as patches, so no single scout's change moves its counts.
+      providesTags: (_counts, _error, _input, caller) =>
+        caller?.side === 'company'
+          ? ['inbox', one('scouts', 'LIST')]
+          : ['inbox', 'scouts', 'favorites', 'events'],
     }),
     chooseRole: build.mutation({
       ...call('POST /me/role'),

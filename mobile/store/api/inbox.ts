@@ -7,7 +7,7 @@ export const inboxApi = api.injectEndpoints({
     markInboxRead: build.mutation({
       ...call('POST /inbox/:id/read'),
       extraOptions: { quiet: true },
-      invalidatesTags: ['inbox'],
+      invalidatesTags: ['notices'],
     }),
     markAllRead: build.mutation({ ...call('POST /inbox/read'), invalidatesTags: ['inbox'] }),
     toggles: build.query({

@@ -3,7 +3,11 @@ import { api, upload } from './base';
 
 const ownCompanyApi = api.injectEndpoints({
   endpoints: (build) => ({
-    ownCompany: build.query({ ...call('GET /company'), providesTags: ['company'] }),
+    ownCompany: build.query({
+      ...call('GET /company'),
+      providesTags: ['company'],
+      extraOptions: { ageless: true },
+    }),
     saveCompany: build.mutation({ ...call('PUT /company'), invalidatesTags: ['company'] }),
     uploadLogo: build.mutation({ ...upload('PUT /company/logo'), invalidatesTags: ['company'] }),
     removeLogo: build.mutation({ ...call('DELETE /company/logo'), invalidatesTags: ['company'] }),

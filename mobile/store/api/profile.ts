@@ -3,7 +3,11 @@ import { api, upload } from './base';
 
 export const profileApi = api.injectEndpoints({
   endpoints: (build) => ({
-    profile: build.query({ ...call('GET /me/profile'), providesTags: ['profile'] }),
+    profile: build.query({
+      ...call('GET /me/profile'),
+      providesTags: ['profile'],
+      extraOptions: { ageless: true },
+    }),
     ownCard: build.query({ ...call('GET /me/card'), providesTags: ['profile'] }),
     saveProfile: build.mutation({
       ...call('PUT /me/profile'),

@@ -16,7 +16,7 @@ export const searchApi = api.injectEndpoints({
     }),
     seeker: build.query({
       ...call('GET /seekers/:publicCode'),
-      providesTags: (card) => [card ? one('seekers', card.seeker.publicCode) : 'seekers', 'scouts'],
+      providesTags: (card) => [card ? one('seekers', card.seeker.publicCode) : 'seekers'],
     }),
     skills: build.query(call('GET /skills')),
     passes: build.infiniteQuery({

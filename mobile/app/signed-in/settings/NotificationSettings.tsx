@@ -5,7 +5,6 @@ import type { IconName } from '@/components/ui/Icon';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { notificationTexts } from '@/constants/texts/notifications';
 import { settingsTexts as texts } from '@/constants/texts/settings';
-import { useOnline } from '@/hooks/useOnline';
 import { useSetTogglesMutation, useTogglesQuery } from '@/store/api/inbox';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { notificationDetailsChosen } from '@/store/preferences';
@@ -26,7 +25,6 @@ const TOGGLES: Record<'seeker' | 'recruiter', Toggle[]> = {
 };
 
 export function NotificationSettings({ role }: { role: keyof typeof TOGGLES }) {
-  const online = useOnline();
   const [setToggles] = useSetTogglesMutation();
   return (
     <QueryView query={useTogglesQuery()}>
@@ -38,7 +36,7 @@ export function NotificationSettings({ role }: { role: keyof typeof TOGGLES }) {
               {...texts.toggles[name]}
               icon={ICONS[name]}
               checked={toggles[name]}
-              disabled={!online}
+              needsConnection
               onPress={() => setToggles({ [name]: !toggles[name] })}
             />
           ))}

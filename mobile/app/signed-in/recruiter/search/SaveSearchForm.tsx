@@ -13,7 +13,11 @@ export function SaveSearchForm({ criteria, onSaved }: { criteria: SearchCriteria
   const words = [criteria.q, ...useChosenFilters(criteria).map(({ label }) => label)]
     .filter(Boolean)
     .join(' · ');
-  const form = useSchemaForm(naming, { name: [...words].slice(0, LIMITS.name).join('') });
+  const form = useSchemaForm(
+    naming,
+    { name: [...words].slice(0, LIMITS.name).join('') },
+    { draft: `search:${words}` },
+  );
   const [saveSearch] = useSaveSearchMutation();
   const save = form.submit(({ name }, clientId) => saveSearch({ name, query: criteria, clientId }).unwrap(), {
     toast: texts.saved,

@@ -28,7 +28,7 @@ interface Props {
 /** Asks "Where do you work now?", above what companies will and will not see. */
 export function WorkplaceSheet({ title, confirmLabel, profile, onAnswered, onClose }: Props) {
   const [answerWorkplace] = useAnswerWorkplaceMutation();
-  const form = useSchemaForm(answerForm, { name: '', nowhere: false });
+  const form = useSchemaForm(answerForm, { name: '', nowhere: false }, { draft: 'workplace' });
   const { name = '', nowhere } = useWatch({ control: form.control });
   const typed = profile.schoolOrEmployer;
 
