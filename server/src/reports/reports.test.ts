@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@job-scouting/contract/limits';
 import { HOUR } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { sendScout } from '../testing/scouts';
+import { reports } from '../db/reports';
+import { eventAt, publishEvent } from '../testing/events';
+import { noticesOf, scoutedPair, sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -59,6 +62,8 @@ test('what a person cannot see cannot be reported, and answers as if it did not 
   const { seeker, recruiter, say } = await conversation();
   const message = await say(recruiter, 'Hello');
   const [hidden, outsider] = [await server.seeker({ visible: false }), await server.recruiter()];
+  const [scout] = (await seeker.get('/scouts')).items;
+  const draft = await recruiter.post('/events', eventAt(server.now()));
   const before = await listed();
 
   expect([
@@ -68,7 +73,9 @@ test('what a person cannot see cannot be reported, and answers as if it did not 
     await report(hidden, 'seeker', seeker.publicCode),
     await report(seeker, 'company', randomUUID()),
     await report(seeker, 'message', 'not an id'),
-  ]).toEqual([404, 404, 404, 404, 404, 404]);
+    await report(hidden, 'scout', scout.id),
+    await report(seeker, 'event', draft.id),
+  ]).toEqual(Array(8).fill(404));
   expect(await report(seeker, 'message', message.id, ' ')).toBe(400);
   expect(await listed()).toEqual(before);
 });
@@ -97,4 +104,111 @@ test('a resolved report moves to the resolved list, and keeps its first time', a
   await operator.post(resolve);
   expect(await listed('resolved=true')).toEqual(resolved);
   expect((await operator.call('POST', `/operator/reports/${randomUUID()}/resolve`)).status).toBe(404);
+});
+
+test('a report keeps the text as it was, whatever its author edits afterwards', async () => {
+  const { seeker, recruiter, scout } = await scoutedPair(server);
+  const company = { name: 'Example Company', industry: 'software', area: 'tokyo' };
+  const input = { ...eventAt(server.now()), title: 'Pay 50000 yen to be hired', place: 'Bring cash' };
+  const event = await publishEvent(recruiter, input);
+  await recruiter.put('/company', { ...company, description: 'A small fee', culture: 'No refunds' });
+  await seeker.put('/me/profile', { ...PROFILE, intro: 'Buy my course', skills: ['Spam'] });
+  await report(seeker, 'event', event.id);
+  await report(seeker, 'scout', scout.id);
+  await report(seeker, 'company', recruiter.companyId);
+  await report(recruiter, 'seeker', seeker.publicCode);
+
+  await recruiter.put(`/events/${event.id}`, { ...input, title: 'Open day', place: 'Our office' });
+  await recruiter.put('/company', { ...company, name: 'Honest Work', description: '', culture: '' });
+  await seeker.put('/me/profile', PROFILE);
+
+  expect(await listed('limit=4')).toMatchObject([
+    {
+      content: 'Buy my course',
+      details: 'Example University\nSpam',
+      profile: { publicCode: seeker.publicCode },
+    },
+    { content: 'A small fee', details: 'Example Company\nNo refunds', subject: 'Honest Work' },
+    { target: 'scout', content: `${scout.position}\n${scout.message}`, company: { id: recruiter.companyId } },
+    { content: 'Pay 50000 yen to be hired\nMeet the team.', details: 'Bring cash', event: { id: event.id } },
+  ]);
+});
+
+test('a report counts and lists the earlier ones on its own subject', async () => {
+  const { seeker, recruiter, scout } = await scoutedPair(server);
+  await report(seeker, 'company', recruiter.companyId, 'First');
+  await report(seeker, 'company', (await server.recruiter()).companyId, 'Another company');
+  await report(recruiter, 'seeker', seeker.publicCode, 'The seeker');
+  await report(seeker, 'scout', scout.id, 'Second');
+
+  const onCompany = await listed(`companyId=${recruiter.companyId}`);
+  expect(onCompany).toMatchObject([
+    { reason: 'Second', earlierReports: 1 },
+    { reason: 'First', earlierReports: 0 },
+  ]);
+  expect(await listed(`earlierThan=${onCompany[0].id}`)).toMatchObject([{ reason: 'First' }]);
+  expect(await listed(`publicCode=${seeker.publicCode}`)).toMatchObject([{ reason: 'The seeker' }]);
+});
+
+test('the reporter alone is told the outcome, once', async () => {
+  const { seeker, recruiter, scout } = await scoutedPair(server);
+  const outcomes = async (account) =>
+    (await noticesOf(account)).map(({ title }) => title).filter((title) => title.includes('report'));
+  const resolveLatest = async (body?) =>
+    operator.post(`/operator/reports/${(await listed())[0].id}/resolve`, body);
+
+  await report(seeker, 'scout', scout.id);
+  await resolveLatest({ reason: 'Low pay is allowed' });
+  await resolveLatest({ outcome: 'actionTaken' });
+  await report(recruiter, 'seeker', seeker.publicCode);
+  await operator.post(`/operator/seekers/${seeker.publicCode}/suspend`, { reason: 'Spam' });
+  await resolveLatest();
+
+  expect(await outcomes(seeker)).toEqual([
+    'You reported a scout from Example Company. The operators found that it breaks no rule.\nReason: Low pay is allowed',
+  ]);
+  expect(await outcomes(recruiter)).toEqual([
+    'You reported a profile. The operators have taken action. Thank you.',
+  ]);
+});
+
+test('an open report outlives its author’s purge, and a purged seeker’s words and name go from every report', async () => {
+  const { seeker, recruiter, say } = await conversation();
+  await seeker.put('/me/profile', { ...PROFILE, fullName: 'Orrin Vexley' });
+  await report(seeker, 'company', recruiter.companyId, 'Settled long ago');
+  await operator.post(`/operator/reports/${(await listed())[0].id}/resolve`);
+  await report(seeker, 'message', (await say(recruiter, 'Pay up, Orrin Vexley')).id, 'My own words');
+  await report(recruiter, 'message', (await say(seeker, 'You crook')).id, 'Orrin was rude');
+  await report(recruiter, 'seeker', seeker.publicCode, 'A false profile');
+
+  await seeker.post('/me/deletion');
+  await operator.post(`/operator/deletions/${seeker.id}/purge`);
+
+  const left = await listed('limit=3');
+  expect(left).toMatchObject([
+    { subject: null, content: '', details: '', reason: 'A false profile' },
+    { subject: null, content: '', reason: '[deleted] was rude' },
+    { subject: 'Kumo Works', content: 'Pay up, [deleted]', reason: '', reporterRole: null, resolvedAt: null },
+  ]);
+  expect(await listed(`companyId=${recruiter.companyId}`)).toHaveLength(1);
+  await operator.post(`/operator/reports/${left[2].id}/resolve`);
+});
+
+test('a repeated report is filed once, and an account has only so many open ones', async () => {
+  const [seeker, { companyId }] = [await server.seeker(), await server.recruiter()];
+  const input = { target: 'company', targetId: companyId, reason: 'Spam', clientId: 'one' };
+  await Promise.all([seeker.post('/reports', input), seeker.post('/reports', input)]);
+  expect(await listed(`companyId=${companyId}`)).toHaveLength(1);
+
+  const row = {
+    reporterId: seeker.id,
+    target: 'company',
+    companyId,
+    reason: 'Spam',
+    createdAt: server.now(),
+  };
+  await server.db.insert(reports).values(Array(LIMITS.openReports - 1).fill(row));
+  expect(await report(seeker, 'company', companyId)).toBe(429);
+  await operator.post(`/operator/reports/${(await listed())[0].id}/resolve`);
+  expect(await report(seeker, 'company', companyId)).toBe(204);
 });

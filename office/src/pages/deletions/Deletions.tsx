@@ -2,6 +2,7 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import { deletionsApi } from '../../api/deletions';
 import { Heading } from '../../components/Heading';
 import { PagedTable } from '../../components/PagedTable';
+import { Status } from '../../components/Status';
 import { Time } from '../../components/Time';
 import { DialogButton } from '../../dialogs/DialogButton';
 import { shortId } from '../../short-id';
@@ -26,9 +27,12 @@ export function Deletions() {
           hint: 'They appear here when someone asks in the app’s Settings.',
         }}
         columns={{
-          Account: ({ role, userId }) => (
+          Account: ({ role, userId, suspended }) => (
             <>
-              <strong>{role ? ROLE_NAMES[role] : 'No role chosen'}</strong>
+              <div className="titled">
+                <strong>{role ? ROLE_NAMES[role] : 'No role chosen'}</strong>
+                {suspended && <Status tint="red">Suspended</Status>}
+              </div>
               <small>{userId}</small>
             </>
           ),

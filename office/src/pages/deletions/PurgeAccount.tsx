@@ -3,7 +3,7 @@ import { FormDialog, NO_FIELDS } from '../../dialogs/FormDialog';
 import type { DialogProps } from '../../dialogs/state';
 import { shortId } from '../../short-id';
 
-export function PurgeAccount({ subject: { userId, role } }: DialogProps<'purgeAccount'>) {
+export function PurgeAccount({ subject: { userId, role, suspended } }: DialogProps<'purgeAccount'>) {
   const [purge] = deletionsApi.usePurgeMutation();
   return (
     <FormDialog
@@ -20,6 +20,11 @@ export function PurgeAccount({ subject: { userId, role } }: DialogProps<'purgeAc
           : 'This erases the account, its profile, its photo and its messages. Companies see “Deleted user”.'}{' '}
         It cannot be undone.
       </p>
+      {suspended && (
+        <p>
+          <strong>This account is suspended.</strong> Once it is purged, the same person can sign up again.
+        </p>
+      )}
     </FormDialog>
   );
 }
