@@ -12,7 +12,10 @@ import { IconDisc } from './Icon';
 import { Text } from './Text';
 
 export function initialsOf(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  const words = name
+    .trim()
+    .split(/\s+(?:[&+/|·–-]\s+)?/)
+    .slice(0, 2);
   return words
     .map((word) => [...graphemeSegments(word)][0]?.segment ?? '')
     .join('')
