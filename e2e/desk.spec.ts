@@ -2,7 +2,7 @@ import { expect, expectAccessible, screenshot, test } from './harness';
 import { button, field, heading, tab, text } from './harness/controls';
 import { messages } from './harness/conversation';
 import { HANA, scouted } from './harness/scouted';
-import { DESK } from './harness/windows';
+import { DESK, SMALL_PHONE } from './harness/windows';
 
 const openedRow = (page) => page.locator('[aria-current=true]').filter({ visible: true });
 
@@ -58,6 +58,10 @@ test('a link to a chat opens beside the scouts, where Enter sends unless it conf
   await expect(openedRow(page)).toContainText('こんにちは');
   await expectAccessible(page);
   await screenshot(page, 'desk-chat');
+
+  await page.setViewportSize(SMALL_PHONE);
+  await expect(tab(page, 'Scouts')).toBeHidden();
+  await expect(heading(page, HANA.fullName)).toBeVisible();
 });
 
 test('the rail stays beside an editor, and asks before it leaves unsaved changes', async ({

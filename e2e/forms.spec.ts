@@ -4,7 +4,7 @@ import { holdReply, loseReplies } from './harness/faults';
 
 const intro = (page) => field(page, 'Intro');
 
-test('hiding takes effect though the rest is refused, and Back waits and then asks', async ({
+test('hiding takes effect though the rest is refused, and Back waits and then stays', async ({
   server,
   phone,
 }) => {
@@ -18,7 +18,7 @@ test('hiding takes effect though the rest is refused, and Back waits and then as
   await expect(toast(page, 'Saving first')).toBeVisible();
   answer();
   await expect.poll(async () => (await seeker.get('/me/profile')).visible).toBe(false);
-  await expect(page.getByRole('dialog').last()).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('portfolio.example');
   await expect(page.getByLabel('Intro', { exact: true })).toHaveValue(/portfolio/);
 });
 

@@ -50,11 +50,7 @@ export type Patch =
   | { patch: 'chat'; scoutId: string; unreadBefore: number; unreadCount: number }
   | { patch: 'inbox'; unreadInbox: number; readIds: string[] };
 
-/** What a client would have to fetch again if it could not apply the patch. */
-export function changeOf(patch: Patch): Change {
-  if (patch.patch === 'inbox') return { type: 'inbox' };
-  return patch.patch === 'card' ? one('seekers', patch.publicCode) : one('scouts', patch.scoutId);
-}
+const PATCHED_TOPICS: Record<Patch['patch'], Topic> = { card: 'seekers', chat: 'scouts', inbox: 'inbox' };
 
 export interface Changed {
   /** The lists that the two below touch, for a client that fetches whole lists again. */
@@ -74,6 +70,8 @@ export function describeChanges(...what: (Topic | Change | Patch)[]): Changed {
   const all = what.map((each) => (typeof each === 'string' ? { type: each } : each));
   const changes = all.filter((each) => 'type' in each);
   const patches = all.filter((each) => 'patch' in each);
-  const topics = [...changes, ...patches.map(changeOf)].map(({ type }) => WIDER_TOPICS[type] ?? type);
+  const topics = all.map((each) =>
+    'patch' in each ? PATCHED_TOPICS[each.patch] : (WIDER_TOPICS[each.type] ?? each.type),
+  );
   return { topics: [...new Set(topics)], changes, patches };
 }

@@ -15,7 +15,7 @@ import {
   type NativeStackNavigationOptions,
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
-import { createContext, useMemo, useState } from 'react';
+import { createContext, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WIDE } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
@@ -54,7 +54,10 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
   >(PaneRouter, props);
-  const opened = useWide() && state.routes[0]?.name === 'Tabs' ? state.routes[1] : undefined;
+  const hasPanes = useWide() && state.routes[0]?.name === 'Tabs';
+  // A screen clears its options as it unmounts, so it leaves one stack a render before it joins the other.
+  const moving = useDeferredValue(hasPanes) !== hasPanes;
+  const opened = hasPanes && !moving ? state.routes[1] : undefined;
   const [listBeside, setListBeside] = useState(false);
   const panes = useMemo(() => ({ opened, setListBeside }), [opened]);
 
@@ -66,7 +69,7 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
   );
   return render(
     <PanesContext value={panes}>
-      {stackOf(opened ? state.routes.slice(0, 1) : state.routes)}
+      {stackOf(opened || moving ? state.routes.slice(0, 1) : state.routes)}
       {opened && (
         <View style={[StyleSheet.absoluteFill, { left: WIDE.rail + (listBeside ? WIDE.list : 0) }]}>
           {stackOf(state.routes.slice(1))}

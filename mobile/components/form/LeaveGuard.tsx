@@ -11,18 +11,19 @@ interface GuardedForm {
   discard: () => void;
 }
 
-/** Leaving waits for a save that is under way, and asks if anything is unsaved. */
+/** Leaving asks if anything is unsaved. During a save it waits, and is called off if the save fails. */
 export function LeaveGuard({ form: { saving, formState, discard } }: { form: GuardedForm }) {
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const [leaving, setLeaving] = useState<{ action: NavigationAction; waits: boolean } | null>(null);
   const holds = formState.isDirty || saving;
+  if (leaving?.waits && holds && !saving) setLeaving(null);
   usePreventRemove(holds, ({ data }) => {
-    setLeaving(data.action);
+    setLeaving({ action: data.action, waits: saving });
     if (saving) showToast('info', commonTexts.waitingForSave);
   });
 
   useEffect(() => {
-    if (leaving && !holds) navigation.dispatch(leaving);
+    if (leaving && !holds) navigation.dispatch(leaving.action);
   }, [holds, leaving, navigation]);
 
   useEffect(() => {

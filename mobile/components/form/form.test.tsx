@@ -117,12 +117,13 @@ test('Back waits for a save, then leaves, and a double tap saves once', async ()
   expect(store.getState().drafts.forms).toEqual({});
 });
 
-test('Back asks if the save that it waited for fails', async () => {
+test('Back is called off if the save that it waited for fails, and asks the next time', async () => {
   typeIntro('Hello');
   const { fail } = await startSave();
   press('Back');
-  expect(screen.queryByText('Discard your changes?')).toBeNull();
   await fail();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  press('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 

@@ -20,6 +20,8 @@ const REPEAT_PAUSE = SECOND / 2;
 export interface Call extends HttpRequest {
   /** The address of a local file whose bytes are the body. */
   file?: string;
+  /** For a call that may take long, and whose wait is then no sign of being offline. */
+  timeout?: number;
 }
 
 /** Comes with each reply, for a query whose tags depend on who asks. */
@@ -74,7 +76,7 @@ export const baseQuery: BaseQueryFn<Call, unknown, ApiError, CallOptions, Caller
   const currentToken = () => state().session?.token;
   const token = currentToken();
   if (type === 'query') await queriesReleased();
-  const slow = call.file ? undefined : setTimeout(() => dispatch(serverHeard(false)), SLOW);
+  const slow = call.file || call.timeout ? undefined : setTimeout(() => dispatch(serverHeard(false)), SLOW);
   try {
     const { data } = await (repeatable || isRepeatable(call) ? sendOrRepeat : send)(call, token);
     dispatch(serverHeard(true));

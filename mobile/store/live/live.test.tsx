@@ -40,6 +40,30 @@ test('a change of one thing fetches that thing alone, also if it comes during th
   expect(takeCalls(server)).toEqual(['GET /things/a', 'GET /things/b', 'GET /things/a']);
 });
 
+test('a read mark that overtakes a reply is applied to its rows, and has its totals fetched again', async () => {
+  const answers = [];
+  const late = (reply) => () => new Promise((resolve) => answers.push(() => resolve(reply)));
+  const replies = {
+    'GET /things/row': late({ id: 'scout-1', unreadCount: 2 }),
+    'GET /things/totals': late({ unreadMessages: 2 }),
+  };
+  const { server, store, transport } = await renderPart(
+    ['row', 'totals'].map((id) => <Thing key={id} id={id} />),
+    { replies },
+  );
+  store.dispatch(listenTo(transport));
+  takeCalls(server);
+  await transport.emit(
+    'changed',
+    describeChanges({ patch: 'chat', scoutId: 'scout-1', unreadBefore: 2, unreadCount: 0 }),
+  );
+  server.replies['GET /things/totals'] = { title: 'Counted again' };
+  for (const answer of answers) answer();
+  await screen.findByText('Counted again');
+  expect(api.endpoints.thing.select('row')(store.getState()).data.unreadCount).toBe(0);
+  expect(takeCalls(server)).toEqual(['GET /things/totals']);
+});
+
 test('the first queries wait for the socket, and so are not fetched again when it connects', async () => {
   const { server, store } = await renderPart(null, { replies: { 'GET /things/a': {} } });
   jest.useFakeTimers();

@@ -22,12 +22,16 @@ export interface LiveState {
 }
 
 const NOTHING: Heard = {};
+const ANYTHING: Thing = { type: '*' };
 
 export const staleSlice = createSlice({
   name: 'stale',
   initialState: NOTHING,
   reducers: {
     changesHeard: (_, { payload }: PayloadAction<Heard>) => payload,
+    replyOutdated(heard, { payload: key }: PayloadAction<string>) {
+      heard[key] = [ANYTHING];
+    },
     refetchStarted(heard, { payload: key }: PayloadAction<string>) {
       delete heard[key];
     },
@@ -35,14 +39,14 @@ export const staleSlice = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => NOTHING),
 });
 
-export const { refetchStarted } = staleSlice.actions;
+export const { replyOutdated, refetchStarted } = staleSlice.actions;
 
 const overlap = (a: Thing, b: Thing) =>
   a.type === b.type && (a.id === undefined || b.id === undefined || a.id === b.id);
 
 function follows({ api }: LiveState, key: string, change: Thing): boolean {
   const followed: Partial<Record<string, Thing[]>> = api.provided.keys;
-  return !!followed[key]?.some((tag) => overlap(tag, change));
+  return change.type === ANYTHING.type || !!followed[key]?.some((tag) => overlap(tag, change));
 }
 
 export function selectStale(state: LiveState, key: string): boolean {
@@ -50,18 +54,14 @@ export function selectStale(state: LiveState, key: string): boolean {
 }
 
 /** Marks the queries that follow any of these as stale. Each is fetched again once it is on screen. */
-export const markChanged =
-  (tags: readonly Tag[], { onlyInFlight = false } = {}) =>
-  (dispatch: Dispatch, getState: () => unknown) => {
-    const state = getState() as LiveState;
-    const changes = tags.map((tag): Thing => (typeof tag === 'string' ? { type: tag } : tag));
-    const heard = Object.entries(state.api.queries).map(([key, query]) => {
-      const earlier = state.stale[key] ?? [];
-      if (query?.status === 'pending') return [key, [...earlier, ...changes]] as const;
-      const first = [...earlier, ...(onlyInFlight ? [] : changes)].find((change) =>
-        follows(state, key, change),
-      );
-      return [key, first && [first]] as const;
-    });
-    dispatch(staleSlice.actions.changesHeard(Object.fromEntries(heard) as Heard));
-  };
+export const markChanged = (tags: readonly Tag[]) => (dispatch: Dispatch, getState: () => unknown) => {
+  const state = getState() as LiveState;
+  const changes = tags.map((tag): Thing => (typeof tag === 'string' ? { type: tag } : tag));
+  const heard = Object.entries(state.api.queries).map(([key, query]) => {
+    const earlier = state.stale[key] ?? [];
+    if (query?.status === 'pending') return [key, [...earlier, ...changes]] as const;
+    const first = [...earlier, ...changes].find((change) => follows(state, key, change));
+    return [key, first && [first]] as const;
+  });
+  dispatch(staleSlice.actions.changesHeard(Object.fromEntries(heard) as Heard));
+};
