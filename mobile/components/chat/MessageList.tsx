@@ -16,7 +16,7 @@ import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
 import { DaySeparator, NewMessagesDivider, ThreadNote, ToLatest } from './ThreadMarks';
 import { ThreadStart } from './ThreadStart';
-import { DIVIDER, timelineOf, type Item, type ListRef } from './timeline';
+import { timelineOf, type Item, type ListRef } from './timeline';
 import { AWAY_OFFSET, useReadingPlace } from './useReadingPlace';
 
 function useTimeline({ formerNames, company: { name: companyName } }: Scout, thread: Thread): Item[] {
@@ -25,11 +25,13 @@ function useTimeline({ formerNames, company: { name: companyName } }: Scout, thr
   const history = useThreadState(thread, 'history');
   const outbox = useThreadState(thread, 'outbox');
   const readSeq = useThreadState(thread, 'readSeq');
-  const { newAfter } = useThreadState(thread, 'reading');
+  const { newAfter, heldAfter } = useThreadState(thread, 'reading');
   return useMemo(() => {
-    const rows = rowsOf({ history, outbox, readSeq }, side);
+    const rows = rowsOf({ history, outbox, readSeq }, side).filter(
+      ({ seq }) => seq <= (heldAfter ?? Infinity),
+    );
     return timelineOf(rows, { formerNames, companyName, reader: { id, side }, newAfter });
-  }, [history, outbox, readSeq, side, id, formerNames, companyName, newAfter]);
+  }, [history, outbox, readSeq, side, id, formerNames, companyName, newAfter, heldAfter]);
 }
 
 /** The thread above its composer, newest at the bottom. */
@@ -50,8 +52,8 @@ export function MessageList({ scout, thread }: { scout: Scout; thread: Thread })
     list.current.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function renderItem({ _id, row, writer, text }: Item) {
-    if (!row) return _id === DIVIDER ? <NewMessagesDivider /> : <ThreadNote text={text} />;
+  function renderItem({ isDivider, row, writer, text }: Item) {
+    if (!row) return isDivider ? <NewMessagesDivider /> : <ThreadNote text={text} />;
     const isStuck = row.delivery === 'unconfirmed' || (row.delivery === 'failed' && !closed);
     return (
       <MessageRow
@@ -92,8 +94,6 @@ export function MessageList({ scout, thread }: { scout: Scout; thread: Thread })
           windowSize: 9,
           onEndReachedThreshold: 1,
           onEndReached: () => thread.state.older === 'idle' && thread.loadOlder(),
-          // Someone reading back stays in place when a message arrives.
-          maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: AWAY_OFFSET },
         }}
         // The keyboard covers the room that the composer leaves for the home bar.
         keyboardAvoidingViewProps={{ automaticOffset: true, keyboardVerticalOffset: -useBottomInset() }}

@@ -8,13 +8,12 @@ import type { Row } from '@/utils/chat/rows';
 /** A message has a `row`. Without one, it is the divider or a note in `text`. */
 export interface Item extends IMessage {
   row?: Row;
+  isDivider?: boolean;
   /** On the first of a run of messages by one person. */
   writer?: string;
 }
 
 export type ListRef = NonNullable<ComponentProps<typeof GiftedChat<Item>>['messagesContainerRef']>;
-
-export const DIVIDER = 'divider';
 
 /** Gifted Chat wants an author. Rows take their side from `delivery` instead. */
 const item = (_id: string, at: string, text = ''): Item => ({
@@ -49,7 +48,7 @@ export function timelineOf(rows: Row[], { formerNames, companyName, reader, newA
   for (const [index, row] of rows.entries()) {
     while (renames[0] && Number(renames[0].createdAt) <= Date.parse(row.sentAt))
       items.push(...renames.splice(0, 1));
-    if (row === firstNew) items.push(item(DIVIDER, row.sentAt));
+    if (row === firstNew) items.push({ ...item(`before:${row.key}`, row.sentAt), isDivider: true });
     const isNamed = writers[index] !== writers[index - 1] && (isShared || row.from !== reader.side);
     items.push({
       ...item(row.key, row.sentAt, row.text),

@@ -3,7 +3,7 @@ import type { ViewToken } from 'react-native';
 import { useThreadState } from '@/hooks/useThread';
 import { useWatching } from '@/hooks/useWatching';
 import type { Thread } from '@/utils/chat/thread';
-import { DIVIDER, type Item, type ListRef } from './timeline';
+import type { Item, ListRef } from './timeline';
 
 /** Further than this from the latest message, the reader has scrolled away. */
 export const AWAY_OFFSET = 40;
@@ -16,7 +16,7 @@ const MOST_STEPS = 30;
 export function useReadingPlace(thread: Thread, items: Item[], list: ListRef) {
   const seeking = useThreadState(thread, 'reading').seeking;
   const watching = useWatching();
-  const [onScreen, setOnScreen] = useState({ seq: 0, divider: false });
+  const [onScreen, setOnScreen] = useState<{ seq: number; dividerKey?: string }>({ seq: 0 });
 
   useEffect(() => {
     if (watching && !seeking) thread.see(onScreen.seq);
@@ -25,12 +25,13 @@ export function useReadingPlace(thread: Thread, items: Item[], list: ListRef) {
 
   // Rows are drawn and measured only near the screen, so a far one takes several steps to reach.
   const stepToDivider = useEffectEvent((steps: number) => {
-    const index = items.findIndex(({ _id }) => _id === DIVIDER);
+    const index = items.findIndex(({ isDivider }) => isDivider);
     const { history, reading } = thread.state;
     const isWhole = (history?.firstSeq ?? 1) <= (reading.newAfter ?? 0) + 1;
-    if (index < 0 || steps > MOST_STEPS || (onScreen.divider && isWhole)) return thread.stopSeeking();
-    if (isWhole) list.current?.scrollToIndex({ index, viewPosition: 0.95, animated: false });
-    else void thread.loadOlder();
+    if (index < 0 || steps > MOST_STEPS) return thread.stopSeeking();
+    if (!isWhole) return void thread.loadOlder();
+    list.current?.scrollToIndex({ index, viewPosition: 0.95, animated: false });
+    if (onScreen.dividerKey === items[index]?._id) thread.stopSeeking();
   });
   useEffect(() => {
     if (!seeking) return;
@@ -44,7 +45,7 @@ export function useReadingPlace(thread: Thread, items: Item[], list: ListRef) {
     onViewableItemsChanged: useCallback(({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
       setOnScreen({
         seq: Math.max(0, ...viewableItems.map(({ item }) => item.row?.seq ?? 0)),
-        divider: viewableItems.some(({ item }) => item._id === DIVIDER),
+        dividerKey: viewableItems.find(({ item }) => item.isDivider)?.key,
       });
     }, []),
     onScroll: ({ contentOffset }: { contentOffset: { y: number } }) =>

@@ -8,7 +8,7 @@ import type { TransportEvents } from '../realtime/transport';
 import { onExpiry } from './expiry';
 import { startingAt, withMessages, withOlder, type History } from './history';
 import { Outbox, type OutboxOptions, type OutboxState } from './outbox';
-import { caughtUpTo, countUnseen, NOTHING_SEEN, readMarkDue, type Reading } from './reading';
+import { atFirstUnseen, countUnseen, NOTHING_SEEN, readMarkDue, type Reading } from './reading';
 import { createStepper, type Step } from './stepper';
 
 export interface ThreadState {
@@ -39,7 +39,6 @@ export class Thread {
   private readonly outbox: Outbox;
   private readonly advance = createStepper(() => this.nextStep());
   private watchers = 0;
-  private scrolledAway = false;
   private joined = false;
   /** Whether events may have been missed since the last fetch began. */
   private stale = true;
@@ -115,24 +114,26 @@ export class Thread {
 
   /** Takes the latest message that the person has before their eyes. */
   see(seq: number): void {
-    const { reading } = this.state;
-    if (seq <= reading.seenSeq) return;
-    this.set({ reading: { ...reading, seenSeq: seq } });
+    if (seq <= this.state.reading.seenSeq) return;
+    this.setReading({ seenSeq: seq });
     this.advance();
   }
 
   setScrolledAway(away: boolean): void {
-    this.scrolledAway = away;
+    const { history, reading } = this.state;
+    if (away && reading.heldAfter === null)
+      this.setReading({ heldAfter: history?.messages.at(-1)?.seq ?? 0 });
+    if (!away && reading.heldAfter !== null)
+      this.setReading(atFirstUnseen(this.state, this.options.side, reading.heldAfter));
   }
 
   stopSeeking(): void {
-    this.set({ reading: { ...this.state.reading, seeking: false } });
+    this.setReading({ seeking: false });
   }
 
   /** For when its list goes. The next one opens at the first message that was not seen, or else at the end. */
   forgetPlace(): void {
-    this.scrolledAway = false;
-    this.placeDivider();
+    this.setReading({ newAfter: null, seeking: false, ...atFirstUnseen(this.state, this.options.side) });
   }
 
   send(text: string): void {
@@ -216,21 +217,13 @@ export class Thread {
   }
 
   private receive(messages: readonly Message[], { isBacklog = false } = {}) {
-    const { history } = this.state;
-    const hasUnseen = () => countUnseen(this.state, this.options.side) > 0;
-    const wasCaughtUp = !hasUnseen();
-    if (history) this.set({ history: withMessages(history, messages) });
-    if (wasCaughtUp && hasUnseen() && (isBacklog || this.scrolledAway)) this.placeDivider();
-    this.outbox.remove(messages.filter(({ from }) => from === this.options.side).map((own) => own.clientId));
-    this.notice(messages.at(-1)?.seq ?? 0);
-  }
-
-  private placeDivider() {
+    const { history, reading } = this.state;
     const { side } = this.options;
-    const newAfter = countUnseen(this.state, side) > 0 ? caughtUpTo(this.state, side) : null;
-    this.set({
-      reading: { ...this.state.reading, newAfter, seeking: newAfter !== null && !this.scrolledAway },
-    });
+    const wasAtEnd = reading.heldAfter === null && countUnseen(this.state, side) === 0;
+    if (history) this.set({ history: withMessages(history, messages) });
+    if (isBacklog && wasAtEnd) this.setReading(atFirstUnseen(this.state, side));
+    this.outbox.remove(messages.filter(({ from }) => from === side).map((own) => own.clientId));
+    this.notice(messages.at(-1)?.seq ?? 0);
   }
 
   private raiseRead(side: Side, seq: number) {
@@ -257,6 +250,10 @@ export class Thread {
     this.options.transport.on(name, (payload) => {
       if (payload.conversationId === this.options.conversationId) listener(payload);
     });
+  }
+
+  private setReading(change: Partial<Reading>) {
+    this.set({ reading: { ...this.state.reading, ...change } });
   }
 
   private set(change: Partial<ThreadState>) {
