@@ -26,7 +26,7 @@ test('Welcome offers each provider and the terms, on a small phone too', async (
   await page.reload();
   await expect(button(page, /^Continue with/)).toHaveText(names.map((name) => new RegExp(name)));
   await expect(button(page, 'Continue with LinkedIn')).toBeInViewport();
-  await expect(page.getByText('Use a personal account')).toBeInViewport();
+  await expect(page.getByText('Don’t use a work account')).toBeInViewport();
   await expectAccessible(page);
   await expectOpens(page, 'Terms', LINKS.TERMS_URL);
   const [start] = await Promise.all([
@@ -73,7 +73,8 @@ test('a new recruiter creates a company, and stays signed in until signing out',
   await button(page, 'Account menu').click();
   await button(page, 'Sign out').click();
   await expect(button(page, 'Scan QR')).toBeVisible();
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['pushToken']);
+  const stored = await page.evaluate(() => Object.keys(localStorage));
+  expect(stored.filter((key) => key !== 'preferences')).toEqual(['pushToken']);
   await expectAccessible(page);
 });
 

@@ -77,11 +77,13 @@ export default function WelcomeScreen({ route: { params }, navigation }: ScreenP
             {scanned === 'invalid' && (
               <Callout tone="warning" icon="qr-code" title={REFUSALS.QR_INVALID} text={texts.qrLapsed} />
             )}
+            <Text variant="small" centered>
+              {texts.personalAccount}
+            </Text>
             <ProviderButtons
               qrCode={scanned === 'invalid' ? undefined : params?.qrCode}
               lastTryFailed={params?.failure === 'failed'}
             />
-            <Callout tone="neutral" icon="briefcase-outline" text={texts.personalAccount} />
             <Button
               variant="link"
               icon="qr-code-outline"

@@ -21,7 +21,7 @@ export const settingsTexts = {
   account: 'Account',
   everywhere: {
     action: 'Sign out everywhere',
-    hint: 'Such as on a work laptop',
+    hint: 'Left it open on a work laptop?',
     title: 'Sign out everywhere?',
     text: 'Every phone and browser is signed out, this one too. One that is offline is signed out when it next connects.',
     done: 'You are signed out on every device',

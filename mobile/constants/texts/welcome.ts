@@ -11,8 +11,7 @@ export const welcomeTexts = {
   noProviders: 'No way to sign in has been set up yet. Ask the people who run this service.',
   qrPending: 'Your code is valid. Sign in, and its link will be in your Inbox.',
   qrLapsed: 'You can sign in without it, or scan another.',
-  personalAccount:
-    'Looking for a job? Use a personal account. A work account’s administrator can see that you signed in here.',
+  personalAccount: 'Job hunting? Don’t use a work account: its administrator can see this sign-in.',
   agreement: 'By continuing you accept the terms.',
   failures: {
     cancelled: 'Sign-in was cancelled. Choose a button to try again.',
