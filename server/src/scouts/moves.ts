@@ -90,5 +90,3 @@ export async function moveScout(
   }
   return readScout(tx, actor, id);
 }
-
-export { endThreads } from './endings';

@@ -125,5 +125,3 @@ export async function listScouts(context: Context, actor: Actor, query: ScoutQue
     (row) => present(context, now, row),
   );
 }
-
-export { currentStatus };
