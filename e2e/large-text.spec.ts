@@ -1,3 +1,4 @@
+import { TERMS } from '../server/src/testing/scouts';
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, test } from './harness';
 import { button, text } from './harness/controls';
@@ -8,7 +9,7 @@ import { SMALL_PHONE } from './harness/windows';
 
 /** A seeker and a company with something in every list. */
 async function busyPair(server) {
-  const { seeker, recruiter, scout } = await scouted(server);
+  const { seeker, recruiter, scout } = await scouted(server, {}, { terms: TERMS });
   const event = await hostEvent(recruiter);
   await recruiter.put(`/favorites/${seeker.publicCode}`);
   await seeker.post(`/events/${event.id}/book`);
@@ -60,6 +61,7 @@ test('at 200%, seekers can read every screen', async ({ server, phone }) => {
     ['inbox', COMPANY],
     [`scouts/${scout.id}`, OFFER.message],
     [`scouts/${scout.id}`, OFFER.message, 'Accept'],
+    [`scouts/${scout.id}`, OFFER.message, 'Decline'],
     [`scouts/${scout.id}/chat`, 'Shall we talk?'],
     ['profile', 'Full name'],
     ['profile/privacy', 'Who cannot find me'],
@@ -87,6 +89,8 @@ test('at 200%, recruiters can read every screen', async ({ server, phone }) => {
     [`scouts/${scout.id}`, OFFER.message],
     [`scouts/${scout.id}/chat`, 'Shall we talk?'],
     ['company', 'Industry'],
+    ['company/positions', 'No positions yet'],
+    ['company/position', 'Letter'],
     ['company/events', event.title],
     [`events/${event.id}`, event.description],
     [`company/event/${event.id}`, 'Title'],

@@ -10,7 +10,8 @@ import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { param, prepared } from '../platform/database/queries';
 import { only } from '../platform/errors';
-import { currentStatus, partyColumn } from '../scouts/reading';
+import { partyColumn } from '../scouts/reading';
+import { currentStatus } from '../scouts/state';
 
 const status = currentStatus(param('now'));
 const unreadMessages = (side: Side) => sql<number>`coalesce(sum(${scouts[`${side}Unread`]}), 0)::int`;
