@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { interviewTexts as texts } from '@/constants/texts/interviews';
 import { SPACE } from '@/constants/theme';
+import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useNow } from '@/hooks/useNow';
 import { useSide } from '@/hooks/useSide';
 import { useInterviewsQuery } from '@/store/api/interviews';
@@ -16,6 +17,8 @@ export function ChatInterviews({ scout, lastMessageAt = '' }: { scout: Scout; la
   const navigation = useNavigation();
   const side = useSide();
   const now = useNow();
+  // Above a keyboard there is room only for the messages that are being answered.
+  const typing = useKeyboardVisible();
   const { id, status, closeReason } = scout;
   const { data, error, refetch } = useInterviewsQuery(
     { id, limit: LIMITS.interviewsPerScout },
@@ -30,7 +33,7 @@ export function ChatInterviews({ scout, lastMessageAt = '' }: { scout: Scout; la
   const justEnded = data.items.slice(0, 1).filter(({ currentUntil }) => currentUntil > lastMessageAt);
   const canPropose = side === 'company' && !closeReason && current.every(({ startsAt }) => startsAt);
   return (
-    <Column style={{ paddingTop: SPACE.sm }}>
+    <Column style={{ paddingTop: SPACE.sm, display: typing ? 'none' : 'flex' }}>
       {(current.length > 0 ? current : justEnded).map((interview) => (
         <InterviewCard key={interview.id} interview={interview} scout={scout} />
       ))}

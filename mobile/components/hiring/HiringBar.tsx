@@ -46,7 +46,7 @@ function StageAndOwner({ id, hiring }: { id: string; hiring: Hiring }) {
         placeholder={texts.stageNote}
         onChange={(chosen) => change({ stage: STAGES.find((each) => each === chosen) ?? stage })}
       >
-        <PillFace icon="flag-outline" label={texts.stages[stage]} trailingIcon="chevron-down" />
+        <PillFace label={texts.stages[stage]} trailingIcon="chevron-down" />
       </Chooser>
       <Chooser
         label={texts.owner}
@@ -71,7 +71,6 @@ export function HiringBar({ scout: { id, seeker }, hiring }: { scout: Scout; hir
   const readOnly = useWriteObstacle();
   return (
     <PillRow>
-      {readOnly ? <HiringTags hiring={hiring} /> : <StageAndOwner id={id} hiring={hiring} />}
       {seeker && (
         <Touchable
           aria-label={texts.notes}
@@ -80,6 +79,7 @@ export function HiringBar({ scout: { id, seeker }, hiring }: { scout: Scout; hir
           <PillFace label={texts.notes} />
         </Touchable>
       )}
+      {readOnly ? <HiringTags hiring={hiring} /> : <StageAndOwner id={id} hiring={hiring} />}
     </PillRow>
   );
 }

@@ -25,7 +25,7 @@ export function InterviewCard({ interview, scout }: { interview: Interview; scou
   const [unfolded, setUnfolded] = useState(side === 'seeker' && phase === 'proposed');
   const [cancel] = useCancelInterviewMutation();
   const current = isCurrent(phase);
-  const { id, cancelledBy } = interview;
+  const { id, startsAt, cancelledBy } = interview;
   return (
     <Card
       testID="interview"
@@ -46,7 +46,7 @@ export function InterviewCard({ interview, scout }: { interview: Interview; scou
         <Text variant="strong">{texts.title}</Text>
         <InterviewPill interview={interview} />
       </Row>
-      <InterviewTimes interview={interview} />
+      {(startsAt !== null || (current && unfolded)) && <InterviewTimes interview={interview} />}
       {cancelledBy && (
         <Text variant="small">
           {texts.cancelledBy(cancelledBy === side ? texts.self[side] : partyName(scout, side))}
@@ -56,7 +56,12 @@ export function InterviewCard({ interview, scout }: { interview: Interview; scou
         <>
           <InterviewDetails interview={interview} />
           <Row>
-            <ConfirmButton compact label={texts.cancel.label} texts={texts.cancel} act={() => cancel(id)} />
+            <ConfirmButton
+              compact
+              label={startsAt ? texts.cancel.confirm : texts.dropProposal[side]}
+              texts={texts.cancel}
+              act={() => cancel(id)}
+            />
           </Row>
         </>
       )}

@@ -1,4 +1,5 @@
 import type { Interview } from '@job-scouting/contract/interviews';
+import { HOUR, shift } from '@job-scouting/contract/time';
 import { Button } from '@/components/ui/Button';
 import { IconText } from '@/components/ui/IconText';
 import { Column, Row } from '@/components/ui/Layout';
@@ -38,6 +39,7 @@ export function InterviewTimes({ interview }: { interview: Interview }) {
 /** How long and where, and once a time is confirmed, the ways to get there. */
 export function InterviewDetails({ interview }: { interview: Interview }) {
   const { id, startsAt, minutes, place, onlineUrl } = interview;
+  const inAnHour = shift(useNow(), HOUR);
   return (
     <>
       <Column gap="xs">
@@ -50,7 +52,13 @@ export function InterviewDetails({ interview }: { interview: Interview }) {
       {startsAt ? (
         <Row wrap>
           {onlineUrl ? (
-            <Button compact icon="videocam" label={texts.join} onPress={() => openOutside(onlineUrl)} />
+            <Button
+              compact
+              variant={startsAt <= inAnHour ? 'primary' : 'secondary'}
+              icon="videocam"
+              label={texts.join}
+              onPress={() => openOutside(onlineUrl)}
+            />
           ) : null}
           <AddToCalendar kind="interview" id={id} />
         </Row>

@@ -19,7 +19,7 @@ export function NextInterview() {
   return shown?.map(({ scout, ...interview }) => (
     <Card key={interview.id} testID="next-interview" edge="action">
       <Row spread wrap>
-        <Row>
+        <Row style={{ flexShrink: 1 }}>
           <Icon name="calendar" color="action" />
           <Text variant="strong" color="action" role="heading">
             {interview.startsAt ? texts.next : texts.proposal}

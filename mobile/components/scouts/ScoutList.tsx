@@ -33,6 +33,7 @@ export function ScoutList({ header, status, onStatusChange, filters = {}, onClea
   const navigation = useNavigation();
   const side = useSide();
   const query = useScoutsInfiniteQuery({ ...filters, status: status && [status] });
+  const isNarrowed = Object.values(filters).some(Boolean);
 
   const noneYet: EmptyStateProps = {
     icon: 'paper-plane-outline',
@@ -50,7 +51,7 @@ export function ScoutList({ header, status, onStatusChange, filters = {}, onClea
     icon: 'funnel-outline',
     title: scoutTexts.noMatchTitle,
     text: scoutTexts.noMatch,
-    ...(Object.values(filters).some(Boolean) && hiringTexts.noMatch),
+    ...(isNarrowed && hiringTexts.noMatch),
     action: {
       label: scoutTexts.showAll,
       variant: 'secondary',
@@ -65,7 +66,7 @@ export function ScoutList({ header, status, onStatusChange, filters = {}, onClea
       query={query}
       renderItem={renderScout}
       keyOf={byId}
-      empty={status ? noMatch : noneYet}
+      empty={status || isNarrowed ? noMatch : noneYet}
       header={
         <>
           {header}

@@ -25,7 +25,7 @@ export const candidateTexts = {
 
 export const noteTexts = {
   title: 'Team notes',
-  field: (code: string) => `New note on ${code}`,
+  field: (name: string) => `New note on ${name}`,
   hint: 'Only your colleagues can read it.',
   add: 'Add note',
   added: 'Note added',

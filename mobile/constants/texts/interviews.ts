@@ -6,7 +6,7 @@ export const interviewTexts = {
   propose: 'Propose an interview',
   proposeAnother: 'Propose another interview',
   reload: 'Interviews did not load. Retry',
-  proposed: { seeker: 'Choose a time', company: 'Waiting for a choice' },
+  proposed: { seeker: 'Choose a time', company: 'Proposed' },
   chooseHint: 'Tap the time that suits you.',
   choose: (time: string) => `Choose ${time}`,
   chosen: 'Interview confirmed',
@@ -23,8 +23,8 @@ export const interviewTexts = {
   online: (host: string) => `Online, at ${host}`,
   join: 'Join',
   openChat: 'Open chat',
+  dropProposal: { seeker: 'None of these work', company: 'Withdraw proposal' },
   cancel: {
-    label: 'Cancel interview',
     title: 'Cancel this interview?',
     text: 'The other side is told. The chat stays open, so you can agree on new times.',
     confirm: 'Cancel interview',

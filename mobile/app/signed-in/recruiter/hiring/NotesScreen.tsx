@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { noteTexts as texts } from '@/constants/texts/candidates';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAddNoteMutation, useNotesInfiniteQuery } from '@/store/api/hiring';
+import { useSeekerQuery } from '@/store/api/search';
 import { NoteCard } from './NoteCard';
 
 const BLANK = { text: '' };
@@ -31,6 +32,7 @@ export default function NotesScreen({ route }: ScreenProps<'Notes'>) {
 }
 
 function NewNote({ publicCode }: { publicCode: string }) {
+  const name = useSeekerQuery(publicCode).data?.seeker.fullName || publicCode;
   const [addNote] = useAddNoteMutation();
   const form = useSchemaForm(noteInput, BLANK, { draft: `note:${publicCode}` });
   const add = form.submit((values, clientId) => addNote({ publicCode, ...values, clientId }).unwrap(), {
@@ -42,7 +44,7 @@ function NewNote({ publicCode }: { publicCode: string }) {
       <TextField
         control={form.control}
         name="text"
-        label={texts.field(publicCode)}
+        label={texts.field(name)}
         hint={texts.hint}
         limit={LIMITS.note}
         multiline

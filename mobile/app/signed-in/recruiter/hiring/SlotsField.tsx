@@ -2,6 +2,7 @@ import type { InterviewInput, InterviewValues } from '@job-scouting/contract/int
 import { LIMITS } from '@job-scouting/contract/limits';
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import type { Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { DateTimeInput } from '@/components/events/DateTimeInput';
 import { Field, messageOf } from '@/components/form/Field';
 import { Button } from '@/components/ui/Button';
@@ -23,8 +24,8 @@ export function SlotsField({ control }: { control: Control<InterviewInput, unkno
     <Field label={texts.times} hint={texts.timesHint(formatZone(slots))} error={messageOf(error)}>
       <Column>
         {slots.map((slot, index) => (
-          <Row key={index} gap="xs">
-            <Column grow>
+          <Row key={index} gap="xs" wrap style={styles.slot}>
+            <Column style={styles.time}>
               <DateTimeInput
                 label={texts.time(index + 1)}
                 value={slot}
@@ -51,3 +52,9 @@ export function SlotsField({ control }: { control: Control<InterviewInput, unkno
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  slot: { justifyContent: 'flex-end' },
+  // Any narrower, and a browser cuts off AM or PM.
+  time: { flexBasis: 240, flexGrow: 1 },
+});
