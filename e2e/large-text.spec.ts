@@ -1,4 +1,5 @@
 import { TERMS } from '../server/src/testing/scouts';
+import { agreeOnInterview, candidateOf, proposalAt } from '../server/src/testing/hiring';
 import { openSocket } from '../server/src/testing/socket';
 import { expect, expectAccessible, test } from './harness';
 import { button, text } from './harness/controls';
@@ -96,5 +97,21 @@ test('at 200%, recruiters can read every screen', async ({ server, phone }) => {
     [`company/event/${event.id}`, 'Title'],
     [`company/event/${event.id}/attendees`, 'Mark'],
     ['company/colleagues', 'Invite'],
+  ]);
+});
+
+test('at 200%, both sides can read interviews, and recruiters their notes', async ({ server, phone }) => {
+  const recruiter = await server.recruiter({ name: COMPANY });
+  const { seeker, scout, path } = await candidateOf(server, recruiter, HANA);
+  const { slots } = await recruiter.post(`${path}/interviews`, proposalAt(server.now()));
+  await agreeOnInterview(recruiter, { seeker, path }, slots[0]);
+  await recruiter.post(`/seekers/${seeker.publicCode}/notes`, { text: 'Can start in April' });
+  await expectReadable(await phone(seeker), [
+    ['', 'Next interview', 'Add to calendar'],
+    [`scouts/${scout.id}/chat`, 'Choose a time'],
+  ]);
+  await expectReadable(await phone(recruiter), [
+    [`scouts/${scout.id}/interview`, 'Add another time', 'Add another time'],
+    [`seekers/${seeker.publicCode}/notes`, 'Can start in April', 'Edit'],
   ]);
 });

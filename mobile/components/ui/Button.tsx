@@ -80,6 +80,7 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.sm,
     minHeight: 52,
+    maxWidth: '100%',
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.lg,

@@ -4,7 +4,7 @@ export const settingsTexts = {
   notifications: 'Notifications',
   notificationsNote: 'These control alerts. The Inbox keeps every notice either way.',
   toggles: {
-    scouts: { title: 'Scouts', subtitle: 'New scouts and their answers' },
+    scouts: { title: 'Scouts', subtitle: 'Scouts, answers and interviews' },
     messages: { title: 'Messages', subtitle: 'New chat messages' },
     favorites: { title: 'Favorites', subtitle: 'A company favorites you' },
     events: { title: 'Events', subtitle: 'Reminders and changes' },
