@@ -33,7 +33,7 @@ export function withPlainDigits(text: string): string {
 const NOT_ASCII = /[^\0-~]/;
 const TRADE_MARKS = /[™®©℠]/g;
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowels, and keycaps. Kana voicing and Indic vowels change the word. */
-const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\u20e3]|\u0640/g;
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\u20e3]+|\u0640/g;
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
 const PLAIN_LETTERS: Record<string, string> = {

@@ -17,22 +17,22 @@ const ATTACHED = String.raw`[\p{M}\uff9e\uff9f\u1160-\u11ff]`;
 /** Most text keeps its length when folded, so it is taken in runs, and only the rest letter by letter. */
 const PIECE = new RegExp(`([\\0-~、。ぁ-ゖァ-ヶー一-鿿가-힣！-～]+)(?!${ATTACHED})|[^]${ATTACHED}*`, 'gu');
 
+const SEAM = '\0';
+
 export function foldWithPositions(original: string): FoldedText {
-  const pieces = Array.from(original.matchAll(PIECE), ({ 0: piece, 1: run, index }) => ({
-    plain: fold(piece),
-    isRun: run !== undefined,
-    start: index,
-    end: index + piece.length,
-  }));
-  const folded = pieces.map(({ plain }) => plain).join('');
+  const pieces = Array.from(original.replaceAll(SEAM, ' ').matchAll(PIECE));
+  // One call for all the pieces costs a fraction of one for each.
+  const plains = fold(pieces.map(([piece]) => piece).join(SEAM)).split(SEAM);
+  const folded = plains.join('');
   const [starts, ends] = [new Uint32Array(folded.length), new Uint32Array(folded.length)];
   let at = 0;
-  for (const { plain, isRun, start, end } of pieces) {
-    for (let offset = 0; offset < plain.length; offset++, at++) {
-      starts[at] = isRun ? start + offset : start;
-      ends[at] = isRun ? start + offset + 1 : end;
+  pieces.forEach(({ 0: piece, 1: run, index: start }, place) => {
+    const { length } = plains[place] ?? '';
+    for (let offset = 0; offset < length; offset++, at++) {
+      starts[at] = run ? start + offset : start;
+      ends[at] = run ? start + offset + 1 : start + piece.length;
     }
-  }
+  });
   const toOriginal = ({ start, end }: Span) => ({
     start: starts[start] ?? 0,
     end: ends[end - 1] ?? original.length,

@@ -1,10 +1,13 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as rest } from 'node:timers/promises';
 import { and, eq, getTableColumns, gt, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable, SelectedFields } from 'drizzle-orm/pg-core';
 import { messages, scouts, type ScoutRow } from '../db/scouts';
 import type { Context } from '../platform/context';
 
-const BATCH_SIZE = 100;
+/** Small, since one message can be 100 kB. */
+const BATCH_SIZE = 25;
+/** In milliseconds. Scanning a long text takes about one. */
+const LONGEST_TURN = 1;
 
 /** Some rows of a table. `order` is a number that no two of them share. */
 export interface Rows<Table extends PgTable = PgTable> {
@@ -44,9 +47,16 @@ export async function* batchesOf<Table extends PgTable, Row = Table['$inferSelec
   }
 }
 
-/** Scanning a long text takes about a millisecond, so other people's calls get a turn before each. */
+/** Rests after each turn for as long as it took, so that other people's calls hardly wait. */
 export async function* oneByOne<Row>(batch: Row[]): AsyncGenerator<Row> {
-  for (const row of batch) yield await setImmediate(row);
+  let start = performance.now();
+  for (const row of batch) {
+    yield row;
+    const worked = performance.now() - start;
+    if (worked < LONGEST_TURN) continue;
+    await rest(worked);
+    start = performance.now();
+  }
 }
 
 export async function* rowsOf<Table extends PgTable>(context: Context, rows: Rows<Table>) {
