@@ -46,7 +46,8 @@ export function Layout() {
 
   useEffect(() => {
     document.title = `${current.title} · Job Scouting back office`;
-  }, [current]);
+    scrollTo(0, 0);
+  }, [current, id]);
 
   return (
     <div className="layout">

@@ -142,10 +142,20 @@
     padding: 16px;
 
     nav {
-      display: grid;
       flex-basis: 100%;
-      grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
+      flex-flow: row wrap;
+      gap: 0;
       order: 1;
+    }
+
+    a,
+    .button {
+      padding: 0 10px;
+      font-size: 0.875rem;
+    }
+
+    .icon {
+      display: none;
     }
   }
 

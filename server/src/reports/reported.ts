@@ -1,12 +1,13 @@
 import { id, typedCode } from '@job-scouting/contract/fields';
 import type { ReportInput, ReportTarget } from '@job-scouting/contract/reports';
-import { and, eq, exists, not, or } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, not, or } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { events } from '../db/events';
 import { profiles } from '../db/profiles';
 import type { reports } from '../db/reports';
 import { messages, scouts } from '../db/scouts';
 import { canOpenCard, isGone } from '../disclosure/gate';
+import { listedPositions } from '../disclosure/listed-positions';
 import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
@@ -24,9 +25,13 @@ const lines = (...texts: (string | null)[]) => texts.filter(Boolean).join('\n');
 const FINDERS: Record<ReportTarget, Finder> = {
   async company({ db }, _actor, targetId) {
     const companyId = asId(targetId);
-    const [row] = await db.select().from(companies).where(eq(companies.id, companyId));
-    const { name, description, culture, website } = found(row);
-    return { companyId, content: description, details: lines(name, culture, website) };
+    const [row] = await db
+      .select({ ...getTableColumns(companies), positions: listedPositions(companyId) })
+      .from(companies)
+      .where(eq(companies.id, companyId));
+    const { name, description, culture, website, positions } = found(row);
+    const titles = positions.map(({ title }) => title);
+    return { companyId, content: description, details: lines(name, culture, website, ...titles) };
   },
 
   async seeker({ db, now }, actor, targetId) {
@@ -63,8 +68,8 @@ const FINDERS: Record<ReportTarget, Finder> = {
       .select()
       .from(scouts)
       .where(and(eq(scouts.id, scoutId), isPartyTo(actor)));
-    const { companyId, position, message } = found(row);
-    return { companyId, scoutId, content: lines(position, message) };
+    const { companyId, position, message, terms } = found(row);
+    return { companyId, scoutId, content: lines(position, message), details: terms?.place };
   },
 
   async event({ db }, _actor, targetId) {

@@ -113,6 +113,7 @@ test('a report keeps the text as it was, whatever its author edits afterwards', 
   const event = await publishEvent(recruiter, input);
   await recruiter.put('/company', { ...company, description: 'A small fee', culture: 'No refunds' });
   await seeker.put('/me/profile', { ...PROFILE, intro: 'Buy my course', skills: ['Spam'] });
+  await recruiter.post('/company/positions', { title: 'Mule', listed: true });
   await report(seeker, 'event', event.id);
   await report(seeker, 'scout', scout.id);
   await report(seeker, 'company', recruiter.companyId);
@@ -128,7 +129,7 @@ test('a report keeps the text as it was, whatever its author edits afterwards', 
       details: 'Example University\nSpam',
       profile: { publicCode: seeker.publicCode },
     },
-    { content: 'A small fee', details: 'Example Company\nNo refunds', subject: 'Honest Work' },
+    { content: 'A small fee', details: 'Example Company\nNo refunds\nMule', subject: 'Honest Work' },
     { target: 'scout', content: `${scout.position}\n${scout.message}`, company: { id: recruiter.companyId } },
     { content: 'Pay 50000 yen to be hired\nMeet the team.', details: 'Bring cash', event: { id: event.id } },
   ]);
