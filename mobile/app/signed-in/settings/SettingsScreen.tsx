@@ -16,7 +16,7 @@ import { SignOutEverywhere } from './SignOutEverywhere';
 
 const THEMES = THEME_CHOICES.map((id) => ({ id, label: texts.themes[id] }));
 
-/** Notifications, the theme, the operator's links, signing out, and the account's data. */
+/** Notifications, the theme, the operator's links, the account's data, and signing out. */
 export default function SettingsScreen() {
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => state.preferences.theme);
@@ -36,18 +36,18 @@ export default function SettingsScreen() {
         <SegmentedTabs tabs={THEMES} value={theme} onChange={(choice) => dispatch(themeChosen(choice))} />
       </Column>
       <AboutLinks />
+      <SettingsGroup title={texts.yourData}>
+        <DataDownload />
+        {deletionRequestedAt ? null : <DeletionRequest role={role} />}
+      </SettingsGroup>
       <SettingsGroup title={texts.account}>
+        <SignOutEverywhere />
         <SettingsRow
           icon="log-out-outline"
           tone="danger"
           title={navigationTexts.signOut}
           onPress={() => dispatch(signOut())}
         />
-        <SignOutEverywhere />
-      </SettingsGroup>
-      <SettingsGroup title={texts.yourData}>
-        <DataDownload />
-        {deletionRequestedAt ? null : <DeletionRequest role={role} />}
       </SettingsGroup>
     </Screen>
   );
