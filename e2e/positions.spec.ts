@@ -37,6 +37,7 @@ test('a position is written once, and each signed scout from it takes a pick and
     await button(recruiter, PAY).click();
   }
   await pickPositionFor(first);
+  await expect(field(recruiter, 'A line for this person')).toBeFocused();
   await recruiter.keyboard.type('Your Go work stood out.');
   await button(recruiter, /^Add your signature/).click();
   await field(recruiter, 'Name').fill('Aoi');

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ContactRows } from '@/components/ContactRows';
 import { HiringBar } from '@/components/hiring/HiringBar';
-import { CompanyChangeNote, companyHasChanged } from '@/components/scouts/CompanyChangeNote';
+import { CompanyChangeLine } from '@/components/scouts/CompanyChangeNote';
 import { PartyPicture } from '@/components/scouts/PartyPicture';
 import { ScoutStatusLine, ScoutStatusPill } from '@/components/scouts/ScoutStatusPill';
 import { CardLink } from '@/components/ui/Card';
@@ -54,11 +54,7 @@ export function PinnedScout({ scout }: { scout: Scout }) {
           </Column>
           {!largeText && link}
         </Touchable>
-        {side === 'seeker' && !typing && !scout.closeReason && companyHasChanged(scout) && (
-          <View style={styles.change}>
-            <CompanyChangeNote scout={scout} />
-          </View>
-        )}
+        {side === 'seeker' && <CompanyChangeLine scout={scout} />}
         {side === 'company' && !typing && scout.seeker && (
           <ContactRows seeker={scout.seeker} numberOfLines={2} />
         )}
@@ -75,6 +71,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.lg },
-  change: { paddingBottom: SPACE.sm },
   scout: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
 }));

@@ -1,7 +1,11 @@
 import { isOpen } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
+import { StatusPill } from '@/components/ui/Badges';
 import { Callout } from '@/components/ui/Callout';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { scoutTexts } from '@/constants/texts/scouts';
+import { SPACE } from '@/constants/theme';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 
 /** Only a verified company can send a scout, so one that is unverified now has lost that. */
@@ -10,8 +14,6 @@ const lostVerification = ({ company }: Scout) => !company.verified && !company.g
 function formerName({ company, formerNames }: Scout): string | undefined {
   return formerNames.find(({ name }) => name !== company.name)?.name;
 }
-
-export const companyHasChanged = (scout: Scout) => lostVerification(scout) || !!formerName(scout);
 
 /** Tells the seeker that the company is not as it was when it sent the scout. */
 export function CompanyChangeNote({ scout }: { scout: Scout }) {
@@ -27,5 +29,23 @@ export function CompanyChangeNote({ scout }: { scout: Scout }) {
       title={scoutTexts.unverifiedTitle}
       text={renamed ? `${renamed} ${advice}` : advice}
     />
+  );
+}
+
+/** The same in two lines at most, to stay above a chat. */
+export function CompanyChangeLine({ scout }: { scout: Scout }) {
+  const former = formerName(scout);
+  if (!former && !lostVerification(scout)) return null;
+  return (
+    <Row wrap style={{ paddingBottom: SPACE.sm }}>
+      {lostVerification(scout) && (
+        <StatusPill label={scoutTexts.unverifiedTitle} icon="alert-circle" tone="warning" />
+      )}
+      {former ? (
+        <Text variant="small" color="body" numberOfLines={1}>
+          {scoutTexts.formerly(former)}
+        </Text>
+      ) : null}
+    </Row>
   );
 }

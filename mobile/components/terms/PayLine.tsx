@@ -4,13 +4,12 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { formatPay, statesPay } from './formatPay';
 
-/** Pay at a glance, for a row in a list. */
-export function PayLine({ terms }: { terms: Terms | null }) {
+export function PayLine({ terms, large }: { terms: Terms | null; large?: boolean }) {
   const stated = statesPay(terms);
   return (
     <Row style={{ alignItems: 'flex-start' }}>
       <LineIcon name="cash-outline" size={16} color={stated ? 'action' : 'secondary'} />
-      <Text variant={stated ? 'label' : 'small'} color={stated ? 'heading' : 'secondary'}>
+      <Text variant={large ? 'strong' : 'small'} color={stated ? 'heading' : 'secondary'}>
         {formatPay(terms)}
       </Text>
     </Row>

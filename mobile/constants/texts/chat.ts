@@ -45,7 +45,7 @@ export const chatTexts = {
       ...impersonalCloses,
       declined: 'You declined the scout.',
       withdrawn: 'The company withdrew the scout.',
-      ended: 'You blocked this company, or asked for deletion.',
+      ended: 'You blocked this company.',
       companyGone: 'The company has gone from this service.',
     },
     company: {
@@ -64,6 +64,7 @@ export const chatTexts = {
       company: 'Your company ended the conversation.',
     },
   },
+  closedByOwnDeletion: 'You asked for your account to be deleted.',
   copyDraft: 'Copy draft',
   discardDraft: 'Discard draft',
 

@@ -5,6 +5,7 @@ export const scoutFormTexts = {
   pick: 'Pick a position',
   showAll: (count: number) => `Show all ${count}`,
   orWrite: 'Or write your own',
+  pickOrWrite: 'Pick a position, or write your own',
   noPositions: 'Sending more than one? Keep the terms and letter as a position.',
   change: 'Change',
   changePosition: 'Change position',

@@ -32,6 +32,7 @@ export const scoutTexts = {
   noMatch: 'No scout is in this state.',
   showAll: 'Show all scouts',
 
+  from: (signature: string) => `From ${signature}`,
   letter: 'Scout message',
   sentOn: (date: string) => `Sent ${date}`,
   expiresOn: (date: string) => `Expires ${date}`,
@@ -47,7 +48,7 @@ export const scoutTexts = {
   unverifiedTitle: 'Not verified',
   unverified: 'You can accept once the operators have checked this company.',
   noLongerVerified: 'The operators no longer vouch for this company, so take care with what you share.',
-  formerly: (name: string) => `It was called “${name}” when it scouted you.`,
+  formerly: (name: string) => `Formerly “${name}”.`,
   chat: 'Chat',
   chatWithUnread: (count: number) => `Chat (${count} unread)`,
   view: { company: 'View company', seeker: 'View profile' },

@@ -23,9 +23,12 @@ async function giveNotice(tx: Transaction, unnoticed: ScoutRow[], side: Side): P
     .set({ [`${side}Notified`]: true })
     .where(isAmong(unnoticed));
   // After a block or a deletion, neither side wants news of the other.
-  for (const scout of unnoticed.filter(({ ending }) => ending !== 'ended')) {
-    const silent = !scout.opened && (await isPestering(tx, scout));
-    await notifyParty(tx, [scout], side, 'newMessage', { subject: 'chat', toOwner: true, silent });
+  const told = unnoticed.filter(({ ending }) => ending !== 'ended');
+  const pestered = new Set<ScoutRow>();
+  for (const scout of told) if (!scout.opened && (await isPestering(tx, scout))) pestered.add(scout);
+  for (const silent of [false, true]) {
+    const some = told.filter((scout) => pestered.has(scout) === silent);
+    await notifyParty(tx, some, side, 'newMessage', { subject: 'chat', toOwner: true, silent });
   }
 }
 

@@ -63,6 +63,7 @@ export async function notifyParty(
   type: PartyNotice,
   { subject, toOwner, ...pushRules }: { subject?: string; toOwner?: boolean } & PushRules = {},
 ) {
+  if (told.length === 0) return;
   const rows = await tx.db
     .select({
       id: scouts.id,

@@ -5,7 +5,7 @@ import { QueryView } from '@/components/data/QueryView';
 import { ClosedNote } from '@/components/scouts/ClosedNote';
 import { CompanyChangeNote } from '@/components/scouts/CompanyChangeNote';
 import { DisclosureNote } from '@/components/scouts/DisclosureNote';
-import { partyName } from '@/components/scouts/party';
+import { formatSignature, partyName } from '@/components/scouts/party';
 import { PartyPicture } from '@/components/scouts/PartyPicture';
 import { ScoutActions } from '@/components/scouts/ScoutActions';
 import { ScoutLetter } from '@/components/scouts/ScoutLetter';
@@ -15,6 +15,8 @@ import { TermsCard } from '@/components/terms/TermsCard';
 import { Card } from '@/components/ui/Card';
 import { Hero } from '@/components/ui/Hero';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { scoutTexts } from '@/constants/texts/scouts';
 import { useScoutOpening } from '@/hooks/useScoutOpening';
 import { useSide } from '@/hooks/useSide';
 import { useScoutQuery } from '@/store/api/scouts';
@@ -38,6 +40,11 @@ function ScoutDetail({ scout, onRefresh }: { scout: Scout; onRefresh: () => unkn
         subtitle={partyName(scout, side)}
         leading={<PartyPicture scout={scout} size={56} />}
       >
+        {scout.sender && (
+          <Text variant="small" color="onBrand">
+            {scoutTexts.from(formatSignature(scout.sender))}
+          </Text>
+        )}
         <ScoutStatusLine scout={scout} color="onBrand" />
       </Hero>
       {side === 'seeker' && <CompanyChangeNote scout={scout} />}

@@ -9,6 +9,7 @@ import { editsOf } from '@/hooks/useFormDraft';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { usePositionsQuery } from '@/store/api/positions';
 import { useSendScoutMutation } from '@/store/api/scouts';
+import { showToast } from '@/utils/toast';
 import { scoutForm, wholeLetter } from './scoutForm';
 
 /** A scout being written, from a position or from nothing. */
@@ -38,6 +39,8 @@ export function useScoutForm(publicCode: string, leave: () => void) {
   const edits = editsOf({ positionId, position, message, terms }, fieldsOf(picked));
 
   function pick(chosen?: Position) {
+    // What was written before picking was written for this person.
+    if (!picked) form.setValue('line', wholeLetter({ line, message }), { shouldDirty: true });
     const fields = fieldsOf(chosen);
     for (const name of ['positionId', 'position', 'message', 'terms'] as const)
       form.setValue(name, fields[name], { shouldDirty: true });
@@ -58,6 +61,12 @@ export function useScoutForm(publicCode: string, leave: () => void) {
   );
   const isImpersonal = !!picked && isBlank(line) && !('message' in edits);
 
+  function sendOrAsk() {
+    if (positions?.length && isBlank(position + message))
+      return showToast('info', scoutFormTexts.pickOrWrite);
+    return isImpersonal && question === 'unasked' ? form.check(() => setQuestion('open'))() : send();
+  }
+
   return {
     form,
     positions,
@@ -67,7 +76,7 @@ export function useScoutForm(publicCode: string, leave: () => void) {
     /** The position's card can stand for the fields, since they hold just what it does. */
     isAsPicked: !!picked?.message && !adjusting && Object.keys(edits).length === 0,
     takesLine: !!picked || line !== '',
-    sendOrAsk: isImpersonal && question === 'unasked' ? form.check(() => setQuestion('open')) : send,
+    sendOrAsk,
     asking: question === 'open',
     answer(sendAnyway: boolean) {
       setQuestion('asked');
