@@ -63,7 +63,9 @@ describe('behind a proxy', () => {
       const chain = `198.51.100.${claimed}, 203.0.113.7, 10.1.1.1`;
       await call('/catalog', { ...SECURE, 'x-forwarded-for': chain });
     }
-    expect(await server.db.select().from(rateWindows)).toMatchObject([{ key: 'anonymous:203.0.113.7' }]);
+    expect(await server.db.select().from(rateWindows)).toMatchObject([
+      { key: 'anonymous:203.0.113.7 /catalog' },
+    ]);
   });
 });
 

@@ -30,6 +30,10 @@ async function loadFixture(release, engine) {
   };
 }
 
+const DERIVED = ['profiles.ordinal', 'profiles.skill_keys', 'companies.name_key'];
+/** For a thread whose company had gone, and the reveals of a seeker who was leaving. */
+const FILLED_IN = ['scouts.closed_at', 'disclosures.revoked_at'];
+
 const ENGINES = process.env.TEST_DATABASE_URL ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
 const UPGRADES = ['0.1.0', '0.2.0'].flatMap((release) => ENGINES.map((engine) => [release, engine]));
 
@@ -54,14 +58,32 @@ describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
     expect(user).toMatchObject(recorded.answers.seeker['/me']);
   });
 
-  test('the migrations keep every value of every table, but for the old search index', () => {
-    const profiles = before.profiles.map(({ ordinal: _, skill_keys: __, ...kept }) => kept);
-    for (const [table, rows] of Object.entries({ ...before, profiles })) {
-      if (table.startsWith('search_')) continue;
-      expect(rows, table).not.toEqual([]);
-      expect(after[table], table).toHaveLength(rows.length);
-      for (const row of rows) expect(after[table], table).toContainEqual(expect.objectContaining(row));
+  test('the upgrade keeps every value of every table, but for what is derived from others', () => {
+    expect(before.messages).not.toEqual([]);
+    for (const [table, rows] of Object.entries(before).filter(([name]) => !name.startsWith('search_'))) {
+      // A thread that it closes makes a notice.
+      if (table !== 'inbox_messages') expect(after[table], table).toHaveLength(rows.length);
+      for (const row of rows) {
+        const stored = Object.entries(row).filter(
+          ([column, value]) =>
+            !DERIVED.includes(`${table}.${column}`) &&
+            !(value === null && FILLED_IN.includes(`${table}.${column}`)),
+        );
+        expect(after[table], table).toContainEqual(expect.objectContaining(Object.fromEntries(stored)));
+      }
     }
+  });
+
+  test.runIf(release === '0.2.0')('the new rules reach the old rows', async () => {
+    const found = async (who, query) => (await as(who).get(`/seekers?${query}`)).items.length;
+    expect([await found('recruiter', 'skill=Haskell'), await found('employer', 'skill=Haskell')]).toEqual([
+      1, 0,
+    ]);
+    expect((await as('employer').get('/favorites')).items).toEqual([]);
+    expect(await found('recruiter', 'skill=Go&q=設計')).toBe(1);
+    expect((await as('seeker').get('/companies?q=odwyer')).items).toHaveLength(1);
+    const { items } = await as('employee').get('/scouts?status=accepted');
+    expect(items).toMatchObject([{ closeReason: 'companyGone' }]);
   });
 
   test('the old tokens get the answers that that release gave them', async () => {

@@ -112,17 +112,20 @@ afterAll(() => server.close());
 const RESETS = {
   'POST /scouts': ({ id }) => server.db.delete(scouts).where(eq(scouts.id, id)),
   'POST /me/role': async () => (callers.newcomer = await server.account()),
-  'PUT /company': ({ id }) => callers.operator.post(`/operator/companies/${id}/verify`),
+  'PUT /company': ({ id }) => callers.operator.post(`/operator/companies/${id}/verify`, { namesake: true }),
+  'POST /auth/sign-out': async () => (callers.leaver = await server.account()),
 };
 /** They need a secret or a picture that only a real sign-in or upload has. */
 const NEVER_VALID_HERE = /\/callback$|\/auth\/social$|\/photo$|\/logo$/;
 
 function callerOf(line, { access }) {
+  if (line === 'POST /auth/sign-out') return callers.leaver;
   return line === 'POST /me/role' ? callers.newcomer : (callers[access] ?? callers.seeker);
 }
 
 test('no route fails on a valid request with one part spoiled', { timeout: 600_000 }, async () => {
   await RESETS['POST /me/role']();
+  await RESETS['POST /auth/sign-out']();
   const faults = [];
   let sent = 0;
   for (const { line, requests } of routes) {
