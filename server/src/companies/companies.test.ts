@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { companies } from '../db/companies';
 import { runBackfill } from '../platform/database/backfills';
+import { hostEvent } from '../testing/companies';
 import { plainPicture } from '../testing/pictures';
 import { startTestServer } from '../testing/server';
 import { companyKeysBackfill } from './name-keys';
@@ -88,6 +89,25 @@ test('a company whose last recruiter left is no longer listed, and its page says
   });
 });
 
+test('a suspended company is in none of the lists until it is restored', async () => {
+  const [admired, recruiter] = [await server.seeker(), await server.recruiter({ name: 'Suspect' })];
+  await recruiter.put(`/favorites/${admired.publicCode}`);
+  await hostEvent(recruiter);
+  const paths = ['/companies?q=suspect', '/me/favorited-by', '/me/home', '/events'];
+  async function listing() {
+    const replies = await Promise.all(paths.map((path) => admired.call('GET', path)));
+    return paths.filter((_, index) => replies[index].text.includes(recruiter.companyId));
+  }
+  const act = (action) =>
+    operator.post(`/operator/companies/${recruiter.companyId}/${action}`, { reason: 'Fees' });
+  expect(await listing()).toEqual(paths);
+  await act('suspend');
+  expect(await listing()).toEqual([]);
+  expect(await admired.get('/me/counts')).toMatchObject({ favorites: 0, newFavorites: 0 });
+  await act('restore');
+  expect(await listing()).toEqual(paths.slice(0, -1));
+});
+
 test('only the seeker who blocked a company, or whom it favorited, sees that mark', async () => {
   const blocked = await server.recruiter({ name: 'Marked employer' });
   const admirer = await server.recruiter({ name: 'Marked fan' });
@@ -169,6 +189,9 @@ test('a logo is shrunk, served without a token, and replaced; a bad file keeps t
 
   const second = await recruiter.put('/company/logo', await picture(64, 64));
   expect([(await fetch(first.logoUrl)).status, (await fetch(second.logoUrl)).status]).toEqual([404, 200]);
+
+  expect((await recruiter.delete('/company/logo')).logoUrl).toBeNull();
+  expect((await fetch(second.logoUrl)).status).toBe(404);
 });
 
 test('the longest names are stored, and a page can end on one', async () => {

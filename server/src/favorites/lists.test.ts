@@ -47,9 +47,13 @@ test("a seeker's card has the company, its latest scout and its next published e
       area: 'tokyo',
       logoUrl: null,
       verified: true,
+      gone: false,
     },
     createdAt: (await company.get('/favorites')).items[0].createdAt,
     isNew: true,
+    answer: null,
+    hidden: false,
+    positions: [],
     scout: null,
     nextEvent: null,
   });
