@@ -118,7 +118,7 @@ test('each tab says what to do while empty, then counts its rows and pages to th
       position: `Position ${number}`,
       message: 'Hello',
     });
-    await seeker.post(`/scouts/${scout.id}/decline`);
+    await recruiter.post(`/scouts/${scout.id}/withdraw`);
   }
   await page.goto('/app/my-area');
   for (const { name, count, last } of tabs) {

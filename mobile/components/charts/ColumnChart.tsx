@@ -44,6 +44,6 @@ export function ColumnChart({ values, most, color }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   chart: { flexDirection: 'row', flexGrow: 1, alignItems: 'flex-end' },
-  slot: { flex: 1 },
+  slot: { flex: 1, maxWidth: 36 },
   column: { height: SHORTEST, marginHorizontal: 2, borderRadius: SPACE.xs, backgroundColor: colors.border },
 }));

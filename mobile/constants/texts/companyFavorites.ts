@@ -17,8 +17,7 @@ export const companyFavoriteTexts = {
     },
     unscouted: { title: 'Nobody left to scout', text: 'Favorites that you have not scouted appear here.' },
   },
-  clearHidden: 'Clear hidden',
-  clearHiddenInFull: 'Clear hidden favorites',
+  clearHidden: 'Clear hidden favorites',
   clearing: {
     title: 'Clear hidden favorites?',
     text: 'Someone whose card you can no longer open leaves this list, but still sees your heart. This takes back all such hearts. You are not told whose they were, or whether there were any.',

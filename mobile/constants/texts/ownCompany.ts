@@ -21,6 +21,7 @@ export const ownCompanyTexts = {
   publicSection: 'What seekers see',
   chooseLogo: 'Choose logo',
   removeLogo: 'Remove logo',
+  newLogo: 'The new logo',
   logoWaits: 'The logo changes when you save.',
   name: 'Company name',
   industry: 'Industry',

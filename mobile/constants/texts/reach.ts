@@ -2,7 +2,7 @@ import type { CompletenessPart } from '@job-scouting/contract/completeness';
 
 export const reachTexts = {
   title: 'Your reach',
-  subtitle: 'Companies, last 4 weeks',
+  subtitle: 'Different companies in 4 weeks. A bar is a week.',
   measures: { companiesViewed: 'Opened', favorites: 'Favorited', scouts: 'Scouted' },
   spokenMeasures: {
     companiesViewed: 'Companies that opened your card',

@@ -30,7 +30,12 @@ export function LogoPicker({ company, logo: { choice, choose }, disabled }: Prop
     <Column>
       <Row wrap>
         {choice ? (
-          <Image source={choice} alt="" contentFit="contain" style={styles.preview} />
+          <Image
+            source={choice}
+            accessibilityLabel={texts.newLogo}
+            contentFit="contain"
+            style={styles.preview}
+          />
         ) : (
           <CompanyLogo company={{ ...company, logoUrl }} size={SIZE} />
         )}

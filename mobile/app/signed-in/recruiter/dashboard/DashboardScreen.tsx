@@ -1,30 +1,29 @@
-import { SCOUT_STATUSES, type ScoutStatus } from '@job-scouting/contract/scout-states';
+import type { ScoutStatus } from '@job-scouting/contract/scout-states';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { QueryView } from '@/components/data/QueryView';
 import { EventCard } from '@/components/events/EventCard';
 import { NextInterview } from '@/components/hiring/NextInterview';
-import { SCOUT_LOOKS } from '@/components/scouts/ScoutStatusPill';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Headings';
 import { Hero } from '@/components/ui/Hero';
-import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
-import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { eventTexts } from '@/constants/texts/events';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
-import { scoutTexts } from '@/constants/texts/scouts';
+import { selectRestriction } from '@/hooks/useWriteObstacle';
 import { useFavoritesInfiniteQuery } from '@/store/api/favorites';
 import { useDashboardQuery } from '@/store/api/home';
 import { useOwnCompanyQuery } from '@/store/api/ownCompany';
+import { useAppSelector } from '@/store/hooks';
 import { HiringFunnel } from '../hiring/HiringFunnel';
 import { COMPANY_MENU } from '../menu';
 import { SavedSearches } from '../search/SavedSearches';
 import { CompanyStanding } from './CompanyStanding';
 import { InterestedSeekers } from './InterestedSeekers';
+import { ScoutCounts } from './ScoutCounts';
 import { UnreadChats } from './UnreadChats';
 
 const INTERESTED_SHOWN = 3;
@@ -33,6 +32,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
   const query = useDashboardQuery();
   const { data: company, refetch: refetchCompany } = useOwnCompanyQuery();
   const interested = useFavoritesInfiniteQuery({ waiting: true, limit: INTERESTED_SHOWN });
+  const restricted = useAppSelector(selectRestriction);
   const openScouts = (status?: ScoutStatus) => navigation.navigate('Scouts', { status });
   return (
     <QueryView query={query}>
@@ -41,7 +41,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
           {company && (
             <Hero
               title={company.name}
-              subtitle={company.verified ? texts.quota(quota.left, quota.limit) : undefined}
+              subtitle={company.verified && !restricted ? texts.quota(quota.left, quota.limit) : undefined}
               leading={<CompanyLogo company={company} />}
             />
           )}
@@ -51,17 +51,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
           <UnreadChats count={unreadChats} onPress={() => openScouts()} />
           <SavedSearches />
           <SectionTitle title={texts.scouts} onSeeAll={() => openScouts()} />
-          <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
-            {SCOUT_STATUSES.map((status) => (
-              <StatTile
-                key={status}
-                {...SCOUT_LOOKS[status]}
-                value={scouts[status]}
-                label={scoutTexts.statuses.company[status]}
-                onPress={() => openScouts(status)}
-              />
-            ))}
-          </Row>
+          <ScoutCounts counts={scouts} onOpen={openScouts} />
           <HiringFunnel />
           <SectionTitle title={texts.upcoming} onSeeAll={() => navigation.navigate('CompanyEvents')} />
           {upcomingEvents.map((event) => (

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ScoutButton } from '@/components/seekers/ScoutButton';
 import { seekerName } from '@/components/seekers/SeekerCard';
-import { SeekerPhoto } from '@/components/ui/Avatars';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/Headings';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { companyFavoriteTexts as texts } from '@/constants/texts/companyFavorites';
+import { SPACE } from '@/constants/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 
 /** The favorites who answered "Interested" and have had no scout since. */
@@ -44,17 +44,12 @@ function InterestedRow({ favorite }: { favorite: Favorite }) {
         style={styles.person}
         onPress={() => navigation.navigate('SeekerCard', { publicCode: seeker.publicCode })}
       >
-        <Row gap="md">
-          <SeekerPhoto photoUrl={seeker.photoUrl} size={44} />
-          <Column grow gap="xs">
-            <Text variant="strong" numberOfLines={1}>
-              {seekerName(seeker)}
-            </Text>
-            <Text variant="caption" numberOfLines={2}>
-              {summary.join(' · ')}
-            </Text>
-          </Column>
-        </Row>
+        <Text variant="strong" numberOfLines={1}>
+          {seekerName(seeker)}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {summary.join(' · ')}
+        </Text>
       </Touchable>
       <Column style={styles.action}>
         <ScoutButton compact {...favorite} />
@@ -64,4 +59,7 @@ function InterestedRow({ favorite }: { favorite: Favorite }) {
 }
 
 // The button takes the whole width only when it has a line to itself.
-const styles = StyleSheet.create({ person: { flexGrow: 100, flexBasis: 160 }, action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  person: { flexGrow: 100, flexBasis: 104, gap: SPACE.xs },
+  action: { flexGrow: 1 },
+});

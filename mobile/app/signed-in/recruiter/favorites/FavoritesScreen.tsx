@@ -1,5 +1,4 @@
 import type { Favorite } from '@job-scouting/contract/favorites';
-import { View } from 'react-native';
 import type { FavoritesFilter, ScreenProps } from '@/app/navigation/routes';
 import { PagedList } from '@/components/data/PagedList';
 import { HeartListener } from '@/components/seekers/FavoriteHeart';
@@ -50,22 +49,19 @@ export default function FavoritesScreen({ route, navigation }: ScreenProps<'Favo
           ...texts.empty[filter],
           action: { label: texts.search, onPress: () => navigation.navigate('Search') },
         }}
+        footer={
+          <ConfirmButton
+            compact
+            variant="link"
+            icon="eye-off-outline"
+            label={texts.clearHidden}
+            texts={texts.clearing}
+            act={clearHidden}
+          />
+        }
         header={
           <>
-            <View>
-              <ListHeading title={texts.title} />
-              <Row spread>
-                <Text color="secondary">{texts.subtitle}</Text>
-                <ConfirmButton
-                  compact
-                  variant="link"
-                  label={texts.clearHidden}
-                  aria-label={texts.clearHiddenInFull}
-                  texts={texts.clearing}
-                  act={clearHidden}
-                />
-              </Row>
-            </View>
+            <ListHeading title={texts.title} subtitle={texts.subtitle} />
             <PillRow>
               {FILTERS.map((id) => (
                 <FilterPill

@@ -20,7 +20,6 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <Screen onRefresh={query.refetch}>
       <HomeHero />
       <WorkplacePrompt />
-      <NextInterview />
       <QueryView query={query}>
         {({ newScouts, newFavorites, upcomingEvents, featuredCompanies }) => (
           <>
@@ -40,6 +39,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
                 onPress={openMyArea('favorites')}
               />
             </Row>
+            <NextInterview />
             <SectionTitle title={texts.events} onSeeAll={() => navigation.navigate('Events')} />
             <Carousel items={upcomingEvents} empty={texts.noEvents}>
               {(event) => <EventCard event={event} />}

@@ -94,6 +94,15 @@ test('a new favorite on a later page keeps its New mark', async () => {
   expect(screen.getAllByText('New')).toHaveLength(3);
 });
 
+test('a favorite that was answered elsewhere is not New, though an older one is', async () => {
+  await openMyArea([
+    favoriteOf({ company: { ...company, id: 'answered' }, isNew: false, answer: 'interested' }),
+    favoriteOf(),
+  ]);
+  await screen.findByText('New');
+  expect(screen.getByTestId('favorited-by-answered')).not.toHaveTextContent(/New/);
+});
+
 test('a company is blocked from its card', async () => {
   await openMyArea([favoriteOf({ isNew: false })]);
   for (const label of ['More options for Example Works', 'Block company', 'Block'])

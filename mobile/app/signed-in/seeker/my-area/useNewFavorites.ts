@@ -17,12 +17,13 @@ export function useNewFavorites(favorites: readonly FavoritedBy[]): readonly str
 
   // Later pages arrive after the server was told, so only the count says how far down the new ones reach.
   const count = useCountsQuery().data?.newFavorites ?? 0;
-  const [reach, setReach] = useState(0);
-  if (watching && favorites.at(-1)?.isNew && count > reach) setReach(count);
-  if (!watching && reach > 0) setReach(0);
+  const [depth, setDepth] = useState(0);
+  if (watching && favorites.at(-1)?.isNew && count > depth) setDepth(count);
+  if (!watching && depth > 0) setDepth(0);
 
   const arrived = favorites
-    .filter(({ isNew }, index) => isNew || index < reach)
+    .filter(({ answer }) => !answer)
+    .filter(({ isNew }, index) => isNew || index < depth)
     .map(({ company }) => company.id)
     .filter((id) => !marked.includes(id));
   if (watching && arrived.length > 0) setMarked([...marked, ...arrived]);
