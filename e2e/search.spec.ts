@@ -49,7 +49,7 @@ test('a recruiter finds people in their own words, sees why, passes, and saves t
   await button(page, 'Back').click();
   await expect(cards(page).first()).toContainText('Seen');
 
-  await button(page, 'Leave out').click();
+  await button(page, 'Leave out…').click();
   await page.getByRole('switch', { name: 'Already seen' }).click();
   await expect(inSheet(page, 'Show 1 person')).toBeVisible();
   await expectAccessible(page);

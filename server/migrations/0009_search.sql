@@ -14,6 +14,8 @@ CREATE TABLE "search_entries" (
 	CONSTRAINT "search_entries_seeker_id_verified_pk" PRIMARY KEY("seeker_id","verified")
 );
 --> statement-breakpoint
+-- Compressing them would double the time that a row takes to write.
+ALTER TABLE "search_entries" ALTER COLUMN "tokens" SET STORAGE EXTERNAL;--> statement-breakpoint
 CREATE TABLE "search_skills" (
 	"seeker_id" uuid NOT NULL,
 	"key" text NOT NULL,

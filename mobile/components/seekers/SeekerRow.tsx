@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { InterestedPill } from '@/components/favorites/InterestedPill';
-import { ScoutStatusPill } from '@/components/scouts/ScoutStatusPill';
+import { SCOUT_LOOKS } from '@/components/scouts/ScoutStatusPill';
 import { SeekerPhoto } from '@/components/ui/Avatars';
+import { StatusPill } from '@/components/ui/Badges';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -13,6 +14,7 @@ import { seekerTexts } from '@/constants/texts/seekers';
 import { RADIUS, TARGET } from '@/constants/theme';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { makeStyles } from '@/hooks/useTheme';
 import { FavoriteHeart } from './FavoriteHeart';
 import { seekerName } from './SeekerCard';
@@ -40,6 +42,11 @@ function Portrait({ seeker }: Pick<Props, 'seeker'>) {
       )}
     </View>
   );
+}
+
+function ScoutedPill({ scout }: { scout: NonNullable<Props['scout']> }) {
+  const status = useScoutStatus(scout);
+  return <StatusPill label={seekerTexts.scouted(status)} {...SCOUT_LOOKS[status]} />;
 }
 
 /** A seeker in a recruiter's list, with the company's own marks on them. */
@@ -85,8 +92,7 @@ export function SeekerRow({ seeker, favorite, scout, interested, seen, match, ac
         {(interested || scout) && (
           <Row wrap>
             {interested && <InterestedPill />}
-            {scout && <Text variant="caption">{seekerTexts.scouted}</Text>}
-            {scout && <ScoutStatusPill scout={scout} />}
+            {scout && <ScoutedPill scout={scout} />}
           </Row>
         )}
       </Column>

@@ -31,6 +31,7 @@ export const searchTexts = {
   show: (count: number, capped?: boolean) => `Show ${people(count, capped)}`,
 
   leaveOut: 'Leave out',
+  chooseLeftOut: 'Leave out…',
   exclusions: {
     scouted: { label: 'Already scouted', chip: 'Not scouted' },
     favorited: { label: 'Already favorited', chip: 'Not favorited' },
@@ -48,7 +49,7 @@ export const searchTexts = {
   passedNote: "Left out of your company's searches. They are never told.",
   passedSince: (day: string) => `Passed ${day}`,
   backInSearch: 'Back in your searches',
-  nonePassed: { title: 'Nobody passed', text: 'Tap the cross on a search result to leave that person out.' },
+  nonePassed: { title: 'Nobody passed', text: 'Tap Pass on a search result to leave that person out.' },
 
   savedSearches: 'Saved searches',
   searchName: 'Name this search',

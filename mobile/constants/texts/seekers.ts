@@ -1,10 +1,12 @@
+import type { ScoutStatus } from '@job-scouting/contract/scout-states';
+
 export const seekerTexts = {
   nameWithheld: 'Name kept private',
   code: (publicCode: string) => `Code ${publicCode}`,
   gradYear: (year: number) => `Class of ${year}`,
   moreSkills: (count: number) => `+${count}`,
   favorite: (name: string) => `Favorite ${name}`,
-  scouted: 'Scouted',
+  scouted: (status: ScoutStatus) => `Scout ${status}`,
   seen: 'Seen',
   emptyProfile: 'Nothing filled in yet',
   skillPlaceholder: 'A skill, or paste a list',

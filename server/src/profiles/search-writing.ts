@@ -32,7 +32,7 @@ const nextOf = ({ seqName }: PgSequence) => sql.raw(`nextval('${seqName}')`);
 const upsertEntries = sql`
   insert into ${searchEntries} as stored (seeker_id, verified, era, ordinal, lifted_at, card_digest, rank_tokens, tokens)
   select "seekerId", verified, its.era, place, "liftedAt", "cardDigest", "rankTokens"::tsvector,
-    replace(tokens, ${ERA_MARK}, ${eraPrefix(sql`verified`, sql`its.era`)})::tsvector
+    array_to_tsvector(string_to_array(replace(tokens, ${ERA_MARK}, ${eraPrefix(sql`verified`, sql`its.era`)}), ' '))
   from (
     select *, coalesce(ordinal, case when verified then ${nextOf(verifiedOrdinals)} else ${nextOf(unverifiedOrdinals)} end) as place
     from json_to_recordset(${param('entries')}::text::json) as given ("seekerId" uuid, verified boolean, era int, ordinal bigint,

@@ -3,6 +3,7 @@ import type { Match } from '@job-scouting/contract/search';
 import { readTag } from '../vocabulary/card-tokens';
 import { evidenceFor, holds, type Condition } from '../vocabulary/conditions';
 import { readKeywords, skillToken } from '../vocabulary/keywords';
+import { sieveFor } from '../vocabulary/sieve';
 import { occurrencesIn, TOKEN, type Occurrence } from '../vocabulary/tokens';
 import { unitsOf } from '../vocabulary/units';
 import type { Vocabulary } from '../vocabulary/vocabulary';
@@ -14,8 +15,9 @@ const LEAD_IN = /(?<=\s)[ -~]{0,20}$|[^\s\p{M}]?[^\s -~]{0,7}$/u;
 
 function inParts(sentence: string, marks: Occurrence[]): Match['line'] {
   const parts: Match['line'] = [];
-  for (let at = 0; at < sentence.length; at++) {
-    const marked = marks.some(({ start, end }) => start <= at && at < end);
+  const isMarked = new Array<boolean>(sentence.length).fill(false);
+  for (const { start, end } of marks) isMarked.fill(true, start, end);
+  for (const [at, marked] of isMarked.entries()) {
     const last = parts.at(-1);
     if (last?.marked === marked) last.text += sentence.charAt(at);
     else parts.push({ text: sentence.charAt(at), marked });
@@ -27,9 +29,9 @@ function inParts(sentence: string, marks: Occurrence[]): Match['line'] {
 }
 
 /** The first of the sentences that have the most of what was asked for. */
-function bestLine(vocabulary: Vocabulary, intro: string, asked: Condition[]): Match['line'] {
+function bestLine(vocabulary: Vocabulary, sentences: string[], asked: Condition[]): Match['line'] {
   let best = { sentence: '', marks: [] as Occurrence[], answered: 0 };
-  for (const sentence of intro.split(SENTENCE_END).map((text) => text.trim())) {
+  for (const sentence of sentences.map((text) => text.trim())) {
     if (best.answered === asked.length) break;
     const occurrences = occurrencesIn(vocabulary, unitsOf(sentence), 'prose');
     const tokens = occurrences.map(({ token }) => token);
@@ -53,6 +55,7 @@ export function explainerOf(vocabulary: Vocabulary, { keywords, skills }: Plan) 
   const inSkills = [...keywords, ...skills.map((typed) => skillToken(vocabulary, typed))];
   const inIntro =
     keywords.length > 0 ? keywords : skills.map((typed) => readKeywords(vocabulary, typed).match);
+  const mayAnswer = sieveFor(vocabulary, inIntro);
 
   function matches(tag: string): boolean {
     const read = readTag(vocabulary, tag);
@@ -62,6 +65,6 @@ export function explainerOf(vocabulary: Vocabulary, { keywords, skills }: Plan) 
 
   return (seeker: Seeker): Match => ({
     skills: seeker.skills.filter(matches),
-    line: bestLine(vocabulary, seeker.intro, inIntro),
+    line: bestLine(vocabulary, mayAnswer(seeker.intro.split(SENTENCE_END)), inIntro),
   });
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@job-scouting/contract/limits';
 import type { SearchCriteria } from '@job-scouting/contract/search';
 import { orderOf } from '@job-scouting/contract/search-criteria';
 import { isBlank } from '@job-scouting/contract/text';
@@ -5,6 +6,9 @@ import { mapTokens, type Condition } from '../vocabulary/conditions';
 import { readKeywords, skillToken } from '../vocabulary/keywords';
 import { TOKEN } from '../vocabulary/tokens';
 import type { Vocabulary } from '../vocabulary/vocabulary';
+
+/** The index is asked for "at least so many of these", which grows faster than their square. */
+const MOST_MERITS = LIMITS.anyOfSkills;
 
 /** A search's criteria, in tokens. */
 export function planSearch(vocabulary: Vocabulary, criteria: SearchCriteria) {
@@ -29,7 +33,7 @@ export function planSearch(vocabulary: Vocabulary, criteria: SearchCriteria) {
     // With nothing but "not", the index would be read whole.
     match: { all: [...(wanted.length > 0 ? wanted : [TOKEN.anyone]), ...unwanted] },
     /** Each one that a card has ranks it higher. */
-    merits: orderOf(criteria) === 'match' ? merits : [],
+    merits: orderOf(criteria) === 'match' ? merits.slice(0, MOST_MERITS) : [],
     exclude: criteria.exclude,
     keywords,
     skills: [...criteria.skill, ...criteria.anySkill],

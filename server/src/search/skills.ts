@@ -47,12 +47,15 @@ const heldSkills = prepared((db) => {
     ${nextKey(sql`key ~>=~ ${param('typed')}`)}
     union all select later.key from stored, lateral ${nextKey(sql`key ~>~ stored.key`)} as later) table stored)`;
   // The limit comes after the gate, so a hidden seeker's skill takes nobody's place.
+  // An ordered range stops at its limit, where `=` would first list everyone who has the skill.
   const heldAmong = (
     keys: SQL,
   ) => sql`(select candidate.key, held.* from ${keys} as candidate (key), lateral (
       select mode() within group (order by label) as label, count(*)::int as owners from (
         select label from ${searchSkills} as skill
-        where skill.key = candidate.key and ${mayFind(sql`skill.seeker_id`, param('companyId'))} limit ${OWNERS}) as sample
+        where skill.key ~>=~ candidate.key and skill.key ~<=~ candidate.key
+          and ${mayFind(sql`skill.seeker_id`, param('companyId'))}
+        order by skill.key using ~<~ limit ${OWNERS}) as sample
       having count(*) > 0) as held
     limit ${CANDIDATES})`;
   return db

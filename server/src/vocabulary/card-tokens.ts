@@ -21,7 +21,7 @@ function skillsInTag({ lookUp }: Vocabulary, tag: string): string[] {
 }
 
 /** The skills that a card's tag stands for, and the keywords that find it. */
-export function readTag(vocabulary: Vocabulary, tag: string, cutNames = cutterOf([])) {
+function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames = cutterOf([])) {
   const whole = unitsOf(tag);
   const units = cutNames(whole);
   const labels =
@@ -40,11 +40,25 @@ export function readTag(vocabulary: Vocabulary, tag: string, cutNames = cutterOf
   };
 }
 
+const MOST_REMEMBERED = 10_000;
+const readTags = new WeakMap<Vocabulary, Map<string, ReturnType<typeof readTagAnew>>>();
+
+/** Remembered, since most cards repeat the same few thousand tags. */
+export function readTag(vocabulary: Vocabulary, tag: string) {
+  let known = readTags.get(vocabulary);
+  if (!known || known.size >= MOST_REMEMBERED) readTags.set(vocabulary, (known = new Map()));
+  const read = known.get(tag) ?? readTagAnew(vocabulary, tag);
+  known.set(tag, read);
+  return read;
+}
+
 /** All that search knows of a card. The companies in `hiddenNames` are cut from its text first. */
 export function tokensOfCard(catalog: CatalogFile, card: Seeker, hiddenNames: string[]) {
   const vocabulary = vocabularyOf(catalog);
   const cutNames = cutterOf(hiddenNames.flatMap((name) => spellingsOfCompany(vocabulary, name)));
-  const tags = card.skills.map((tag) => readTag(vocabulary, tag, cutNames));
+  const tags = card.skills.map((tag) =>
+    hiddenNames.length > 0 ? readTagAnew(vocabulary, tag, cutNames) : readTag(vocabulary, tag),
+  );
   const skills = tags.flatMap((tag) => tag.skills);
   const skillWords = tags.flatMap((tag) => tag.words);
   const otherWords = [

@@ -19,6 +19,13 @@ export function evidenceFor(condition: Condition, tokens: string[]): string[] {
   return ('all' in condition ? condition.all : condition.any).flatMap((part) => evidenceFor(part, tokens));
 }
 
+export function tokensIn(condition: Condition): string[] {
+  if (typeof condition === 'string') return [condition];
+  if ('startsWith' in condition) return [condition.startsWith];
+  if ('not' in condition) return tokensIn(condition.not);
+  return ('all' in condition ? condition.all : condition.any).flatMap(tokensIn);
+}
+
 export function mapTokens(condition: Condition, change: (token: string) => string): Condition {
   const changePart = (part: Condition) => mapTokens(part, change);
   if (typeof condition === 'string') return change(condition);

@@ -11,9 +11,14 @@ export const TOKEN_RULES_VERSION = 1;
 export const digest = (text: string) => createHash('sha256').update(text).digest('base64url').slice(0, 16);
 
 const PLAIN = /^[\p{L}\p{M}\p{N}+#.-]{1,40}$/u;
+const HASHED = '=';
 
 /** Anything but a short, plain value is hashed, so no token can hold an operator or outgrow the index. */
-const kind = (letter: string) => (value: string) => letter + (PLAIN.test(value) ? value : digest(value));
+const kind = (letter: string) => (value: string) =>
+  letter + (PLAIN.test(value) ? value : HASHED + digest(value));
+
+/** What a token was made from, unless that was hashed. */
+export const valueOf = (token: string) => (token[1] === HASHED ? undefined : token.slice(1));
 
 export const TOKEN = {
   stem: kind('w'),

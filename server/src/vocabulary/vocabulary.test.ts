@@ -4,6 +4,7 @@ import { readCatalog } from '../platform/config/catalog';
 import { tokensOfCard } from './card-tokens';
 import { atLeast, holds } from './conditions';
 import { readKeywords, skillToken } from './keywords';
+import { sieveFor } from './sieve';
 import { vocabularyOf } from './vocabulary';
 
 const catalog = readCatalog(PACKAGE_FILES.catalog);
@@ -138,7 +139,10 @@ describe('keywords', () => {
     ['猫', '好きなのは猫'],
     ['cafe', 'I ran a Café.'],
     ['🎨', 'I paint 🎨'],
-  ])('%s finds "%s"', (typed, intro) => expect(finds(typed, { intro })).toBe(true));
+  ])('%s finds "%s"', (typed, intro) => {
+    expect(finds(typed, { intro })).toBe(true);
+    expect(sieveFor(vocabulary, readKeywords(vocabulary, typed).each)([intro])).toEqual([intro]);
+  });
 
   test.each([
     ['Go', 'I am going places.'],

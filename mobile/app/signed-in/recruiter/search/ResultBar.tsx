@@ -30,7 +30,7 @@ export function ResultBar(props: FilterProps) {
             onPress={() => onChange({ ...criteria, sort: other })}
           />
         )}
-        <Button compact variant="link" label={texts.leaveOut} onPress={() => setLeavingOut(true)} />
+        <Button compact variant="link" label={texts.chooseLeftOut} onPress={() => setLeavingOut(true)} />
       </Row>
       {leavingOut && <LeaveOutSheet {...props} onClose={() => setLeavingOut(false)} />}
     </Row>

@@ -2,9 +2,9 @@ import type { SearchPage } from '@job-scouting/contract/search';
 import { seekerName } from '@/components/seekers/SeekerCard';
 import { SeekerRow } from '@/components/seekers/SeekerRow';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { searchTexts as texts } from '@/constants/texts/search';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
@@ -22,10 +22,16 @@ export function ResultRow(result: Result) {
     return (
       <SeekerRow
         {...result}
-        action={<IconButton icon="close" color="secondary" label={texts.passOn(name)} {...press} />}
+        action={
+          <Touchable aria-label={texts.passOn(name)} {...press}>
+            <Text variant="badge" color="secondary" centered maxFontSizeMultiplier={1.3}>
+              {texts.pass}
+            </Text>
+          </Touchable>
+        }
       />
     );
-  // Undo keeps away from where the cross was, so that a double tap does not reach it.
+  // Undo keeps away from where Pass was, so that a double tap does not reach it.
   return (
     <Row style={styles.passed}>
       <Button

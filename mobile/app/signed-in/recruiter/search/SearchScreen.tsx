@@ -84,12 +84,12 @@ export default function SearchScreen(props: ScreenProps<'Search'>) {
                 onOpen={({ id }) => props.navigation.setParams({ saved: id })}
               />
             </Row>
-            <Column style={{ gap: 0 }}>
+            <Column style={{ gap: 2 }}>
               <SearchFilters criteria={criteria} count={count} onChange={setCriteria} />
               <FilterChips criteria={criteria} onChange={setCriteria} />
+              <UnverifiedNote />
               <ResultBar criteria={criteria} count={count} onChange={setCriteria} />
             </Column>
-            <UnverifiedNote />
           </Column>
         }
       />

@@ -42,8 +42,13 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
       <SeekerCard seeker={seeker} corner={<FavoriteHeart seeker={seeker} saved={favorite} />}>
         {interested && <InterestedPill />}
       </SeekerCard>
+      <IconText icon="heart-outline" color="secondary">
+        {seekerTexts.favoriteNote}
+      </IconText>
       {seeker.fullName === undefined ? (
-        <Callout text={seekerTexts.revealNote} />
+        <IconText icon="lock-closed-outline" color="secondary">
+          {seekerTexts.revealNote}
+        </IconText>
       ) : (
         <Card edge="action">
           <Text variant="title" role="heading">
@@ -62,9 +67,6 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
         </Card>
       )}
       <LatestNote publicCode={seeker.publicCode} />
-      <IconText icon="heart-outline" color="secondary">
-        {seekerTexts.favoriteNote}
-      </IconText>
       {passed && (
         <Callout
           tone="neutral"
