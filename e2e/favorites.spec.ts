@@ -119,11 +119,11 @@ test('colleagues share a live Favorites list, filter it and scout from a row', a
   await field(listing, 'Position').fill(OFFER.position);
   await field(listing, 'Message').fill(OFFER.message);
   await button(listing, 'Send scout').click();
-  await expect(row(searching, seeker)).toContainText('Sent');
-  await expect(row(listing, seeker)).toContainText('Sent');
+  await expect(row(searching, seeker)).toContainText('Scout sent');
+  await expect(row(listing, seeker)).toContainText('Scout sent');
   const [scout] = (await seeker.get('/scouts')).items;
   await seeker.post(`/scouts/${scout.id}/accept`);
-  await expect(row(listing, seeker)).toContainText(/Hana Mori.*Accepted/);
+  await expect(row(listing, seeker)).toContainText(/Hana Mori.*Scout accepted/);
 
   await filter(listing, 'Not yet scouted').click();
   await expect(row(listing, other)).toBeVisible();

@@ -42,7 +42,8 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
     sessions.set(client, session);
     let broken = false;
     try {
-      return await session.transaction(apply, config);
+      // The session is on the same connection and outlives the transaction, so its prepared queries are built once.
+      return await session.transaction(() => apply(session as Parameters<typeof apply>[0]), config);
     } catch (error) {
       broken = isDatabaseDown(error);
       throw error;
