@@ -25,7 +25,12 @@ const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
 /** Rules lock in the order company, profile, then scout or event, so a deadlock is rare, and is retried. */
-export async function transact<Result>(context: Context, apply: (tx: Transaction) => Promise<Result>) {
+export async function transact<Result>(
+  context: Context,
+  apply: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  // A second `begin` and `commit` would end the outer transaction early.
+  if ('inTransaction' in context) return apply(context as Transaction);
   for (let attempt = 1; ; attempt++) {
     const held: Announcement[][] = [];
     try {
