@@ -104,7 +104,7 @@ export const CONTENT_WIDTH = 640;
 /** A page of cards is at most this wide. */
 export const PAGE_WIDTH = 880;
 /** From this width the tabs are a side rail, and a list can stand beside what it opens. */
-export const WIDE = { from: 1000, rail: 96, list: 420 } as const;
+export const WIDE = { from: 1000, rail: 96, list: 440 } as const;
 
 /** The system's text size at most doubles running text. */
 export const MOST_TEXT_SCALE = 2;

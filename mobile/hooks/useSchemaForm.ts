@@ -1,14 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type * as z from 'zod';
 import { commonTexts } from '@/constants/texts/common';
 import { isApiError } from '@/utils/apiError';
 import { showToast } from '@/utils/toast';
+import { useExit } from './useExit';
 import { labelOf } from './useField';
 import { editsOf, useFormDraft } from './useFormDraft';
-import { BesideContext } from './useInView';
 
 interface Options {
   /** The name under which unsaved edits outlive the screen and a restart, such as `event:${id}`. */
@@ -42,6 +41,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   });
   const draft = useFormDraft(form, stored as Input, draftName);
   const [saving, setSaving] = useState(false);
+  const exit = useExit(saving);
   const pressed = useRef(false);
 
   const storedJson = followsServer ? JSON.stringify(stored) : '';
@@ -54,18 +54,6 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     followed.current = storedJson;
     justSaved.current = false;
   });
-
-  const navigation = useNavigation();
-  const focused = useIsFocused();
-  const beside = useContext(BesideContext);
-  const [exit, setExit] = useState<() => void>();
-  const taken = useRef(exit);
-  useEffect(() => {
-    // Asked again, since a Back that waited for the save has just been let through.
-    if (saving || taken.current === exit || !(beside || navigation.isFocused())) return;
-    taken.current = exit;
-    exit?.();
-  }, [beside, exit, focused, navigation, saving]);
 
   function showProblems(fields: Record<string, string> = {}) {
     // Backwards, so that the first field keeps the focus and the toast.
@@ -91,7 +79,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
       justSaved.current = !!values;
       draft.saved(values?.(reply) ?? sent, typedSince);
       if (toast) showToast('success', isWhole ? toast : commonTexts.editedSinceSave(toast));
-      if (leave && isWhole) setExit(() => () => leave(reply));
+      if (leave && isWhole) exit(() => leave(reply));
     }
 
     /** Resolves to whether it was saved. */
@@ -120,7 +108,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   /** Drops the edits and leaves without a question, as when the record itself has just been deleted. */
   function abandon(leave: () => void) {
     draft.discard();
-    setExit(() => leave);
+    exit(leave);
   }
 
   return { ...form, saving, submit, check, abandon, discard: draft.discard };

@@ -4,6 +4,7 @@ import { Header } from './Header';
 import { createPaneNavigator } from './PaneNavigator';
 import type { StackParams } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
+import { subjectOf } from './subject';
 import type { ScreenTable } from './tables';
 
 const Stack = createPaneNavigator<StackParams>();
@@ -14,7 +15,10 @@ const WITHOUT_HEADER: (keyof StackParams)[] = ['Welcome', 'SignInReturn', 'Tabs'
 export function ScreenStack({ screens, headerRight }: { screens: ScreenTable; headerRight?: ReactNode }) {
   return (
     <Stack.Navigator
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      // A link can give an open screen another subject, which must not inherit what was typed for the last.
+      screenLayout={({ route, children }) => (
+        <ScreenBoundary key={subjectOf(route)}>{children}</ScreenBoundary>
+      )}
       screenOptions={({ route }) => ({
         title: navigationTexts.titles[route.name],
         headerShown: !WITHOUT_HEADER.includes(route.name),

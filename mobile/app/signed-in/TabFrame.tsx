@@ -13,6 +13,7 @@ import { homeListOf, LIST_TABS } from '../navigation/listTabs';
 import { PanesContext } from '../navigation/PaneNavigator';
 import type { TabParams } from '../navigation/routes';
 import { ScreenBoundary } from '../navigation/ScreenBoundary';
+import { subjectOf } from '../navigation/subject';
 
 interface Props {
   name: keyof TabParams;
@@ -33,14 +34,13 @@ export function TabFrame({ name, headerRight, children }: Props) {
 
   // The keyboard and a screen reader would otherwise reach the controls of a tab that lies behind.
   const hidden = !useIsFocused() && !beside && (Platform.OS === 'web' || !!opened);
-  const { id, publicCode }: { id?: string; publicCode?: string } = opened?.params ?? {};
   return (
     <View style={[styles.frame, hidden && styles.hidden]}>
       <View style={placeholder ? styles.list : styles.fill}>
         <Header title={navigationTexts.titles[name]} right={headerRight} />
         <View style={[styles.fill, placeholder && styles.divided]}>
           <BesideContext value={beside}>
-            <OpenedRowContext value={id ?? publicCode}>
+            <OpenedRowContext value={subjectOf(opened)}>
               <ScreenBoundary>{children}</ScreenBoundary>
             </OpenedRowContext>
           </BesideContext>

@@ -25,6 +25,7 @@ export function Banners() {
         <SavedDataBanner
           icon="cloud-offline"
           title={commonTexts.offline}
+          detail={commonTexts.offlineDetail}
           onRetry={() => dispatch(probeServer())}
         />
       )}
@@ -47,15 +48,14 @@ export function Banners() {
   );
 }
 
-function SavedDataBanner({
-  icon,
-  title,
-  onRetry,
-}: {
+interface Props {
   icon: IconName;
   title: string;
+  detail?: string;
   onRetry: () => unknown;
-}) {
+}
+
+function SavedDataBanner({ icon, title, detail, onRetry }: Props) {
   const styles = useStyles();
   return (
     <Row aria-live="polite" style={styles.banner}>
@@ -64,7 +64,7 @@ function SavedDataBanner({
         {title}
       </Text>
       <Text variant="caption" tone="warning" style={styles.detail}>
-        {useLargeText() ? null : commonTexts.offlineDetail}
+        {useLargeText() ? null : detail}
       </Text>
       <Touchable onPress={onRetry}>
         <Text variant="label" tone="warning" centered style={styles.retry}>
