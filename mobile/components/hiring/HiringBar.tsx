@@ -4,9 +4,11 @@ import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Chooser } from '@/components/form/Chooser';
+import { Row } from '@/components/ui/Layout';
 import { PillFace, PillRow } from '@/components/ui/Pills';
 import { Touchable } from '@/components/ui/Touchable';
 import { hiringTexts as texts } from '@/constants/texts/hiring';
+import { TARGET } from '@/constants/theme';
 import { useWriteObstacle } from '@/hooks/useWriteObstacle';
 import { useMembersInfiniteQuery } from '@/store/api/colleagues';
 import { useSetHiringMutation } from '@/store/api/hiring';
@@ -79,7 +81,13 @@ export function HiringBar({ scout: { id, seeker }, hiring }: { scout: Scout; hir
           <PillFace label={texts.notes} />
         </Touchable>
       )}
-      {readOnly ? <HiringTags hiring={hiring} /> : <StageAndOwner id={id} hiring={hiring} />}
+      {readOnly ? (
+        <Row style={{ minHeight: TARGET }}>
+          <HiringTags hiring={hiring} />
+        </Row>
+      ) : (
+        <StageAndOwner id={id} hiring={hiring} />
+      )}
     </PillRow>
   );
 }

@@ -17,6 +17,7 @@ import { useCancelInterviewMutation } from '@/store/api/interviews';
 import { InterviewDetails, InterviewTimes } from './InterviewDetails';
 import { interviewPhase, isCurrent } from './interviewPhase';
 import { InterviewPill } from './InterviewPill';
+import { ProposeButton } from './ProposeButton';
 
 /** An interview in its chat. It starts folded, to leave room for messages, unless the seeker has to answer it. */
 export function InterviewCard({ interview, scout }: { interview: Interview; scout: Scout }) {
@@ -55,13 +56,14 @@ export function InterviewCard({ interview, scout }: { interview: Interview; scou
       {current && unfolded && (
         <>
           <InterviewDetails interview={interview} />
-          <Row>
+          <Row wrap>
             <ConfirmButton
               compact
               label={startsAt ? texts.cancel.confirm : texts.dropProposal[side]}
               texts={texts.cancel}
               act={() => cancel(id)}
             />
+            {startsAt ? <ProposeButton scout={scout} label={texts.proposeAnother} /> : null}
           </Row>
         </>
       )}

@@ -36,6 +36,7 @@ test('the company proposes, the seeker chooses, and each is told of the other’
     ['interviewProposed'],
     ['interviewConfirmed'],
   ]);
+  expect((await noticesOf(seeker)).at(-1).read).toBe(true);
   expect((await noticesOf(recruiter)).at(-1).title).toBe(
     `${seeker.publicCode} chose a time for the interview`,
   );

@@ -5,7 +5,9 @@ import { otherSide, type Side } from '@job-scouting/contract/scout-states';
 import { MINUTE, shift } from '@job-scouting/contract/time';
 import { and, eq } from 'drizzle-orm';
 import { interviews, type InterviewRow } from '../db/hiring';
+import { inboxMessages } from '../db/inbox';
 import { scouts, type ScoutRow } from '../db/scouts';
+import { markNoticesRead } from '../inbox/mark-read';
 import { partyOf, type Actor, type Recruiter } from '../platform/access/actors';
 import type { Transaction } from '../platform/context';
 import { found, invalid, only, refusal } from '../platform/errors';
@@ -34,6 +36,12 @@ type News = 'interviewProposed' | 'interviewConfirmed' | 'interviewCancelled';
 async function announceInterview(tx: Transaction, scout: ScoutRow, by: Side, news: News): Promise<void> {
   tx.announce(changed(partyRooms(scout), one('interviews', scout.id)));
   await notifyParty(tx, [scout], otherSide(by), news, { toOwner: true });
+}
+
+/** A proposal that is answered or withdrawn no longer asks for the seeker's attention. */
+function settleProposal(tx: Transaction, { seekerId, scoutId }: InterviewRow) {
+  const { userId, targetId, type } = inboxMessages;
+  return markNoticesRead(tx, and(eq(userId, seekerId), eq(targetId, scoutId), eq(type, 'interviewProposed')));
 }
 
 export async function proposeInterview(
@@ -70,6 +78,7 @@ export async function chooseSlot(tx: Transaction, actor: Actor, id: string, star
   if (interview.startsAt) throw refusal('INTERVIEW_CONFIRMED');
   if (startsAt <= tx.now()) throw invalid({ startsAt: PAST });
 
+  await settleProposal(tx, interview);
   await announceInterview(tx, scout, 'seeker', 'interviewConfirmed');
   return updateInterview(tx, id, {
     status: 'confirmed',
@@ -86,6 +95,7 @@ export async function cancelInterview(tx: Transaction, actor: Actor, id: string)
   const { side } = partyOf(actor);
   // One that was under way when its thread closed: nothing more passes between the sides.
   if (closeReasonAt(scout, tx.now())) throw refusal('CONVERSATION_CLOSED');
+  if (interview.status === 'proposed') await settleProposal(tx, interview);
   await announceInterview(tx, scout, side, 'interviewCancelled');
   return updateInterview(tx, id, {
     status: 'cancelled',
