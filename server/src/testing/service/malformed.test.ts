@@ -1,8 +1,11 @@
+import { HOUR, shift } from '@job-scouting/contract/time';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { chatCalls } from '../../chat/calls';
 import { scouts } from '../../db/scouts';
+import { agreeOnInterview, candidateOf, proposalAt } from '../hiring';
+import { sendScout } from '../scouts';
 import { startTestServer } from '../server';
 import { openSocket } from '../socket';
 import { pathOf, validRequests } from '../valid-requests';
@@ -85,25 +88,50 @@ beforeAll(async () => {
   for (const leaver of [await server.seeker(), await server.seeker()]) await leaver.post('/me/deletion');
   // A company of its own for the operator's calls, which would take the caller's verification away.
   const other = await server.recruiter();
-  const [scout] = (await recruiter.get('/scouts?status=accepted')).items;
+  const scout = await recruiter.get((await candidateOf(server, recruiter)).path);
+  const [interviewee, refuser] = [await candidateOf(server, recruiter), await server.seeker()];
+  const interview = await agreeOnInterview(recruiter, interviewee, proposalAt(server.now()).slots[0]);
+  callers['POST /interviews/{id}/choose'] = interviewee.seeker;
+  callers['POST /scouts/{id}/decline'] = refuser;
+  const firstOf = async (caller, list) => [(await caller.get(list)).items[0].id];
   const events = (await recruiter.get('/company/events')).items.filter(
     ({ status }) => status === 'published',
   );
-  routes = validRequests((await server.stranger.get('/openapi.json')).paths, {
+  const samples = {
     ids: {
       scouts: [scout.id],
       conversations: [scout.conversationId],
       companies: [other.companyId],
       events: [events[0].id],
+      interviews: [interview.id],
+      positions: await firstOf(recruiter, '/company/positions'),
+      notes: [(await recruiter.post(`/seekers/${scout.seeker.publicCode}/notes`, { text: 'Keen' })).id],
+      reports: await firstOf(callers.operator, '/operator/reports'),
     },
     fields: {
       publicCode: [(await server.seeker()).publicCode],
       targetId: [scout.company.id, scout.seeker.publicCode],
       companyId: [scout.company.id],
       capacity: [500],
+      currency: ['JPY'],
+      ownerId: [(await recruiter.get('/me')).id],
+      slots: [interview.startsAt],
+      startsAt: [interview.startsAt],
+      endsAt: [shift(interview.startsAt, HOUR)],
+      clientId: [],
       redirectUri: [`${server.url}/app/signed-in`],
     },
     picture: Buffer.from('A picture cannot be spoiled in part'),
+  };
+  const { paths } = await server.stranger.get('/openapi.json');
+  // Ending the shared scout would leave the calls after it nothing to work on.
+  const ownScouts = {
+    '/scouts/{id}/decline': await sendScout(recruiter, refuser),
+    '/scouts/{id}/end': (await candidateOf(server, recruiter)).scout,
+  };
+  routes = Object.entries(paths).flatMap(([path, operations]) => {
+    const ids = { ...samples.ids, scouts: [(ownScouts[path] ?? scout).id] };
+    return validRequests({ [path]: operations }, { ...samples, ids });
   });
 });
 afterAll(() => server.close());
@@ -111,16 +139,15 @@ afterAll(() => server.close());
 /** After a success these would refuse the next case early, so they are put back as they were. */
 const RESETS = {
   'POST /scouts': ({ id }) => server.db.delete(scouts).where(eq(scouts.id, id)),
-  'POST /me/role': async () => (callers.newcomer = await server.account()),
+  'POST /me/role': async () => (callers['POST /me/role'] = await server.account()),
   'PUT /company': ({ id }) => callers.operator.post(`/operator/companies/${id}/verify`, { namesake: true }),
-  'POST /auth/sign-out': async () => (callers.leaver = await server.account()),
+  'POST /auth/sign-out': async () => (callers['POST /auth/sign-out'] = await server.account()),
 };
 /** They need a secret or a picture that only a real sign-in or upload has. */
 const NEVER_VALID_HERE = /\/callback$|\/auth\/social$|\/photo$|\/logo$/;
 
 function callerOf(line, { access }) {
-  if (line === 'POST /auth/sign-out') return callers.leaver;
-  return line === 'POST /me/role' ? callers.newcomer : (callers[access] ?? callers.seeker);
+  return callers[line] ?? callers[access] ?? callers.seeker;
 }
 
 test('no route fails on a valid request with one part spoiled', { timeout: 600_000 }, async () => {
