@@ -37,4 +37,3 @@ export const logEntry = z.object({
   reason: z.string().nullable(),
   createdAt: instant,
 });
-export type LogEntry = z.output<typeof logEntry>;
