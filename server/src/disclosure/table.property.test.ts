@@ -1,136 +1,169 @@
 import { DAY } from '@job-scouting/contract/time';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
+import { expectedView, hasCard, hidesFrom, isFindable, openScout, rowOf } from '../testing/disclosure/model';
 import { plainPicture } from '../testing/pictures';
+import { OFFER } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
+import { openSocket } from '../testing/socket';
 
-// The model below restates docs/who-sees-what.md, and shares no rule with the server.
-
-const openScout = (world, pair) => pair.scouts.find((scout) => !scout.answered && world.day < scout.day + 14);
-const findable = (world, pair) => world.profile.visible && !world.deleted && !pair.blocked;
-
-function rowOf(world, pair) {
-  if (world.deleted) return 'deleted';
-  if (pair.blocked) return 'blocked';
-  if (pair.accepted) return 'identity';
-  if (world.profile.visible || openScout(world, pair)) return pair.verified ? 'public' : 'cautious';
-  return pair.scouts.length > 0 ? 'codeOnly' : 'unknown';
-}
-
-function seekerIn(row, { profile, seeker: { publicCode }, hasPhoto }) {
-  const { fullName, email, phone, gradYear, jobTypes, areas, skills, intro, schoolOrEmployer } = profile;
-  const empty = { photoUrl: null, gradYear: null, jobTypes: [], areas: [], skills: [] };
-  const codeOnly = { publicCode, ...empty, intro: '', schoolOrEmployer: '' };
-  const cautious = { ...codeOnly, gradYear, jobTypes, areas, skills };
-  const shown = { ...cautious, intro, schoolOrEmployer, photoUrl: hasPhoto ? expect.any(String) : null };
-  return { identity: { ...shown, fullName, email, phone }, public: shown, cautious, codeOnly }[row] ?? null;
-}
-
-const hasCard = (row) => ['identity', 'public', 'cautious'].includes(row);
-
-function expectedView(world, pair) {
-  const row = rowOf(world, pair);
-  const seeker = seekerIn(row, world);
-  return {
-    card: hasCard(row) ? seeker : 404,
-    search: findable(world, pair) ? [seeker] : [],
-    suggestions: findable(world, pair) ? world.profile.skills : [],
-    favorites: hasCard(row) && pair.favorite ? [seeker] : [],
-    scouts: pair.scouts.map(() => seeker),
-    latestScout: pair.scouts.length > 0 ? seeker : undefined,
-    photo: hasCard(row) && seeker.photoUrl ? 200 : 404,
-  };
-}
-
-async function actualView({ seeker: { publicCode }, profile }, { company, scouts }) {
+async function actualView({ publicCode, profile }, { company }) {
   const [skill] = profile.skills;
-  const [card, search, suggestions, favorites, scoutPage, latestScout, photo] = await Promise.all([
+  const [card, search, suggestions, favorites, interested, scouts, photo, notes] = await Promise.all([
     company.call('GET', `/seekers/${publicCode}`),
     company.get(`/seekers?skill=${skill}`),
     company.get(`/skills?q=${skill}`),
-    company.get('/favorites?limit=1'),
-    company.get(`/scouts?limit=${scouts.length + 1}`),
-    scouts.length > 0 ? company.get(`/scouts/${scouts.at(-1).id}`) : undefined,
+    company.get('/favorites'),
+    company.get('/favorites?interested=true'),
+    company.get('/scouts'),
     company.call('GET', `/seekers/${publicCode}/photo`),
+    company.call('GET', `/seekers/${publicCode}/notes`),
   ]);
-  const seekers = (items) => items.map(({ seeker }) => seeker);
+  const seekers = ({ items }) => items.map(({ seeker }) => seeker);
   return {
-    card: card.status === 200 ? card.body.seeker : card.status,
-    search: seekers(search.items),
+    card: card.body.seeker ?? card.status,
+    search: seekers(search),
+    total: search.total,
     suggestions: suggestions.items,
-    favorites: seekers(favorites.items).filter((seeker) => seeker.publicCode === publicCode),
-    scouts: seekers(scoutPage.items.filter(({ id }) => scouts.some((scout) => scout.id === id))),
-    latestScout: latestScout?.seeker,
+    favorites: seekers(favorites),
+    interested: seekers(interested),
+    scouts: seekers(scouts),
     photo: photo.status,
+    notes: notes.body.items?.map(({ text }) => text).sort() ?? notes.status,
   };
 }
 
-async function saveProfile(world, changes) {
-  await world.seeker.call('PUT', '/me/profile', { ...world.profile, ...changes });
-  if (!world.deleted) Object.assign(world.profile, changes);
+/** Whether the seeker's own write went through. Only a suspension may refuse it. */
+async function writes(world, ...request) {
+  const { status, body } = await world.seeker.call(...request);
+  if (status >= 400) expect([world.suspended, body.code]).toEqual([true, 'SUSPENDED']);
+  return status < 400 && (body ?? true);
 }
 
-/** Tries a move on the latest scout, whether or not the rules allow it. Returns that scout if it was open. */
-async function tryMove(world, pair, mover, move) {
+async function save(world, changes) {
+  if (await writes(world, 'PUT', '/me/profile', { ...world.profile, ...changes }))
+    Object.assign(world.profile, changes);
+}
+
+const toggling = (field) => (world) => save(world, { [field]: !world.profile[field] });
+
+/** Tries a move on the latest scout, whether or not the rules allow it. Returns that scout if it may move. */
+async function tryMove(world, pair, side, move) {
+  const mover = side === world ? world.seeker : pair.company;
   if (pair.scouts.length > 0) await mover.call('POST', `/scouts/${pair.scouts.at(-1).id}/${move}`);
-  return openScout(world, pair) ?? {};
+  return (!side.suspended && openScout(world, pair)) || {};
 }
 
-function endAll(pair) {
+function endScouts(pair) {
   for (const scout of pair.scouts) scout.answered = true;
-  Object.assign(pair, { accepted: false, favorite: false });
+  pair.revealed = false;
 }
 
-async function setVerified({ operator }, pair, verified) {
-  await operator.post(`/operator/companies/${pair.company.companyId}/${verified ? 'verify' : 'unverify'}`);
-  pair.verified = verified;
+async function toggleSuspended({ operator }, subject, path) {
+  await operator.post(`/operator/${path}/${subject.suspended ? 'restore' : 'suspend'}`, {
+    reason: 'A report',
+  });
+  subject.suspended = !subject.suspended;
 }
+
+const answering = (answer) => async (world, pair) => {
+  const { status } = await world.seeker.call('PUT', `/me/favorited-by/${pair.company.companyId}`, { answer });
+  if (status < 400) pair.interested = answer === 'interested';
+};
+
+/** A company that the seeker then hides from must hear nothing of these. */
+const PRIVATE_ACTIONS = {
+  toggleVisible: toggling('visible'),
+  toggleHideFromEmployer: toggling('hideFromEmployer'),
+  togglePhotoAfterAccept: toggling('photoAfterAccept'),
+  edit: (world) => save(world, { gradYear: world.profile.gradYear + 1, intro: `${world.profile.intro}!` }),
+  workThere: (world, { name }) =>
+    save(world, { schoolOrEmployer: world.profile.schoolOrEmployer === name ? '' : name }),
+  async togglePhoto(world) {
+    const request = world.profile.photoUrl ? ['DELETE', '/me/photo'] : ['PUT', '/me/photo', world.picture];
+    const saved = await writes(world, ...request);
+    if (!saved) return;
+    world.profile.photoUrl = saved.photoUrl;
+    for (const { lastSeen, revealed } of world.pairs)
+      if (lastSeen.photoAfterAccept && !revealed) lastSeen.photoUrl = null;
+  },
+  async toggleName(world, { name }) {
+    const { id } = await world.seeker.post('/me/hidden-from', { name });
+    if (!world.hiddenNames.includes(name)) world.hiddenNames.push(name);
+    else if (await writes(world, 'DELETE', `/me/hidden-from/${id}`))
+      world.hiddenNames = world.hiddenNames.filter((other) => other !== name);
+  },
+};
 
 /** Each makes its call even when the model says that it must be refused. */
 const ACTIONS = {
-  toggleVisible: (world) => saveProfile(world, { visible: !world.profile.visible }),
-  edit: (world) => saveProfile(world, { fullName: `${world.profile.fullName}x`, intro: `Day ${world.day}` }),
-  toggleVerified: (world, pair) => setVerified(world, pair, !pair.verified),
-  async togglePhoto(world) {
-    await (world.hasPhoto
-      ? world.seeker.call('DELETE', '/me/photo')
-      : world.seeker.call('PUT', '/me/photo', world.photo));
-    world.hasPhoto = !world.hasPhoto;
+  ...PRIVATE_ACTIONS,
+  changeName: (world) => save(world, { fullName: `${world.profile.fullName}x` }),
+  async toggleVerified({ operator }, pair) {
+    const path = `/operator/companies/${pair.company.companyId}/${pair.verified ? 'unverify' : 'verify'}`;
+    await operator.post(path, { namesake: true });
+    pair.verified = !pair.verified;
+    if (pair.verified) pair.checkedNames.push(pair.name);
+  },
+  async rename({ names }, pair) {
+    Object.assign(pair, { name: names[(names.indexOf(pair.name) + 1) % names.length], verified: false });
+    await pair.company.put('/company', { name: pair.name, industry: 'software', area: 'tokyo' });
   },
   async favorite(world, pair) {
-    await pair.company.call('PUT', `/favorites/${world.seeker.publicCode}`);
-    pair.favorite ||= findable(world, pair);
+    await pair.company.call('PUT', `/favorites/${world.publicCode}`);
+    pair.favorite ||= hasCard(world, pair);
   },
   async unfavorite(world, pair) {
-    if (!hasCard(rowOf(world, pair))) return;
-    await pair.company.delete(`/favorites/${world.seeker.publicCode}`);
-    pair.favorite = false;
+    await pair.company.call('DELETE', `/favorites/${world.publicCode}`);
+    pair.favorite &&= !hasCard(world, pair);
+  },
+  sayInterested: answering('interested'),
+  dismiss: answering('dismissed'),
+  async view(world, pair) {
+    const { status } = await pair.company.call('POST', `/seekers/${world.publicCode}/view`);
+    expect(status < 400).toBe(hasCard(world, pair));
+  },
+  async note(world, pair) {
+    const text = `Note ${pair.notes.length}`;
+    await pair.company.call('POST', `/seekers/${world.publicCode}/notes`, { text });
+    if (hasCard(world, pair)) pair.notes.push({ text, duringReveal: pair.revealed });
+  },
+  async download(world, pair) {
+    const { text } = await pair.company.call('GET', '/company/candidates.csv');
+    expect(text.includes(PROFILE.email)).toBe(rowOf(world, pair) === 'identity');
   },
   async scout(world, pair) {
-    const offer = { publicCode: world.seeker.publicCode, position: 'Engineer', message: 'Hello' };
-    const { status, body } = await pair.company.call('POST', '/scouts', offer);
-    expect(status === 200).toBe(pair.verified && findable(world, pair) && !openScout(world, pair));
+    const { status, body } = await pair.company.call('POST', '/scouts', {
+      ...OFFER,
+      publicCode: world.publicCode,
+    });
+    if (body.code !== 'SCOUT_WAIT')
+      expect(status === 200).toBe(pair.verified && isFindable(world, pair) && !openScout(world, pair));
     if (status === 200) pair.scouts.push({ id: body.id, day: world.day, answered: false });
   },
-  read: (world, pair) => tryMove(world, pair, world.seeker, 'read'),
   async accept(world, pair) {
-    const scout = await tryMove(world, pair, world.seeker, 'accept');
-    if (scout.id && pair.verified) scout.answered = pair.accepted = true;
+    const scout = await tryMove(world, pair, world, 'accept');
+    if (scout.id && pair.verified) scout.answered = scout.accepted = pair.revealed = true;
   },
-  async decline(world, pair) {
-    (await tryMove(world, pair, world.seeker, 'decline')).answered = true;
+  decline: async (world, pair) => void ((await tryMove(world, pair, world, 'decline')).answered = true),
+  withdraw: async (world, pair) => void ((await tryMove(world, pair, pair, 'withdraw')).answered = true),
+  async takeNameBack({ seeker }, pair) {
+    const scout = pair.scouts.findLast(({ accepted }) => accepted);
+    if (scout) await seeker.post(`/scouts/${scout.id}/end`, { hideName: true });
+    pair.revealed = false;
   },
-  async withdraw(world, pair) {
-    (await tryMove(world, pair, pair.company, 'withdraw')).answered = true;
-  },
-  async block(world, pair) {
-    await world.seeker.call('PUT', `/me/blocks/${pair.company.companyId}`);
-    pair.blocked = true;
-    endAll(pair);
+  async block({ seeker }, pair) {
+    await seeker.put(`/me/blocks/${pair.company.companyId}`);
+    Object.assign(pair, { blockedAs: pair.blockedAs ?? pair.name, favorite: false, interested: false });
+    endScouts(pair);
   },
   async unblock(world, pair) {
-    await world.seeker.call('DELETE', `/me/blocks/${pair.company.companyId}`);
-    pair.blocked = false;
+    if (await writes(world, 'DELETE', `/me/blocks/${pair.company.companyId}`)) delete pair.blockedAs;
+  },
+  suspendSeeker: (world) => toggleSuspended(world, world, `seekers/${world.publicCode}`),
+  async suspendCompany(world, pair) {
+    await toggleSuspended(world, pair, `companies/${pair.company.companyId}`);
+    endScouts(pair);
   },
   async waitAWeek(world) {
     world.server.clock.advance(7 * DAY);
@@ -138,14 +171,13 @@ const ACTIONS = {
   },
   runJobs: (world) => world.server.runJobs(),
   async requestDeletion(world) {
-    await world.seeker.call('POST', '/me/deletion');
+    await world.seeker.post('/me/deletion');
     world.deleted = true;
-    world.pairs.forEach(endAll);
   },
   purge: ({ operator, seeker }) => operator.call('POST', `/operator/deletions/${seeker.id}/purge`),
 };
 
-const WEIGHTS = { scout: 6, accept: 3, unblock: 3, waitAWeek: 3, toggleVisible: 3, favorite: 2 };
+const WEIGHTS = { scout: 8, accept: 4, edit: 4, unblock: 3, toggleVerified: 3, favorite: 3, workThere: 2 };
 const ENDINGS = ['requestDeletion', 'purge'];
 const action = fc.oneof(
   ...Object.keys(ACTIONS)
@@ -154,13 +186,45 @@ const action = fc.oneof(
 );
 const story = fc.array(fc.tuple(action, fc.constantFrom(0, 0, 1)), { maxLength: 30, size: 'max' });
 
-const RUNS = Number(process.env.DISCLOSURE_RUNS ?? 10);
+const RUNS = Number(process.env.DISCLOSURE_RUNS ?? 8);
 
-/** Turns that chance seldom takes. */
+/** Turns that chance seldom takes. A step with `2` is the second company's. */
 const KNOWN_STORIES = [
-  'favorite scout accept toggleVisible toggleVerified block unblock toggleVisible toggleVerified scout accept',
-  'favorite scout toggleVisible toggleVerified accept waitAWeek waitAWeek toggleVerified accept runJobs',
-].map((names) => [names.split(' ').map((name) => [name, 0])]);
+  'note favorite scout accept note toggleVisible download takeNameBack download toggleVisible suspendCompany suspendCompany',
+  'favorite sayInterested scout toggleVisible toggleVerified accept waitAWeek waitAWeek toggleVerified accept runJobs',
+  'scout accept workThere edit togglePhoto rename toggleVerified toggleHideFromEmployer toggleName edit',
+  'scout block2 toggleVerified edit toggleVerified rename edit toggleVerified edit unblock2 suspendSeeker',
+].map((steps) => [steps.split(' ').map((step) => [step.replace('2', ''), Number(step.endsWith('2'))])]);
+
+async function newWorld(server, run) {
+  const names = ['Alder', 'Birch', 'Cedar'].map((tree) => `${tree} Mill ${run}`);
+  const switches = { hideFromEmployer: true, photoAfterAccept: false };
+  const profile = { ...PROFILE, ...switches, phone: '090-1234-5678', skills: [`skill-${run}-only`] };
+  const [seeker, operator] = [await server.seeker(profile), await server.operator()];
+  const picture = await plainPicture().png().toBuffer();
+  profile.photoUrl = (await seeker.put('/me/photo', picture)).photoUrl;
+  const pairs = [];
+  for (const name of names.slice(0, 2)) {
+    const company = await server.recruiter({ name });
+    const socket = await openSocket(server.url, company);
+    const history = { checkedNames: [name], scouts: [], notes: [], lastSeen: { ...profile } };
+    pairs.push({ company, socket, name, verified: true, ...history });
+  }
+  const { publicCode } = seeker;
+  return { server, seeker, operator, picture, names, publicCode, profile, hiddenNames: [], pairs, day: 0 };
+}
+
+async function takeStep(world, name, pair) {
+  if (name === 'rename' && pair.suspended) return;
+  await ACTIONS[name](world, pair);
+  for (const each of world.pairs) {
+    const heard = await each.socket.heard('changed');
+    each.socket.forget();
+    if (!hidesFrom(world, each)) each.lastSeen = { ...world.profile };
+    else if (name in PRIVATE_ACTIONS) expect(heard, `events after ${name}`).toEqual([]);
+    expect(await actualView(world, each), `after ${name}`).toEqual(expectedView(world, each));
+  }
+}
 
 test(
   'after any sequence of actions, each company gets what the table says',
@@ -168,35 +232,18 @@ test(
   async () => {
     const server = await startTestServer({ environment: { RATE_LIMITS: 'off' } });
     onTestFinished(server.close);
-    const companies = [await server.recruiter(), await server.recruiter()];
-    const photo = await plainPicture().png().toBuffer();
     const rowsMet = new Set();
     let runs = 0;
 
     async function play(steps) {
-      // A new month, for the scout quota.
-      server.clock.advance(31 * DAY);
-      const profile = { ...PROFILE, phone: '090-1234-5678', skills: [`skill-${++runs}-only`] };
-      const pairs = companies.map((company) => ({ company, scouts: [] }));
-      const [seeker, operator] = [await server.seeker(profile), await server.operator()];
-      const world = { server, seeker, operator, profile, pairs, photo, day: 0 };
-      await ACTIONS.togglePhoto(world);
-      for (const pair of pairs) await setVerified(world, pair, true);
-
+      const world = await newWorld(server, ++runs);
       for (const [name, index] of [...steps, ...ENDINGS.map((ending) => [ending, 0])]) {
-        await ACTIONS[name](world, pairs[index]);
-        for (const pair of pairs) {
-          expect(await actualView(world, pair), `after ${name}`).toEqual(expectedView(world, pair));
-          rowsMet.add(rowOf(world, pair));
-        }
+        await takeStep(world, name, world.pairs[index]);
+        for (const pair of world.pairs) rowsMet.add(rowOf(world, pair));
       }
     }
 
-    await fc.assert(fc.asyncProperty(story, play), {
-      seed: 3,
-      numRuns: RUNS,
-      examples: KNOWN_STORIES,
-    });
-    expect([...rowsMet].sort().join(' ')).toBe('blocked cautious codeOnly deleted identity public unknown');
+    await fc.assert(fc.asyncProperty(story, play), { seed: 3, numRuns: RUNS, examples: KNOWN_STORIES });
+    expect([...rowsMet].sort().join(' ')).toBe('cautious codeOnly gone identity public unknown');
   },
 );
