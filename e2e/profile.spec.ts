@@ -7,6 +7,7 @@ import { COMPANY, HANA, pair, scouted } from './harness/scouted';
 
 const meter = (page) => page.getByRole('progressbar', { name: 'Profile completeness' });
 const card = (page, { publicCode }) => page.getByTestId(`seeker-${publicCode}`).filter({ visible: true });
+const AVATAR = '168x168';
 /** The size of each guarded photo that has been fetched and decoded. */
 const photoSizes = (within) =>
   within
@@ -104,12 +105,12 @@ test(
     await expect(meter(own)).toHaveAttribute('aria-valuenow', '100');
     await expect.poll(() => photoSizes(own)).toEqual(['480x640']);
     await button(own, 'What companies see').click();
-    await expect.poll(() => photoSizes(card(own, seeker))).toEqual(['480x640']);
+    await expect.poll(() => photoSizes(card(own, seeker))).toEqual([AVATAR]);
     await expectAccessible(own);
 
     const page = await phone(recruiter, { path: `seekers/${seeker.publicCode}` });
     await expect(card(page, seeker)).toContainText(seeker.publicCode);
-    await expect.poll(() => photoSizes(card(page, seeker))).toEqual(['480x640']);
+    await expect.poll(() => photoSizes(card(page, seeker))).toEqual([AVATAR]);
     const words = async (window) => (await card(window, seeker).innerText()).match(/\w+/g);
     expect(await words(page)).toEqual(await words(own));
     expect(await page.content()).not.toMatch(/Hana Mori|hana\.mori|090-1234-5678/);
@@ -164,6 +165,7 @@ test('a hidden seeker blocks a company from a search by name, and another from i
   await server.recruiter({ name: 'Café Employer' });
   const rival = await server.recruiter({ name: 'Rival' });
   const page = await phone(seeker, { path: `companies/${rival.companyId}` });
+  await button(page, 'More options for Rival').click();
   await button(page, 'Block company').click();
   await expectAccessible(page);
   await button(page, 'Block').click();
@@ -200,7 +202,7 @@ for (const ending of ['signing out', 'a 401']) {
       await card(page, seeker).click();
       await button(page, 'Send scout').click();
     };
-    await expect.poll(() => photoSizes(page)).toEqual(['480x640']);
+    await expect.poll(() => photoSizes(page)).toEqual([AVATAR]);
     await expect.poll(storage).toContain(seeker.publicCode);
     await openScoutForm();
     await field(page, 'Message').fill('A half-written offer');

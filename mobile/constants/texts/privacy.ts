@@ -30,7 +30,7 @@ export const privacyTexts = {
   hideMeFromLine:
     'An employer, a parent company or a client, even one that has not registered. It is not told.',
   companyName: 'Company name',
-  addName: 'Hide me from it',
+  addName: 'Add company',
   nameListed: 'You are hidden from that name',
   nameAdded: (name: string) => `You are hidden from ${name}`,
   removeNameTitle: (name: string) => `Stop hiding from ${name}?`,
@@ -55,7 +55,7 @@ export const privacyTexts = {
   becomeVisible: 'Become visible',
   notYet: 'Not yet',
   summary: {
-    seen: 'Companies will see',
+    seen: 'Other companies see',
     seenLine: (withPhoto: boolean) =>
       `A code, ${withPhoto ? 'your photo, ' : ''}your background, wishes, skills and intro.`,
     withheld: 'Only after you accept a scout',

@@ -18,17 +18,18 @@ export function PictureLine({
   children,
 }: Props & { picture: ReactNode; title: string }) {
   const largeText = useLargeText();
+  const Line = largeText ? Column : Row;
   return (
-    <Row gap="md">
+    <Line gap="md">
       {!largeText && picture}
-      <Column grow style={{ gap: 0 }}>
+      <Column grow={!largeText} style={{ gap: 0 }}>
         <Text variant="strong" numberOfLines={4}>
           {title}
         </Text>
         {note ? <Text variant="small">{note}</Text> : null}
       </Column>
       {children}
-    </Row>
+    </Line>
   );
 }
 

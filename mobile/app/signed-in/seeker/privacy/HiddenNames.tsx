@@ -42,7 +42,7 @@ export function HiddenNames({ names }: { names: HiddenName[] }) {
       />
       <Button
         compact
-        icon="eye-off-outline"
+        icon="add"
         label={texts.addName}
         busy={form.saving}
         needsConnection
