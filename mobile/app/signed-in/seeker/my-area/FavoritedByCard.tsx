@@ -111,7 +111,7 @@ function Leads({ favorite: { scout, nextEvent } }: Pick<Props, 'favorite'>) {
       {scout && (
         <Lead
           icon="paper-plane"
-          title={`${texts.scout}: ${scout.position}`}
+          title={scout.position ? `${texts.scout}: ${scout.position}` : texts.scout}
           onPress={() => navigation.navigate('Scout', { id: scout.id })}
         >
           <ScoutStatusLine scout={scout} />
