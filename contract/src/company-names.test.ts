@@ -20,6 +20,10 @@ test.each([
   ['タヌキ', '東京タヌキ電機株式会社'],
   ['Larkfieldで営業', 'Larkfield'],
   ['너구리전자에서 근무', '(주)너구리전자'],
+  ['Tester at Larkfield', 'Larkfield Company Limited'],
+  ['Tester at Larkfield', 'PT Larkfield Tbk'],
+  ['Tester at Larkfield', 'Larkfield Sp. z o.o.'],
+  ['ООО Енот', 'АО «Енот»'],
   ['Limited', 'Limited'],
   ['🦝', '🦝'],
 ])('"%s" names %s', (text, name) => expect(namesCompany(text, name)).toBe(true));

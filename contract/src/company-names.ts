@@ -14,18 +14,20 @@ const UNSPACED_FORMS =
 /** `kk` also stands for "K.K.", whose dots have become spaces by then. */
 const anyOf = (forms: string) =>
   forms
-    .split(' ')
+    .split(/\s+/)
     .map((form) => [...form].join(' ?'))
     .join('|');
-const FORMS_ANYWHERE = anyOf('and inc incorporated ltd llc llp plc gmbh corp corporation pty pte pvt ооо');
-/** These are also words or initials, as in "AB Testing", so they count only at the end of a name. */
-const FORMS_AT_END = anyOf(
-  'co limited kk gk kabushikikaisha kabushikigaisha godokaisha ag kg ug se sa sas sarl srl sl ltda bv nv ab as asa aps oy oyj lp sdn bhd',
-);
+const FORMS_ANYWHERE =
+  anyOf(`and inc incorporated ltd companyltd companylimited llc pllc llp plc gmbh corp corporation
+  pty pte pvt kabushikikaisha kabushikigaisha godokaisha yugenkaisha ооо оао зао пао ао`);
+/** These are also words or initials, as in "AB Testing", so they count only at one end of a name. */
+const FORMS_AT_END =
+  anyOf(`co limited lp kk gk ag kg kgaa ug ev se sa sas sarl srl sl sadecv ltda bv nv ab as asa aps
+  oy oyj sro spzoo kft sdn bhd tbk`);
 const SPACED_FORMS = [
   new RegExp(` (?:${FORMS_ANYWHERE})(?= )`, 'g'),
   new RegExp(`(?: (?:${FORMS_AT_END}|s p a)){1,3}(?= $)`),
-  /^ (?:the|k k)(?= )/,
+  /^ (?:the|k k|pt)(?= )/,
 ];
 
 /** Folding can make a name many times longer, and its key must fit an index entry and a cursor. */

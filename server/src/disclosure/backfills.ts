@@ -60,7 +60,8 @@ export const hidingsBackfill: Backfill = {
         as added ("seekerId" uuid, because text, text text, head text, runs text[])`);
 
     await tx.db.delete(hidings).where(inBatch(hidings));
-    await addHidings(tx, await hidingsOfTexts(tx, inBatch(hidingTexts)));
+    for (const because of hidingTexts.because.enumValues)
+      await addHidings(tx, await hidingsOfTexts(tx, ids, because));
     await addHidings(tx, await hidingsOfBlocks(tx, inBatch(blocks)));
     return ids;
   },

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, not, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, notExists, sql, type SQL } from 'drizzle-orm';
 import { images } from '../db/images';
 import { disclosures, frozenCards, profiles } from '../db/profiles';
 import { scouts } from '../db/scouts';

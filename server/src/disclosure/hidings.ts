@@ -1,15 +1,18 @@
 import { companyKey, namesCompany } from '@job-scouting/contract/company-names';
 import type { HidingReason } from '@job-scouting/contract/privacy';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { isOneOf } from '../db/columns';
 import { checkedNames, hidings, hidingTexts } from '../db/hiding';
 import { blocks, frozenCards, type ProfileRow } from '../db/profiles';
 import type { Transaction } from '../platform/context';
+import { opaqueParam, param, prepared } from '../platform/database/queries';
 import { only } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { thawCards } from './frozen-cards';
 import { mayMatch } from './name-index';
 
 type Hiding = typeof hidings.$inferSelect;
+type TextReason = typeof hidingTexts.$inferSelect.because;
 
 const NAMES_LOCK = sql`hashtext('checked names')`;
 
@@ -34,13 +37,21 @@ export async function addHidings({ db }: Transaction, rows: Hiding[]): Promise<v
     .onConflictDoNothing();
 }
 
-export async function hidingsOfTexts({ db }: Transaction, which: SQL | undefined): Promise<Hiding[]> {
+const textsWithCandidates = prepared((db, reason: TextReason) => {
   const candidates = sql`select distinct ${checkedNames.name} from ${checkedNames} where ${mayMatch(checkedNames, hidingTexts)}`;
   const { seekerId, because, text } = hidingTexts;
-  const rows = await db
+  return db
     .select({ seekerId, because, text, candidates: sql<string[]>`array(${candidates})` })
     .from(hidingTexts)
-    .where(which);
+    .where(and(sql`${seekerId} = any(${opaqueParam('seekerIds', 'uuid[]')})`, isOneOf(because, [reason])));
+});
+
+export async function hidingsOfTexts(
+  { db }: Transaction,
+  seekerIds: string[],
+  because: TextReason,
+): Promise<Hiding[]> {
+  const rows = await textsWithCandidates(db, because).execute({ seekerIds });
   return rows.flatMap(({ text, candidates, ...row }) => {
     const named = candidates.filter((name) => namesCompany(text, name));
     return (row.because === 'name' ? [text, ...named] : named).map((name) => ({
@@ -66,24 +77,28 @@ export async function hidingsOfBlocks({ db }: Transaction, which: SQL | undefine
   );
 }
 
-/** After a change to the seeker's texts or blocks of this kind. The caller holds their profile's lock. */
-export async function rebuildHidings(tx: Transaction, seekerId: string, because: HidingReason) {
-  const dropped = tx.db.$with('dropped').as(
-    tx.db
+/** One round trip, since every change of employer makes it. */
+const dropHidingsAndLock = prepared((db) => {
+  const seekerId = param('seekerId');
+  const dropped = db.$with('dropped').as(
+    db
       .delete(hidings)
-      .where(and(eq(hidings.seekerId, seekerId), eq(hidings.because, because)))
+      .where(and(eq(hidings.seekerId, seekerId), eq(hidings.because, param('because'))))
       .returning(),
   );
-  const { hadAny } = only(
-    await tx.db
-      .with(dropped)
-      .select({ hadAny: sql<boolean>`count(*) > 0`, lock: namesLock.forSeeker })
-      .from(dropped),
-  );
+  return db
+    .with(dropped)
+    .select({ frozen: db.$count(frozenCards, eq(frozenCards.seekerId, seekerId)) })
+    .from(namesLock.forSeeker);
+});
+
+/** After a change to the seeker's texts or blocks of this kind. The caller holds their profile's lock. */
+export async function rebuildHidings(tx: Transaction, seekerId: string, because: HidingReason) {
+  const { frozen } = only(await dropHidingsAndLock(tx.db).execute({ seekerId, because }));
   const rows = await (because === 'namesake'
     ? hidingsOfBlocks(tx, eq(blocks.seekerId, seekerId))
-    : hidingsOfTexts(tx, and(eq(hidingTexts.seekerId, seekerId), eq(hidingTexts.because, because))));
+    : hidingsOfTexts(tx, [seekerId], because));
   await addHidings(tx, rows);
-  if (hadAny) await thawCards(tx, eq(frozenCards.seekerId, seekerId));
+  if (frozen > 0) await thawCards(tx, eq(frozenCards.seekerId, seekerId));
   tx.announce(changed(rooms.user(seekerId), 'hiddenFrom', 'favorites'));
 }

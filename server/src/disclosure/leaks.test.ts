@@ -1,6 +1,5 @@
 import { ENDPOINTS } from '@job-scouting/contract/endpoints';
 import { idParams } from '@job-scouting/contract/fields';
-import { DAY } from '@job-scouting/contract/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import * as z from 'zod';
