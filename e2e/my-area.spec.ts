@@ -89,6 +89,8 @@ test("a company's card leads to the company, its scout and its next event, and b
   await button(page, 'Block').click();
   await expect(text(page, 'No favorites yet')).toBeVisible();
   expect((await recruiter.get('/favorites')).items).toEqual([]);
+  await tab(page, 'Companies').click();
+  await expect(button(page, /View company/)).toContainText('Blocked');
 });
 
 test('each tab says what to do while empty, then counts its rows and pages to the last', async ({

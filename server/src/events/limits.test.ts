@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, HOUR, MINUTE, shift } from '@job-scouting/contract/time';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { companies } from '../db/companies';
 import { events } from '../db/events';
 import { eventAt, publishEvent } from '../testing/events';
 import { startTestServer } from '../testing/server';
@@ -117,4 +120,21 @@ test('a company that goes takes its running events with it', async () => {
   await host.post('/me/deletion');
   expect(await listed(seeker, host)).toEqual([]);
   expect(await seeker.get(`/events/${event.id}`)).toMatchObject({ status: 'cancelled', myTicket: null });
+});
+
+test('the upgrade cancels the running events that a company had left behind, and no others', async () => {
+  const [seeker, gone, staying] = [await server.seeker(), await server.recruiter(), await server.recruiter()];
+  const hosted = [await publish(gone), await publish(staying)];
+  for (const { id } of hosted) await seeker.post(`/events/${id}/book`);
+  await server.db.update(companies).set({ listed: false }).where(eq(companies.id, gone.companyId));
+
+  const migration = await readFile(
+    new URL('../../migrations/0008_favorites_and_events.sql', import.meta.url),
+    'utf8',
+  );
+  await server.db.execute(sql.raw(migration.split('--> statement-breakpoint').at(-1)));
+  expect(await Promise.all(hosted.map(({ id }) => seeker.get(`/events/${id}`)))).toMatchObject([
+    { status: 'cancelled', myTicket: null },
+    { status: 'published', myTicket: { status: 'booked' } },
+  ]);
 });

@@ -16,8 +16,6 @@ import { only } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { dropInterest, hasDismissed } from './answers';
 
-export { favoriteOf };
-
 function announceHeart(tx: Transaction, companyId: string, publicCode: string, favorite: boolean) {
   const patch = { patch: 'card', publicCode, marks: { favorite } } as const;
   tx.announce(changed(rooms.company(companyId), one('favorites', publicCode), patch));

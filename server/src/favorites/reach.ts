@@ -13,7 +13,7 @@ import { scouts } from '../db/scouts';
 import { lockSeeker } from '../disclosure/seekers';
 import type { Context, Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database/queries';
-import type { Job } from '../platform/jobs';
+import { inBatches, type Job } from '../platform/jobs';
 import { changed, rooms } from '../platform/realtime/announcements';
 
 const periodStart = (now: Instant) => shift(now, -REACH_PERIOD);
@@ -32,9 +32,21 @@ export async function recordView(tx: Transaction, companyId: string, publicCode:
   tx.announce(changed(rooms.company(companyId), { patch: 'card', publicCode, marks: { seen: true } }));
 }
 
-export const deleteOldViews: Job = async ({ db, now }) => {
-  await db.delete(cardViews).where(lte(cardViews.viewedAt, periodStart(now())));
-};
+export const deleteOldViews: Job = (context) =>
+  inBatches(context, async ({ db, now }, size) => {
+    const { seekerId, companyId, day, viewedAt } = cardViews;
+    const old = db
+      .select({ seekerId, companyId, day })
+      .from(cardViews)
+      .where(lte(viewedAt, periodStart(now())))
+      .limit(size)
+      .for('update', { skipLocked: true });
+    const deleted = await db
+      .delete(cardViews)
+      .where(sql`(${seekerId}, ${companyId}, ${day}) in ${old}`)
+      .returning({ day });
+    return deleted.length;
+  });
 
 type Measure = keyof ReachCounts;
 

@@ -20,7 +20,6 @@ import {
   useEditEventMutation,
 } from '@/store/api/events';
 import { now } from '@/utils/dates';
-import { showToast } from '@/utils/toast';
 import { draftOf, eventForm } from './eventDraft';
 import { EventFields } from './EventFields';
 import { RemoveEventButton } from './RemoveEventButton';
