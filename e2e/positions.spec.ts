@@ -31,14 +31,14 @@ test('a position is written once, and each signed scout from it takes a pick and
   await button(recruiter, 'Back').click();
   await tab(recruiter, /Search/).click();
   const rowOf = ({ publicCode }) => text(recruiter, new RegExp(publicCode)).first();
-  async function pickPositionFor(seeker) {
+  async function pickPositionFor(seeker, typedFirst = '') {
     await rowOf(seeker).click();
     await button(recruiter, 'Send scout').click();
+    await field(recruiter, 'Message').fill(typedFirst);
     await button(recruiter, PAY).click();
   }
-  await pickPositionFor(first);
+  await pickPositionFor(first, 'Your Go work stood out.');
   await expect(field(recruiter, 'A line for this person')).toBeFocused();
-  await recruiter.keyboard.type('Your Go work stood out.');
   await button(recruiter, /^Add your signature/).click();
   await field(recruiter, 'Name').fill('Aoi');
   await field(recruiter, 'Job title').fill('Head of platform');

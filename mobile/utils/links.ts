@@ -10,7 +10,7 @@ export function secureHost(url: string): string | null {
 
 const LINK = /(?<![a-z\d@.])(?:https?:\/\/|www\.)[\p{L}\p{M}\p{N}!#-;=?@[\]_~・]+/giu;
 /** Japanese and Korean put no space between a link and the next word. */
-const NEXT_WORD = /を|(?<=[a-z\d])[ぁ-ん가-힣]|(?<=^(?:https?:\/\/)?[^/]+\.[a-z]+)[ァ-鿿]/i;
+const NEXT_WORD = /を|(?<=[a-z\d])[ぁ-ん가-힣]|[ァ-鿿](?<=^(?:https?:\/\/)?[^/]+\.[a-z]+.)/i;
 
 function trimLink(link: string): string {
   const count = (bracket: string) => link.split(bracket).length;
@@ -24,7 +24,7 @@ export function splitAtLinks(text: string): { text: string; url?: string }[] {
   const links = new RegExp(LINK);
   let done = 0;
   for (let match = links.exec(text); match; match = links.exec(text)) {
-    const link = trimLink(match[0].split(NEXT_WORD)[0] ?? '');
+    const link = trimLink(match[0].split(NEXT_WORD, 1)[0] ?? '');
     links.lastIndex = match.index + link.length;
     if (!link.includes('.')) continue;
     const url = link.replace(/^https?:/i, (scheme) => scheme.toLowerCase()).replace(/^www\./i, 'https://$&');
