@@ -67,7 +67,7 @@ test('a reported scam is cancelled and its company suspended, on every open scre
   await decide(page, 'Suspend', COMPANY, 'Asks applicants for a fee');
   await expect(text(bystander, COMPANY)).toHaveCount(0);
   await expect(app.getByText('Conversation closed').first()).toBeVisible();
-  await expect(company.getByText(/is suspended/).first()).toBeVisible();
+  await expect(text(company, /^This account is suspended/)).toBeVisible();
   await expect(company.getByText(HANA.fullName)).toHaveCount(0);
   await screenshot(company, 'suspended-company');
   await screenshot(app, 'suspended-company-seeker');
@@ -89,7 +89,7 @@ test('a reported scam is cancelled and its company suspended, on every open scre
     /Cancelled an event/,
     /Verified/,
   ]);
-  await expect(company.getByText(/is suspended/)).toHaveCount(0);
+  await expect(text(company, /^This account is suspended/)).toHaveCount(0);
   await page.setViewportSize(SMALL_PHONE);
   await expectAccessible(page);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
