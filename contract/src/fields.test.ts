@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { httpsUrl } from './fields';
+import { httpsUrl, instantInput } from './fields';
 
 test.each([
   ['HTTPS://example.com/a', 'https://example.com/a'],
@@ -17,3 +17,8 @@ test.each([
   'hr@example.com',
   'ask us',
 ])('"%s" is refused as a link', (typed) => expect(httpsUrl.safeParse(typed).success).toBe(false));
+
+test("a time's year is judged in UTC, as it is stored", () => {
+  expect(instantInput.safeParse('2999-12-31T20:00:00-10:00').success).toBe(false);
+  expect(instantInput.parse('3000-01-01T01:00:00+09:00')).toBe('2999-12-31T16:00:00.000Z');
+});

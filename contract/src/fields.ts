@@ -82,8 +82,8 @@ export const instant = z.iso.datetime();
 /** A time in a request, with any offset. */
 export const instantInput = z.iso
   .datetime({ offset: true, error: 'Expected a time such as 2027-04-01T09:00:00Z', abort: true })
-  .refine((value) => value >= '1970' && value < '3000', 'Expected a year from 1970 to 2999')
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => new Date(value).toISOString())
+  .refine((value) => value >= '1970' && value < '3000', 'Expected a year from 1970 to 2999');
 
 export const flag = z.stringbool({ error: 'Expected true or false' });
 

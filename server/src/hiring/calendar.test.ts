@@ -114,3 +114,14 @@ test('a booked event is a private appointment, which a later file moves or cance
   expect(moved.sequence).toBeGreaterThan(sequence);
   expect(cancelled.sequence).toBeGreaterThan(moved.sequence);
 });
+
+test('a seat that is booked again is a new entry, and not the cancelled one', async () => {
+  const { id } = await publishEvent(recruiter, eventAt(NOW));
+  const entry = async () => (await entryAt(seeker, `/events/${id}/calendar`)).fields;
+  await seeker.post(`/events/${id}/book`);
+  await seeker.delete(`/events/${id}/book`);
+  const { uid } = await entry();
+  server.clock.advance(1000);
+  await seeker.post(`/events/${id}/book`);
+  expect(await entry()).toMatchObject({ status: 'CONFIRMED', uid: expect.not.stringContaining(uid) });
+});

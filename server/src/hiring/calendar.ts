@@ -1,6 +1,6 @@
 import type { CalendarQuery } from '@job-scouting/contract/interviews';
 import { MINUTE, shift } from '@job-scouting/contract/time';
-import { and, eq, exists } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import ical, { ICalEventClass, ICalEventStatus } from 'ical-generator';
 import { bookings, events } from '../db/events';
 import { readEvent } from '../events/reading';
@@ -68,19 +68,22 @@ export async function interviewCalendar(context: Context, actor: Actor, id: stri
 /** A guest whose seat has gone still gets the file, which then cancels their entry. */
 export async function eventCalendar(context: Context, actor: Actor, id: string, query: CalendarQuery) {
   const { db } = context;
-  const booking = db
-    .select()
-    .from(bookings)
-    .where(and(eq(bookings.eventId, id), eq(bookings.seekerId, actor.userId)));
   const [row] = await db
-    .select({ revision: events.revision })
+    .select({ revision: events.revision, bookedAt: bookings.createdAt })
     .from(events)
-    .where(and(eq(events.id, id), actor.companyId ? eq(events.companyId, actor.companyId) : exists(booking)));
-  const { revision } = found(row);
+    .leftJoin(bookings, and(eq(bookings.eventId, id), eq(bookings.seekerId, actor.userId)))
+    .where(
+      and(
+        eq(events.id, id),
+        actor.companyId ? eq(events.companyId, actor.companyId) : isNotNull(bookings.id),
+      ),
+    );
+  const { revision, bookedAt } = found(row);
   const event = await readEvent(context, actor, id);
   const cancelled = event.status === 'cancelled' || !(actor.companyId || event.myTicket);
   return calendarFile(context, actor, query, {
-    id,
+    // A new booking is a new entry, since a calendar would keep the cancelled one.
+    id: `${id}:${bookedAt}`,
     start: event.startsAt,
     end: event.endsAt,
     sequence: revision + Number(cancelled),

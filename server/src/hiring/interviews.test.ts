@@ -173,3 +173,10 @@ test('the next interview is the soonest that has not ended, before a proposal', 
   expect((await next(seeker))[0].id).toBe(later.id);
   expect((await seeker.call('POST', `/interviews/${sooner.id}/cancel`)).body.code).toBe('INTERVIEW_OVER');
 });
+
+test('proposing and cancelling again and again leaves one notice of each', async () => {
+  const { seeker, recruiter, path, proposal } = await proposed();
+  for (let round = 0; round < 3; round++)
+    await recruiter.post(`/interviews/${(await recruiter.post(`${path}/interviews`, proposal)).id}/cancel`);
+  expect(await news(seeker)).toEqual(['interviewCancelled', 'interviewProposed']);
+});

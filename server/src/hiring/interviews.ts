@@ -31,11 +31,20 @@ async function updateInterview(tx: Transaction, id: string, change: Partial<Inte
   return only(await tx.db.update(interviews).set(change).where(eq(interviews.id, id)).returning());
 }
 
-type News = 'interviewProposed' | 'interviewConfirmed' | 'interviewCancelled';
+type InterviewNotice = 'interviewProposed' | 'interviewConfirmed' | 'interviewCancelled';
 
-async function announceInterview(tx: Transaction, scout: ScoutRow, by: Side, news: News): Promise<void> {
+async function announceInterview(
+  tx: Transaction,
+  scout: ScoutRow,
+  by: Side,
+  notice: InterviewNotice,
+): Promise<void> {
   tx.announce(changed(partyRooms(scout), one('interviews', scout.id)));
-  await notifyParty(tx, [scout], otherSide(by), news, { toOwner: true });
+  await notifyParty(tx, [scout], otherSide(by), notice, {
+    toOwner: true,
+    subject: notice,
+    quietFor: 10 * MINUTE,
+  });
 }
 
 /** A proposal that is answered or withdrawn no longer asks for the seeker's attention. */

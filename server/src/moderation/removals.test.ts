@@ -3,8 +3,8 @@ import { HOUR } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { eventAt, publishEvent } from '../testing/events';
 import { plainPicture } from '../testing/pictures';
-import { noticesOf, openedChat } from '../testing/scouts';
-import { startTestServer } from '../testing/server';
+import { noticesOf, openedChat, sendScout } from '../testing/scouts';
+import { PROFILE, startTestServer } from '../testing/server';
 
 let server, operator, picture;
 beforeAll(async () => {
@@ -77,4 +77,23 @@ test('each action needs an operator, a reason and something that exists', async 
   }
   for (const path of actions(randomUUID(), 'NOBODY00', randomUUID()))
     expect(await statusOf(operator, 'POST', path, REASON), path).toBe(404);
+});
+
+test('a card that a company keeps after the seeker hid is what it reports, and its photo can be removed', async () => {
+  const [seeker, recruiter] = [
+    await server.seeker({ intro: 'Send me money' }),
+    await server.recruiter({ name: 'Tarnwell' }),
+  ];
+  await seeker.put('/me/photo', picture);
+  await sendScout(recruiter, seeker);
+  await seeker.post('/me/hidden-from', { name: 'Tarnwell' });
+  await seeker.delete('/me/photo');
+  await seeker.put('/me/profile', PROFILE);
+
+  await recruiter.post('/reports', { target: 'seeker', targetId: seeker.publicCode, reason: 'A scam' });
+  expect((await operator.get('/operator/reports')).items[0].content).toBe('Send me money');
+  const card = `/seekers/${seeker.publicCode}`;
+  expect(await operator.get(`/operator${card}`)).toMatchObject({ hasPhoto: true });
+  await operator.post(`/operator${card}/remove-photo`, REASON);
+  expect(await statusOf(recruiter, 'GET', `${card}/photo`)).toBe(404);
 });

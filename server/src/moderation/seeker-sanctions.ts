@@ -9,7 +9,7 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import { erasePhotos } from '../profiles/photos';
 import { setSeekerSuspended } from '../profiles/updating';
 import { explanation, type Decision } from './decision';
-import { readSeekerFile } from './seeker-files';
+import { photoOnShow, readSeekerFile } from './seeker-files';
 
 /** Any recruiter may have the card on screen. Without its code, which a company that it hides from must not hear. */
 const CARDS_CHANGED = changed(rooms.everyone, 'seekers');
@@ -17,7 +17,7 @@ const CARDS_CHANGED = changed(rooms.everyone, 'seekers');
 /** The account, then the profile, as a deletion locks them. */
 async function lockByCode({ db }: Transaction, publicCode: string) {
   const [row] = await db
-    .select({ seekerId: users.id, suspended: profiles.suspended, photoId: profiles.photoId })
+    .select({ seekerId: users.id, suspended: profiles.suspended, photoId: photoOnShow })
     .from(users)
     .innerJoin(profiles, eq(profiles.userId, users.id))
     .where(eq(profiles.publicCode, publicCode))

@@ -6,7 +6,7 @@ import { events } from '../db/events';
 import { profiles } from '../db/profiles';
 import type { reports } from '../db/reports';
 import { messages, scouts } from '../db/scouts';
-import { canOpenCard, isGone } from '../disclosure/gate';
+import { canOpenCard, gatedColumns, isGone } from '../disclosure/gate';
 import { listedPositions } from '../disclosure/listed-positions';
 import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
@@ -43,11 +43,12 @@ const FINDERS: Record<ReportTarget, Finder> = {
       .where(and(eq(scouts.seekerId, profiles.userId), isPartyTo(actor)));
     const known = or(canOpenCard(companyId, now()), and(exists(ownScouts), not(isGone(companyId))));
     const [row] = await db
-      .select()
+      .select({ seekerId: profiles.userId, card: gatedColumns(companyId, now()) })
       .from(profiles)
       .where(and(eq(profiles.publicCode, publicCode), known));
-    const { userId, intro, schoolOrEmployer, skills } = found(row);
-    return { seekerId: userId, content: intro, details: lines(schoolOrEmployer, skills.join(', ')) };
+    const { seekerId, card } = found(row);
+    const { intro, schoolOrEmployer, skills } = card.frozen ?? card;
+    return { seekerId, content: intro, details: lines(schoolOrEmployer, skills.join(', ')) };
   },
 
   async message({ db }, actor, targetId) {

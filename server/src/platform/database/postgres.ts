@@ -1,4 +1,4 @@
-import { SECOND } from '@job-scouting/contract/time';
+import { MINUTE, SECOND } from '@job-scouting/contract/time';
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -84,6 +84,8 @@ export async function openPostgres(url: string, migrationsFolder: string): Promi
     ...connection,
     // A database that goes silent must not hold callers for ever.
     query_timeout: patience,
+    // A new connection has to plan every prepared query again.
+    idleTimeoutMillis: 10 * MINUTE,
     onConnect: (client) => client.query(sessionSettings(patience)),
   });
   const db: Db = drizzle(pool);
