@@ -1,3 +1,4 @@
+import { LIMITS } from '@job-scouting/contract/limits';
 import { sql, type SQL } from 'drizzle-orm';
 import { searchSkills } from '../db/search';
 import { mayFind } from '../disclosure/gate';
@@ -36,6 +37,7 @@ function listedLike({ names }: Vocabulary, typed: string) {
 /** For a seeker, who must learn nothing of the others. */
 export function suggestListedSkills({ catalog }: Context, typed: string): string[] {
   return listedLike(vocabularyOf(catalog), spellingOf(typed))
+    .filter(({ name }) => name.length <= LIMITS.skill)
     .slice(0, SUGGESTIONS)
     .map(({ name }) => name);
 }
@@ -78,7 +80,11 @@ export async function suggestHeldSkills(
     { key: vocabulary.keyOf(text), closeness: CLOSENESS.whole },
     ...listedLike(vocabulary, typed),
   ];
-  const held = await heldSkills(db).execute({ companyId, typed, listed: listed.map(({ key }) => key) });
+  const held = await heldSkills(db).execute({
+    companyId,
+    typed: vocabulary.lookUp(typed) ? typed : vocabulary.keyOf(text),
+    listed: listed.map(({ key }) => key),
+  });
   const closeness = (key: string) =>
     listed.find((skill) => skill.key === key)?.closeness ?? CLOSENESS.beginning;
   return held

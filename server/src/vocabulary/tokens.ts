@@ -49,9 +49,14 @@ export interface Occurrence {
 }
 
 /** "I write Go" names the skill, and "I go hiking" does not. */
-function isEverydayUse({ everydayWords }: Vocabulary, units: Unit[], { spelling, from }: Mention): boolean {
-  const asSkill = everydayWords.get(spelling);
-  const typed = units[from]?.typed ?? '';
+function isEverydayUse(
+  { everydayWords, listed }: Vocabulary,
+  units: Unit[],
+  { spelling, from }: Mention,
+): boolean {
+  const { typed = '', folded = '' } = units[from] ?? {};
+  // "The next 5 years" is no version of Next.js, so a name found by rule is judged by its first word.
+  const asSkill = everydayWords.get(listed.has(spelling) ? spelling : folded);
   if (asSkill === undefined) return false;
   return asSkill === asSkill.toLowerCase() || (typed !== asSkill && typed !== asSkill.toUpperCase());
 }

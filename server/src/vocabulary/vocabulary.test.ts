@@ -104,7 +104,7 @@ test.each([
   ['ISO 9001', 'ISO 27001'],
   ['Google Analytics', 'Adobe Analytics'],
   ['Google Forms', 'Microsoft Forms'],
-  ['Google Marketing', 'Marketing'],
+  ['Adobe Marketing', 'Marketing'],
   ['English (basic)', 'English (native)'],
 ])('two skills: %s, %s', (one, other) => {
   expect([hasSkill(one, other), hasSkill(other, one)]).toEqual([false, false]);
@@ -147,7 +147,7 @@ describe('keywords', () => {
   test.each([
     ['Go', 'I am going places.'],
     ['golang', 'I go hiking.'],
-    ['Next.js', 'Ready for my next job.'],
+    ['Next.js', 'Ready for my next job, and the next 5 years.'],
     ['IT', 'It is what I like about it.'],
     ['Rails', 'I worked in rail.'],
     ['iOS', 'Fast IO matters.'],

@@ -18,8 +18,9 @@ const FILLER =
 /** A shorter word can change its meaning with an "s": Rails, Teams, pandas. */
 const PLURAL = /(?<=.{6})(?:ies|(?<=ss)es|(?<=.{6}[^su])s)$/;
 const TWO_NAMES = /^([^(（]+)[(（]([^(（]+)[)）]$/;
-/** Dropped even from a skill that the catalogue lacks, since no two products differ by them alone. */
-const NEVER_TELLING = /^apache(?=.{3})|(?<=.{3})js$/g;
+/** Dropped even from a skill that the catalogue lacks. Not Google or Amazon, whose products have plain names. */
+const SELDOM_TELLING =
+  /^(?:adobe|apache|atlassian|autodesk|hashicorp|jetbrains|microsoft)(?=.{3})|(?<=.{3})js$/g;
 
 const singular = (spelling: string) => spelling.replace(PLURAL, (ending) => (ending === 'ies' ? 'y' : ''));
 
@@ -73,17 +74,20 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
     lessVersion(spelling) ??
     listed.get(inLatinLetters(spelling) ?? spelling.replace(FILLER, ''));
 
+  /** As in "Machine learning (ML)". */
+  function namedTwice(label: string): Skill | undefined {
+    const [first, second] = (TWO_NAMES.exec(label)?.slice(1) ?? []).map((name) => lookUp(spellingOf(name)));
+    return first === second ? first : undefined;
+  }
+
   /** Two labels are of the same skill when their keys are the same. */
   function keyOf(label: string): string {
     const spelling = spellingOf(label);
-    const [name, abbreviation] = (TWO_NAMES.exec(label)?.slice(1) ?? []).map((part) =>
-      lookUp(spellingOf(part)),
-    );
-    const bare = spelling.replace(NEVER_TELLING, '');
-    return (
-      (lookUp(spelling) ?? (name === abbreviation ? name : undefined))?.key ??
-      (listed.has(bare) ? spelling : singular(bare))
-    );
+    const skill = lookUp(spelling) ?? namedTwice(label);
+    if (skill) return skill.key;
+    const bare = spelling.replace(SELDOM_TELLING, '');
+    // If what is left is listed, it is a subject, and "Adobe Marketing" is not marketing.
+    return singular(lookUp(bare) ? spelling : bare);
   }
 
   return {
