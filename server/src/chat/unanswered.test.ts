@@ -16,8 +16,8 @@ afterAll(() => server.close());
 
 const MOST = LIMITS.unansweredMessagesPerDay;
 
-test('a side has 30 unanswered messages a day between all its people, and a reply renews them', async () => {
-  const { recruiter, thread, seekerSocket, companySocket } = await openedChat(server);
+test('a side has 30 unanswered messages a day between all its people, and a reply or an acceptance renews them', async () => {
+  const { seeker, recruiter, path, thread, seekerSocket, companySocket } = await openedChat(server);
   const team = [companySocket, await openSocket(server.url, await addColleague(server, recruiter))];
   async function flood(sockets) {
     const sending = Array.from({ length: MOST + 6 }, (_, n) =>
@@ -29,6 +29,8 @@ test('a side has 30 unanswered messages a day between all its people, and a repl
 
   expect(await flood(team)).toEqual(sixRefused);
   server.clock.advance(DAY);
+  expect(await flood(team)).toEqual(sixRefused);
+  await seeker.post(`${path}/accept`);
   expect(await flood(team)).toEqual(sixRefused);
   expect(await flood([seekerSocket])).toEqual(sixRefused);
 

@@ -47,7 +47,8 @@ export async function applyMove(
   const status = SCOUT_MOVES[move].to;
   const recorded = {
     read: { opened: true },
-    accept: { opened: true, respondedAt: now },
+    // Accepting answers the company's messages, as a reply would.
+    accept: { opened: true, respondedAt: now, unanswered: 0 },
     decline: { opened: true, respondedAt: now, declineReason },
     // An unopened one leaves no badge behind either.
     withdraw: {
