@@ -207,3 +207,16 @@ test('the longest names are stored, and a page can end on one', async () => {
   const second = await search({ q: '\ufdfa', limit: 1, cursor: first.nextCursor });
   expect([...namesIn(first), ...namesIn(second)].sort()).toEqual(names.sort());
 });
+
+test("founding company after company is no way around a company's limits", async () => {
+  const role = { role: 'recruiter', company: { name: 'Mayfly', industry: 'software', area: 'tokyo' } };
+  for (let round = 0; round < 5; round++) {
+    const founder = await server.account('founder');
+    await founder.delete(`/company/members/${(await founder.post('/me/role', role)).id}`);
+  }
+  const { body } = await (await server.account('founder')).call('POST', '/me/role', role);
+  expect(body).toMatchObject({
+    code: 'RATE_LIMITED',
+    message: expect.stringContaining('5 new companies a day'),
+  });
+});

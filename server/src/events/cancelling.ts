@@ -3,13 +3,21 @@ import { isOneOf } from '../db/columns';
 import { bookings, events, type EventRow } from '../db/events';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
-import { changeNotice, lockEvents, lockOwnEvent, requireChangeable, updateEvent } from './changing';
+import {
+  changeNotice,
+  everyGuest,
+  lockEvents,
+  lockOwnEvent,
+  requireChangeable,
+  unlessBlocking,
+  updateEvent,
+} from './changing';
 
 /** Cancels a locked event and its bookings, even while it runs. */
-export async function cancelEvent(tx: Transaction, event: EventRow): Promise<void> {
+export async function cancelEvent(tx: Transaction, event: EventRow, notified = everyGuest): Promise<void> {
   if (event.status === 'cancelled') return;
   const guests = await updateEvent(tx, event, { status: 'cancelled', bookedCount: 0 });
-  await notify(tx, guests, 'eventCancelled', changeNotice(event));
+  await notify(tx, notified(guests), 'eventCancelled', changeNotice(event));
   await tx.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.eventId, event.id));
 }
 
@@ -17,7 +25,7 @@ export async function cancelEvent(tx: Transaction, event: EventRow): Promise<voi
 export async function cancelOwnEvent(tx: Transaction, companyId: string, id: string): Promise<void> {
   const event = await lockOwnEvent(tx, companyId, id);
   if (event.status !== 'cancelled') requireChangeable(tx, event);
-  await cancelEvent(tx, event);
+  await cancelEvent(tx, event, unlessBlocking);
 }
 
 /** For a company that goes or is suspended: every event that has not ended. */

@@ -21,7 +21,13 @@ export function requireChangeable(tx: Transaction, event: EventRow): void {
   if (code) throw refusal(code);
 }
 
-/** Shows the change on every guest's screens. Returns the guests to notify: those who have not blocked the host. */
+interface Guest {
+  id: string;
+  /** They have blocked the host. */
+  blocked: boolean;
+}
+
+/** Shows the change on every guest's screens. Returns the guests. */
 export async function updateEvent(tx: Transaction, event: EventRow, values: Partial<EventRow>) {
   await tx.db
     .update(events)
@@ -34,8 +40,13 @@ export async function updateEvent(tx: Transaction, event: EventRow, values: Part
     .where(and(eq(events.id, event.id), holdsSeat));
   const guestRooms = seats.flatMap(({ id }) => (id ? rooms.user(id) : []));
   tx.announce(changed([rooms.company(event.companyId), ...guestRooms], one('events', event.id)));
-  return { userIds: seats.flatMap(({ id, blocked }) => (id && !blocked ? id : [])) };
+  return seats.flatMap(({ id, blocked }): Guest[] => (id ? [{ id, blocked }] : []));
 }
+
+export const everyGuest = (guests: Guest[]) => ({ userIds: guests.map(({ id }) => id) });
+
+/** Those whom the host's own changes may reach. */
+export const unlessBlocking = (guests: Guest[]) => everyGuest(guests.filter(({ blocked }) => !blocked));
 
 /** A guest has one notice of an event's changes, which each later one replaces. */
 export function changeNotice({ id, title }: Pick<EventRow, 'id' | 'title'>) {

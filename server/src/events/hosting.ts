@@ -11,7 +11,7 @@ import type { Transaction } from '../platform/context';
 import { invalid, only, refusal } from '../platform/errors';
 import type { Job } from '../platform/jobs';
 import { changed, rooms } from '../platform/realtime/announcements';
-import { changeNotice, lockOwnEvent, requireChangeable, updateEvent } from './changing';
+import { changeNotice, lockOwnEvent, requireChangeable, unlessBlocking, updateEvent } from './changing';
 import { isUpcoming } from './reading';
 
 const TIME_AND_PLACE = ['startsAt', 'endsAt', 'mode', 'place', 'onlineUrl'] as const;
@@ -62,7 +62,10 @@ export async function editEvent(tx: Transaction, companyId: string, id: string, 
     throw invalid({ capacity: `${event.bookedCount} seats are already booked` });
   const guests = await updateEvent(tx, event, input);
   if (TIME_AND_PLACE.some((field) => input[field] !== event[field]))
-    await notify(tx, guests, 'eventMoved', { ...changeNotice({ id, title: input.title }), quietFor: HOUR });
+    await notify(tx, unlessBlocking(guests), 'eventMoved', {
+      ...changeNotice({ id, title: input.title }),
+      quietFor: HOUR,
+    });
   if (input.startsAt !== event.startsAt)
     await tx.db
       .update(bookings)

@@ -91,10 +91,14 @@ describe('"interested"', () => {
     await company.put(heart);
     expect(await itemsOf(company, '/favorites')).toMatchObject([{ interested: true }]);
 
-    await seeker.put(`/me/blocks/${company.companyId}`);
-    await seeker.delete(`/me/blocks/${company.companyId}`);
-    await company.put(heart);
-    expect(await itemsOf(company, '/favorites')).toMatchObject([{ interested: false }]);
+    for (const method of ['put', 'delete']) {
+      await answer('interested');
+      await company[method](heart);
+      await seeker.put(`/me/blocks/${company.companyId}`);
+      await seeker.delete(`/me/blocks/${company.companyId}`);
+      await company.put(heart);
+      expect(await itemsOf(company, '/favorites')).toMatchObject([{ interested: false }]);
+    }
   });
 
   test('from a hidden seeker tells the company nothing, and their card says so', async () => {

@@ -83,3 +83,11 @@ export async function dropInterest({ db }: Transaction, which: SQL | undefined):
     .from(favorites)
     .where(and(answersFavorite, saysInterested, which));
 }
+
+/** For a block. It also reaches the interest that a removed heart left behind for its undo. */
+export async function endInterest({ db }: Transaction, seekerId: string, companyId: string): Promise<void> {
+  await db
+    .update(favoriteAnswers)
+    .set({ answer: null })
+    .where(and(answerOf(seekerId, companyId), saysInterested));
+}

@@ -74,7 +74,7 @@ export async function clearHiddenFavorites(tx: Transaction, companyId: string): 
 }
 
 /**
- * For a block or a deletion, with which any interest ends too. Only a company that still lists
+ * For a block or a deletion. Only a company that still lists
  * the seeker is told, so call this before the card closes.
  */
 export async function removeFavorites(tx: Transaction, which: SQL | undefined): Promise<void> {
@@ -82,7 +82,6 @@ export async function removeFavorites(tx: Transaction, which: SQL | undefined): 
     .selectDistinct({ id: favorites.companyId })
     .from(favorites)
     .where(and(which, isOnShortlist(tx)));
-  await dropInterest(tx, which);
   await deleteFavorites(tx, which);
   const companyRooms = listing.map(({ id }) => rooms.company(id));
   tx.announce(changed(companyRooms, 'favorites', 'seekers'));
