@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { takeInvite } from '../colleagues/membership';
 import { createCompany } from '../companies/company';
 import { users } from '../db/accounts';
+import { spend } from '../platform/access/rate-limits';
 import { changed, join, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
@@ -22,6 +23,7 @@ export async function chooseRole(tx: Transaction, userId: string, choice: RoleCh
     await tx.db.update(users).set({ role: 'seeker' }).where(me);
     return readUser(tx, userId);
   }
+  if (!choice.invite) await spend(tx, 'foundings', userId);
   const companyId = await (choice.invite
     ? takeInvite(tx, choice.invite)
     : createCompany(tx, found(choice.company)));

@@ -7,6 +7,7 @@ import { scouts } from '../db/scouts';
 import { thawCards } from '../disclosure/frozen-cards';
 import { rebuildHidings } from '../disclosure/hidings';
 import { lockOwnProfile, revoke } from '../disclosure/seekers';
+import { endInterest } from '../favorites/answers';
 import { removeFavorites } from '../favorites/favorites';
 import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
@@ -18,6 +19,7 @@ export async function blockCompany(tx: Transaction, seekerId: string, companyId:
   const { name } = found((await tx.db.select().from(companies).where(eq(companies.id, companyId)))[0]);
   await lockOwnProfile(tx, seekerId);
   await removeFavorites(tx, favoriteOf(companyId, seekerId));
+  await endInterest(tx, seekerId, companyId);
   await tx.db
     .insert(blocks)
     .values({ seekerId, companyId, companyName: name, createdAt: tx.now() })

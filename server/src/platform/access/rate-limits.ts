@@ -20,6 +20,8 @@ const RATES = {
   uploads: { most: 30, window: MINUTE, of: 'pictures a minute' },
   reports: { most: 30, window: HOUR, of: 'reports an hour' },
   exports: { most: 30, window: HOUR, of: 'exports an hour' },
+  // Or leaving and founding again would reset every limit of a company.
+  foundings: { most: 5, window: DAY, of: 'new companies a day for an account' },
   renames: { most: 100, window: DAY, of: 'renames a day for a company' },
   favorites: { most: LIMITS.favoritesPerDay, window: DAY, of: 'new favorites a day for a company' },
 };
