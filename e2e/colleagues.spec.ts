@@ -59,7 +59,7 @@ test('the last recruiter is warned before leaving', async ({ server, phone }) =>
   const { seeker, recruiter, scout } = await scouted(server);
   const page = await phone(recruiter, { path: 'company/colleagues' });
   await button(page, 'Leave').click();
-  await expect(text(page, /the company closes for good/)).toBeVisible();
+  await expect(text(page, 'You are the last active recruiter')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Leave company').click();
   await expect(page.getByRole('alert')).toContainText('You left the company');
