@@ -2,12 +2,11 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import { closeReason, statusAt } from '@job-scouting/contract/scout-states';
 import type { ScoutSummary } from '@job-scouting/contract/scouts';
 import { DAY, shift, type Instant } from '@job-scouting/contract/time';
-import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { scouts, type ScoutRow } from '../db/scouts';
 import type { Db } from '../platform/database/queries';
+import type { Value } from './gate';
 import { interestedAt } from './interest';
-
-type Value = SQLWrapper | string;
 
 /**
  * For the pair's latest scout: when the seeker gave the earlier of their last two declines. It is null once they

@@ -1,12 +1,12 @@
 import { one } from '@job-scouting/contract/changes';
 import { SIDES, type Side } from '@job-scouting/contract/scout-states';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { companies } from '../db/companies';
 import { inboxMessages } from '../db/inbox';
 import { profiles } from '../db/profiles';
 import { scouts, type ScoutRow } from '../db/scouts';
-import { announceReadNotices } from '../inbox/announce';
+import { markNoticesRead } from '../inbox/mark-read';
 import type { NoticeType, NoticeValues, Other } from '../inbox/notices';
 import { notifyEach, type PushRules } from '../inbox/notify';
 import { changed, rooms } from '../platform/realtime/announcements';
@@ -91,17 +91,6 @@ export async function settleNotices(tx: Transaction, scout: Parties, side: Side,
     .select({ id: users.id })
     .from(users)
     .where(side === 'seeker' ? eq(users.id, found(scout.seekerId)) : eq(users.companyId, scout.companyId));
-  const settled = await tx.db
-    .update(inboxMessages)
-    .set({ read: true })
-    .where(
-      and(
-        inArray(inboxMessages.userId, members),
-        not(inboxMessages.read),
-        target && eq(inboxMessages.target, target),
-        eq(inboxMessages.targetId, scout.id),
-      ),
-    )
-    .returning({ id: inboxMessages.id, userId: inboxMessages.userId });
-  await announceReadNotices(tx, settled);
+  const aboutScout = and(target && eq(inboxMessages.target, target), eq(inboxMessages.targetId, scout.id));
+  await markNoticesRead(tx, and(inArray(inboxMessages.userId, members), aboutScout));
 }
