@@ -10,7 +10,6 @@ export const seekerHome = z.object({
   upcomingEvents: z.array(event),
   featuredCompanies: z.array(company),
 });
-export type SeekerHome = z.output<typeof seekerHome>;
 
 export const dashboard = z.object({
   scouts: z.record(z.enum(SCOUT_STATUSES), z.int()),

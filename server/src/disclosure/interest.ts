@@ -1,12 +1,11 @@
 import { REACH_PERIOD } from '@job-scouting/contract/favorites';
 import { SECOND } from '@job-scouting/contract/time';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { cardViews } from '../db/card-views';
 import { isOneOf } from '../db/columns';
 import { favoriteAnswers } from '../db/favorite-answers';
 import { favorites } from '../db/favorites';
-
-type Value = SQLWrapper | string;
+import type { Value } from './gate';
 
 /** Joins an answer to its favorite. */
 export const answersFavorite = sql`${favoriteAnswers.seekerId} = ${favorites.seekerId} and ${favoriteAnswers.companyId} = ${favorites.companyId}`;

@@ -7,6 +7,7 @@ import { lockCompany } from '../db/companies';
 import { bookings, events, type EventRow } from '../db/events';
 import { notify } from '../inbox/notify';
 import { requireStaffed } from '../platform/access/actors';
+import { spend } from '../platform/access/rate-limits';
 import type { Transaction } from '../platform/context';
 import { invalid, only, refusal } from '../platform/errors';
 import type { Job } from '../platform/jobs';
@@ -81,6 +82,8 @@ export async function publishEvent(tx: Transaction, companyId: string, id: strin
   requireValidTimes(tx, event);
   const published = await tx.db.$count(events, and(eq(events.companyId, companyId), isUpcoming(tx.now())));
   requireRoom(published, verified ? 'publishedEvents' : 'unverifiedEvents');
+  // A cancelled event counts against no other limit.
+  await spend(tx, 'publications', companyId);
   await updateEvent(tx, event, { status: 'published', wasPublished: true });
 }
 

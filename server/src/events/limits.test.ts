@@ -5,6 +5,7 @@ import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { companies } from '../db/companies';
 import { events } from '../db/events';
+import { rateWindows } from '../db/shared-state';
 import { eventAt, publishEvent } from '../testing/events';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
@@ -114,6 +115,16 @@ test('a verified company has a limit on published events, and one on drafts', as
   expect((await draft(host)).body.code).toBe('EVENT_LIMIT');
   await host.delete(`/events/${extra.id}`);
   expect((await draft(host)).status).toBe(200);
+});
+
+test('publishing and cancelling in turn meets a daily limit', async () => {
+  const host = await server.recruiter();
+  await host.post(`/events/${(await publish(host)).id}/cancel`);
+  await server.db
+    .update(rateWindows)
+    .set({ used: 500 })
+    .where(eq(rateWindows.key, `publications:${host.companyId}`));
+  await expect(publish(host)).rejects.toThrow('500 published events a day');
 });
 
 test('a company that goes takes its running events with it', async () => {
