@@ -22,6 +22,7 @@ const RATES = {
   exports: { most: 30, window: HOUR, of: 'exports an hour' },
   // Or leaving and founding again would reset every limit of a company.
   foundings: { most: 5, window: DAY, of: 'new companies a day for an account' },
+  publications: { most: 500, window: DAY, of: 'published events a day for a company' },
   renames: { most: 100, window: DAY, of: 'renames a day for a company' },
   favorites: { most: LIMITS.favoritesPerDay, window: DAY, of: 'new favorites a day for a company' },
 };
