@@ -11,23 +11,29 @@ const ALL_UNSPACED = new RegExp(`^${UNSPACED}{2,}$`, 'u');
 
 const UNSPACED_FORMS =
   /(?:株式|有限|合同|合資|合名|相互)[会會]社|(?:(?:一般|公益)?(?:社団|財団)|特定非営利活動|npo|医療|学校|社会福祉|独立行政)法人|(?:股份)?有限(?:[责責]任)?公司|주식회사|유한회사|\( ?[株有同資名社財주] ?\)/g;
-/** `kk` also stands for "K.K.", whose dots have become spaces by then. */
+/** Each form whole, or letter by letter, as "K.K." reads once its dots have become spaces. The longest goes first. */
 const anyOf = (forms: string) =>
   forms
-    .split(/\s+/)
-    .map((form) => [...form].join(' ?'))
+    .split(/,\s+/)
+    .flatMap((form) => [form, [...form].join(' ')])
+    .sort((a, b) => b.length - a.length)
     .join('|');
+
 const FORMS_ANYWHERE =
-  anyOf(`and inc incorporated ltd companyltd companylimited llc pllc llp plc gmbh corp corporation
-  pty pte pvt kabushikikaisha kabushikigaisha godokaisha yugenkaisha ооо оао зао пао ао`);
-/** These are also words or initials, as in "AB Testing", so they count only at one end of a name. */
-const FORMS_AT_END =
-  anyOf(`co limited lp kk gk ag kg kgaa ug ev se sa sas sarl srl sl sadecv ltda bv nv ab as asa aps
-  oy oyj sro spzoo kft sdn bhd tbk`);
+  anyOf(`and company, and, inc, incorporated, ltd, company ltd, company limited, llc, pllc, llp, plc,
+  corp, corporation, pty, pte, pvt, gmbh, kgaa, sarl, srl, s p a, ltda, sa de cv, s a de c v, oyj, sro, sp z o o, kft, sdn,
+  bhd, tbk, kabushiki kaisha, kabushiki gaisha, godo kaisha, yugen kaisha, ооо, оао, зао, пао, ао`);
+/** These are also words or initials, as in "AB Testing", so they count only at the end of a name. */
+const FORMS_AT_END = anyOf(
+  'co, limited, lp, kk, gk, ag, kg, ug, ev, se, sa, sas, sl, bv, nv, ab, as, asa, aps, oy',
+);
+
 const SPACED_FORMS = [
   new RegExp(` (?:${FORMS_ANYWHERE})(?= )`, 'g'),
-  new RegExp(`(?: (?:${FORMS_AT_END}|s p a)){1,3}(?= $)`),
+  new RegExp(`(?: (?:${FORMS_AT_END})){1,3}(?= $)`),
   /^ (?:the|k k|pt)(?= )/,
+  // After a single word it is half of the name: "The Software Company" is not "Software".
+  /(?<=\S \S+) company(?= $)/,
 ];
 
 /** Folding can make a name many times longer, and its key must fit an index entry and a cursor. */
@@ -36,7 +42,7 @@ const LONGEST_KEY = 400;
 /** What a search for a company looks for in `companyKey`: each word as typed, legal forms and "and" aside. */
 export function companyTerms(text: string): string[] {
   const folded = fold(text);
-  const spaced = ` ${folded.replace(UNSPACED_FORMS, ' ').match(TERM)?.join(' ') ?? ''} `;
+  const spaced = ` ${folded.replace(UNSPACED_FORMS, ' ').replaceAll('&', ' and ').match(TERM)?.join(' ') ?? ''} `;
   const bare = SPACED_FORMS.reduce((rest, forms) => rest.replace(forms, ''), spaced);
   // A name may be nothing but a legal form, or nothing but symbols.
   return bare.match(TERM) ?? folded.match(TERM) ?? folded.match(/\S+/g) ?? [];
