@@ -13,11 +13,15 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found, invalid } from '../platform/errors';
 import { endThreads } from '../scouts/endings';
+import { lockScouts } from '../scouts/state';
 
 /** A company that had no favorite or scout hears nothing, so blocking one's employer is silent. */
 export async function blockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
   const { name } = found((await tx.db.select().from(companies).where(eq(companies.id, companyId)))[0]);
   await lockOwnProfile(tx, seekerId);
+  const ofPair = and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId));
+  // Before favorites and reveals, in the order that a company's suspension or going locks them.
+  await lockScouts(tx, ofPair);
   await removeFavorites(tx, favoriteOf(companyId, seekerId));
   await endInterest(tx, seekerId, companyId);
   await tx.db
@@ -28,7 +32,7 @@ export async function blockCompany(tx: Transaction, seekerId: string, companyId:
     throw invalid({ companyId: `You can block at most ${LIMITS.blocks} companies. Unblock one first.` });
   await rebuildHidings(tx, seekerId, 'namesake');
   await revoke(tx, { seekerId, companyId }, 'block');
-  await endThreads(tx, and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId)));
+  await endThreads(tx, ofPair);
   await thawCards(tx, eq(frozenCards.seekerId, seekerId));
   tx.announce(changed(rooms.user(seekerId), 'blocks'));
 }
