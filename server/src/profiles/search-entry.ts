@@ -1,6 +1,6 @@
 import { DAY, shift } from '@job-scouting/contract/time';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { hidings, hidingTexts } from '../db/hiding';
+import { hidingTexts } from '../db/hiding';
 import { profiles } from '../db/profiles';
 import { searchEntries } from '../db/search';
 import { cardColumnsOf, isSearchable, presentSeeker } from '../disclosure/gate';
@@ -22,11 +22,6 @@ const profilesToIndex = prepared((db) => {
     .select({ text: hidingTexts.text })
     .from(hidingTexts)
     .where(and(eq(hidingTexts.seekerId, profiles.userId), eq(hidingTexts.because, 'name')));
-  // The registered names that those entries hold.
-  const namedCompanies = db
-    .select({ key: hidings.nameKey })
-    .from(hidings)
-    .where(and(eq(hidings.seekerId, profiles.userId), eq(hidings.because, 'name')));
   // Locked, or an entry could be put back into an era that a merge has just moved it from.
   const entries = sql`select to_json(entry) from (
     select verified, era, ordinal, lifted_at as "liftedAt", card_digest as "cardDigest"
@@ -36,7 +31,7 @@ const profilesToIndex = prepared((db) => {
       seekerId: profiles.userId,
       card: { publicCode: profiles.publicCode, ...cardColumnsOf(profiles) },
       searchable: sql<boolean>`${isSearchable}`,
-      hiddenNames: sql<string[]>`array${hiddenNames} || array${namedCompanies}`,
+      hiddenNames: sql<string[]>`array${hiddenNames}`,
       entries: sql<StoredEntry[]>`to_json(array(${entries}))`,
     })
     .from(profiles)

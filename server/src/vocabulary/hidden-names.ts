@@ -1,26 +1,37 @@
-import { companyTerms } from '@job-scouting/contract/company-names';
+import { companyKey, companyTerms } from '@job-scouting/contract/company-names';
 import { stem } from 'porter2';
 import { beginningsOf, respell } from './spelling';
-import { spell, unitsOf, type Unit } from './units';
+import { LINKING_WORDS } from './tokens';
+import { unitsOf, type Unit } from './units';
 import type { Vocabulary } from './vocabulary';
 
-/** An entry may say more than the name: "Tester at Larkfield, since 2020", or "開発部 株式会社キツネ". */
-const ROLE = /^.*(?:\sat\s|@)/is;
-const BETWEEN_PARTS = /[,，、/|]|\s[-–—(]|(?<=[^\0-\u2fff])\s(?=[^\0-\u2fff])/;
+/** Where the name may start in an entry that says more: "Works for Larkfield Labs", or "現職：元キツネ商事". */
+const BEFORE_A_NAME = /\b(?:at|for|with|ex)\b|[@:：,，、/|(（]|(?<!\p{L})元/iu;
 
-const unitsOfName = (name: string) => unitsOf(companyTerms(name).join(' '));
+/** Each word, or run of one script. */
+function wordsOf(text: string): string[] {
+  const words: string[] = [];
+  for (const { folded, gap } of unitsOf(text))
+    words.push(gap === 'none' ? `${words.pop()}${folded}` : folded);
+  return words;
+}
 
-/** The entry, and the first words of each of its parts, unless those are a field of work, as in "Design Partners". */
-export function spellingsOfCompany({ listed }: Vocabulary, entry: string): string[] {
-  const firstWords = entry
-    .replace(ROLE, '')
-    .split(BETWEEN_PARTS)
-    .map(unitsOfName)
-    .flatMap((units) =>
-      units.flatMap((_, last) => (units[last + 1]?.gap === 'none' ? [] : spell(units.slice(0, last + 1)))),
-    )
-    .filter((words) => words.length > 1 && listed.get(respell(words))?.isTool !== false);
-  return [...firstWords, spell(unitsOfName(entry))];
+/**
+ * What could stand for the company in an entry under "Hide me from": its first words, unless they are a field
+ * of work, as in "Design Partners", and each other word that is not in the name of one, as "software" is.
+ */
+export function spellingsOfCompany({ listed, subjectWords }: Vocabulary, entry: string): string[] {
+  const firstWords = [entry, ...entry.split(BEFORE_A_NAME)]
+    .map((part) => wordsOf(companyTerms(part).join(' ')))
+    .flatMap((words) => words.map((_, last) => words.slice(0, last + 1).join('')))
+    .filter((spelling) => listed.get(respell(spelling))?.isTool !== false);
+  const otherWords = wordsOf(entry)
+    .map(companyKey)
+    .filter((word) => !subjectWords.has(respell(word)) && !/^\d+$/.test(word));
+  const telling = [...firstWords, ...otherWords].filter(
+    (spelling) => spelling.length > 1 && !LINKING_WORDS.has(spelling),
+  );
+  return [...telling, companyKey(entry)];
 }
 
 /** Returns a function that takes these spellings out of a text, and leaves a stop in the place of each. */

@@ -42,6 +42,9 @@ export const LINKING_WORDS = new Set('a an and at for in it of the to with'.spli
 
 export const stemToken = (folded: string) => TOKEN.stem(stem(respell(folded).replace(/(?<=.{3})js$/, '')));
 
+/** As in "TOEIC900", which the keyword "TOEIC" should find. */
+const BEFORE_LEVEL = /^[a-z]{3,}(?=[\d.]+$)/;
+
 export interface Occurrence {
   token: string;
   start: number;
@@ -84,6 +87,8 @@ export function occurrencesIn(vocabulary: Vocabulary, units: Unit[], style: 'lab
     if (unit.isCharacter && next && continues(next)) add(TOKEN.pair(unit.folded + next.folded), at, at + 2);
     else if (unit.isCharacter) add(TOKEN.pair(unit.folded), at);
     else if (!toolWords.has(at) && !LINKING_WORDS.has(unit.folded)) add(stemToken(unit.folded), at);
+    const withLevel = vocabulary.listed.get(BEFORE_LEVEL.exec(unit.folded)?.[0] ?? '');
+    if (withLevel && !withLevel.isTool) add(TOKEN.mention(withLevel.key), at);
   });
   return found;
 }

@@ -96,6 +96,7 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
     lookUp,
     keyOf,
     beginnings: beginningsOf(listed.keys()),
+    subjectWords: new Set(names.flatMap(({ words, skill }) => (skill.isTool ? [] : words))),
     everydayWords: new Map(everydayWords.map((word) => [spellingOf(word), word])),
   };
 }
