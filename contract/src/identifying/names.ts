@@ -4,10 +4,14 @@ import { readSpaced } from './spaced-names';
 import { spansOf, type FoldedText, type Span } from './spans';
 import { readUnspaced } from './unspaced-names';
 
-const GAP = "[\\s,.・·'’_=‐-]{0,3}";
+const SEPARATOR = "[\\s,.・·'’_=‐-]";
+const GAP = `${SEPARATOR}{0,3}`;
 /** Someone who saved Minsu may write Min-su. */
 const JOINER = "['’‐-]?";
 const CONTEXT_LENGTH = 32;
+
+const SEPARATORS = new RegExp(SEPARATOR, 'g');
+const lettersOf = (text: string) => text.replace(SEPARATORS, '');
 
 /** A part holds only letters, digits and spaces, so nothing in it needs escaping. */
 function patternOf({ text, isWhole }: NamePart): RegExp {
@@ -32,8 +36,11 @@ export interface NameSpan extends Span {
 /** Finds each whole word that spells the name or a part of it, longest first, and says what it means there. */
 export function nameFinder(fullName: string): (text: FoldedText) => NameSpan[] {
   const parts = partsOfName(fullName).map((part) => ({ part, pattern: patternOf(part) }));
-  return ({ original, folded, toOriginal }) =>
-    parts.flatMap(({ part, pattern }) => {
+  return ({ original, folded, toOriginal }) => {
+    const letters = lettersOf(folded);
+    return parts.flatMap(({ part, pattern }) => {
+      // A pattern is compiled on its first use, which costs far more than this check.
+      if (!letters.includes(lettersOf(part.text))) return [];
       const read = UNSPACED.test(part.text) ? readUnspaced : readSpaced;
       return spansOf(folded, pattern).flatMap((span) => {
         const reading = read({
@@ -44,4 +51,5 @@ export function nameFinder(fullName: string): (text: FoldedText) => NameSpan[] {
         return reading ? { ...span, reading } : [];
       });
     });
+  };
 }

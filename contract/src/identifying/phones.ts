@@ -89,7 +89,11 @@ export function ownPhoneFinder(phone: string): (folded: string) => Span[] {
     `(?<!\\d)${DIALLING_PREFIX}${Array.from(digits).join(ANY_GROUPING)}(?!\\d)`,
     'g',
   );
-  return (folded) => spansOf(withoutKanjiDigits(folded), pattern);
+  return (folded) => {
+    const text = withoutKanjiDigits(folded);
+    // A pattern is compiled on its first use, which costs far more than this check.
+    return text.replace(/\D/g, '').includes(digits) ? spansOf(text, pattern) : [];
+  };
 }
 
 export function findPhones(folded: string): Span[] {

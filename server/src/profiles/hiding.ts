@@ -7,6 +7,7 @@ import { rebuildHidings } from '../disclosure/hidings';
 import { nameIndexOf } from '../disclosure/name-index';
 import { lockOwnProfile } from '../disclosure/seekers';
 import type { Context, Transaction } from '../platform/context';
+import { param, prepared } from '../platform/database/queries';
 import { found, invalid, only } from '../platform/errors';
 import { indexProfile } from './search-entry';
 
@@ -47,14 +48,18 @@ export async function removeHiddenName(tx: Transaction, seekerId: string, id: st
   await indexProfile(tx, seekerId);
 }
 
+const saveEmployerText = prepared((db) => {
+  const values = { text: param('text'), head: param('head'), runs: param('runs') };
+  return db
+    .insert(hidingTexts)
+    .values({ seekerId: param('seekerId'), because: 'employer', ...values })
+    .onConflictDoUpdate({ target: hidingTexts.seekerId, targetWhere: isEmployerText, set: values });
+});
+
 /** An empty text hides from nobody. */
 export async function hideFromEmployer(tx: Transaction, seekerId: string, text: string): Promise<void> {
-  const values = { text, ...nameIndexOf(text) };
   await (text === ''
     ? tx.db.delete(hidingTexts).where(and(eq(hidingTexts.seekerId, seekerId), isEmployerText))
-    : tx.db
-        .insert(hidingTexts)
-        .values({ seekerId, because: 'employer', ...values })
-        .onConflictDoUpdate({ target: hidingTexts.seekerId, targetWhere: isEmployerText, set: values }));
+    : saveEmployerText(tx.db).execute({ seekerId, text, ...nameIndexOf(text) }));
   await rebuildHidings(tx, seekerId, 'employer');
 }

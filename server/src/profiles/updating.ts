@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { favorites } from '../db/favorites';
 import { frozenCards, profiles, type ProfileRow } from '../db/profiles';
 import { scouts } from '../db/scouts';
@@ -8,6 +8,7 @@ import { CARD_FIELDS, mayFind } from '../disclosure/gate';
 import { employerOf } from '../disclosure/hidings';
 import { lockProfile, revoke } from '../disclosure/seekers';
 import type { Transaction } from '../platform/context';
+import { param, prepared } from '../platform/database/queries';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { hideFromEmployer } from './hiding';
 import { indexProfile } from './search-entry';
@@ -30,18 +31,26 @@ async function announceVisibility(tx: Transaction, userId: string): Promise<void
   tx.announce(changed(companyRooms, 'favorites', 'seekers', 'scouts'));
 }
 
+const writeProfile = prepared((db) => {
+  const { userId, publicCode: _, ...editable } = getTableColumns(profiles);
+  const values = Object.fromEntries(Object.keys(editable).map((name) => [name, param(name)]));
+  return db
+    .update(profiles)
+    .set(values)
+    .where(eq(userId, param('userId')));
+});
+
 /** Every change to a profile goes through here. `before` is its locked row. */
 export async function updateProfile(tx: Transaction, before: ProfileRow, changes: Partial<ProfileRow>) {
   const { userId } = before;
-  const values = { ...changes, updatedAt: tx.now() };
-  const after = { ...before, ...values };
+  const after = { ...before, ...changes, updatedAt: tx.now() };
   const isPublicChange = differ(before, after, CARD_FIELDS);
   const cameOrWent = isShown(before) !== isShown(after);
 
   // First, so that the company that this very edit hides from keeps the card from before it.
   if (employerOf(before) !== employerOf(after)) await hideFromEmployer(tx, userId, employerOf(after));
   if (isPublicChange) await freezeCards(tx, userId);
-  await tx.db.update(profiles).set(values).where(eq(profiles.userId, userId));
+  await writeProfile(tx.db).execute(after);
   if (isPublicChange || cameOrWent) await indexProfile(tx, userId);
   // A deletion must send a company just what a block does.
   if (cameOrWent && !after.deletionRequested) await announceVisibility(tx, userId);
