@@ -7,11 +7,9 @@ export const qrCodeInput = z.object({
   url: httpsUrl,
   expiresAt: instantInput,
 });
-export type QrCodeInput = z.output<typeof qrCodeInput>;
 
 /** What anyone who scans a valid code may know before signing in. */
 export const validQrCode = z.object({ code: z.string(), source: z.string() });
-export type ValidQrCode = z.output<typeof validQrCode>;
 
 export const qrCode = validQrCode.extend({
   url: z.string(),

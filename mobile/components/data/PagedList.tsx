@@ -75,7 +75,9 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header, foote
       data={items}
       renderItem={renderRow}
       keyExtractor={keyOf}
-      windowSize={9}
+      // Each row that is drawn downloads its picture.
+      initialNumToRender={6}
+      windowSize={5}
       // With no row to take the keyboard's focus, arrow keys could not scroll it.
       tabIndex={items.length === 0 && Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"

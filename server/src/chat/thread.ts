@@ -7,12 +7,12 @@ import { partyOf, type Actor } from '../platform/access/actors';
 import { changed, emit, rooms } from '../platform/realtime/announcements';
 import type { Context, Transaction } from '../platform/context';
 import { limitParam, param, prepared } from '../platform/database/queries';
-import { found } from '../platform/errors';
+import { found, only } from '../platform/errors';
 import { rowsToFetch } from '../platform/http/paging';
 import { settleNotices, sideRooms } from '../scouts/notices';
-import { isPartyTo, partyColumn } from '../scouts/reading';
+import { partyColumn } from '../scouts/reading';
 import { authorOf, signatureOf } from '../scouts/senders';
-import { closeReasonAt, lockScouts } from '../scouts/state';
+import { closeReasonAt } from '../scouts/state';
 
 const threadRooms = (conversationId: string) => SIDES.map((side) => rooms.thread(conversationId, side));
 
@@ -89,37 +89,49 @@ export async function readMessages(
   };
 }
 
+const lockThread = prepared((db, side: Side) =>
+  db.select().from(scouts).where(isOwnThread(side)).for('no key update'),
+);
+
+const storeReadMark = prepared((db, by: Side) => {
+  const conversationId = param('conversationId');
+  const later = db.$count(
+    messages,
+    and(
+      eq(messages.conversationId, conversationId),
+      gt(messages.seq, param('seq')),
+      eq(messages.from, otherSide(by)),
+    ),
+  );
+  return db
+    .update(scouts)
+    .set({
+      [`${by}ReadSeq`]: param('readSeq'),
+      [`${by}Unread`]: sql`least(${scouts[`${by}Unread`]}, ${later})`,
+      [`${by}Notified`]: false,
+    })
+    .where(eq(scouts.conversationId, conversationId))
+    .returning({ unreadCount: scouts[`${by}Unread`] });
+});
+
 export async function markRead(
   tx: Transaction,
   actor: Actor,
   { conversationId, seq: wanted = Infinity }: ReadInput,
 ) {
-  const by = partyOf(actor).side;
-  const scout = found(
-    (await lockScouts(tx, and(eq(scouts.conversationId, conversationId), isPartyTo(actor))))[0],
-  );
+  const { side: by, partyId } = partyOf(actor);
+  const scout = found((await lockThread(tx.db, by).execute({ conversationId, partyId }))[0]);
   const seq = Math.min(wanted, scout.lastSeq);
   if (seq <= scout[`${by}ReadSeq`]) return { seq: scout[`${by}ReadSeq`] };
 
-  const unread = await tx.db.$count(
-    messages,
-    and(eq(messages.conversationId, conversationId), gt(messages.seq, seq), eq(messages.from, otherSide(by))),
-  );
   const unreadBefore = scout[`${by}Unread`];
-  const unreadCount = Math.min(unread, unreadBefore);
   // A read mark would show the company that its "Deleted user" is still here.
   const isPrivate =
     by === 'seeker' &&
     closeReasonAt(scout, tx.now()) !== null &&
     (scout.ending === 'ended' || (await isGoneFrom(tx, actor.userId, scout.companyId)));
-  await tx.db
-    .update(scouts)
-    .set({
-      [`${by}ReadSeq`]: isPrivate ? undefined : seq,
-      [`${by}Unread`]: unreadCount,
-      [`${by}Notified`]: false,
-    })
-    .where(eq(scouts.id, scout.id));
+  const readSeq = isPrivate ? scout[`${by}ReadSeq`] : seq;
+  const { unreadCount } = only(await storeReadMark(tx.db, by).execute({ conversationId, seq, readSeq }));
   if (scout[`${by}Notified`]) await settleNotices(tx, scout, by, 'chat');
   const watching = isPrivate ? rooms.thread(conversationId, by) : threadRooms(conversationId);
   tx.announce(

@@ -10,6 +10,7 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { withdrawProfile } from '../profiles/updating';
 import { endThreads } from '../scouts/endings';
+import { lockScouts } from '../scouts/state';
 
 export async function requestDeletion(tx: Transaction, userId: string): Promise<void> {
   const [user] = await tx.db
@@ -21,6 +22,8 @@ export async function requestDeletion(tx: Transaction, userId: string): Promise<
   if (user?.companyId) await afterDeparture(tx, user.companyId, userId);
   if (user?.role !== 'seeker') return;
   const profile = await lockOwnProfile(tx, userId);
+  // Before the favorites, as a company's going locks them.
+  await lockScouts(tx, eq(scouts.seekerId, userId));
   await removeFavorites(tx, eq(favorites.seekerId, userId));
   await withdrawProfile(tx, profile);
   await endThreads(tx, eq(scouts.seekerId, userId));

@@ -9,15 +9,14 @@ import {
   lockEvents,
   lockOwnEvent,
   requireChangeable,
-  unlessBlocking,
   updateEvent,
 } from './changing';
 
-/** Cancels a locked event and its bookings, even while it runs. */
-export async function cancelEvent(tx: Transaction, event: EventRow, notified = everyGuest): Promise<void> {
+/** Cancels a locked event and its bookings, even while it runs. A guest who blocked the host must know too. */
+export async function cancelEvent(tx: Transaction, event: EventRow): Promise<void> {
   if (event.status === 'cancelled') return;
   const guests = await updateEvent(tx, event, { status: 'cancelled', bookedCount: 0 });
-  await notify(tx, notified(guests), 'eventCancelled', changeNotice(event));
+  await notify(tx, everyGuest(guests), 'eventCancelled', changeNotice(event));
   await tx.db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.eventId, event.id));
 }
 
@@ -25,7 +24,7 @@ export async function cancelEvent(tx: Transaction, event: EventRow, notified = e
 export async function cancelOwnEvent(tx: Transaction, companyId: string, id: string): Promise<void> {
   const event = await lockOwnEvent(tx, companyId, id);
   if (event.status !== 'cancelled') requireChangeable(tx, event);
-  await cancelEvent(tx, event, unlessBlocking);
+  await cancelEvent(tx, event);
 }
 
 /** For a company that goes or is suspended: every event that has not ended. */

@@ -3,14 +3,16 @@ import { and, count, desc, eq, exists, lte, max, or, sql, type SQLWrapper } from
 import { candidates, interviews } from '../db/hiring';
 import { scouts } from '../db/scouts';
 import type { Context } from '../platform/context';
+import { param, prepared } from '../platform/database/queries';
 
 const POSITIONS_SHOWN = 50;
 
 const countWhere = (condition: SQLWrapper | undefined) =>
   sql<number>`count(*) filter (where ${condition})::int`;
 
-export async function readFunnel({ db, now }: Context, companyId: string): Promise<Funnel> {
-  const ours = eq(scouts.companyId, companyId);
+const ours = eq(scouts.companyId, param('companyId'));
+
+const stepsByPosition = prepared((db) => {
   const heldInterview = db
     .select({ id: interviews.id })
     .from(interviews)
@@ -18,10 +20,10 @@ export async function readFunnel({ db, now }: Context, companyId: string): Promi
       and(
         eq(interviews.scoutId, scouts.id),
         eq(interviews.status, 'confirmed'),
-        lte(interviews.startsAt, now()),
+        lte(interviews.startsAt, param('now')),
       ),
     );
-  const positions = await db
+  return db
     .select({
       position: sql<string>`mode() within group (order by ${scouts.position})`,
       steps: {
@@ -38,11 +40,20 @@ export async function readFunnel({ db, now }: Context, companyId: string): Promi
     .groupBy(sql`lower(regexp_replace(normalize(${scouts.position}, nfkc), '\\s', '', 'g'))`)
     .orderBy(desc(max(scouts.createdAt)))
     .limit(POSITIONS_SHOWN);
-  const declines = await db
+});
+
+const declinesByReason = prepared((db) =>
+  db
     .select({ reason: scouts.declineReason, count: count() })
     .from(scouts)
     .where(and(ours, eq(scouts.status, 'declined')))
     .groupBy(scouts.declineReason)
-    .orderBy(desc(count()), scouts.declineReason);
-  return { positions, declines };
+    .orderBy(desc(count()), scouts.declineReason),
+);
+
+export async function readFunnel({ db, now }: Context, companyId: string): Promise<Funnel> {
+  return {
+    positions: await stepsByPosition(db).execute({ companyId, now: now() }),
+    declines: await declinesByReason(db).execute({ companyId }),
+  };
 }

@@ -178,5 +178,5 @@ test('proposing and cancelling again and again leaves one notice of each', async
   const { seeker, recruiter, path, proposal } = await proposed();
   for (let round = 0; round < 3; round++)
     await recruiter.post(`/interviews/${(await recruiter.post(`${path}/interviews`, proposal)).id}/cancel`);
-  expect(await news(seeker)).toEqual(['interviewCancelled', 'interviewProposed']);
+  expect(await news(seeker)).toEqual(['interviewProposed', 'interviewCancelled']);
 });

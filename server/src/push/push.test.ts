@@ -86,3 +86,12 @@ test('each reminder that a phone schedules is one that the server then sends, at
   }
   expect(await typesFor(seeker)).toEqual([]);
 });
+
+test("a blocked company's event is not scheduled on the phone", async () => {
+  const [seeker, recruiter] = [await server.seeker(), await server.recruiter()];
+  const { id } = await publishEvent(recruiter, eventAt(server.now(), 5 * DAY));
+  await seeker.post(`/events/${id}/book`);
+  expect((await seeker.get('/push/reminders')).items).toHaveLength(1);
+  await seeker.put(`/me/blocks/${recruiter.companyId}`);
+  expect((await seeker.get('/push/reminders')).items).toEqual([]);
+});

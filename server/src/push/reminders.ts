@@ -1,7 +1,7 @@
 import { REMINDER_LEAD } from '@job-scouting/contract/event-rules';
 import type { Reminder } from '@job-scouting/contract/push';
 import { shift } from '@job-scouting/contract/time';
-import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import { and, eq, gt, isNull, not, or } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { bookings, events } from '../db/events';
 import { candidates, interviews } from '../db/hiring';
@@ -15,6 +15,7 @@ import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { EXPIRY_WARNING_LEAD } from '../scouts/expiry';
 import { storedOpen } from '../scouts/state';
+import { hasBlocked } from '../disclosure/gate';
 import { wantedTypes } from './notices';
 
 /** Android holds at most 50 scheduled notifications. Later ones get their turn as earlier ones pass. */
@@ -39,6 +40,7 @@ async function eventReminders({ db, now }: Context, seekerId: string) {
       and(
         eq(bookings.seekerId, seekerId),
         holdsSeat,
+        not(hasBlocked(seekerId, events.companyId)),
         isPublished,
         gt(events.startsAt, shift(now(), LEADS.eventReminder)),
       ),

@@ -5,7 +5,7 @@ import { DAY, shift } from '@job-scouting/contract/time';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { and, eq, gt, gte, not } from 'drizzle-orm';
+import { and, count, eq, gt, gte, not } from 'drizzle-orm';
 import { lockCompany } from '../db/companies';
 import { scouts } from '../db/scouts';
 import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
@@ -13,6 +13,7 @@ import { lockSeeker } from '../disclosure/seekers';
 import { requireStaffed, type Recruiter } from '../platform/access/actors';
 import type { Context, Transaction } from '../platform/context';
 import { notFound, only, refusal } from '../platform/errors';
+import { param, prepared } from '../platform/database/queries';
 import { applyMove } from './moves';
 import { announceScouts, notifyParty, type Parties } from './notices';
 import { readScout } from './reading';
@@ -29,13 +30,17 @@ export async function isPestering(context: Context, { companyId, seekerId }: Par
   return (await context.db.$count(scouts, and(ofPair, withdrawnUnopened))) >= PESTERING_WITHDRAWALS;
 }
 
+const sentSince = prepared((db) =>
+  db
+    .select({ sent: count() })
+    .from(scouts)
+    .where(and(eq(scouts.companyId, param('companyId')), gte(scouts.createdAt, param('since')))),
+);
+
 export async function readQuota(context: Context, companyId: string): Promise<ScoutQuota> {
   const month = startOfMonth(context.now(), { in: tz(context.settings.TIME_ZONE) });
   const inUtc = (time: Date) => new Date(time.getTime()).toISOString();
-  const sent = await context.db.$count(
-    scouts,
-    and(eq(scouts.companyId, companyId), gte(scouts.createdAt, inUtc(month))),
-  );
+  const { sent } = only(await sentSince(context.db).execute({ companyId, since: inUtc(month) }));
   const limit = LIMITS.scoutsPerMonth;
   return { limit, left: Math.max(0, limit - sent), resetsAt: inUtc(addMonths(month, 1)) };
 }

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { DAY, HOUR, shift } from '@job-scouting/contract/time';
 import { eq, lte, sql, type SQL } from 'drizzle-orm';
 import { sessions, users } from '../../db/accounts';
@@ -6,20 +5,19 @@ import { companies } from '../../db/companies';
 import type { Actor } from './actors';
 import { disconnect, rooms } from '../realtime/announcements';
 import type { Context } from '../context';
-import { opaqueParam, perDatabase, prepared } from '../database/queries';
+import { batchedLookUp, opaqueParam } from '../database/queries';
 import { fault } from '../errors';
-import { batched } from '../batched';
 import { randomToken, sha256 } from './secrets';
 
 const IDLE_LIFETIME = 90 * DAY;
 /** Use is recorded this coarsely so that reading stays a read. */
 const USE_PRECISION = HOUR;
 
-const sessionsByHash = prepared((db) =>
+const sessionByHash = batchedLookUp((db) =>
   db
     .select({
       sessionId: sessions.id,
-      tokenHash: sessions.tokenHash,
+      key: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
       userId: users.id,
       role: users.role,
@@ -31,15 +29,7 @@ const sessionsByHash = prepared((db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(sql`${sessions.tokenHash} = any(${opaqueParam('hashes', 'text[]')})`),
-);
-
-/** Calls that arrive together share one query. */
-const sessionFinder = perDatabase((db) =>
-  batched(setImmediate, async (hashes: string[]) => {
-    const rows = await sessionsByHash(db).execute({ hashes });
-    return new Map(rows.map((row) => [row.tokenHash, row]));
-  }),
+    .where(sql`${sessions.tokenHash} = any(${opaqueParam('keys', 'text[]')})`),
 );
 
 export function bearerToken(header: string | undefined): string | undefined {
@@ -52,8 +42,7 @@ export function unauthenticated() {
 
 export async function findActor(context: Context, token: string | undefined): Promise<Actor | undefined> {
   if (!token) return undefined;
-  const hash = sha256(token);
-  const session = (await sessionFinder(context.db)(hash)).get(hash);
+  const session = await sessionByHash(context, sha256(token));
   if (!session) return undefined;
   const now = context.now();
   const idle = Date.parse(now) - Date.parse(session.lastUsedAt);

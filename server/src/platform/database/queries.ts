@@ -1,6 +1,9 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { setImmediate } from 'node:timers/promises';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
+import { batched } from '../batched';
+import { only } from '../errors';
 
 export type Db = PgDatabase<PgQueryResultHKT>;
 
@@ -17,12 +20,12 @@ export function param(name: string): SQL {
 }
 
 /** Hidden from the planner by a subquery, for a value that would tempt it to plan every run anew. */
-export function opaqueParam(name: string, type: 'text[]' | 'uuid[]' | 'timestamptz'): SQL {
+export function opaqueParam(name: string, type: 'int' | 'text[]' | 'uuid[]' | 'timestamptz'): SQL {
   return sql`(select ${param(name)}::${sql.raw(type)})::${sql.raw(type)}`;
 }
 
 /** For `.limit()` in a prepared query. */
-export const limitParam = sql.placeholder('limit');
+export const limitParam = opaqueParam('limit', 'int') as unknown as Placeholder;
 
 /** Something that is made once for each database. */
 export function perDatabase<Value>(make: (db: Db) => Value): (db: Db) => Value {
@@ -55,4 +58,22 @@ export function prepared<Query extends object, Shape = void>(
     queriesOf(db).set(key, query);
     return query;
   };
+}
+
+/** Look-ups that arrive together, such as a list's pictures, share one query. It takes `keys` and `now`. */
+export function batchedLookUp<Row extends { key: string }>(
+  build: (db: Db) => {
+    prepare: (name: string) => { execute: (values: { keys: string[]; now: string }) => Promise<Row[]> };
+  },
+) {
+  const query = prepared(build);
+  const batchOf = perDatabase((db) =>
+    batched(setImmediate, async (asked: { key: string; now: () => string }[]) => {
+      const keys = [...new Set(asked.map(({ key }) => key))];
+      const rows = await query(db).execute({ keys, now: only(asked).now() });
+      return new Map(rows.map((row) => [row.key, row]));
+    }),
+  );
+  return async ({ db, now }: { db: Db; now: () => string }, key: string) =>
+    (await batchOf(db)({ key, now })).get(key);
 }

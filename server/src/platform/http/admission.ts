@@ -21,7 +21,7 @@ function authorize(actor: Actor | undefined, declared: Declaration, { method }: 
 }
 
 /** Counted for each endpoint apart, so that a crowd behind one address cannot use up its own sign-ins. */
-export const strangerOf = (request: FastifyRequest) => `${request.ip} ${request.routeOptions.url}`;
+const strangerOf = (request: FastifyRequest) => `${request.ip} ${request.routeOptions.url}`;
 
 /** Runs before the body is read, so a stranger cannot make the server hold an upload. */
 export async function admit(

@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { parseInput } from './input';
 import { spend } from '../access/rate-limits';
 import { takeTurn } from '../access/concurrency';
-import { admit, currentActor, strangerOf } from './admission';
+import { admit, currentActor } from './admission';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -91,14 +91,13 @@ export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E
   /** Waits its turn before the body is read, so that calls which wait hold no memory. */
   async function begin(context: Context, request: FastifyRequest, response: FastifyReply) {
     const actor = (request.actor = await admit(context, declared, request));
-    // Of calls with no token only logos queue: a slow sender or provider would hold up all at its address.
-    if (!actor && kind !== 'image') return;
-    const endTurn = await takeTurn(context, actor?.userId ?? strangerOf(request));
+    if (!actor) return;
+    // Uploads queue apart, so that a few on a dead link cannot hold up the account's other calls.
+    const endTurn = await takeTurn(context, isUpload ? `uploads:${actor.userId}` : actor.userId);
     // A caller who hangs up keeps the turn until the work has ended.
     finished(response.raw, () => void Promise.resolve(request.answering).then(endTurn, endTurn));
     if (response.raw.destroyed) response.hijack();
-    else if (actor && declared.rate && declared.rate !== 'none')
-      await spend(context, declared.rate, actor.userId);
+    else if (declared.rate && declared.rate !== 'none') await spend(context, declared.rate, actor.userId);
   }
 
   async function answer(context: Context, request: FastifyRequest, response: FastifyReply) {

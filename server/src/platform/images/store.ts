@@ -1,23 +1,25 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { images } from '../../db/images';
 import type { Context, Transaction } from '../context';
-import { param, prepared } from '../database/queries';
+import { batchedLookUp, opaqueParam } from '../database/queries';
 import { found, only } from '../errors';
 
 /** A list's avatar, on a screen with three pixels to the point. */
 const SMALL_SIDE = 168;
 
-const storedBytes = prepared((db, column: 'bytes' | 'small') =>
-  db
-    .select({ bytes: images[column] })
-    .from(images)
-    .where(eq(images.id, param('id'))),
-);
+const lookUpOf = (column: 'bytes' | 'small') =>
+  batchedLookUp((db) =>
+    db
+      .select({ key: images.id, bytes: images[column] })
+      .from(images)
+      .where(sql`${images.id} = any(${opaqueParam('keys', 'uuid[]')})`),
+  );
+const [fullSize, smallSize] = [lookUpOf('bytes'), lookUpOf('small')];
 
 /** The small size is made when it is first asked for, and kept. */
 export async function readImage(context: Context, id: string, size?: 'small'): Promise<Uint8Array> {
-  const { bytes } = found((await storedBytes(context.db, size ?? 'bytes').execute({ id }))[0]);
+  const { bytes } = found(await (size ? smallSize : fullSize)(context, id));
   if (bytes) return bytes;
   const small = await sharp(await readImage(context, id))
     .resize({ width: SMALL_SIDE, height: SMALL_SIDE, withoutEnlargement: true })

@@ -14,6 +14,7 @@ import { createPool } from '../database/postgres';
 const BEAT = 2 * SECOND;
 /** Questions about who is in a room wait this long, to share one NOTIFY. */
 const BATCHING_TIME = 100;
+const PUBLISHING_GAP = 40;
 
 /**
  * The adapter's two connections, apart from the pool that requests use. Given a real pool, it keeps a slot
@@ -72,11 +73,11 @@ export function linkPeers(io: Server, pool: pg.Pool, log: FastifyBaseLogger, { d
     io.serverSideEmit('news', { from, sent, kind } satisfies Stamp, announcements);
   }
 
-  /** What is announced while one batch is on its way goes together in the next. */
+  /** What is announced soon after one batch goes together in the next. */
   async function publishWaiting() {
     while (waiting.length > 0) {
       send('batch', waiting.splice(0));
-      await connections.published();
+      await Promise.all([connections.published(), rest(PUBLISHING_GAP)]);
     }
     publishing = undefined;
   }
