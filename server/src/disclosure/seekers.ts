@@ -6,6 +6,7 @@ import { disclosures, profiles } from '../db/profiles';
 import { changed, rooms } from '../platform/realtime/announcements';
 import type { Context, Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
+import { param, prepared } from '../platform/database/queries';
 import { canOpenCard, isGone, isVisibleTo, revealStands } from './gate';
 
 /** Whatever changes what a company may see of a seeker takes this lock first. */
@@ -25,26 +26,34 @@ export async function isGoneFrom({ db }: Context, seekerId: string, companyId: s
   return (await db.$count(profiles, and(eq(profiles.userId, seekerId), isGone(companyId)))) > 0;
 }
 
-/** The seeker whose card the company can open; anyone else is not found. `visible` is to this company. */
-export async function findSeeker({ db, now }: Context, companyId: string, publicCode: string) {
-  const [row] = await db
+const seekerByCode = prepared((db) => {
+  const companyId = param('companyId');
+  return db
     .select({
       seekerId: profiles.userId,
       visible: sql<boolean>`${isVisibleTo(companyId)}`,
       revealed: sql<boolean>`${revealStands(companyId)}`,
     })
     .from(profiles)
-    .where(and(eq(profiles.publicCode, publicCode), canOpenCard(companyId, now())));
-  return found(row);
+    .where(and(eq(profiles.publicCode, param('publicCode')), canOpenCard(companyId, param('now'))));
+});
+
+const lockByCode = prepared((db) =>
+  db
+    .select({ id: profiles.userId })
+    .from(profiles)
+    .where(eq(profiles.publicCode, param('publicCode')))
+    .for('no key update'),
+);
+
+/** The seeker whose card the company can open; anyone else is not found. `visible` is to this company. */
+export async function findSeeker({ db, now }: Context, companyId: string, publicCode: string) {
+  return found((await seekerByCode(db).execute({ companyId, publicCode, now: now() }))[0]);
 }
 
 export async function lockSeeker(tx: Transaction, companyId: string, publicCode: string) {
   // The check is a second statement, so that it sees a block committed while the first one waited.
-  await tx.db
-    .select({ id: profiles.userId })
-    .from(profiles)
-    .where(eq(profiles.publicCode, publicCode))
-    .for('no key update');
+  await lockByCode(tx.db).execute({ publicCode });
   return findSeeker(tx, companyId, publicCode);
 }
 

@@ -1,11 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { profiles, type ProfileRow } from '../db/profiles';
 import { dropFrozenPhotos, releasePhoto } from '../disclosure/frozen-cards';
 import { gatedColumns, shownPhotoId } from '../disclosure/gate';
 import { lockProfile } from '../disclosure/seekers';
 import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context, Transaction } from '../platform/context';
-import { param, prepared } from '../platform/database/queries';
+import { batchedLookUp, opaqueParam, param } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { replaceImage } from '../platform/images/store';
 import { updateProfile } from './updating';
@@ -21,17 +21,23 @@ export async function erasePhotos(tx: Transaction, userId: string): Promise<void
   await dropFrozenPhotos(tx, userId);
 }
 
-const cardByCode = prepared((db) =>
+/** A key is a viewer's id and a public code, with a space between. */
+const cardFor = batchedLookUp((db) =>
   db
-    .select({ owner: profiles.userId, card: gatedColumns(param('viewerId'), param('now')) })
+    .select({
+      key: sql<string>`asked.key`,
+      owner: profiles.userId,
+      card: gatedColumns(sql`split_part(asked.key, ' ', 1)::uuid`, param('now')),
+    })
     .from(profiles)
-    .where(eq(profiles.publicCode, param('publicCode'))),
+    .innerJoin(
+      sql`unnest(${opaqueParam('keys', 'text[]')}) as asked (key)`,
+      eq(profiles.publicCode, sql`split_part(asked.key, ' ', 2)`),
+    ),
 );
 
 export async function findPhotoId(context: Context, actor: Actor, publicCode: string): Promise<string> {
-  const viewerId = partyOf(actor).partyId;
-  const [row] = await cardByCode(context.db).execute({ publicCode, viewerId, now: context.now() });
-  const { owner, card } = found(row);
+  const { owner, card } = found(await cardFor(context, `${partyOf(actor).partyId} ${publicCode}`));
   if (actor.companyId) return found(shownPhotoId(card, actor.companyVerified === true));
   return found(owner === actor.userId ? card.photoId : null);
 }
