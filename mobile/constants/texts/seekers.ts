@@ -23,5 +23,5 @@ export const seekerTexts = {
   favoriteNote: 'A seeker sees which companies favorite them.',
   unverifiedTitle: 'Your company is not verified yet',
   unverified:
-    'Some people appear only to verified companies. Until then, cards have no photo, school or intro, and you cannot send scouts.',
+    'Some people appear only to verified companies. Until yours is, cards have no photo, school or intro, and you cannot send scouts.',
 };

@@ -1,5 +1,5 @@
 import type { Exclusion } from '@job-scouting/contract/search';
-import { and, not, sql, type SQL } from 'drizzle-orm';
+import { and, not, sql } from 'drizzle-orm';
 import { ERA_MARK, ERA_SIZE, eraPrefix, passes, searchEntries } from '../db/search';
 import { mayFind } from '../disclosure/gate';
 import type { Recruiter } from '../platform/access/actors';
