@@ -28,7 +28,11 @@ export function spellingsOfCompany({ listed, subjectWords }: Vocabulary, entry: 
   const otherWords = wordsOf(entry)
     .map(companyKey)
     .filter((word) => !subjectWords.has(respell(word)) && !/^\d+$/.test(word));
-  const telling = [...firstWords, ...otherWords].filter(
+  // As in a web address: "larkfieldlabs".
+  const joinedWords = wordsOf(entry).flatMap((word, at, words) =>
+    otherWords.includes(word) ? word + (words[at + 1] ?? '') : [],
+  );
+  const telling = [...firstWords, ...otherWords, ...joinedWords].filter(
     (spelling) => spelling.length > 1 && !LINKING_WORDS.has(spelling),
   );
   return [...telling, companyKey(entry)];

@@ -181,6 +181,7 @@ describe('a name under "Hide me from"', () => {
     ['Tester at Larkfield Robotics since 2020', 'I test arms for Larkfield.', 'larkfield'],
     ['開発部 株式会社タヌキ', 'タヌキの社員です', 'タヌキ'],
     ['Senior engineer Larkfield Labs', 'I lead a team at Larkfield.', 'larkfield'],
+    ['Senior engineer Larkfield Labs', 'Find us as larkfieldlabs.', 'larkfield labs'],
     ['Entwickler bei Larkfield', 'I lead a team at Larkfield.', 'larkfield'],
     ['Works for Lathe Brothers', 'With Lathe Brothers since May.', 'brothers'],
     ['株式会社キツネに勤務', 'キツネで営業をしています', 'キツネ'],
