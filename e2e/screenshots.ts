@@ -61,7 +61,8 @@ try {
   const scout = items.find(({ status }) => status === 'read');
   if (!scout) throw new Error('The sample has no scout that is read and still open.');
 
-  const search = await openPhone(recruiterAccount(0), 'search', ' people');
+  const search = await openPhone(recruiterAccount(1), 'search', ' people');
+  await search.getByLabel('Keywords or a code').fill('golang postgres');
   const favorites = await openPhone(seeker, 'my-area', 'Favorited you');
   const chat = await openPhone(seeker, `scouts/${scout.id}/chat`, 'three days a week');
   await chat.getByRole('textbox', { name: 'Message' }).fill('That suits me. Who would I work with?');
@@ -72,8 +73,8 @@ try {
   for (const colorScheme of ['light', 'dark'] as const)
     await saveRow([search, favorites, chat, accepting], colorScheme);
 
-  const office = await windows.office('operator', { viewport: { width: 1200, height: 560 }, ...SHARP_TEXT });
-  await office.getByRole('table').waitFor();
+  const office = await windows.office('operator', { viewport: { width: 1200, height: 800 }, ...SHARP_TEXT });
+  await office.getByText('Sign-ups').first().waitFor();
   await (
     await capture(office, 'light')
   )
