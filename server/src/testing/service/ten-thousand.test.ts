@@ -74,7 +74,8 @@ test.skipIf(!ADMIN_URL)(
     for (const { seeker, conversationId } of threads) {
       const thread = await readThread(servers[1].as(seeker), conversationId);
       expect(thread.map(({ seq }) => seq)).toEqual(upTo(2 * EACH_SIDE, (index) => index + 1));
-      expect(thread).toEqual(thread.map(({ id }) => acknowledged.get(id)));
+      // Only colleagues learn who of them wrote a message.
+      expect(thread).toEqual(thread.map(({ id }) => ({ ...acknowledged.get(id), author: undefined })));
       for (const side of ['seeker', 'company']) {
         const texts = thread.filter(({ from }) => from === side).map(({ text }) => text);
         expect(texts).toEqual(upTo(EACH_SIDE, (index) => `${side} ${index}`));
