@@ -5,16 +5,17 @@ import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { seekerNotes } from '../db/hiring';
 import { profiles } from '../db/profiles';
-import { hasRevealed, isNoteInReach } from '../disclosure/gate';
+import { hasRevealed, isNoteInReach, type Value } from '../disclosure/gate';
 import { findSeeker, lockSeeker } from '../disclosure/seekers';
 import type { Recruiter } from '../platform/access/actors';
 import type { Context, Transaction } from '../platform/context';
+import { limitParam, param, prepared, type Db } from '../platform/database/queries';
 import { fault, found, refusal } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 import { changed, rooms } from '../platform/realtime/announcements';
 
 /** Every read of a note goes through here. */
-function notesInReach({ db, now }: Context, { companyId }: Recruiter, which: SQL | undefined) {
+function selectNotes(db: Db, companyId: Value, now: Value, which: SQL | undefined) {
   const { id, ordinal, text, createdAt, editedAt } = seekerNotes;
   const author = { id: users.id, name: users.recruiterName };
   return db
@@ -26,10 +27,20 @@ function notesInReach({ db, now }: Context, { companyId }: Recruiter, which: SQL
       and(
         which,
         eq(seekerNotes.companyId, companyId),
-        isNoteInReach(companyId, now(), seekerNotes.duringReveal),
+        isNoteInReach(companyId, now, seekerNotes.duringReveal),
       ),
     );
 }
+
+const notesInReach = ({ db, now }: Context, actor: Recruiter, which: SQL) =>
+  selectNotes(db, actor.companyId, now(), which);
+
+const notePage = prepared((db) => {
+  const onPage = and(eq(seekerNotes.seekerId, param('seekerId')), lt(seekerNotes.ordinal, param('before')));
+  return selectNotes(db, param('companyId'), param('now'), onPage)
+    .orderBy(desc(seekerNotes.ordinal))
+    .limit(limitParam);
+});
 
 function announceNotes(context: Context, { companyId }: Recruiter, publicCode: string): void {
   context.announce(changed(rooms.company(companyId), one('notes', publicCode)));
@@ -46,9 +57,13 @@ export async function listNotes(context: Context, actor: Recruiter, publicCode: 
   return newestFirst(
     query,
     ({ before, limit }) =>
-      notesInReach(context, actor, and(eq(seekerNotes.seekerId, seekerId), lt(seekerNotes.ordinal, before)))
-        .orderBy(desc(seekerNotes.ordinal))
-        .limit(limit),
+      notePage(context.db).execute({
+        seekerId,
+        before,
+        limit,
+        companyId: actor.companyId,
+        now: context.now(),
+      }),
     (row) => row,
   );
 }
