@@ -25,9 +25,9 @@ export function rankingOf(context: Context, actor: Recruiter, { match, merits, e
   const reaches = (score: number) => (score === 1 ? NOT_EMPTY : atLeast(score - 1, merits));
   const staysAt = (score: number) => (score === 0 ? TOKEN.emptyCard : { not: reaches(score + 1) });
 
-  function newestIn({ least, most, before }: Band, limit: number) {
+  function newestIn({ least, most, before }: Band, best: number, limit = best) {
     const bounds = [least > 0 ? reaches(least) : [], most < points.length ? staysAt(most) : []].flat();
-    return walk(context, actor, { match: { all: [match, ...bounds] }, points, exclude, before, limit });
+    return walk(context, actor, { match: { all: [match, ...bounds] }, points, exclude, before, limit, best });
   }
 
   /**
@@ -35,14 +35,14 @@ export function rankingOf(context: Context, actor: Recruiter, { match, merits, e
    * where the one before stopped and asks for more, and the index is walked at most once.
    */
   async function bestIn(band: Band, size: number, firstStep = size) {
-    let step = await newestIn(band, firstStep);
-    const counted = step.length;
-    let hits = step.toSorted(byRank).slice(0, size);
-    for (let asked = firstStep; step.length === asked; asked = size) {
+    let step = await newestIn(band, size, firstStep);
+    const { counted } = step;
+    let { hits } = step;
+    for (let asked = firstStep; step.counted === asked; asked = size) {
       const least = (hits.at(-1)?.score ?? 0) + 1;
       if (least > band.most) break;
-      step = await newestIn({ least, most: band.most, before: step.at(-1)?.ordinal }, size);
-      hits = [...hits, ...step].sort(byRank).slice(0, size);
+      step = await newestIn({ least, most: band.most, before: step.oldest }, size);
+      hits = [...hits, ...step.hits].sort(byRank).slice(0, size);
     }
     return { hits, counted };
   }
@@ -61,7 +61,7 @@ export function rankingOf(context: Context, actor: Recruiter, { match, merits, e
   }
 
   async function pageAfter({ score, ordinal }: Place, size: number) {
-    const tied = await newestIn({ least: score, most: score, before: ordinal }, size);
+    const { hits: tied } = await newestIn({ least: score, most: score, before: ordinal }, size);
     if (tied.length === size || score === 0) return { hits: tied };
     const lower = await bestIn({ least: 0, most: score - 1 }, size - tied.length);
     return { hits: [...tied, ...lower.hits] };

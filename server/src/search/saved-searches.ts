@@ -32,14 +32,15 @@ const announceSearches = (context: Context, { companyId }: Recruiter) =>
 async function withNewCount(context: Context, actor: Recruiter, row: Row): Promise<SavedSearch> {
   const { match, exclude } = planSearch(vocabularyOf(context.catalog), { ...NO_CRITERIA, ...row.query });
   const after = actor.companyVerified ? row.seenVerified : row.seenUnverified;
-  const hits = await walk(context, actor, {
+  const { counted } = await walk(context, actor, {
+    best: 1,
     match,
     exclude,
     points: [],
     after,
     limit: LIMITS.countedMatches,
   });
-  return { ...row, newCount: hits.length };
+  return { ...row, newCount: counted };
 }
 
 export async function listSavedSearches(context: Context, actor: Recruiter, query: PageQuery) {

@@ -4,7 +4,7 @@ import { ERA_MARK, ERA_SIZE, eraPrefix, passes, searchEntries } from '../db/sear
 import { mayFind } from '../disclosure/gate';
 import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { param, prepared } from '../platform/database/queries';
+import { limitParam, opaqueParam, param, prepared } from '../platform/database/queries';
 import { mapTokens, toTsquery, type Condition } from '../vocabulary/conditions';
 import { erasDownwards, LAST_ERA } from './eras';
 import { marksOf } from './marks';
@@ -23,7 +23,9 @@ export interface Walk {
   /** Ordinals, neither of them included. */
   before?: number;
   after?: number;
+  /** How many matches to look at, and how many of the best to return. */
   limit: number;
+  best: number;
 }
 
 const [companyId, verified] = [param('companyId'), sql`${param('verified')}::boolean`];
@@ -49,23 +51,32 @@ const walkQuery = prepared((db, exclude: Exclusion[]) => {
     .select({
       seekerId: sql<string>`seeker_id`,
       ordinal: sql`ordinal`.mapWith(Number),
-      score: sql<number>`(select count(*)::int from unnest(${points}) as point where rank_tokens @@ point)`,
+      score:
+        sql<number>`(select count(*)::int from unnest(${points}) as point where rank_tokens @@ point)`.as(
+          'score',
+        ),
+      counted: sql<number>`count(*) over ()::int`,
+      oldest: sql`min(ordinal) over ()`.mapWith(Number),
     })
     .from(
-      sql`(select hit.* from ${erasDownwards(verified, param('firstEra'), after)} cross join ${matchesOfEra} where ${isOffered} limit (select ${param('limit')}::int)) as hit`,
-    );
+      sql`(select hit.* from ${erasDownwards(verified, param('firstEra'), after)} cross join ${matchesOfEra} where ${isOffered} limit ${opaqueParam('reach', 'int')}) as hit`,
+    )
+    .orderBy(sql`score desc, ordinal desc`)
+    .limit(limitParam);
 });
 
-/** The matching seekers that this company may find, newest first. */
-export function walk({ db, now }: Context, actor: Recruiter, wanted: Walk): Promise<Hit[]> {
-  const { before = Number.MAX_SAFE_INTEGER, after = 0, limit } = wanted;
-  return walkQuery(db, [...new Set(wanted.exclude)].sort()).execute({
+/** Looks at the newest matches that this company may find. Gives the best, how many it saw and where it stopped. */
+export async function walk({ db, now }: Context, actor: Recruiter, wanted: Walk) {
+  const { before = Number.MAX_SAFE_INTEGER, after = 0 } = wanted;
+  const rows = await walkQuery(db, [...new Set(wanted.exclude)].sort()).execute({
     companyId: actor.companyId,
     verified: actor.companyVerified,
     now: now(),
     match: toTsquery(mapTokens(wanted.match, (token) => ERA_MARK + token)),
     points: wanted.points.map(toTsquery),
     firstEra: Math.min(Math.floor(before / ERA_SIZE), LAST_ERA),
-    ...{ before, after, limit },
+    ...{ before, after, reach: wanted.limit, limit: wanted.best },
   });
+  const hits: Hit[] = rows;
+  return { hits, counted: rows[0]?.counted ?? 0, oldest: rows[0]?.oldest };
 }

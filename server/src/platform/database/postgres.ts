@@ -65,6 +65,8 @@ function sessionSettings(queryTimeout: number): string {
     statement_timeout: share(0.9),
     // Compiling costs more than any query here saves by it.
     jit: 'off',
+    // The default is for spinning disks, and has a page sort its whole table where an index gives the order.
+    random_page_cost: 1.1,
     timezone: 'UTC',
   })
     .map(([name, value]) => `set ${name} = '${value}'`)
