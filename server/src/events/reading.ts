@@ -20,10 +20,12 @@ export function isUpcoming(now: SQLWrapper | string) {
 export function selectEvents(db: Db) {
   const { wasPublished, revision, ...event } = getTableColumns(events);
   const { id, ticketCode, status, createdAt } = bookings;
+  // Looked up for each event. With a plain join, the planner would hash and sort them all for one page.
+  const host = db.select().from(companies).where(eq(companies.id, events.companyId)).limit(1).as('companies');
   return db
     .select({ event, company: companySummaryColumns, ticket: { id, ticketCode, status, createdAt } })
     .from(events)
-    .innerJoin(companies, eq(companies.id, events.companyId))
+    .crossJoinLateral(host)
     .leftJoin(
       bookings,
       and(eq(bookings.eventId, events.id), eq(bookings.seekerId, param('userId')), holdsSeat),
