@@ -8,7 +8,10 @@ import type { Transaction } from '../platform/context';
 import { inBatches, type Job } from '../platform/jobs';
 import { holdsSeat } from './reading';
 
-/** The event is locked too, so one that is being moved is not reminded of at its old time. */
+/**
+ * The event is locked too, so one that is being moved is not reminded of at its old time. It comes first, or a
+ * process that skips the event would still lock its seats away from the one that has it.
+ */
 function claimDueSeats({ db, now }: Transaction, size: number) {
   return db
     .select({
@@ -30,7 +33,7 @@ function claimDueSeats({ db, now }: Transaction, size: number) {
       ),
     )
     .limit(size)
-    .for('no key update', { skipLocked: true });
+    .for('no key update', { of: [events, bookings], skipLocked: true });
 }
 
 /** Takes whatever is due, so a reminder still goes out after the server was down at its minute. */
