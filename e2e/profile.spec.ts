@@ -1,5 +1,5 @@
 import { LIMITS } from '@job-scouting/contract/limits';
-import { cameraPicture } from '../server/src/testing/pictures';
+import { cameraPicture, plainPicture } from '../server/src/testing/pictures';
 import { PROFILE } from '../server/src/testing/server';
 import { expect, expectAccessible, screenshot, signIn, test } from './harness';
 import { button, field, text } from './harness/controls';
@@ -224,3 +224,13 @@ for (const ending of ['signing out', 'a 401']) {
     await expect(field(page, 'Message')).toHaveValue('');
   });
 }
+
+test("a sideways phone photo over the server's limit is shrunk, and arrives upright", async ({
+  server,
+  phone,
+}) => {
+  const page = await phone(await server.seeker(), { path: 'profile' });
+  const photo = await plainPicture(9248, 6936).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  await choosePhoto(page, 'large.jpg', 'image/jpeg', photo);
+  await expect.poll(() => photoSizes(page), { timeout: 120_000 }).toEqual(['480x640']);
+});

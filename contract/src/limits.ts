@@ -40,6 +40,8 @@ export const LIMITS = {
   largestPage: 50,
   imageBytes: 15 * MEGABYTE,
   imagePixels: 64_000_000,
+  /** Decoding a larger one takes a server process past a gigabyte. */
+  heicPixels: 50_000_000,
   bodyBytes: MEGABYTE / 2,
   scoutsPerMonth: 50,
   scoutDays: 14,

@@ -26,8 +26,9 @@ async function readHeader(bytes: Buffer): Promise<Metadata> {
   if (bytes.length === 0) unreadable();
   const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
   if (isHeic(header) ? isCutShort(bytes) : !SHARP_FORMATS.includes(header.format)) unreadable();
-  if (header.width * header.height > LIMITS.imagePixels) {
-    throw fault('TOO_LARGE', `This picture is over the limit of ${LIMITS.imagePixels / 1e6} megapixels.`);
+  const mostPixels = isHeic(header) ? LIMITS.heicPixels : LIMITS.imagePixels;
+  if (header.width * header.height > mostPixels) {
+    throw fault('TOO_LARGE', `This picture is over the limit of ${mostPixels / 1e6} megapixels.`);
   }
   return header;
 }

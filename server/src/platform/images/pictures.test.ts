@@ -31,6 +31,13 @@ test.each([
   expect(distance(await firstPixel(photoUrl), ORANGE)).toBeLessThan(7);
 });
 
+test('a HEIC that would take too much memory is refused before it is decoded', async () => {
+  const file = heic('p3-profile');
+  for (const side of [8, 12]) file.writeUInt32BE(7500, file.indexOf('ispe') + side);
+  const { status, body } = await seeker.call('PUT', '/me/photo', file);
+  expect([status, body.message]).toEqual([413, expect.stringContaining('50 megapixels')]);
+});
+
 test('a grey picture is kept', async () => {
   const grey = await plainPicture(8, 8, '#808080').toColourspace('b-w').jpeg().toBuffer();
   const { photoUrl } = await seeker.put('/me/photo', grey);
