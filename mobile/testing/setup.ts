@@ -1,6 +1,11 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// The preset's screen is as large as a tablet's.
+const phone = { ...Dimensions.get('screen'), width: 390, height: 844 };
+Dimensions.set({ window: phone, screen: phone });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

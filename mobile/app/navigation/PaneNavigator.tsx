@@ -15,8 +15,8 @@ import {
   type NativeStackNavigationOptions,
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
-import { createContext, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, useMemo, useState } from 'react';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 import { WIDE } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 
@@ -45,7 +45,15 @@ const PaneRouter: typeof StackRouter = (options) => {
   };
 };
 
-/** A native stack. In a wide window the tabs stay in view, and the screens above them get a pane of their own. */
+/** Android's line between a phone and a tablet, in points. */
+const TABLET_SIDE = 600;
+const { width, height } = Dimensions.get('screen');
+const CAN_BE_WIDE = Platform.OS === 'web' || Math.min(width, height) >= TABLET_SIDE;
+
+/**
+ * On a phone, a native stack. Elsewhere the screens above the tabs have a pane, which stands beside the tabs in a wide
+ * window and covers them in a narrow one. So resizing a window or turning a tablet remounts no screen.
+ */
 function PaneNavigator(props: NativeStackNavigatorProps) {
   const { state, describe, descriptors, navigation, render } = useNavigationBuilder<
     StackState,
@@ -54,10 +62,10 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
   >(PaneRouter, props);
-  const hasPanes = useWide() && state.routes[0]?.name === 'Tabs';
-  // A screen clears its options as it unmounts, so it leaves one stack a render before it joins the other.
-  const moving = useDeferredValue(hasPanes) !== hasPanes;
-  const opened = hasPanes && !moving ? state.routes[1] : undefined;
+  const wide = useWide();
+  const hasPane = CAN_BE_WIDE && state.routes[0]?.name === 'Tabs' && state.routes.length > 1;
+  const opened = hasPane && wide ? state.routes[1] : undefined;
+  const covered = hasPane && !wide;
   const [listBeside, setListBeside] = useState(false);
   const panes = useMemo(() => ({ opened, setListBeside }), [opened]);
 
@@ -69,9 +77,11 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
   );
   return render(
     <PanesContext value={panes}>
-      {stackOf(opened || moving ? state.routes.slice(0, 1) : state.routes)}
-      {opened && (
-        <View style={[StyleSheet.absoluteFill, { left: WIDE.rail + (listBeside ? WIDE.list : 0) }]}>
+      <View aria-hidden={covered} style={[styles.fill, covered && Platform.OS === 'web' && styles.hidden]}>
+        {stackOf(hasPane ? state.routes.slice(0, 1) : state.routes)}
+      </View>
+      {hasPane && (
+        <View style={[StyleSheet.absoluteFill, wide && { left: WIDE.rail + (listBeside ? WIDE.list : 0) }]}>
           {stackOf(state.routes.slice(1))}
         </View>
       )}
@@ -80,3 +90,5 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
 }
 
 export const createPaneNavigator = createNavigatorFactory(PaneNavigator) as typeof createNativeStackNavigator;
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });

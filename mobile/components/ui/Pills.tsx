@@ -5,7 +5,6 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
 import { useWide } from '@/hooks/useWide';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -64,13 +63,7 @@ export function Chip({ label, onRemove }: { label: string; onRemove: () => void 
 /** One line of pills that scrolls sideways to the screen's edges. */
 export function PillRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   const styles = useStyles();
-  // A mouse cannot drag a row sideways.
-  if (useWide())
-    return (
-      <Row wrap style={styles.wrapped}>
-        {children}
-      </Row>
-    );
+  const wide = useWide();
   return (
     <ScrollView
       ref={ref}
@@ -78,7 +71,7 @@ export function PillRow({ children, ref }: { children: ReactNode; ref?: Ref<Scro
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, wide && styles.wrapped]}
     >
       {children}
     </ScrollView>
@@ -101,7 +94,8 @@ const useStyles = makeStyles((colors) => ({
   },
   active: { backgroundColor: colors.action, borderColor: colors.action },
   chip: { backgroundColor: colors.tones.success.fill, borderWidth: 0, paddingRight: 10 },
-  wrapped: { rowGap: 0 },
+  // A mouse cannot drag a row sideways.
+  wrapped: { width: '100%', flexWrap: 'wrap' },
   scroller: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-  row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, alignItems: 'center' },
+  row: { columnGap: SPACE.sm, paddingHorizontal: SPACE.lg, alignItems: 'center' },
 }));
