@@ -18,7 +18,7 @@ test('a seeker says "Interested", and the recruiter is one tap from a scout', as
 
   await expect(button(mine, /Favorited you/)).toContainText(/Platform engineer.*¥6,000,000/);
   await expect(
-    mine.getByRole('img', { name: /opened your card: 1\..*: 0\..*: 0\..*: 1\..*: 0$/ }),
+    mine.getByRole('img', { name: /viewed your card: 1\..*: 0\..*: 0\..*: 1\..*: 0$/ }),
   ).toBeVisible();
   await expect(button(mine, /Write a fuller intro.*Best next step/)).toBeVisible();
   await expect(tab(mine, 'Inbox')).toHaveAccessibleName('Inbox');

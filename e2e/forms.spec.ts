@@ -2,7 +2,7 @@ import { expect, test } from './harness';
 import { button, field, heading, toast } from './harness/controls';
 import { holdReply, loseReplies } from './harness/faults';
 
-const intro = (page) => field(page, 'Intro');
+const intro = (page) => field(page, 'Self-introduction');
 
 test('hiding takes effect though the rest is refused, and Back waits and then stays', async ({
   server,
@@ -19,7 +19,7 @@ test('hiding takes effect though the rest is refused, and Back waits and then st
   answer();
   await expect.poll(async () => (await seeker.get('/me/profile')).visible).toBe(false);
   await expect(page.getByRole('dialog')).toContainText('portfolio.example');
-  await expect(page.getByLabel('Intro', { exact: true })).toHaveValue(/portfolio/);
+  await expect(page.getByLabel('Self-introduction', { exact: true })).toHaveValue(/portfolio/);
 });
 
 test('what is typed during a save stays, also through a restart, and only encrypted', async ({

@@ -24,7 +24,7 @@ test('from sign-up to a revealed name, with both people on screen and no reload'
   await field(seeker, 'E-mail').fill(HANA.email);
   await field(seeker, 'Graduation year').fill('２０２７');
   await field(seeker, 'School or last employer').fill('Example University');
-  await field(seeker, 'Intro').fill('I build message queues.');
+  await field(seeker, 'Self-introduction').fill('I build message queues.');
   await seeker.getByRole('switch', { name: 'Visible to companies' }).click();
   await expect(meter(seeker)).toHaveAttribute('aria-valuenow', '50');
   await button(seeker, 'Save profile').click();

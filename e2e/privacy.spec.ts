@@ -20,7 +20,7 @@ test('someone who only fills in the form is hidden from their employer', async (
   await toggle(page, 'Hide me from this employer');
   await screenshot(page, 'profile-employer');
 
-  await field(page, 'Intro').fill('I build test rigs for our client, Wrenmoor Optics.');
+  await field(page, 'Self-introduction').fill('I build test rigs for our client, Wrenmoor Optics.');
   await button(page, 'Hide me from Wrenmoor Optics').scrollIntoViewIfNeeded();
   await expectAccessible(page);
   await screenshot(page, 'profile-offer');
@@ -31,7 +31,7 @@ test('someone who only fills in the form is hidden from their employer', async (
   await button(page, 'Save profile').click();
   await expect(page.getByRole('dialog')).toContainText(/Hidden from.*Larkfield.*Wrenmoor.*not verified/s);
   await inSheet(page, 'Become visible').click();
-  await expect(text(page, 'Type its name, or choose "Nowhere"')).toBeVisible();
+  await expect(text(page, 'Type its name, or choose “Nowhere”')).toBeVisible();
   expect((await seeker.get('/me/profile')).visible).toBe(false);
   await page.getByRole('checkbox', { name: 'Larkfield Robotics' }).click();
   await expectAccessible(page);
@@ -41,7 +41,7 @@ test('someone who only fills in the form is hidden from their employer', async (
   expect(await Promise.all(companies.map((company) => finds(company, seeker)))).toEqual([false, false, true]);
 
   await button(page, /^Privacy/).click();
-  await expect(text(page, 'Named in "School or last employer"')).toBeVisible();
+  await expect(text(page, 'Named in “School or last employer”')).toBeVisible();
   await field(page, 'Company name').fill('Tarnwell Holdings');
   await field(page, 'Company name').press('Enter');
   await button(page, 'Remove Wrenmoor Optics').click();
@@ -106,11 +106,11 @@ test('on a slow line, a switch that hides takes effect whatever else is refused'
   await screenshot(page, 'profile-photo');
 
   await toggle(page, 'Visible to companies');
-  await field(page, 'Intro').fill('See https://example.com/me');
+  await field(page, 'Self-introduction').fill('See https://example.com/me');
   await button(page, 'Save profile').click();
   await button(page, 'Back').click();
   await expect(text(page, 'You are hidden now. The rest is not saved yet.').first()).toBeVisible();
   await button(page, 'Edit').click();
-  await expect(field(page, 'Intro')).toHaveValue('See https://example.com/me');
+  await expect(field(page, 'Self-introduction')).toHaveValue('See https://example.com/me');
   expect((await seeker.get('/me/profile')).visible).toBe(false);
 });

@@ -50,8 +50,8 @@ test(
     await field(page, 'Full name').fill(HANA.fullName);
     await field(page, 'E-mail').fill('hana@');
     await field(page, 'Skills').fill('SQL, ｓｑｌ、Go, Rust');
-    await page.getByRole('combobox', { name: 'Areas' }).selectOption('osaka');
-    await field(page, 'Intro').fill('I am Hana Mori. Call ０９０－１２３４－５６７８.');
+    await page.getByRole('combobox', { name: 'Desired areas' }).selectOption('osaka');
+    await field(page, 'Self-introduction').fill('I am Hana Mori. Call ０９０－１２３４－５６７８.');
     await expect(text(page, '30% complete')).toBeInViewport();
     await button(page, 'Save profile').click();
     await expect(text(page, /^Enter an e-mail address/)).toBeInViewport();
@@ -61,11 +61,11 @@ test(
     await expect(page.getByRole('dialog')).toContainText(/Hana Mori.*０９０－１２３４－５６７８/);
     await expectAccessible(page);
     await button(page, 'Edit').click();
-    await expect(field(page, 'Intro')).toBeFocused();
+    await expect(field(page, 'Self-introduction')).toBeFocused();
     const findings = text(page, /^This could identify you: /);
     await expect(findings).toHaveText(/Hana Mori, ０９０/);
     await screenshot(page, 'profile-findings');
-    await field(page, 'Intro').fill('Call ０９０－１２３４－５６７８.');
+    await field(page, 'Self-introduction').fill('Call ０９０－１２３４－５６７８.');
     await expect(findings).toHaveText(/you: ０９０/);
     await findings.click();
     const account = await server.account('newcomer');
@@ -206,7 +206,7 @@ for (const ending of ['signing out', 'a 401']) {
     await expect.poll(storage).toContain(seeker.publicCode);
     await openScoutForm();
     await field(page, 'Message').fill('A half-written offer');
-    for (const screen of [field(page, 'Message'), text(page, 'Report this profile')]) {
+    for (const screen of [field(page, 'Message'), text(page, 'Report seeker')]) {
       await expect(screen).toBeVisible();
       await button(page, 'Back').click();
     }

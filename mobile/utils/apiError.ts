@@ -9,8 +9,7 @@ export function isApiError(error: unknown): error is ApiError {
 }
 
 export function errorText(error: unknown): string {
-  if (!isApiError(error)) return commonTexts.unexpected;
-  return error.message;
+  return isApiError(error) ? error.message : commonTexts.unexpected;
 }
 
 /** A link with a mistyped id leads nowhere too, and no retry would help. */

@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
-import { settingsTexts } from '@/constants/texts/settings';
+import { commonTexts } from '@/constants/texts/common';
 import { showToast } from './toast';
 
 /** Hands a web, mail or phone address to the device's own app for it. A browser opens a new tab. */
 export function openOutside(url: string): void {
-  Linking.openURL(url).catch(() => showToast('danger', settingsTexts.noApp(url)));
+  Linking.openURL(url).catch(() => showToast('danger', commonTexts.noApp(url)));
 }

@@ -5,12 +5,12 @@ import { signalResult } from './signalResult';
 
 const DURATION = 4 * SECOND;
 
-let latest: { show: () => void; until: number } | undefined;
+let latest: { show: () => void; at: number } | undefined;
 
 export function showToast(tone: Tone, text: string, onPress?: () => void): void {
   const show = () =>
     Toast.show({ type: 'app', text1: text, props: { tone, onPress }, visibilityTime: DURATION });
-  latest = { show, until: Date.now() + DURATION };
+  latest = { show, at: Date.now() };
   show();
   signalResult(tone, text);
 }
@@ -21,6 +21,6 @@ export function hideToast(): void {
 }
 
 /** A toast shown over a sheet would vanish with it, so the screen below takes it over. */
-export function handOverToast(shownSince: number): void {
-  if (latest && latest.until > Math.max(Date.now(), shownSince + DURATION - 1)) latest.show();
+export function handOverToast(sheetOpenedAt: number): void {
+  if (latest && latest.at >= sheetOpenedAt && Date.now() < latest.at + DURATION) latest.show();
 }

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banners } from '@/components/data/Banners';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { commonTexts } from '@/constants/texts/common';
 import { SPACE, TARGET } from '@/constants/theme';
+import { useNarrow } from '@/hooks/useNarrow';
 import { makeStyles } from '@/hooks/useTheme';
 
 interface Props {
@@ -14,8 +15,6 @@ interface Props {
   onBack?: () => void;
   right?: ReactNode;
 }
-
-const NARROW = 360;
 
 /** The navy band alone, which runs on across the panes of a wide window. */
 export function HeaderBar({ children }: { children?: ReactNode }) {
@@ -29,7 +28,7 @@ export function HeaderBar({ children }: { children?: ReactNode }) {
 
 export function Header({ title, onBack, right }: Props) {
   const styles = useStyles();
-  const narrow = useWindowDimensions().width < NARROW;
+  const narrow = useNarrow();
   const focused = useIsFocused();
   return (
     <View>

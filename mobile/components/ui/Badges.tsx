@@ -33,12 +33,12 @@ export function StatusPill({ label, icon, tone }: { label: string; icon: IconNam
 export const shortCount = (count: number) => (count > 99 ? '99+' : String(count));
 
 /** A green number. Shows nothing for 0. */
-export function CountPill({ count, muted }: { count: number | undefined; muted?: boolean }) {
+export function CountPill({ count }: { count: number | undefined }) {
   const styles = useStyles();
   if (!count) return null;
   return (
-    <View style={[styles.count, muted && styles.muted]}>
-      <Text variant="badge" color={muted ? 'body' : 'onAction'} maxFontSizeMultiplier={1.3}>
+    <View style={styles.count}>
+      <Text variant="badge" color="onAction" maxFontSizeMultiplier={1.3}>
         {shortCount(count)}
       </Text>
     </View>
@@ -66,5 +66,4 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.action,
   },
-  muted: { backgroundColor: colors.subtle },
 }));

@@ -16,7 +16,7 @@ interface Props {
   corner?: ReactNode;
   footer?: ReactNode;
   /** A coloured left edge. */
-  edge?: 'action' | 'heading' | 'link';
+  edge?: 'action' | 'heading';
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -69,5 +69,4 @@ const useStyles = makeStyles((colors) => ({
   corner: { position: 'absolute', top: SPACE.md, right: SPACE.md },
   action: { borderLeftWidth: 4, borderLeftColor: colors.action },
   heading: { borderLeftWidth: 4, borderLeftColor: colors.heading },
-  link: { borderLeftWidth: 4, borderLeftColor: colors.link },
 }));

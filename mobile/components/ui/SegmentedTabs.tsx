@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useNarrow } from '@/hooks/useNarrow';
 import { makeStyles } from '@/hooks/useTheme';
 import { shortCount } from './Badges';
 import { Row } from './Layout';
@@ -14,12 +15,10 @@ interface Props<Id> {
   onChange: (id: Id) => void;
 }
 
-/** Below this width, tabs that shrink in proportion would break a short label's one word. */
-const NARROW_PHONE = 360;
-
 export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Props<Id>) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const isNarrow = useNarrow();
+  // Tabs that shrank in proportion would then break a short label's one word.
   const isTight = useLargeText() || isNarrow;
   return (
     <View role="tablist" style={styles.tray}>

@@ -6,6 +6,7 @@ export const commonTexts = {
   done: 'Done',
   copied: 'Copied',
   notCopied: 'This device did not allow copying.',
+  noApp: (address: string) => `No app on this device opens ${address}`,
   retry: 'Retry',
   loading: 'Loading',
   showMore: 'Show more',

@@ -25,7 +25,6 @@ export const eventTexts = {
   clearFilters: 'Clear filters',
 
   about: 'About this event',
-  report: 'Report event',
   viewCompany: 'View company',
   anonymous: 'The company sees only a ticket code, never your name or profile.',
   yourTicket: (code: string) => `Your ticket: ${code}`,

@@ -8,6 +8,7 @@ export const myAreaTexts = {
   scout: 'Scout',
   nextEvent: 'Next event',
   hiringFor: 'Hiring for',
+  allPositions: 'See all positions',
   noFavorites: {
     title: 'No favorites yet',
     text: 'Companies that like your anonymous card appear here. A full, visible profile helps them find it.',

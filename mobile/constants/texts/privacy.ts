@@ -19,8 +19,8 @@ export const privacyTexts = {
   hiddenFrom: 'Who cannot find me',
   hiddenFromNobody: 'You hide from no company in particular. If you have an employer, add its name below.',
   reasons: {
-    employer: 'Named in "School or last employer"',
-    name: 'Named under "Hide me from"',
+    employer: 'Named in “School or last employer”',
+    name: 'Named under “Hide me from”',
     namesake: 'Has the name of a company that you blocked',
   } satisfies Record<HidingReason, string>,
   everyUnverified: 'Every company that is not verified',
@@ -33,10 +33,12 @@ export const privacyTexts = {
   addName: 'Add company',
   nameListed: 'You are hidden from that name',
   nameAdded: (name: string) => `You are hidden from ${name}`,
-  removeNameTitle: (name: string) => `Stop hiding from ${name}?`,
-  removeNameText: 'While your profile is visible, a company of this name may find you again.',
-  removeName: 'Stop hiding',
-  nameRemoved: (name: string) => `${name} is off the list`,
+  removingName: (name: string) => ({
+    title: `Stop hiding from ${name}?`,
+    text: 'While your profile is visible, a company of this name may find you again.',
+    confirm: 'Stop hiding',
+    done: `${name} is off the list`,
+  }),
 
   keepingCard: 'Still has an earlier card',
   keepingCardLine:
@@ -44,7 +46,7 @@ export const privacyTexts = {
 
   workplace: 'Where do you work now?',
   workplaceHint: 'That company will not find you, even if it registers later. No company sees your answer.',
-  workplaceMissing: 'Type its name, or choose "Nowhere"',
+  workplaceMissing: 'Type its name, or choose “Nowhere”',
   nowhere: 'Nowhere',
   workplacePrompt: 'Your profile is visible. Name your employer, and it will not find you.',
   answerWorkplace: 'Answer',

@@ -15,7 +15,7 @@ export const profileTexts = {
   firstSteps: {
     title: 'Let companies come to you',
     subtitle: 'Start with the job that you want and your skills. The rest can wait.',
-    hidden: 'Nobody sees anything until you turn on "Visible to companies".',
+    hidden: 'Nobody sees anything until you turn on “Visible to companies”.',
     employer: 'The employer that you name cannot find you.',
     name: 'Others see a code. They get your name only if you accept their scout.',
   },
@@ -45,7 +45,7 @@ export const profileTexts = {
   },
   hidden: {
     title: 'Your profile is hidden',
-    text: 'Companies cannot find you in search. To receive scouts, turn on "Visible to companies" and save.',
+    text: 'Companies cannot find you in search. To receive scouts, turn on “Visible to companies” and save.',
   },
   willShow: 'Save to become visible.',
   onlyHidden: 'You are hidden now. The rest is not saved yet.',
@@ -57,7 +57,7 @@ export const profileTexts = {
   photoGuidance:
     'An everyday photo works best: a hobby, a trip, you as you are. A face is the surest give-away, so avoid one that you use at work or on social media.',
   photoNote: 'A photo is saved at once, without its location or file name.',
-  photosDenied: "Photos are off for this app in your phone's settings. Your profile works without one.",
+  photosDenied: 'Photos are off for this app in your phone’s settings. Your profile works without one.',
   addPhoto: 'Add photo',
   changePhoto: 'Change photo',
   removePhoto: 'Remove photo',
@@ -86,12 +86,12 @@ export const profileTexts = {
   employerUnknown: 'No verified company has this name. If one is verified later, you are hidden from it.',
   employerCanFind: (companies: string[]) => `This does not hide you from ${listOf(companies) || 'anyone'}.`,
   wishes: 'What you are looking for',
-  jobTypes: 'Job types',
-  areas: 'Areas',
+  jobTypes: 'Desired job types',
+  areas: 'Desired areas',
   about: 'About you',
   skills: 'Skills',
   skillsHint: 'Add one at a time, or several with commas.',
-  intro: 'Intro',
+  intro: 'Self-introduction',
   introHint: 'What you have done and what you want next. Leave out your name and contacts.',
   introNames: (company: string) => `Your intro names ${company}. People there may recognise you.`,
 

@@ -2,10 +2,10 @@ import type { CompletenessPart } from '@job-scouting/contract/completeness';
 
 export const reachTexts = {
   title: 'Your reach',
-  subtitle: 'Different companies in 4 weeks. A bar is a week.',
-  measures: { companiesViewed: 'Opened', favorites: 'Favorited', scouts: 'Scouted' },
+  subtitle: 'Companies in the last 4 weeks, week by week',
+  measures: { companiesViewed: 'Viewed', favorites: 'Favorited', scouts: 'Scouted' },
   spokenMeasures: {
-    companiesViewed: 'Companies that opened your card',
+    companiesViewed: 'Companies that viewed your card',
     favorites: 'Companies that favorited you',
     scouts: 'Companies that scouted you',
   },

@@ -8,6 +8,7 @@ import { QueryView } from '@/components/data/QueryView';
 import { EventFacts } from '@/components/events/EventFacts';
 import { HostActions } from '@/components/events/HostActions';
 import { AddToCalendar } from '@/components/hiring/AddToCalendar';
+import { ReportButton } from '@/components/ReportButton';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
 import { Card, CardLink } from '@/components/ui/Card';
@@ -22,7 +23,6 @@ import { useEventQuery } from '@/store/api/events';
 import { formatClock, now } from '@/utils/dates';
 import { openOutside } from '@/utils/openOutside';
 import { BookButton, CancelBookingButton } from './BookingButton';
-import { ReportEventButton } from './ReportEventButton';
 import { TicketStub } from './TicketStub';
 
 export default function EventScreen({ route }: ScreenProps<'Event'>) {
@@ -79,7 +79,7 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
         <CompanyFacts company={company} />
         <CardLink label={texts.viewCompany} />
       </Card>
-      {isSeeker && <ReportEventButton eventId={event.id} />}
+      {isSeeker && <ReportButton target="event" targetId={event.id} />}
     </Screen>
   );
 }

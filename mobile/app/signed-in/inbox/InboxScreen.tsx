@@ -29,7 +29,6 @@ export default function InboxScreen() {
               <Button
                 compact
                 variant="link"
-
                 label={texts.markAllRead}
                 busy={isLoading}
                 needsConnection

@@ -1,26 +1,18 @@
 import { useState } from 'react';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWriteSheet } from '@/components/ui/ConfirmWriteSheet';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { settingsTexts } from '@/constants/texts/settings';
 import { useEndSessionsMutation } from '@/store/api/account';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/session';
-import { showToast } from '@/utils/toast';
 
 const texts = settingsTexts.everywhere;
 
 /** Unlike a plain sign-out it waits for the server, since leaving this device proves nothing of the others. */
 export function SignOutEverywhere() {
   const dispatch = useAppDispatch();
-  const [endSessions, { isLoading }] = useEndSessionsMutation();
+  const [endSessions] = useEndSessionsMutation();
   const [asking, setAsking] = useState(false);
-
-  async function confirm() {
-    if ((await endSessions({ everywhere: true })).error) return;
-    dispatch(signedOut());
-    showToast('success', texts.done);
-  }
-
   return (
     <>
       <SettingsRow
@@ -29,20 +21,15 @@ export function SignOutEverywhere() {
         subtitle={texts.hint}
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
-        visible={asking}
-        title={texts.title}
-        text={texts.text}
-        confirm={{
-          label: texts.action,
-          variant: 'danger',
-          busy: isLoading,
-          needsConnection: true,
-          allowed: 'whileDeleting',
-          onPress: confirm,
-        }}
-        onClose={() => setAsking(false)}
-      />
+      {asking && (
+        <ConfirmWriteSheet
+          texts={texts}
+          act={() => endSessions({ everywhere: true })}
+          allowed="whileDeleting"
+          onDone={() => dispatch(signedOut())}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { eventTexts } from '@/constants/texts/events';
-import { formatDate } from '@/utils/dates';
+import { formatDate, now } from '@/utils/dates';
 
 /** `first` and `last` count days from `day`, or else from today. */
 export interface Period {
@@ -24,7 +24,7 @@ export const oneDay = (day: Instant): Period => ({ label: formatDate(day), first
 
 /** Whole days in the device's time zone, so that the query stays the same all day. */
 export function boundsOf({ first, last, day }: Period) {
-  const origin = day ?? Date.now();
+  const origin = day ?? now();
   return {
     from: startOfDay(addDays(origin, first)).toISOString(),
     to: endOfDay(addDays(origin, last)).toISOString(),

@@ -1,5 +1,6 @@
 import type { FavoriteAnswer } from '@job-scouting/contract/favorite-answers';
 import type { FavoritedBy } from '@job-scouting/contract/favorites';
+import { LIMITS } from '@job-scouting/contract/limits';
 import { useNavigation } from '@react-navigation/native';
 import { CompanyFacts } from '@/components/companies/CompanyFacts';
 import { CompanyMenu } from '@/components/companies/CompanyMenu';
@@ -7,7 +8,7 @@ import { AnswerButtons } from '@/components/favorites/AnswerButtons';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { PayLine } from '@/components/terms/PayLine';
 import { CompanyLogo } from '@/components/ui/Avatars';
-import { Card } from '@/components/ui/Card';
+import { Card, CardLink } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { myAreaTexts as texts } from '@/constants/texts/myArea';
@@ -99,6 +100,7 @@ function Positions({ favorite: { positions } }: Pick<Props, 'favorite'>) {
           <PayLine terms={terms} />
         </Column>
       ))}
+      {positions.length === LIMITS.positionsOnACard && <CardLink label={texts.allPositions} />}
     </Column>
   );
 }

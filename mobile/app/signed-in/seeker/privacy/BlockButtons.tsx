@@ -14,7 +14,7 @@ export function BlockButton({ company }: { company: Company }) {
       <Button
         compact
         variant="dangerOutline"
-        label={blockTexts.confirm}
+        label={blockTexts.block}
         aria-label={texts.block(company.name)}
         needsConnection
         allowed="whileSuspended"

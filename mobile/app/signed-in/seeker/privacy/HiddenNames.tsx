@@ -3,18 +3,18 @@ import { useState } from 'react';
 import { FormSection } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWriteSheet } from '@/components/ui/ConfirmWriteSheet';
 import { Row } from '@/components/ui/Layout';
 import { Chip } from '@/components/ui/Pills';
 import { privacyTexts as texts } from '@/constants/texts/privacy';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAddHiddenNameMutation, useRemoveHiddenNameMutation } from '@/store/api/hiding';
-import { showToast } from '@/utils/toast';
 
 const BLANK = { name: '' };
 
 export function HiddenNames({ names }: { names: HiddenName[] }) {
   const [addName] = useAddHiddenNameMutation();
+  const [removeName] = useRemoveHiddenNameMutation();
   const [removing, setRemoving] = useState<HiddenName>();
   const form = useSchemaForm(hiddenNameInput, BLANK, { draft: 'hiddenName' });
   const add = form.submit((values) => addName(values).unwrap(), {
@@ -49,31 +49,13 @@ export function HiddenNames({ names }: { names: HiddenName[] }) {
         allowed="whileSuspended"
         onPress={add}
       />
-      {removing && <RemoveNameSheet {...removing} onClose={() => setRemoving(undefined)} />}
+      {removing && (
+        <ConfirmWriteSheet
+          texts={texts.removingName(removing.name)}
+          act={() => removeName(removing.id)}
+          onClose={() => setRemoving(undefined)}
+        />
+      )}
     </FormSection>
-  );
-}
-
-function RemoveNameSheet({ id, name, onClose }: HiddenName & { onClose: () => void }) {
-  const [removeName, { isLoading }] = useRemoveHiddenNameMutation();
-  async function onPress() {
-    if ((await removeName(id)).error) return;
-    showToast('success', texts.nameRemoved(name));
-    onClose();
-  }
-  return (
-    <ConfirmSheet
-      visible
-      title={texts.removeNameTitle(name)}
-      text={texts.removeNameText}
-      confirm={{
-        label: texts.removeName,
-        variant: 'danger',
-        busy: isLoading,
-        needsConnection: true,
-        onPress,
-      }}
-      onClose={onClose}
-    />
   );
 }

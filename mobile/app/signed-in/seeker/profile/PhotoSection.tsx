@@ -10,7 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { profileTexts } from '@/constants/texts/profile';
 import { useHideProfileMutation } from '@/store/api/hiding';
 import { useRemovePhotoMutation, useUploadPhotoMutation } from '@/store/api/profile';
-import { uploadPickedImage } from '@/utils/uploadPickedImage';
+import { discardFile } from '@/utils/discardFile';
+import { pickImage } from '@/utils/pickImage';
+import { showToast } from '@/utils/toast';
 import type { ProfileControl } from './profileForm';
 
 export function PhotoSection({ control, photoUrl }: { control: ProfileControl; photoUrl: string | null }) {
@@ -20,10 +22,13 @@ export function PhotoSection({ control, photoUrl }: { control: ProfileControl; p
   const [permission] = useMediaLibraryPermissions();
   const photoAfterAccept = useWatch({ control, name: 'photoAfterAccept' });
 
-  /** A photo is saved at once, so a switch that is on but not yet saved must get there first. */
-  async function send(file: string) {
-    const switched = photoAfterAccept ? await hideProfile({ photoAfterAccept }) : undefined;
-    return switched?.error ? switched : uploadPhoto(file);
+  async function choosePhoto() {
+    const file = await pickImage();
+    if (!file) return;
+    // A photo is saved at once, so a switch that is on but not yet saved must get there first.
+    const maySend = !photoAfterAccept || !(await hideProfile({ photoAfterAccept })).error;
+    if (maySend && !(await uploadPhoto(file)).error) showToast('success', profileTexts.photoSaved);
+    discardFile(file);
   }
 
   return (
@@ -40,7 +45,7 @@ export function PhotoSection({ control, photoUrl }: { control: ProfileControl; p
               label={photoUrl ? profileTexts.changePhoto : profileTexts.addPhoto}
               busy={upload.isLoading}
               needsConnection
-              onPress={() => uploadPickedImage(send, profileTexts.photoSaved)}
+              onPress={choosePhoto}
             />
           )}
           {photoUrl ? (

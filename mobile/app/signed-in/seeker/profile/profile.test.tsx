@@ -80,15 +80,15 @@ test.each([
 test('input survives a failed save', async () => {
   const { server } = await openEditor();
   server.replies['PUT /me/profile'] = refuse(500, 'INTERNAL', 'Not saved');
-  type('Intro', 'I build things');
+  type('Self-introduction', 'I build things');
   await press('Save profile');
   await screen.findByText('Not saved');
-  expect(screen.getByLabelText('Intro')).toHaveDisplayValue('I build things');
+  expect(screen.getByLabelText('Self-introduction')).toHaveDisplayValue('I build things');
 });
 
 test('a change from another device reaches untouched fields and spares typed ones', async () => {
   const { server, transport, saves } = await openEditor();
-  type('Intro', 'I build things');
+  type('Self-introduction', 'I build things');
   server.replies['GET /me/profile'] = { ...PROFILE, visible: true };
   await transport.emit('changed', { topics: ['profile'] });
   await screen.findByText('Your profile is visible');

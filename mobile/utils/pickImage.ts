@@ -5,8 +5,6 @@ import { pictureTexts } from '@/constants/texts/pictures';
 import { discardFile } from './discardFile';
 import { showToast } from './toast';
 
-type Upload = (uri: string) => Promise<{ error?: unknown }>;
-
 /** Twice what the server keeps, so that its own shrinking stays sharp. */
 const LONGEST_SIDE = 1280;
 
@@ -39,11 +37,4 @@ export async function pickImage(): Promise<string | undefined> {
     showToast('danger', pictureTexts.unreadable);
   }
   return undefined;
-}
-
-export async function uploadPickedImage(upload: Upload, savedText: string): Promise<void> {
-  const uri = await pickImage();
-  if (!uri) return;
-  if (!(await upload(uri)).error) showToast('success', savedText);
-  discardFile(uri);
 }
