@@ -48,6 +48,7 @@ export const LIMITS = {
   scoutWaitDays: 90,
   unansweredMessagesPerDay: 30,
   positions: 50,
+  positionsOnACard: 3,
   pay: 1_000_000_000_000,
   favoritesPerDay: 1000,
   inviteDays: 7,

@@ -16,7 +16,6 @@ export const seekerTexts = {
   sendScoutTo: (name: string) => `Send scout to ${name}`,
   openScout: 'Open scout',
   openScoutTo: (name: string) => `Open scout to ${name}`,
-  report: 'Report this profile',
   contacts: 'Contacts',
   lastScout: 'Latest scout',
   revealNote: 'Name and contacts appear once they accept your scout.',

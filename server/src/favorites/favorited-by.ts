@@ -1,4 +1,5 @@
 import type { FavoritedByQuery } from '@job-scouting/contract/favorites';
+import { LIMITS } from '@job-scouting/contract/limits';
 import { and, desc, eq, gt, lt, not, sql } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { events } from '../db/events';
@@ -14,8 +15,6 @@ import { isPublished } from '../events/reading';
 import type { Context } from '../platform/context';
 import { limitParam, param, prepared, type Db } from '../platform/database/queries';
 import { newestFirst } from '../platform/http/paging';
-
-const POSITIONS_ON_A_CARD = 3;
 
 const isDismissed = sql`(${favoriteAnswers.answer} is not distinct from 'dismissed')`;
 
@@ -36,7 +35,7 @@ const favoritedByPage = prepared((db, dismissed: boolean) => {
       answer: favoriteAnswers.answer,
       cardOpen: canOpenCard(favorites.companyId, param('now')),
       company: companySummaryColumns,
-      positions: listedPositions(favorites.companyId, POSITIONS_ON_A_CARD),
+      positions: listedPositions(favorites.companyId, LIMITS.positionsOnACard),
       scout: scout.columns,
       nextEvent: { id: next.id, title: next.title, startsAt: next.startsAt, timeZone: next.timeZone },
     })

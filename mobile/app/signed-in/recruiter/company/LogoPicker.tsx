@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
 import { RADIUS } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
-import { pickImage } from '@/utils/uploadPickedImage';
+import { pickImage } from '@/utils/pickImage';
 import type { useLogoChoice } from './useLogoChoice';
 
 const SIZE = 64;

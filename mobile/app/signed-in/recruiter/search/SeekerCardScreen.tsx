@@ -1,15 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ContactRows } from '@/components/ContactRows';
 import { Missing, shownData } from '@/components/data/QueryView';
 import { InterestedPill } from '@/components/favorites/InterestedPill';
-import { ReportSheet } from '@/components/ReportSheet';
+import { ReportButton } from '@/components/ReportButton';
 import { ScoutStatusLine } from '@/components/scouts/ScoutStatusPill';
 import { FavoriteHeart } from '@/components/seekers/FavoriteHeart';
 import { ScoutButton } from '@/components/seekers/ScoutButton';
 import { SeekerCard } from '@/components/seekers/SeekerCard';
 import { UnverifiedNote } from '@/components/seekers/UnverifiedNote';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { Callout } from '@/components/ui/Callout';
@@ -26,7 +25,6 @@ import { PassButton } from './PassButton';
 /** One seeker in full, with all that the company can do about them. */
 export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
   const query = useSeekerQuery(route.params.publicCode);
-  const [reporting, setReporting] = useState(false);
   const result = shownData(query);
   const shownCode = result?.seeker.publicCode;
   const [recordView] = useRecordViewMutation();
@@ -77,20 +75,8 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
       )}
       <Row wrap>
         <PassButton seeker={seeker} passed={passed} />
-        <Button
-          compact
-          variant="secondary"
-          icon="flag-outline"
-          label={seekerTexts.report}
-          onPress={() => setReporting(true)}
-        />
+        <ReportButton variant="secondary" target="seeker" targetId={seeker.publicCode} />
       </Row>
-      <ReportSheet
-        visible={reporting}
-        target="seeker"
-        targetId={seeker.publicCode}
-        onClose={() => setReporting(false)}
-      />
     </Screen>
   );
 }
