@@ -5,6 +5,7 @@ import { chatted } from './harness/chatted';
 import { button } from './harness/controls';
 import { createQrCode, FAIR } from './harness/qr-codes';
 import { COMPANY, HANA } from './harness/scouted';
+import { SMALL_PHONE } from './harness/windows';
 
 const rows = (page) => page.locator('tbody tr');
 
@@ -55,6 +56,14 @@ test('an operator searches, verifies and unverifies companies, waiting ones firs
   await button(page, 'Try again').click();
   await expect(page.getByRole('heading', { name: 'No companies' })).toBeVisible();
   await button(page, 'Verified').click();
+  await page.getByRole('link', { name: 'Aoba Foods Inc.' }).click();
+  await button(page, /^Suspend Aoba/).click();
+  await page.getByLabel('Reason').fill('A first thought');
+  await page.keyboard.press('Escape');
+  await button(page, /^Suspend Aoba/).click();
+  await expect(page.getByLabel('Reason')).toHaveValue('A first thought');
+  await page.goBack();
+  await expect(button(page, 'Verified')).toHaveAttribute('aria-pressed', 'true');
   await button(page, 'Unverify Aoba Foods').click();
   await button(page, 'Unverify').click();
   await expect(rows(page)).toHaveText([/Aoba Foods Inc/]);
@@ -129,6 +138,10 @@ test('a purge asks first, and the company’s chat then shows a deleted user', a
   await expect(page.locator('time').last()).toHaveAttribute('datetime', due);
   await button(page, /^Purge account/).click();
   await expectAccessible(page);
+  // The second half of a double click.
+  await button(page, 'Purge').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
   await button(page, 'Cancel').click();
   expect((await seeker.get('/me/profile')).fullName).toBe(HANA.fullName);
   await button(page, /^Purge account/).click();
@@ -168,6 +181,9 @@ test('every page works by keyboard alone, from sign-in to sign-out', async ({ se
 
   await press(button(page, /^Continue with/));
   await press(link('Operator'));
+  await link('Overview').waitFor();
+  await page.goBack();
+  await press(link('Open the back office'));
   await press(button(page, `Verify ${COMPANY}`));
   await page.keyboard.press('Escape');
   await expect(button(page, `Verify ${COMPANY}`)).toBeFocused();
@@ -188,7 +204,9 @@ test('every page works by keyboard alone, from sign-in to sign-out', async ({ se
   await confirm('Resolve', 'is resolved');
   await press(button(page, 'Sign out'));
   await expect(page.getByText('Sign in with your operator account')).toBeVisible();
+  await page.setViewportSize(SMALL_PHONE);
   await expectAccessible(page);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(SMALL_PHONE.width);
 });
 
 test('only a granted operator gets in, and an operator in the app is pointed here', async ({

@@ -8,7 +8,7 @@
     <title>Job Scouting back office</title>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="empty">Loading…</p></div>
     <script type="module" src="/src/main.tsx"></script>
   </body>
 </html>

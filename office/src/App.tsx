@@ -33,7 +33,7 @@ export function App({ signInProblem }: { signInProblem?: string }) {
       </CenteredPage>
     );
   }
-  if (!me.error) return null;
+  if (!me.error) return <p className="empty">Loading…</p>;
   return (
     <CenteredPage title="The back office could not open">
       <p role="alert">{problemText(me.error)}</p>

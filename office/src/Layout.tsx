@@ -1,4 +1,5 @@
-import { type ComponentType, useEffect, useSyncExternalStore } from 'react';
+import { type ComponentType, useEffect } from 'react';
+import { useAddress } from './address';
 import { Icon, type IconName } from './components/Icon';
 import { SignOutButton } from './components/SignOutButton';
 import { Toast } from './components/Toast';
@@ -34,14 +35,9 @@ const PAGES: Entry[] = [
   { hash: '#log', title: 'Log', icon: 'receipt-outline', Page: Log },
 ];
 
-function onHashChange(listener: () => void) {
-  addEventListener('hashchange', listener);
-  return () => removeEventListener('hashchange', listener);
-}
-
 /** The navy side bar, and the page that the address names. */
 export function Layout() {
-  const [hash, id] = useSyncExternalStore(onHashChange, () => location.hash).split('/');
+  const { hash, id } = useAddress();
   const current = PAGES.find((page) => page.hash === hash) ?? OVERVIEW;
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, MouseEvent } from 'react';
 import { Icon, type IconName } from './Icon';
 
 export interface ButtonProps extends ComponentProps<'button'> {
@@ -9,14 +9,14 @@ export interface ButtonProps extends ComponentProps<'button'> {
 }
 
 export function Button({ look = 'plain', icon, busy, children, onClick, ...rest }: ButtonProps) {
+  function press(event: MouseEvent<HTMLButtonElement>) {
+    // The second half of a double click can land on a dialog that the first half opened.
+    if (busy || event.detail > 1) event.preventDefault();
+    else onClick?.(event);
+  }
+
   return (
-    <button
-      type="button"
-      className={`button ${look}`}
-      aria-disabled={busy}
-      onClick={busy ? (event) => event.preventDefault() : onClick}
-      {...rest}
-    >
+    <button type="button" className={`button ${look}`} aria-disabled={busy} onClick={press} {...rest}>
       {icon && <Icon name={icon} />}
       {children}
     </button>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Problem, problemText, refusalIn } from '../api/base';
 import { Button } from './Button';
+import { Empty, type EmptyProps } from './Empty';
 
 export interface Query<Data> {
   /** Never `data`, which keeps the answer to the previous filter. */
@@ -12,8 +13,8 @@ export interface Query<Data> {
 
 interface Props<Data> {
   query: Query<Data>;
-  /** What to say when the server knows no such thing. */
-  missing?: string;
+  /** What to say when the address names no such thing. */
+  missing?: EmptyProps;
   children: (data: Data) => ReactNode;
 }
 
@@ -24,7 +25,8 @@ export function QueryView<Data>({
   children,
 }: Props<Data>) {
   if (!currentData && (isFetching || !error)) return <p className="card empty">Loading…</p>;
-  if (missing && refusalIn(error)?.code === 'NOT_FOUND') return <p className="card empty">{missing}</p>;
+  const code = refusalIn(error)?.code;
+  if (missing && (code === 'NOT_FOUND' || code === 'VALIDATION')) return <Empty {...missing} />;
   return (
     <>
       {error && (

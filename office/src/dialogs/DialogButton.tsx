@@ -9,7 +9,6 @@ interface Props extends Pick<ButtonProps, 'look' | 'icon'> {
   opens: OpenDialog;
 }
 
-/** Every action asks first: rows move up afterwards, so a second click would hit another one. */
 export function DialogButton({ label, on, opens, ...look }: Props) {
   const dispatch = useDispatch();
   return (

@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from '../components/Button';
 import { toastShown } from '../toast';
 import { Dialog } from './Dialog';
 import { FieldFaults } from './Field';
-import { dialogClosed, formEdited } from './state';
+import { formEdited, formSent } from './state';
 
 export const NO_FIELDS = z.object({});
 
@@ -36,14 +36,17 @@ export function FormDialog<Values, Reply>(props: FormDialogProps<Values, Reply>)
 
   async function submit(event: SubmitEvent<HTMLFormElement>) {
     event.preventDefault();
-    const input = schema.safeParse(valuesOf(event.currentTarget));
+    const form = event.currentTarget;
+    const input = schema.safeParse(valuesOf(form));
+    setProblem(undefined);
     setFaults(Object.fromEntries(input.error?.issues.map(({ path, message }) => [path[0], message]) ?? []));
-    if (!input.success) return;
+    if (!input.success)
+      return form.querySelector<HTMLElement>(`[name=${String(input.error.issues[0]?.path[0])}]`)?.focus();
     setBusy(true);
     const result = await act(input.data);
     setBusy(false);
     if (result.error) return setProblem(result.error);
-    dispatch(dialogClosed());
+    dispatch(formSent());
     dispatch(typeof done === 'string' ? toastShown(done) : done(result.data as Reply));
   }
 
@@ -52,6 +55,7 @@ export function FormDialog<Values, Reply>(props: FormDialogProps<Values, Reply>)
       title={title}
       closeLabel={closeLabel}
       busy={busy}
+      problem={problem && problemText(problem)}
       actions={
         <Button look={look} type="submit" form={formId} busy={busy}>
           {verb}
@@ -66,7 +70,6 @@ export function FormDialog<Values, Reply>(props: FormDialogProps<Values, Reply>)
       >
         <FieldFaults value={faults}>{children}</FieldFaults>
       </form>
-      {problem && <p role="alert">{problemText(problem)}</p>}
     </Dialog>
   );
 }

@@ -36,7 +36,9 @@ export type OpenDialog<Name extends DialogName = DialogName> = {
 
 interface State {
   open: OpenDialog | null;
+  /** What was typed into the latest dialog. It comes back if that one is dismissed and opened again. */
   typed: Record<string, string>;
+  typedInto?: string;
 }
 
 /** In session storage, so that a form outlasts a reload and the trip to sign in again. */
@@ -49,13 +51,17 @@ export const dialog = createSlice({
   name: 'dialog',
   initialState: (): State => JSON.parse(sessionStorage.getItem(DIALOG_KEY) ?? 'null') ?? CLOSED,
   reducers: {
-    dialogOpened: (_state, { payload: open }: PayloadAction<OpenDialog>) => ({ open, typed: {} }),
+    dialogOpened(state, { payload: open }: PayloadAction<OpenDialog>) {
+      const typedInto = JSON.stringify(open);
+      return { open, typedInto, typed: typedInto === state.typedInto ? state.typed : {} };
+    },
     formEdited: (state, { payload: typed }: PayloadAction<State['typed']>) => ({ ...state, typed }),
-    dialogClosed: () => CLOSED,
+    formSent: () => CLOSED,
+    dialogDismissed: (state) => ({ ...state, open: null }),
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => CLOSED),
   selectors: { selectDialog: (state) => state.open, selectTyped: (state) => state.typed },
 });
 
-export const { dialogOpened, formEdited, dialogClosed } = dialog.actions;
+export const { dialogOpened, formEdited, formSent, dialogDismissed } = dialog.actions;
 export const { selectDialog, selectTyped } = dialog.selectors;

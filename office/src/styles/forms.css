@@ -21,7 +21,7 @@ textarea {
 
 .field {
   display: grid;
-  gap: 4px;
+  gap: 6px;
 }
 
 .field label,

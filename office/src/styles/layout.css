@@ -98,7 +98,9 @@
 }
 
 .tools input {
-  width: min(20rem, 100%);
+  flex: 1 1 9rem;
+  width: 0;
+  max-width: 24rem;
   padding-inline: 16px;
   border-radius: 22px;
 }
@@ -107,15 +109,21 @@
   display: grid;
   place-items: center;
   min-height: 100vh;
-  padding: 24px;
+  padding: 16px;
   background: linear-gradient(var(--navy), var(--navy-raised));
 
   .card {
     display: grid;
     gap: 16px;
     width: min(28rem, 100%);
-    padding: 32px;
+    padding: 32px min(32px, 5vw);
     text-align: center;
+  }
+
+  .button,
+  [role='alert'] {
+    justify-content: center;
+    white-space: normal;
   }
 
   img {
@@ -137,9 +145,13 @@
     position: static;
     flex-flow: row wrap;
     justify-content: space-between;
-    gap: 12px 0;
+    gap: 4px 0;
     height: auto;
-    padding: 16px;
+    padding: 12px 8px 8px;
+
+    .brand {
+      margin-inline-start: 8px;
+    }
 
     nav {
       flex-basis: 100%;
@@ -150,17 +162,22 @@
 
     a,
     .button {
-      padding: 0 10px;
+      padding: 0 8px;
       font-size: 0.875rem;
+    }
+
+    nav a {
+      flex-grow: 1;
+      justify-content: center;
+
+      &[aria-current] {
+        box-shadow: inset 0 -3px var(--navy-accent);
+      }
     }
 
     .icon {
       display: none;
     }
-  }
-
-  dialog .actions {
-    flex-wrap: wrap;
   }
 }
 
@@ -175,16 +192,23 @@
 
     .side-bar,
     main > :not(dialog),
-    .actions,
+    footer,
     .toast,
     dialog::backdrop {
       display: none;
     }
 
     dialog {
-      width: 16cm;
+      width: 18cm;
       border: 0;
+      font-size: 1.25rem;
       text-align: center;
+    }
+
+    h2,
+    strong {
+      font-size: 2.25rem;
+      line-height: 1.3;
     }
 
     canvas {

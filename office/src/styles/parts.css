@@ -38,6 +38,10 @@ dialog {
     opacity: 0.7;
   }
 
+  &[aria-disabled='true'] {
+    cursor: progress;
+  }
+
   &.main,
   &[aria-pressed='true'] {
     background: var(--action);
@@ -79,6 +83,10 @@ dialog {
   border-radius: 22px;
 }
 
+dialog .actions {
+  flex-wrap: wrap;
+}
+
 .status {
   display: inline-flex;
   align-items: center;
@@ -109,6 +117,7 @@ dialog {
 
 [role='alert'] {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 12px;
@@ -118,9 +127,9 @@ dialog {
 
 .toast {
   position: fixed;
-  bottom: 24px;
-  left: 50%;
-  translate: -50%;
+  inset: auto 16px 24px;
+  width: fit-content;
+  margin-inline: auto;
   padding: 12px 20px;
   border-left: 4px solid var(--navy-accent);
   border-radius: 12px;
@@ -131,14 +140,28 @@ dialog {
 
 dialog {
   width: 32rem;
-  padding: 24px;
+  max-width: calc(100% - 16px);
+  padding: min(24px, 5vw) min(24px, 5vw) 0;
+  scroll-padding-bottom: 7rem;
   font-size: 1rem;
   text-align: start;
 
   &[open],
   form {
     display: grid;
+    grid-template-columns: minmax(0, 1fr);
     gap: 16px;
+  }
+
+  /* In view even where the rest must scroll. */
+  footer {
+    position: sticky;
+    bottom: 0;
+    display: grid;
+    gap: 12px;
+    margin: -8px -6px 0;
+    padding: 8px 6px min(24px, 5vw);
+    background: var(--card);
   }
 
   &::backdrop {
@@ -154,5 +177,17 @@ dialog {
     width: min(18rem, 100%) !important;
     height: auto !important;
     border-radius: 12px;
+  }
+}
+
+@media (width < 36rem) {
+  .actions .button,
+  .filter .button {
+    min-width: 44px;
+    padding-inline: 10px;
+
+    .icon {
+      display: none;
+    }
   }
 }

@@ -173,6 +173,35 @@ section {
 }
 
 @media (width < 36rem) {
+  .tiles {
+    --least: 40%;
+  }
+
+  .tile {
+    align-content: start;
+    padding: 12px 16px;
+
+    > .icon {
+      display: none;
+    }
+
+    &:nth-child(odd):last-child {
+      grid-column: span 2;
+    }
+  }
+
+  .report {
+    padding: 16px;
+
+    header small {
+      flex-basis: 100%;
+    }
+
+    .actions {
+      justify-content: start;
+    }
+  }
+
   .facts {
     grid-template-columns: minmax(0, 1fr);
     gap: 0;

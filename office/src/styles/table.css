@@ -3,6 +3,12 @@
   grid-template-columns: minmax(0, 1fr);
   gap: 16px;
 
+  /* Old rows fade while a slow line brings the new ones. */
+  &[aria-busy='true'] > .card:not(p) {
+    opacity: 0.5;
+    transition: opacity 0.2s 0.5s;
+  }
+
   .card {
     overflow-x: auto;
   }
@@ -47,7 +53,7 @@ td {
   border-top: 1px solid var(--border);
 
   &:first-child {
-    min-width: 12rem;
+    min-width: min(14rem, 17vw);
   }
 
   strong {
@@ -120,8 +126,9 @@ blockquote {
   }
 
   tr {
-    display: grid;
-    gap: 12px;
+    display: flex;
+    flex-wrap: wrap;
+    gap: 12px 24px;
     padding: 16px;
 
     & + & {
@@ -135,6 +142,10 @@ blockquote {
     padding: 0;
     border: 0;
     text-align: start;
+  }
+
+  td:is(:first-child, :last-child) {
+    flex-basis: 100%;
   }
 
   td:not(:first-child, :last-child)::before {

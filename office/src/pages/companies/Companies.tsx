@@ -1,30 +1,23 @@
-import { LIMITS } from '@job-scouting/contract/limits';
-import { useState } from 'react';
-import { Filter } from '../../components/Filter';
+import { useAddress } from '../../address';
 import { Heading } from '../../components/Heading';
-import { COMPANY_FILTERS, CompanyTable } from './CompanyTable';
+import { StatusFilter, useStatus } from '../../components/StatusFilter';
+import { COMPANY_STATUSES, CompanyTable } from './CompanyTable';
+import { NameSearch } from './NameSearch';
 
 export function Companies() {
-  const [search, setSearch] = useState('');
-  const [status, setStatus] = useState(COMPANY_FILTERS.All);
+  const { q } = useAddress().filters;
+  const status = useStatus(COMPANY_STATUSES);
   return (
     <>
       <Heading
         title="Companies"
-        about="Those awaiting verification come first. Open one to see its record, or to suspend it."
+        about="Those awaiting verification come first. If one is a fraud, open it and suspend it."
       />
       <div className="tools">
-        <input
-          type="search"
-          aria-label="Search by name"
-          placeholder="Search by name"
-          maxLength={LIMITS.searchText}
-          value={search}
-          onChange={(event) => setSearch(event.target.value)}
-        />
-        <Filter label="Status" choices={COMPANY_FILTERS} value={status} onChange={setStatus} />
+        <NameSearch />
+        <StatusFilter statuses={COMPANY_STATUSES} />
       </div>
-      <CompanyTable query={{ ...status, q: search.trim() || undefined }} />
+      <CompanyTable query={{ ...status.query, q: q?.trim() || undefined }} />
     </>
   );
 }

@@ -17,7 +17,14 @@ export function Company({ id }: { id: string }) {
   const query = companiesApi.useCompanyQuery(id);
   const labelOf = useLabelOf();
   return (
-    <QueryView query={query} missing="There is no such company. Find it by name under Companies.">
+    <QueryView
+      query={query}
+      missing={{
+        icon: 'business-outline',
+        title: 'There is no such company',
+        hint: 'Find it by name under Companies.',
+      }}
+    >
       {(company) => (
         <>
           <Heading

@@ -6,7 +6,7 @@ import { Time } from '../../components/Time';
 import { CompanySuspensionButton, VerificationButton } from './CompanyButtons';
 import { CompanyLink, CompanyStatus, Evidence } from './CompanyParts';
 
-export const COMPANY_FILTERS = {
+export const COMPANY_STATUSES = {
   All: {},
   Waiting: { verified: false, suspended: false },
   Verified: { verified: true, suspended: false },
@@ -23,7 +23,9 @@ export function CompanyTable({ query }: { query: Partial<OperatorCompanyQuery> }
       empty={{
         icon: 'business-outline',
         title: 'No companies',
-        hint: 'None matches this search and status.',
+        hint: Object.values(query).some((value) => value !== undefined)
+          ? 'Try another name or status.'
+          : 'They appear here when a recruiter signs up in the app.',
       }}
       columns={{
         Company: ({ id, name, industry, area }) => (

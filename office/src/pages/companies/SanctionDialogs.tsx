@@ -16,8 +16,8 @@ export function SuspendCompany({ subject: { id, name } }: DialogProps<'suspendCo
     >
       <p>It is unlisted at once, and its recruiters see no seeker and can change nothing.</p>
       <p>
-        Its open scouts are withdrawn, its chats closed and its events cancelled, and it loses every name that
-        it was given. <strong>Restoring brings none of these back.</strong>
+        Its open scouts are withdrawn, its chats closed and its events cancelled, and it loses every seeker’s
+        name. <strong>Restoring brings none of these back.</strong>
       </p>
     </ReasonDialog>
   );

@@ -1,3 +1,4 @@
+import { refusalIn } from '../../api/base';
 import { deletionsApi } from '../../api/deletions';
 import { FormDialog, NO_FIELDS } from '../../dialogs/FormDialog';
 import type { DialogProps } from '../../dialogs/state';
@@ -5,13 +6,20 @@ import { shortId } from '../../short-id';
 
 export function PurgeAccount({ subject: { userId, role, suspended } }: DialogProps<'purgeAccount'>) {
   const [purge] = deletionsApi.usePurgeMutation();
+
+  async function act() {
+    const result = await purge(userId);
+    // Another operator, the server or a try whose reply was lost has already done it.
+    return refusalIn(result.error)?.code === 'NOT_FOUND' ? {} : result;
+  }
+
   return (
     <FormDialog
       title={`Purge account ${shortId(userId)}?`}
       verb="Purge"
       look="danger"
       schema={NO_FIELDS}
-      act={() => purge(userId)}
+      act={act}
       done="The account is purged."
     >
       <p>

@@ -3,7 +3,7 @@ import { Heading } from '../../components/Heading';
 import { QueryView } from '../../components/QueryView';
 import { Section } from '../../components/Section';
 import { Tile } from '../../components/Tile';
-import { COMPANY_FILTERS, CompanyTable } from '../companies/CompanyTable';
+import { COMPANY_STATUSES, CompanyTable } from '../companies/CompanyTable';
 import { DueStatus } from '../deletions/DueStatus';
 import { WeekChart } from './WeekChart';
 
@@ -17,13 +17,18 @@ export function Overview() {
           <>
             <div className="tiles">
               <Tile
-                href="#companies"
+                href="#companies?status=Waiting"
                 icon="business-outline"
                 count={waiting.verifications}
-                label="To verify"
+                label="Companies to verify"
               />
               <Tile href="#reports" icon="flag-outline" count={waiting.reports} label="Open reports" />
-              <Tile href="#deletions" icon="trash-outline" count={waiting.deletions} label="Deletions due">
+              <Tile
+                href="#deletions"
+                icon="trash-outline"
+                count={waiting.deletions}
+                label="Deletion requests"
+              >
                 {nextDeletionDueAt && <DueStatus dueAt={nextDeletionDueAt} />}
               </Tile>
             </div>
@@ -47,7 +52,7 @@ export function Overview() {
             </Section>
             {waiting.verifications > 0 && (
               <Section title="Waiting for verification">
-                <CompanyTable query={COMPANY_FILTERS.Waiting} />
+                <CompanyTable query={COMPANY_STATUSES.Waiting} />
               </Section>
             )}
           </>

@@ -39,7 +39,7 @@ export function QrPicture({ subject: code }: DialogProps<'showQrCode'>) {
         <figcaption>
           <strong>Scan to join Job Scouting</strong>
           <p>
-            or type <code>{code.code}</code> under Scan QR
+            or type <code>{code.code}</code> under Scan QR in the app
           </p>
           <small>{code.link}</small>
           <small>

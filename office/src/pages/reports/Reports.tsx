@@ -1,29 +1,25 @@
-import { useState } from 'react';
-import { Filter } from '../../components/Filter';
 import { Heading } from '../../components/Heading';
+import { StatusFilter, useStatus } from '../../components/StatusFilter';
 import { ReportList } from './ReportList';
 
+const STATUSES = { Open: { resolved: false }, Resolved: { resolved: true } };
+
 export function Reports() {
-  const [resolved, setResolved] = useState(false);
+  const { query } = useStatus(STATUSES);
   return (
     <>
       <Heading
         title="Reports"
-        about="Act if you must, then resolve. You see the reported item alone: the rest of a chat stays private."
+        about="Act if a rule is broken, then resolve. You see the reported item alone: the rest of a chat stays private."
       />
       <div className="tools">
-        <Filter
-          label="Status"
-          choices={{ Open: false, Resolved: true }}
-          value={resolved}
-          onChange={setResolved}
-        />
+        <StatusFilter statuses={STATUSES} />
       </div>
       <ReportList
-        query={{ resolved }}
+        query={query}
         empty={{
           icon: 'flag-outline',
-          title: resolved ? 'No resolved reports' : 'No open reports',
+          title: query.resolved ? 'No resolved reports' : 'No open reports',
           hint: 'People report a company, a seeker, a scout, an event or a message from the app.',
         }}
       />

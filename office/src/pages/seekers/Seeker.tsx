@@ -16,7 +16,14 @@ export function Seeker({ id: code }: { id: string }) {
   return (
     <>
       <LookUp code={code} />
-      <QueryView query={query} missing="No seeker has this code. Check it; a purged account leaves none.">
+      <QueryView
+        query={query}
+        missing={{
+          icon: 'person-outline',
+          title: 'No seeker has this code',
+          hint: 'Check it for a typing mistake. A purged account’s code is gone too.',
+        }}
+      >
         {(seeker) => (
           <>
             <Heading
