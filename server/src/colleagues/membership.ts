@@ -1,6 +1,6 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, shift } from '@job-scouting/contract/time';
-import { and, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
 import { updateCompany } from '../companies/company';
 import { deleteFavorites } from '../companies/delete-favorites';
 import { invites, sessions, users } from '../db/accounts';
@@ -17,6 +17,7 @@ import { revokeSessions, unauthenticated } from '../platform/access/sessions';
 import { releaseScouts } from '../scouts/candidates';
 import { closeCompanyThreads } from '../scouts/endings';
 import { retireSignature } from '../scouts/senders';
+import { hasActiveMember } from './members';
 
 /** For so long, a used or expired invite is told apart from a mistyped one. */
 const SPENT_INVITES_KEPT = 90 * DAY;
@@ -72,8 +73,7 @@ export async function afterDeparture(tx: Transaction, companyId: string, userId:
   await spendInvites(tx, eq(invites.createdBy, userId));
   await releaseScouts(tx, companyId, userId);
   tx.announce(changed(rooms.company(companyId), 'members'));
-  if (await tx.db.$count(users, and(eq(users.companyId, companyId), isNull(users.deletionRequestedAt))))
-    return;
+  if (await hasActiveMember(tx, companyId)) return;
   await closeCompanyThreads(tx, companyId);
   await cancelCompanyEvents(tx, companyId);
   await deleteFavorites(tx, eq(favorites.companyId, companyId));

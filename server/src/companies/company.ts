@@ -50,5 +50,3 @@ export async function setLogo(tx: Transaction, id: string, logo: Buffer | null) 
   const { logoId } = found((await lockCompany(tx.db, id))[0]);
   return updateCompany(tx, id, { logoId: await replaceImage(tx, logoId, logo) });
 }
-
-export const removeLogo = (tx: Transaction, id: string) => setLogo(tx, id, null);

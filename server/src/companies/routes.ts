@@ -7,7 +7,7 @@ import { found, only } from '../platform/errors';
 import { cleanLogo } from '../platform/images/clean';
 import { route } from '../platform/http/routes';
 import { batchedLookUp, opaqueParam, param, prepared } from '../platform/database/queries';
-import { editCompany, removeLogo, setLogo } from './company';
+import { editCompany, setLogo } from './company';
 import { listCompanies } from './listing';
 import { readCompanyPage } from './page';
 
@@ -47,6 +47,6 @@ export const companyRoutes = [
     return transact(context, (tx) => setLogo(tx, actor.companyId, logo));
   }),
   route('DELETE /company/logo', ({ context, actor }) =>
-    transact(context, (tx) => removeLogo(tx, actor.companyId)),
+    transact(context, (tx) => setLogo(tx, actor.companyId, null)),
   ),
 ];

@@ -12,6 +12,7 @@ import { readPerson } from './person';
 import { redactorFor } from './redact';
 import { RETENTION } from './retention';
 import { rewrite } from './rewrite';
+import { strikeCodeFromSavedTexts } from './saved-texts';
 
 const reportsWhere = (where: SQL) => ({ table: reports, where, order: reports.ordinal });
 
@@ -68,6 +69,7 @@ export async function anonymizeSeeker(context: Context, userId: string): Promise
   // Only now, since a purge that is cut short reads their contacts from these again.
   await rewriteMessages('seeker', RETENTION.ownMessage);
   await renameInNotices(context, userId, person.publicCode);
+  await strikeCodeFromSavedTexts(context, person.publicCode);
 }
 
 /** The foreign keys would do the same, but in one statement, however many messages the recruiter wrote. */

@@ -129,3 +129,28 @@ test('the code and name also leave terms, notes, interviews and the notices of a
     }),
   );
 });
+
+test('the code leaves what any company saved, however it was typed, and a name beside it tells them nothing', async () => {
+  const [seeker, stranger] = [await server.seeker({ fullName: 'Odile Brack' }), await server.recruiter()];
+  const { publicCode } = seeker;
+  const wide = publicCode
+    .toLowerCase()
+    .replace(/./g, (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0));
+  await stranger.post('/company/searches', { name: 'Odile or Mai?', query: { q: wide } });
+  await stranger.post('/company/searches', {
+    name: `Like ${publicCode.replace(/..../, '$&-')}`,
+    query: { q: 'go' },
+  });
+  await stranger.post('/company/positions', {
+    title: 'Lead',
+    message: `Dear ${publicCode.toLowerCase()},`,
+    listed: false,
+  });
+
+  await purge(seeker);
+  expect((await stranger.get('/company/searches')).items).toMatchObject([
+    { name: 'Like [deleted]', query: { q: 'go' } },
+    { name: 'Odile or Mai?', query: { q: '[deleted]' } },
+  ]);
+  expect((await stranger.get('/company/positions')).items).toMatchObject([{ message: 'Dear [deleted],' }]);
+});

@@ -3,8 +3,10 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { bookings } from '../db/events';
 import { candidates } from '../db/hiring';
 import { inboxMessages } from '../db/inbox';
+import { positions } from '../db/positions';
 import { reports } from '../db/reports';
 import { messages, scouts } from '../db/scouts';
+import { savedSearches } from '../db/search';
 import type { Redact } from './redact';
 
 type Rewrite<Value> = (value: Value, redact: Redact) => Value;
@@ -28,6 +30,8 @@ function retention<Table extends PgTable, Stays extends keyof Table['$inferSelec
 }
 
 const redacted: Rewrite<string> = (text, redact) => redact(text);
+const redactedWithin = <Json>(json: Json, redact: Redact): Json =>
+  JSON.parse(JSON.stringify(json), (_key, value) => (typeof value === 'string' ? redact(value) : value));
 const blank = () => '';
 const absent = () => null;
 
@@ -83,7 +87,7 @@ export const RETENTION = {
     ],
     rewrites: {
       title: redacted,
-      values: (values, redact) => JSON.parse(redact(JSON.stringify(values))) as typeof values,
+      values: redactedWithin,
       subject: absent,
     },
   }),
@@ -99,6 +103,15 @@ export const RETENTION = {
     stays: [...REPORT_FRAME, 'content', 'details'],
     rewrites: { reason: blank },
   }),
+  position: retention(positions, {
+    stays: ['id', 'ordinal', 'companyId', 'listed'],
+    rewrites: { title: redacted, message: redacted, terms: redactedTerms },
+  }),
+  savedSearch: retention(savedSearches, {
+    stays: ['id', 'ordinal', 'companyId', 'seenVerified', 'seenUnverified'],
+    rewrites: { name: redacted, query: redactedWithin },
+  }),
+  // Nothing rewrites these two. They are listed so that a new column needs a decision.
   booking: retention(bookings, {
     stays: ['id', 'ordinal', 'eventId', 'seekerId', 'ticketCode', 'status', 'reminded', 'createdAt'],
     rewrites: {},

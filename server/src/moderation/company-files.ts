@@ -1,10 +1,9 @@
 import { id, instantInput, type PageQuery } from '@job-scouting/contract/fields';
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { CompanyFile, OperatorCompanyQuery } from '@job-scouting/contract/moderation/subjects';
-import { and, count, desc, eq, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { nameMatches } from '../companies/listing';
-import { users } from '../db/accounts';
 import { companies } from '../db/companies';
 import { events } from '../db/events';
 import { formerNames } from '../db/former-names';
@@ -13,7 +12,7 @@ import { scouts } from '../db/scouts';
 import { withLogoUrl } from '../disclosure/companies';
 import type { Context } from '../platform/context';
 import { found, only } from '../platform/errors';
-import { newestFirst, ordinalKey, readCursor, rowsToFetch, toPage } from '../platform/http/paging';
+import { ordinalKey, readCursor, rowsToFetch, toPage } from '../platform/http/paging';
 
 function matching({ q, verified, suspended }: OperatorCompanyQuery) {
   return and(
@@ -65,20 +64,6 @@ export async function readCompanyFile({ db, publicUrl }: Context, companyId: str
       .orderBy(desc(formerNames.ordinal))
       .limit(LIMITS.largestPage),
   };
-}
-
-export function listRecruiters({ db }: Context, companyId: string, query: PageQuery) {
-  return newestFirst(
-    query,
-    ({ before, limit }) =>
-      db
-        .select()
-        .from(users)
-        .where(and(eq(users.companyId, companyId), lt(users.ordinal, before)))
-        .orderBy(desc(users.ordinal))
-        .limit(limit),
-    (row) => ({ ...row, joinedAt: row.joinedCompanyAt ?? row.createdAt }),
-  );
 }
 
 /** A draft stays the company's own business. */

@@ -1,7 +1,7 @@
 import { one, TOPICS } from '@job-scouting/contract/changes';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { hasActiveMember } from '../colleagues/members';
 import { setLogo, updateCompany } from '../companies/company';
-import { users } from '../db/accounts';
 import { lockCompany } from '../db/companies';
 import { events } from '../db/events';
 import { withLogoUrl } from '../disclosure/companies';
@@ -44,14 +44,10 @@ export async function restoreCompany(tx: Transaction, companyId: string, decisio
   const company = found((await lockCompany(tx.db, companyId))[0]);
   if (!company.suspendedAt) return withLogoUrl(tx.publicUrl, company);
 
-  const staff = await tx.db.$count(
-    users,
-    and(eq(users.companyId, companyId), isNull(users.deletionRequestedAt)),
-  );
   announceStanding(tx, companyId);
   await notify(tx, { companyId }, 'suspensionLifted', { values: explanation(tx, decision) });
   await logAction(tx, 'restoreCompany', { ...decision, companyId, label: company.name });
-  return updateCompany(tx, companyId, { suspendedAt: null, listed: staff > 0 });
+  return updateCompany(tx, companyId, { suspendedAt: null, listed: await hasActiveMember(tx, companyId) });
 }
 
 export async function removeLogo(tx: Transaction, companyId: string, decision: Decision) {

@@ -35,7 +35,7 @@ test('the log has each kind of action, and keeps nothing of a purged seeker', as
     await act(`seekers/${seeker.publicCode}/${verb}`);
   await act(`reports/${(await itemsOf('reports'))[0].id}/resolve`);
   const { code } = await operator.post('/operator/qr-codes', qr);
-  await act(`qr-codes/${code}/deactivate`);
+  await Promise.all([act(`qr-codes/${code}/deactivate`), act(`qr-codes/${code}/deactivate`)]);
   expect(await itemsOf(`log?publicCode=${seeker.publicCode}`)).toMatchObject(
     Array(3).fill({ subject: seeker.publicCode }),
   );
@@ -68,6 +68,19 @@ test('the log has each kind of action, and keeps nothing of a purged seeker', as
     companyId,
   });
   expect(await itemsOf(`log?companyId=${companyId}`)).toHaveLength(7);
+});
+
+test('a seeker’s code in a reason reaches neither the log nor the company', async () => {
+  const [{ companyId, ...recruiter }, seeker] = [await server.recruiter(), await server.seeker()];
+  const halves = seeker.publicCode.toLowerCase().replace(/..../, '$& ');
+  const reason = `ﬁled by ${seeker.publicCode}様. Passport asked from ${halves}, ticket AB12CD34`;
+  const kept = 'ﬁled by [a seeker]様. Passport asked from [a seeker], ticket AB12CD34';
+  await seeker.post('/reports', { target: 'company', targetId: companyId, reason: 'A fraud' });
+  await act(`companies/${companyId}/suspend`, reason);
+  expect((await recruiter.get('/inbox')).items[0].title).toContain(kept);
+  await act(`companies/${companyId}/restore`, reason);
+  await act(`reports/${(await itemsOf('reports'))[0].id}/resolve`, reason);
+  expect(await itemsOf('log?limit=3')).toMatchObject(Array(3).fill({ reason: kept }));
 });
 
 test('the database refuses to change the log', async () => {

@@ -1,8 +1,10 @@
+import { listMembers } from '../colleagues/members';
+import { withoutPublicCodes } from '../disclosure/operators';
 import type { Actor } from '../platform/access/actors';
 import { transact, type Context, type Transaction } from '../platform/context';
 import { route } from '../platform/http/routes';
 import { removeEvent, removeLogo, restoreCompany, suspendCompany } from './company-sanctions';
-import { listForOperators, listPublishedEvents, listRecruiters, readCompanyFile } from './company-files';
+import { listForOperators, listPublishedEvents, readCompanyFile } from './company-files';
 import type { Decision } from './decision';
 import { readFigures } from './figures';
 import { listLog } from './log';
@@ -18,9 +20,10 @@ interface DecidingCall {
 }
 
 function deciding<Result>(apply: (tx: Transaction, subject: string, decision: Decision) => Promise<Result>) {
-  return ({ context, actor, params, body }: DecidingCall) => {
+  return async ({ context, actor, params, body }: DecidingCall) => {
     const subject = 'id' in params ? params.id : params.publicCode;
-    return transact(context, (tx) => apply(tx, subject, { operatorId: actor.userId, reason: body.reason }));
+    const reason = await withoutPublicCodes(context, body.reason);
+    return transact(context, (tx) => apply(tx, subject, { operatorId: actor.userId, reason }));
   };
 }
 
@@ -31,7 +34,7 @@ export const moderationRoutes = [
   route('GET /operator/companies', ({ context, query }) => listForOperators(context, query)),
   route('GET /operator/companies/:id', ({ context, params }) => readCompanyFile(context, params.id)),
   route('GET /operator/companies/:id/recruiters', ({ context, params, query }) =>
-    listRecruiters(context, params.id, query),
+    listMembers(context, params.id, query),
   ),
   route('GET /operator/companies/:id/events', ({ context, params, query }) =>
     listPublishedEvents(context, params.id, query),

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { profiles } from '../db/profiles';
+import { photoOnShow } from '../disclosure/operators';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
@@ -9,7 +10,7 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import { erasePhotos } from '../profiles/photos';
 import { setSeekerSuspended } from '../profiles/updating';
 import { explanation, type Decision } from './decision';
-import { photoOnShow, readSeekerFile } from './seeker-files';
+import { readSeekerFile } from './seeker-files';
 
 /** Any recruiter may have the card on screen. Without its code, which a company that it hides from must not hear. */
 const CARDS_CHANGED = changed(rooms.everyone, 'seekers');

@@ -19,11 +19,12 @@ export async function verifyCompany(
     throw invalid({ name: 'The company has been renamed. Check it again.' });
   if (company.verified) return withLogoUrl(tx.publicUrl, company);
 
+  const verified = await updateCompany(tx, companyId, { verified: true });
   await recordVerification(tx, company, { namesake: input?.namesake });
   await notify(tx, { companyId }, 'companyVerified', { values: {} });
   const reason = input?.namesake ? 'Checked as a different company with the same name' : null;
   await logAction(tx, 'verifyCompany', { operatorId, companyId, label: company.name, reason });
-  return updateCompany(tx, companyId, { verified: true });
+  return verified;
 }
 
 export async function unverifyCompany(tx: Transaction, operatorId: string, companyId: string) {

@@ -7,6 +7,7 @@ import { bookings, events } from '../db/events';
 import { candidates, interviews } from '../db/hiring';
 import { profiles } from '../db/profiles';
 import { scouts } from '../db/scouts';
+import { hasBlocked } from '../disclosure/gate';
 import { holdsSeat, isPublished } from '../events/reading';
 import { isInterviewOf } from '../hiring/interview-lists';
 import { REMINDER_LEADS } from '../hiring/reminders';
@@ -15,7 +16,6 @@ import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { EXPIRY_WARNING_LEAD } from '../scouts/expiry';
 import { storedOpen } from '../scouts/state';
-import { hasBlocked } from '../disclosure/gate';
 import { wantedTypes } from './notices';
 
 /** Android holds at most 50 scheduled notifications. Later ones get their turn as earlier ones pass. */

@@ -9,6 +9,7 @@ import { operatorLog } from '../db/operator-log';
 import { profiles } from '../db/profiles';
 import { reports } from '../db/reports';
 import { withLogoUrl } from '../disclosure/companies';
+import { photoOnShow } from '../disclosure/operators';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
@@ -44,6 +45,7 @@ export async function listReports(context: Context, query: ReportQuery) {
         .select({
           ...getTableColumns(reports),
           reporterRole: users.role,
+          photoId: photoOnShow,
           earlierReports,
           actedOn,
           company: {
@@ -54,7 +56,6 @@ export async function listReports(context: Context, query: ReportQuery) {
           },
           profile: {
             publicCode: profiles.publicCode,
-            photoId: profiles.photoId,
             suspended: profiles.suspended,
           },
           event: { id: events.id, title: events.title, status: events.status, endsAt: events.endsAt },
@@ -71,7 +72,7 @@ export async function listReports(context: Context, query: ReportQuery) {
       ...report,
       subject: company?.name ?? profile?.publicCode ?? null,
       company: company && withLogoUrl(context.publicUrl, company),
-      profile: profile && { ...profile, hasPhoto: profile.photoId !== null },
+      profile: profile && { ...profile, hasPhoto: report.photoId !== null },
     }),
   );
 }

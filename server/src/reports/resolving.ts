@@ -2,6 +2,7 @@ import type { ResolveInput } from '@job-scouting/contract/moderation/reports';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { reports } from '../db/reports';
+import { withoutPublicCodes } from '../disclosure/operators';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
@@ -20,7 +21,7 @@ export async function resolveReport(tx: Transaction, operatorId: string, id: str
 
   const { reporterId, target, company, companyId, seekerId } = report;
   const outcome = input?.outcome ?? (report.actedOn ? 'actionTaken' : 'noAction');
-  const reason = input?.reason ?? '';
+  const reason = await withoutPublicCodes(tx, input?.reason ?? '');
   await tx.db.update(reports).set({ resolvedAt: tx.now(), outcome }).where(eq(reports.id, id));
   if (reporterId)
     await notify(tx, { userIds: [reporterId] }, 'reportResolved', {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { jwtVerify } from 'jose';
 
 /** How a provider is documented to differ from plain OpenID Connect. */
-export interface Quirks {
+interface Quirks {
   issuer: string;
   tokenEndpoint: string;
   scopes: string[];
