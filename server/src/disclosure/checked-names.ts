@@ -44,7 +44,7 @@ async function hideThoseNaming({ db }: Transaction, name: string): Promise<void>
 }
 
 /**
- * Verifies a company, whose row the caller has locked. Everyone who hides from its name is hidden in the
+ * Call it once the company is marked as verified. Everyone who hides from its name is hidden in the
  * same commit, so it never sees a card that then vanishes.
  */
 export async function recordVerification(tx: Transaction, company: Named, { namesake = false } = {}) {
@@ -56,6 +56,5 @@ export async function recordVerification(tx: Transaction, company: Named, { name
     await hideThoseNaming(tx, name);
     await addHidings(tx, await hidingsOfBlocks(tx, eq(blocks.companyId, id)));
   }
-  await tx.db.update(companies).set({ verified: true }).where(eq(companies.id, id));
   await thawCards(tx, eq(frozenCards.companyId, id));
 }

@@ -3,7 +3,7 @@ import type { Side } from '@job-scouting/contract/scout-states';
 import type { ServerPayloads } from '@job-scouting/contract/socket';
 
 export const rooms = {
-  /** For what operators take down, which must leave every screen at once. */
+  /** For what operators take down. Nobody joins it: every client is told, in waves. */
   everyone: 'everyone',
   session: (id: string) => `session:${id}`,
   user: (id: string) => `user:${id}`,

@@ -5,9 +5,9 @@ import { sessions, users } from '../../db/accounts';
 import type { Context } from '../context';
 import { connectedAs } from './socket-calls';
 import { rooms } from './announcements';
+import { emitInWaves } from './waves';
 
 const SWEEP_BATCH = 1000;
-const RESYNCS_A_SECOND = 100;
 
 /** Catches a sign-out, or a change of company, whose announcement this process missed. */
 export async function dropStaleSockets(context: Context, io: Server): Promise<void> {
@@ -31,11 +31,8 @@ export async function dropStaleSockets(context: Context, io: Server): Promise<vo
   }
 }
 
-/** After announcements may have been lost. Clients are told one after another, so that their reads are no stampede. */
+/** After announcements may have been lost. */
 export async function resyncClients(context: Context, io: Server): Promise<void> {
-  [...io.sockets.sockets.values()].forEach((socket, place) => {
-    const tell = () => socket.emit('changed', describeChanges(...TOPICS));
-    setTimeout(tell, (1000 * place) / RESYNCS_A_SECOND).unref();
-  });
+  emitInWaves(io, 'changed', describeChanges(...TOPICS));
   await dropStaleSockets(context, io);
 }

@@ -87,7 +87,7 @@ export function serveSocketCalls(context: Context, realtime: Realtime, calls: So
   realtime.io.on('connection', (socket) => {
     const actor = connectedAs.get(socket);
     if (!actor) return;
-    void socket.join([rooms.everyone, rooms.session(actor.sessionId), rooms.user(actor.userId)]);
+    void socket.join([rooms.session(actor.sessionId), rooms.user(actor.userId)]);
     if (actor.companyId) void socket.join(rooms.company(actor.companyId));
 
     // One at a time, so messages sent without waiting are stored in the order sent.

@@ -3,8 +3,9 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
-import type { Announcement } from './announcements';
+import { rooms, type Announcement } from './announcements';
 import { linkPeers } from './peers';
+import { emitInWaves } from './waves';
 
 /** Above the stated limit, so that an oversized event gets an error rather than a dropped connection. */
 const LARGEST_FRAME = 8 * LIMITS.bodyBytes;
@@ -22,9 +23,11 @@ export function createRealtime(
       // With no room, Socket.IO would address everyone.
       if (announcement.to.length === 0) continue;
       const sockets = io.local.to(announcement.to);
-      if (announcement.action === 'emit') sockets.emit(announcement.event, announcement.payload);
-      else if (announcement.action === 'join') sockets.socketsJoin(announcement.room);
-      else sockets.disconnectSockets(true);
+      if (announcement.action === 'join') sockets.socketsJoin(announcement.room);
+      else if (announcement.action === 'disconnect') sockets.disconnectSockets(true);
+      else if (announcement.to.includes(rooms.everyone))
+        emitInWaves(io, announcement.event, announcement.payload);
+      else sockets.emit(announcement.event, announcement.payload);
     }
   }
 
