@@ -3,10 +3,11 @@ import { matchKey } from '@job-scouting/contract/text';
 import { and, eq, isNull, not, or, sql } from 'drizzle-orm';
 import { identities } from '../db/identity';
 import { disclosures, profiles } from '../db/profiles';
+import { scouts } from '../db/scouts';
 import type { Context } from '../platform/context';
 import { isGone } from './gate';
 
-/** A condition on `profiles`: the text starts its code, or its words are all in a name that the company has now. */
+/** A condition on `scouts`: the text starts its seeker's code, or its words are all in a name that the company has now. */
 export async function isKnownAs({ db }: Context, companyId: string, text: string) {
   const revealed = await db
     .select({ id: identities.userId, fullName: identities.fullName })
@@ -17,11 +18,13 @@ export async function isKnownAs({ db }: Context, companyId: string, text: string
   const hasWords = (name: string) => words.length > 0 && words.every((word) => name.includes(word));
   const named = revealed.filter(({ fullName }) => hasWords(matchKey(fullName))).map(({ id }) => id);
   const code = typedCode.safeParse(text).data;
-  return and(
+  const isKnown = and(
+    eq(profiles.userId, scouts.seekerId),
     not(isGone(companyId)),
     or(
       sql`${profiles.userId} = any(${sql.param(named)}::uuid[])`,
       code ? sql`starts_with(${profiles.publicCode}, ${code})` : undefined,
     ),
   );
+  return sql`exists (select from ${profiles} where ${isKnown})`;
 }

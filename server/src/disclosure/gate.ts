@@ -1,12 +1,14 @@
 import type { Identity, PublicFields, Seeker } from '@job-scouting/contract/profiles';
 import { OPEN_STATUSES } from '@job-scouting/contract/scout-states';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { isOneOf } from '../db/columns';
 import { companies } from '../db/companies';
 import { checkedNames, hidings } from '../db/hiding';
 import { identities, identityColumns } from '../db/identity';
 import { blocks, disclosures, frozenCards, profiles, type ProfileRow } from '../db/profiles';
 import { scouts } from '../db/scouts';
+import { jsonRow } from '../platform/database/json';
 
 // A condition that takes no seeker is about the `profiles` row in the query.
 
@@ -59,15 +61,26 @@ export function revealStands(companyId: Value): SQL<boolean> {
   return sql`(not ${isGone(companyId)} and ${hasRevealed(profiles.userId, companyId)})`;
 }
 
-export const isOpenScout = (now: Value) =>
-  sql`${isOneOf(scouts.status, OPEN_STATUSES)} and ${scouts.expiresAt} > ${now}`;
+export function isOpenScout(
+  now: Value,
+  scout: Record<'status' | 'expiresAt', SQLWrapper> = scouts,
+): SQL<boolean> {
+  return sql`${isOneOf(scout.status, OPEN_STATUSES)} and ${scout.expiresAt} > ${now}`;
+}
+
+/** Under another name, since the company's id may be a column of an outer `scouts`. */
+const held = alias(scouts, 'held');
+
+/** Whether the company gets the card of a seeker who is not gone. */
+function showsCard(companyId: Value, now: Value): SQL<boolean> {
+  return sql`((${isSearchable} and not ${hidesFrom(profiles.userId, companyId)})
+    or ${hasRevealed(profiles.userId, companyId)}
+    or exists (select from ${scouts} as ${held}
+      where ${and(eq(held.seekerId, profiles.userId), eq(held.companyId, companyId), isOpenScout(now, held))}))`;
+}
 
 export function canOpenCard(companyId: Value, now: Value): SQL<boolean> {
-  return sql`(not ${isGone(companyId)} and (
-    (${isSearchable} and not ${hidesFrom(profiles.userId, companyId)})
-    or ${hasRevealed(profiles.userId, companyId)}
-    or exists (select from ${scouts} where ${scouts.seekerId} = ${profiles.userId}
-      and ${scouts.companyId} = ${companyId} and ${isOpenScout(now)})))`;
+  return sql`(not ${isGone(companyId)} and ${showsCard(companyId, now)})`;
 }
 
 /** Notes follow the card, and one written during a reveal goes out of reach with the name. */
@@ -86,31 +99,25 @@ type Card = Omit<typeof frozenCards.$inferSelect, 'seekerId' | 'companyId'>;
 
 export const CARD_FIELDS = Object.keys(cardColumnsOf(profiles)) as (keyof Card)[];
 
-function jsonOf(columns: Record<string, SQLWrapper>) {
-  const pairs = Object.entries(columns).map(([key, column]) => sql`${sql.raw(`'${key}'`)}, ${column}`);
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-}
-
-/** What `presentSeeker` needs, selected beside any query that has `profiles` in it. */
+/** What `presentSeeker` needs of the `profiles` row in the query. */
 export function gatedColumns(companyId: Value, now: Value) {
-  const identity = sql`select ${jsonOf(identityColumns)} from ${identities}
-    where ${identities.userId} = ${profiles.userId} and ${hasRevealed(profiles.userId, companyId)}`;
-  const frozen = sql`select ${jsonOf(cardColumnsOf(frozenCards))} from ${frozenCards}
-    where ${frozenCards.seekerId} = ${profiles.userId} and ${frozenCards.companyId} = ${companyId}`;
-  // Each is wrapped once more, because Drizzle drops table names at the top level of a selection.
+  const { userId, publicCode } = profiles;
+  const isFrozen = and(eq(frozenCards.seekerId, userId), eq(frozenCards.companyId, companyId));
+  const isRevealed = and(eq(identities.userId, userId), hasRevealed(userId, companyId));
   return {
-    // First, because Drizzle takes a null in the first column to mean that a left join found no row.
-    publicCode: profiles.publicCode,
+    publicCode,
     ...cardColumnsOf(profiles),
+    // Wrapped once more, because Drizzle drops table names at the top level of a selection.
     gone: sql<boolean>`${isGone(companyId)}`,
-    cardOpen: sql<boolean>`${canOpenCard(companyId, now)}`,
-    frozen: sql<Card | null>`(${frozen})`,
-    identity: sql<Identity | null>`(${identity})`,
+    cardOpen: sql<boolean>`${showsCard(companyId, now)}`,
+    frozen: jsonRow(cardColumnsOf(frozenCards), frozenCards, isFrozen),
+    identity: jsonRow(identityColumns, identities, isRevealed),
   };
 }
 
 export interface GatedRow extends Card {
   publicCode: string;
+  /** Overrules all the rest. */
   gone: boolean;
   cardOpen: boolean;
   frozen: Card | null;
@@ -119,8 +126,9 @@ export interface GatedRow extends Card {
 
 /** The photo on the card that this company gets. */
 export function shownPhotoId(row: GatedRow, companyVerified: boolean): string | null {
+  if (row.gone || !row.cardOpen) return null;
   const { photoId, photoAfterAccept } = row.frozen ?? row;
-  return row.cardOpen && (row.identity || (companyVerified && !photoAfterAccept)) ? photoId : null;
+  return row.identity || (companyVerified && !photoAfterAccept) ? photoId : null;
 }
 
 /**

@@ -1,14 +1,12 @@
-import type { ListedPosition } from '@job-scouting/contract/positions';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { LIMITS } from '@job-scouting/contract/limits';
+import { and, desc, eq } from 'drizzle-orm';
 import { positions } from '../db/positions';
+import { jsonRows } from '../platform/database/json';
+import type { Value } from './gate';
 
-/** A column of what a company hires for, newest first, or of the `most` newest. Its letters stay its own. */
-export function listedPositions(companyId: SQLWrapper | string, most?: number) {
-  const { id, title, terms, ordinal } = positions;
-  const listed = sql`select ${id}, ${title}, ${terms} from ${positions}
-    where ${positions.companyId} = ${companyId} and ${positions.listed}
-    order by ${ordinal} desc limit ${sql.raw(String(most ?? 'all'))}`;
-  return sql<
-    ListedPosition[]
-  >`(select coalesce(json_agg(listed_position), '[]') from (${listed}) as listed_position)`;
+/** A column of what a company hires for, newest first. Its letters stay its own. */
+export function listedPositions(companyId: Value, limit: number = LIMITS.positions) {
+  const { id, title, terms } = positions;
+  const where = and(eq(positions.companyId, companyId), positions.listed);
+  return jsonRows({ id, title, terms }, positions, { where, order: desc(positions.ordinal), limit });
 }

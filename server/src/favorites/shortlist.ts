@@ -22,6 +22,7 @@ const scoutedSinceAnswer = sql`exists (select from ${scouts}
 type Filters = Pick<FavoriteQuery, 'scouted' | 'interested' | 'waiting'>;
 
 const shortlistPage = prepared((db, { scouted, interested, waiting }: Filters) => {
+  const companyId = param('companyId');
   const scout = latestScout(db, favorites.companyId, favorites.seekerId);
   const { ordinal } = interested || waiting ? favoriteAnswers : favorites;
   return db
@@ -29,7 +30,7 @@ const shortlistPage = prepared((db, { scouted, interested, waiting }: Filters) =
       ordinal: sql`${ordinal}`.mapWith(Number),
       createdAt: favorites.createdAt,
       interested: showsInterest,
-      seeker: gatedColumns(favorites.companyId, param('now')),
+      seeker: gatedColumns(companyId, param('now')),
       scout: scout.columns,
     })
     .from(favorites)
@@ -38,9 +39,9 @@ const shortlistPage = prepared((db, { scouted, interested, waiting }: Filters) =
     .leftJoinLateral(scout.table, sql`true`)
     .where(
       and(
-        eq(favorites.companyId, param('companyId')),
+        eq(favorites.companyId, companyId),
         lt(ordinal, param('before')),
-        canOpenCard(favorites.companyId, param('now')),
+        canOpenCard(companyId, param('now')),
         scouted === undefined ? undefined : (scouted ? isNotNull : isNull)(scout.table.id),
         interested === undefined ? undefined : interested ? saysInterested : not(showsInterest),
         waiting ? and(saysInterested, not(scoutedSinceAnswer)) : undefined,

@@ -3,21 +3,20 @@ import type { CatalogEntry } from '@job-scouting/contract/catalog';
 import { stringify } from 'csv-stringify/sync';
 import { format } from 'date-fns/format';
 import { and, desc, eq } from 'drizzle-orm';
-import { profiles } from '../db/profiles';
 import { scouts } from '../db/scouts';
-import { gatedColumns, presentSeeker, type GatedRow } from '../disclosure/gate';
+import { presentSeeker } from '../disclosure/gate';
 import { recordExport } from '../disclosure/seekers';
 import type { Recruiter } from '../platform/access/actors';
 import type { Transaction } from '../platform/context';
 import type { Download } from '../platform/http/routes';
 import { hiringColumn } from '../scouts/candidates';
+import { scoutedSeeker } from '../scouts/reading';
 
 function acceptedScouts({ db, now }: Transaction, companyId: string) {
   const { seekerId, position, respondedAt } = scouts;
   return db
-    .select({ seekerId, position, respondedAt, hiring: hiringColumn, gated: gatedColumns(companyId, now()) })
+    .select({ seekerId, position, respondedAt, hiring: hiringColumn, gated: scoutedSeeker(companyId, now()) })
     .from(scouts)
-    .leftJoin(profiles, eq(profiles.userId, scouts.seekerId))
     .where(and(eq(scouts.companyId, companyId), eq(scouts.status, 'accepted')))
     .orderBy(desc(scouts.respondedAt));
 }
@@ -46,10 +45,7 @@ export async function exportCandidates(tx: Transaction, actor: Recruiter): Promi
   const rows = (await acceptedScouts(tx, actor.companyId)).map(({ gated, seekerId, ...row }) => {
     // A name that was revealed a moment after the record stays out.
     const recordedOnly = gated && { ...gated, identity: recorded.has(seekerId) ? gated.identity : null };
-    return {
-      ...row,
-      seeker: presentSeeker(tx.publicUrl, recordedOnly as GatedRow | null, actor.companyVerified),
-    };
+    return { ...row, seeker: presentSeeker(tx.publicUrl, recordedOnly, actor.companyVerified) };
   });
 
   const labels = (entries: CatalogEntry[], ids?: string[]) =>

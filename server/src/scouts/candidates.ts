@@ -4,16 +4,22 @@ import { users } from '../db/accounts';
 import { candidates } from '../db/hiring';
 import { scouts, type ScoutRow } from '../db/scouts';
 import type { Transaction } from '../platform/context';
+import { jsonRow } from '../platform/database/json';
 import { changed, rooms } from '../platform/realtime/announcements';
 
 const ofScout = eq(candidates.scoutId, scouts.id);
-const selectOwner = sql`select ${candidates.ownerId} from ${candidates} where ${ofScout}`;
-const selectHiring = sql`select json_build_object('stage', ${candidates.stage}, 'ownerId', ${users.id}, 'ownerName', ${users.recruiterName})
-  from ${candidates} left join ${users} on ${users.id} = ${candidates.ownerId} where ${ofScout}`;
+const ownerName = sql`(select ${users.recruiterName} from ${users} where ${eq(users.id, candidates.ownerId)})`;
+const hiring = jsonRow(
+  { stage: candidates.stage, ownerId: candidates.ownerId, ownerName },
+  candidates,
+  ofScout,
+);
 
 /** These two are for a query that has `scouts` in it. */
-export const ownerColumn = sql<string | null>`(${selectOwner})`;
-export const hiringColumn = sql<Hiring | null>`(${selectHiring})`;
+export const ownerColumn = sql<
+  string | null
+>`(select ${candidates.ownerId} from ${candidates} where ${ofScout})`;
+export const hiringColumn = sql<Hiring | null>`case when ${scouts.status} = 'accepted' then ${hiring} end`;
 
 /** Needs the company's lock, which orders it against a departure. */
 export async function canOwn(tx: Transaction, companyId: string, userId: string): Promise<boolean> {

@@ -1,21 +1,22 @@
 import { statusAt, type Side } from '@job-scouting/contract/scout-states';
 import type { Scout, ScoutQuery } from '@job-scouting/contract/scouts';
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { formerNames } from '../db/former-names';
 import { profiles } from '../db/profiles';
 import { messages, scouts } from '../db/scouts';
 import { companySummaryColumns, withLogoUrl } from '../disclosure/companies';
-import { gatedColumns, presentSeeker, type GatedRow } from '../disclosure/gate';
+import { gatedColumns, presentSeeker, type Value } from '../disclosure/gate';
 import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
+import { jsonOf, jsonRow, jsonRows } from '../platform/database/json';
 import { limitParam, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 import { hiringColumn } from './candidates';
 import { companyFilter } from './company-filters';
 import { authorOf, signatureOf } from './senders';
-import { closingOf, currentStatus } from './state';
+import { closingOf, currentStatus, isLastMessage } from './state';
 
 export const partyColumn = { seeker: scouts.seekerId, company: scouts.companyId };
 
@@ -25,23 +26,37 @@ export function isPartyTo(actor: Actor) {
 }
 
 /** A few are warning enough, and they begin with the name that sent the scout. */
-const namesSinceSent = sql`select coalesce(json_agg(renamed), '[]') from (
-  select ${formerNames.name}, to_char(${formerNames.renamedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "renamedAt"
-  from ${formerNames} where ${formerNames.companyId} = ${scouts.companyId} and ${formerNames.renamedAt} >= ${scouts.createdAt}
-  order by ${formerNames.ordinal} limit 5) as renamed`;
+const namesSinceSent = jsonRows({ name: formerNames.name, renamedAt: formerNames.renamedAt }, formerNames, {
+  where: and(eq(formerNames.companyId, scouts.companyId), gte(formerNames.renamedAt, scouts.createdAt)),
+  order: formerNames.ordinal,
+  limit: 5,
+});
+
+/** For a query that has `scouts` in it. Null once the seeker is purged. */
+export const scoutedSeeker = (companyId: Value, now: Value) =>
+  jsonRow(gatedColumns(companyId, now), profiles, eq(profiles.userId, scouts.seekerId));
 
 function selectScouts(db: Db, side: Side) {
+  // From a parameter, what is asked about the company is looked up once for the whole page.
+  const companyId = side === 'company' ? param('partyId') : scouts.companyId;
+  const { seq, from, text, createdAt } = messages;
+  const message = {
+    seq,
+    from,
+    text,
+    createdAt,
+    ...(side === 'company' && { author: authorOf(messages.authorId) }),
+  };
   return db
     .select({
       ordinal: scouts.ordinal,
-      scout: {
+      scout: jsonOf({
         id: scouts.id,
         status: scouts.status,
         position: scouts.position,
         message: scouts.message,
         terms: scouts.terms,
         sender: signatureOf(scouts.signatureId),
-        ...(side === 'company' && { author: authorOf(scouts.recruiterId) }),
         conversationId: scouts.conversationId,
         createdAt: scouts.createdAt,
         expiresAt: scouts.expiresAt,
@@ -51,27 +66,15 @@ function selectScouts(db: Db, side: Side) {
         ending: scouts.ending,
         closedAt: scouts.closedAt,
         closedBy: scouts.closedBy,
-        formerNames: sql<Scout['formerNames']>`(${namesSinceSent})`,
+        formerNames: namesSinceSent,
         unreadCount: scouts[`${side}Unread`],
-        ...(side === 'company' && { hiring: hiringColumn }),
-      },
-      company: companySummaryColumns,
-      lastMessage: {
-        seq: messages.seq,
-        from: messages.from,
-        text: messages.text,
-        createdAt: messages.createdAt,
-        ...(side === 'company' && { author: authorOf(messages.authorId) }),
-      },
-      seeker: gatedColumns(companies.id, param('now')),
+        ...(side === 'company' && { author: authorOf(scouts.recruiterId), hiring: hiringColumn }),
+      }),
+      company: jsonRow(companySummaryColumns, companies, eq(companies.id, companyId)),
+      lastMessage: jsonRow(message, messages, and(sql`${scouts.lastSeq} > 0`, isLastMessage)),
+      seeker: scoutedSeeker(companyId, param('now')),
     })
-    .from(scouts)
-    .innerJoin(companies, eq(companies.id, scouts.companyId))
-    .leftJoin(profiles, eq(profiles.userId, scouts.seekerId))
-    .leftJoin(
-      messages,
-      and(eq(messages.conversationId, scouts.conversationId), eq(messages.seq, scouts.lastSeq)),
-    );
+    .from(scouts);
 }
 
 const scoutById = prepared((db, side: Side) =>
@@ -96,12 +99,14 @@ const scoutPage = prepared(selectPage);
 
 type Row = Awaited<ReturnType<ReturnType<typeof scoutById>['execute']>>[number];
 
-function present({ publicUrl }: Context, now: string, { scout, company, lastMessage, seeker }: Row): Scout {
+function present({ publicUrl }: Context, now: string, row: Row): Scout {
+  const { scout, lastMessage, seeker } = row;
+  const company = withLogoUrl(publicUrl, found(row.company));
   return Object.assign(scout, closingOf(scout, now), {
     status: statusAt(scout, now),
     lastMessage,
-    company: withLogoUrl(publicUrl, company),
-    seeker: presentSeeker(publicUrl, seeker as GatedRow | null, company.verified),
+    company,
+    seeker: presentSeeker(publicUrl, seeker, company.verified),
   });
 }
 

@@ -1,34 +1,27 @@
-import type { Message } from '@job-scouting/contract/chat';
 import type { Signature, SignatureInput } from '@job-scouting/contract/signatures';
 import { isBlank } from '@job-scouting/contract/text';
-import { and, eq, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, notExists, sql, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../db/accounts';
 import { messages, scouts } from '../db/scouts';
 import { signatures } from '../db/signatures';
 import type { Context, Transaction } from '../platform/context';
+import { jsonRow } from '../platform/database/json';
 import { invalid } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 
 const inUseBy = (userId: SQLWrapper | string) =>
   sql`${signatures.userId} = ${userId} and ${signatures.inUse}`;
 
-/** Wrapped once more, because Drizzle drops table names at the top level of a selection. */
-const column = <Value>(query: SQL) => sql<Value>`(${query})`;
-
 /** The id of the signature that a recruiter now writes under. */
 export const signatureInUse = (userId: SQLWrapper | string) =>
-  column<string | null>(sql`select ${signatures.id} from ${signatures} where ${inUseBy(userId)}`);
+  sql<string | null>`(select ${signatures.id} from ${signatures} where ${inUseBy(userId)})`;
 
 export const signatureOf = (id: SQLWrapper) =>
-  column<Signature | null>(
-    sql`select json_build_object('name', ${signatures.name}, 'title', ${signatures.title}) from ${signatures} where ${signatures.id} = ${id}`,
-  );
+  jsonRow({ name: signatures.name, title: signatures.title }, signatures, eq(signatures.id, id));
 
 /** The name that a recruiter gave their colleagues. Select it for the company alone. */
 export const authorOf = (userId: SQLWrapper) =>
-  column<Message['author']>(
-    sql`select json_build_object('id', ${users.id}, 'name', ${users.recruiterName}) from ${users} where ${users.id} = ${userId}`,
-  );
+  jsonRow({ id: users.id, name: users.recruiterName }, users, eq(users.id, userId));
 
 export async function readSignature({ db }: Context, userId: string): Promise<Signature> {
   const [row] = await db.select().from(signatures).where(inUseBy(userId));

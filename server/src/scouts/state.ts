@@ -7,9 +7,9 @@ import {
 } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
 import type { Instant } from '@job-scouting/contract/time';
-import { isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isOneOf } from '../db/columns';
-import { scouts, type ScoutRow } from '../db/scouts';
+import { messages, scouts, type ScoutRow } from '../db/scouts';
 import type { Transaction } from '../platform/context';
 
 export function lockScouts(tx: Transaction, which: SQL | undefined) {
@@ -17,6 +17,11 @@ export function lockScouts(tx: Transaction, which: SQL | undefined) {
 }
 
 export const storedOpen = isOneOf(scouts.status, OPEN_STATUSES);
+
+export const isLastMessage = and(
+  eq(messages.conversationId, scouts.conversationId),
+  eq(messages.seq, scouts.lastSeq),
+);
 
 /** `statusAt` for a query. */
 export function currentStatus(now: SQLWrapper | Instant) {

@@ -76,7 +76,8 @@ function serializerOf(schema: z.ZodType) {
   let stringify: ((value: unknown) => string) | undefined;
   return (value: unknown) => {
     stringify ??= fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema);
-    return stringify(value);
+    // As bytes, or the text would be gone through twice: for its length, and to send it.
+    return Buffer.from(stringify(value));
   };
 }
 
