@@ -1,42 +1,27 @@
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useState } from 'react';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWriteSheet } from '@/components/ui/ConfirmWriteSheet';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { scoutTexts } from '@/constants/texts/scouts';
 import { useSide } from '@/hooks/useSide';
 import { useEndConversationMutation } from '@/store/api/scouts';
-import { showToast } from '@/utils/toast';
 
 /** Ends an accepted scout's conversation. Once it is closed, what is left is to take the name back. */
 export function EndSheet({ scout, onClose }: { scout: Scout; onClose: () => void }) {
   const side = useSide();
-  const [endConversation, { isLoading }] = useEndConversationMutation();
+  const [endConversation] = useEndConversationMutation();
   // As it was when the sheet opened, so that the question cannot change under the finger.
   const [wasClosed] = useState(scout.closeReason !== null);
   const [hideName, setHideName] = useState(wasClosed);
   const { end, takeNameBack } = scoutTexts;
-  const texts = wasClosed ? takeNameBack : end;
-
-  async function confirm() {
-    if ((await endConversation({ id: scout.id, hideName })).error) return;
-    showToast('success', hideName ? takeNameBack.done : end.done);
-    onClose();
-  }
+  const { title, text, label } = wasClosed ? takeNameBack : { ...end, text: end.text[side] };
 
   return (
-    <ConfirmSheet
-      visible
-      title={texts.title}
-      text={wasClosed ? takeNameBack.text : end.text[side]}
+    <ConfirmWriteSheet
+      texts={{ title, text, confirm: label, done: hideName ? takeNameBack.done : end.done }}
+      act={() => endConversation({ id: scout.id, hideName })}
+      allowed={hideName ? 'whileSuspended' : undefined}
       onClose={onClose}
-      confirm={{
-        label: texts.label,
-        variant: 'danger',
-        busy: isLoading,
-        needsConnection: true,
-        allowed: hideName ? 'whileSuspended' : undefined,
-        onPress: confirm,
-      }}
     >
       {!wasClosed && side === 'seeker' && scout.seeker?.fullName !== undefined && (
         <SettingsGroup note={takeNameBack.text}>
@@ -48,6 +33,6 @@ export function EndSheet({ scout, onClose }: { scout: Scout; onClose: () => void
           />
         </SettingsGroup>
       )}
-    </ConfirmSheet>
+    </ConfirmWriteSheet>
   );
 }

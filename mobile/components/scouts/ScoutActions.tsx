@@ -25,7 +25,7 @@ export function ScoutActions({ scout }: { scout: Scout }) {
         <Button
           label={scout.unreadCount ? scoutTexts.chatWithUnread(scout.unreadCount) : scoutTexts.chat}
           icon="chatbubbles-outline"
-          variant={answers ? 'secondary' : 'primary'}
+          variant={answers || scout.closeReason ? 'secondary' : 'primary'}
           style={styles.share}
           onPress={() => navigation.navigate('Chat', { id: scout.id }, { pop: true })}
         />
@@ -69,11 +69,10 @@ function DeclineButton({ scout }: { scout: Scout }) {
 
 function WithdrawButton({ id }: { id: string }) {
   const [moveScout] = useMoveScoutMutation();
-  const { label, ...texts } = scoutTexts.withdraw;
   return (
     <ConfirmButton
-      label={label}
-      texts={texts}
+      label={scoutTexts.withdraw.label}
+      texts={scoutTexts.withdraw}
       style={styles.share}
       act={() => moveScout({ id, move: 'withdraw' })}
     />

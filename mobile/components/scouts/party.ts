@@ -2,13 +2,14 @@ import type { Message } from '@job-scouting/contract/chat';
 import type { Side } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
 import type { Signature } from '@job-scouting/contract/signatures';
+import { seekerName } from '@/components/seekers/seekerName';
 import { chatTexts } from '@/constants/texts/chat';
 import { commonTexts } from '@/constants/texts/common';
 
-/** What `side` calls the other party. A seeker's public code stands in until their name is revealed. */
+/** What `side` calls the other party. */
 export function partyName({ company, seeker }: Scout, side: Side): string {
   if (side === 'seeker') return company.name;
-  return seeker ? seeker.fullName || seeker.publicCode : commonTexts.deletedUser;
+  return seeker ? seekerName(seeker) : commonTexts.deletedUser;
 }
 
 export const formatSignature = ({ name, title }: Signature) => [name, title].filter(Boolean).join(' · ');

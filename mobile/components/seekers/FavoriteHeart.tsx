@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { seekerTexts } from '@/constants/texts/seekers';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { tapHeart } from '@/store/tapHeart';
-import { seekerName } from './SeekerCard';
+import { seekerName } from './seekerName';
 
 /** Lets a list follow the hearts in its rows. */
 export const HeartListener = createContext<

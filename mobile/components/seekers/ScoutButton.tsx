@@ -7,7 +7,7 @@ import { IconText } from '@/components/ui/IconText';
 import { scoutFormTexts } from '@/constants/texts/scoutForm';
 import { seekerTexts } from '@/constants/texts/seekers';
 import { formatDate, now } from '@/utils/dates';
-import { seekerName } from './SeekerCard';
+import { seekerName } from './seekerName';
 
 /** Leads to the scout whose conversation is open, and otherwise to a new one, or says until when that must wait. */
 export function ScoutButton({

@@ -9,14 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { seekerTexts } from '@/constants/texts/seekers';
 import { TARGET } from '@/constants/theme';
 import { useCatalog } from '@/hooks/useCatalog';
+import { seekerName } from './seekerName';
 
 interface Props {
   seeker: Seeker;
   corner?: ReactNode;
   children?: ReactNode;
 }
-
-export const seekerName = (seeker: Seeker) => seeker.fullName || seeker.publicCode;
 
 /** A seeker as a company gets them. The seeker's own preview is drawn by this too. */
 export function SeekerCard({ seeker, corner, children }: Props) {

@@ -17,7 +17,7 @@ import { useLargeText } from '@/hooks/useLargeText';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { makeStyles } from '@/hooks/useTheme';
 import { FavoriteHeart } from './FavoriteHeart';
-import { seekerName } from './SeekerCard';
+import { seekerName } from './seekerName';
 import { SeekerMatch } from './SeekerMatch';
 
 interface Props extends Pick<SeekerResult, 'seeker' | 'favorite' | 'scout' | 'interested'> {

@@ -22,7 +22,6 @@ export const eventEditorTexts = {
   saveDraft: 'Save draft',
   save: 'Save changes',
   saved: 'The event is saved.',
-  cancel: 'Cancel event',
   cancelling: {
     title: 'Cancel this event?',
     text: 'Every booking is cancelled and its guest is told. This cannot be undone.',
@@ -30,7 +29,6 @@ export const eventEditorTexts = {
     keep: 'Keep event',
     done: 'The event is cancelled.',
   },
-  deleteDraft: 'Delete draft',
   deleting: {
     title: 'Delete this draft?',
     text: 'No seeker has seen it. This cannot be undone.',

@@ -26,9 +26,6 @@ export function rowTags<Row>(
   return ['LIST', ...ids].map((id) => one(type, id));
 }
 
-/** A list's query parameters, less the paging. */
-export type Filters<Query> = Partial<Omit<Query, 'cursor' | 'limit'>>;
-
 /** Like `call`, for an endpoint whose input is a picked image's local address. */
 export function upload<E extends UploadEndpoint>(endpoint: E) {
   return {

@@ -32,18 +32,18 @@ export const eventsApi = api.injectEndpoints({
       extraOptions: { repeatable: true },
       invalidatesTags,
     }),
-    deleteDraft: build.mutation({
-      ...call('DELETE /events/:id'),
-      extraOptions: { quiet: ['NOT_FOUND'] },
-      invalidatesTags,
-    }),
+    deleteDraft: build.mutation({ ...call('DELETE /events/:id'), invalidatesTags }),
     cancelEvent: build.mutation({
       ...call('POST /events/:id/cancel'),
       extraOptions: { repeatable: true },
       invalidatesTags,
     }),
     attendees: build.infiniteQuery({ ...pagedCall('GET /events/:id/bookings'), providesTags }),
-    markAttended: build.mutation({ ...call('POST /bookings/:id/attend'), invalidatesTags }),
+    markAttended: build.mutation({
+      ...call('POST /bookings/:id/attend'),
+      extraOptions: { repeatable: true },
+      invalidatesTags,
+    }),
     unmarkAttended: build.mutation({ ...call('DELETE /bookings/:id/attend'), invalidatesTags }),
   }),
 });

@@ -1,17 +1,14 @@
 import { call, pagedCall } from '@job-scouting/contract/calls';
 import { api } from './base';
 import { download } from './download';
-import { scoutsApi } from './scouts';
+import { showWrittenScout } from './scouts';
 
 const hiringApi = api.injectEndpoints({
   endpoints: (build) => ({
     setHiring: build.mutation({
       ...call('PUT /scouts/:id/hiring'),
       invalidatesTags: ['hiring'],
-      async onQueryStarted(_, { dispatch, queryFulfilled }) {
-        const reply = await queryFulfilled.catch(() => null);
-        if (reply) dispatch(scoutsApi.util.updateQueryData('scout', reply.data.id, () => reply.data));
-      },
+      onQueryStarted: showWrittenScout,
     }),
     funnel: build.query({ ...call('GET /company/funnel'), providesTags: ['scouts', 'hiring'] }),
     exportCandidates: build.mutation(download('GET /company/candidates.csv')),

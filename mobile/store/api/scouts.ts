@@ -30,7 +30,7 @@ async function writeAndCheck(
 }
 
 /** The reply is shown at once, so the old buttons cannot be pressed while a refetch is under way. */
-async function showReply(
+export async function showWrittenScout(
   _input: unknown,
   { dispatch, queryFulfilled }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: Scout }> },
 ): Promise<void> {
@@ -66,7 +66,7 @@ export const scoutsApi = api.injectEndpoints({
       ...call('POST /scouts/:id/read'),
       extraOptions: { quiet: true },
       invalidatesTags: (scout) => (scout ? writtenScout(scout) : []),
-      onQueryStarted: showReply,
+      onQueryStarted: showWrittenScout,
     }),
     moveScout: build.mutation<
       Scout,
@@ -81,7 +81,7 @@ export const scoutsApi = api.injectEndpoints({
         ),
       extraOptions: CHECKED_WRITE,
       invalidatesTags: (scout) => [...writtenScout(scout), 'disclosures'],
-      onQueryStarted: showReply,
+      onQueryStarted: showWrittenScout,
     }),
     endConversation: build.mutation<Scout, Exclude<Input<'POST /scouts/:id/end'>, string>>({
       queryFn: (input, _api, _options, send) =>
@@ -94,7 +94,7 @@ export const scoutsApi = api.injectEndpoints({
         ),
       extraOptions: CHECKED_WRITE,
       invalidatesTags: (scout) => [...writtenScout(scout), 'disclosures'],
-      onQueryStarted: showReply,
+      onQueryStarted: showWrittenScout,
     }),
     messages: build.query({ ...call('GET /conversations/:id/messages'), keepUnusedDataFor: 0 }),
     signature: build.query({

@@ -1,5 +1,5 @@
 import type { Side } from '@job-scouting/contract/scout-states';
-import type { ThreadState } from './thread';
+import type { ThreadState } from './threadStore';
 
 /** How far the person at this device has got. */
 export interface Reading {

@@ -2,7 +2,7 @@ import type { Message } from '@job-scouting/contract/chat';
 import { otherSide, type Side } from '@job-scouting/contract/scout-states';
 import type { Instant } from '@job-scouting/contract/time';
 import { NO_ANSWER } from '../realtime/transport';
-import type { ThreadState } from './thread';
+import type { ThreadState } from './threadStore';
 
 /** `unconfirmed` got no answer, so it may or may not have arrived. */
 export type Delivery = 'sending' | 'unconfirmed' | 'sent' | 'read' | 'failed';

@@ -4,7 +4,7 @@ import { LastRecruiterWarning } from '@/components/LastRecruiterWarning';
 import { StatusPill, Tag } from '@/components/ui/Badges';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWriteSheet } from '@/components/ui/ConfirmWriteSheet';
 import { IconDisc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -14,22 +14,14 @@ import { useRemoveMemberMutation } from '@/store/api/colleagues';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/session';
 import { formatDate } from '@/utils/dates';
-import { showToast } from '@/utils/toast';
 
 export function ColleagueRow({ member }: { member: Member }) {
   const dispatch = useAppDispatch();
-  const [removeMember, { isLoading }] = useRemoveMemberMutation();
+  const [removeMember] = useRemoveMemberMutation();
   const [asking, setAsking] = useState(false);
   const largeText = useLargeText();
   const name = member.name || colleagueTexts.unnamed;
   const texts = member.isMe ? colleagueTexts.leave : colleagueTexts.remove;
-  const remove = async () => {
-    const { error } = await removeMember(member.id);
-    setAsking(false);
-    if (error) return;
-    if (member.isMe) dispatch(signedOut());
-    showToast('success', texts.done);
-  };
 
   return (
     <Card>
@@ -56,21 +48,16 @@ export function ColleagueRow({ member }: { member: Member }) {
           onPress={() => setAsking(true)}
         />
       </Row>
-      <ConfirmSheet
-        visible={asking}
-        title={texts.title(name)}
-        text={texts.text}
-        onClose={() => setAsking(false)}
-        confirm={{
-          variant: 'danger',
-          label: texts.confirm,
-          busy: isLoading,
-          needsConnection: true,
-          onPress: () => void remove(),
-        }}
-      >
-        {member.isMe && <LastRecruiterWarning />}
-      </ConfirmSheet>
+      {asking && (
+        <ConfirmWriteSheet
+          texts={{ ...texts, title: texts.title(name) }}
+          act={() => removeMember(member.id)}
+          onDone={() => member.isMe && dispatch(signedOut())}
+          onClose={() => setAsking(false)}
+        >
+          {member.isMe && <LastRecruiterWarning />}
+        </ConfirmWriteSheet>
+      )}
     </Card>
   );
 }

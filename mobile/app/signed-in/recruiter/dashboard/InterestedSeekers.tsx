@@ -2,7 +2,7 @@ import type { Favorite } from '@job-scouting/contract/favorites';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ScoutButton } from '@/components/seekers/ScoutButton';
-import { seekerName } from '@/components/seekers/SeekerCard';
+import { seekerName } from '@/components/seekers/seekerName';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/Headings';
 import { Column, Row } from '@/components/ui/Layout';

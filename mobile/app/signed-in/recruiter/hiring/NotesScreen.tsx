@@ -5,6 +5,7 @@ import { byId, PagedList } from '@/components/data/PagedList';
 import { shownData } from '@/components/data/QueryView';
 import { FormSection } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
+import { seekerName } from '@/components/seekers/seekerName';
 import { Button } from '@/components/ui/Button';
 import { noteTexts as texts } from '@/constants/texts/candidates';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -32,7 +33,7 @@ export default function NotesScreen({ route }: ScreenProps<'Notes'>) {
 }
 
 function NewNote({ publicCode }: { publicCode: string }) {
-  const name = useSeekerQuery(publicCode).data?.seeker.fullName || publicCode;
+  const seeker = useSeekerQuery(publicCode).data?.seeker;
   const [addNote] = useAddNoteMutation();
   const form = useSchemaForm(noteInput, BLANK, { draft: `note:${publicCode}` });
   const add = form.submit((values, clientId) => addNote({ publicCode, ...values, clientId }).unwrap(), {
@@ -44,7 +45,7 @@ function NewNote({ publicCode }: { publicCode: string }) {
       <TextField
         control={form.control}
         name="text"
-        label={texts.field(name)}
+        label={texts.field(seeker ? seekerName(seeker) : publicCode)}
         hint={texts.hint}
         limit={LIMITS.note}
         multiline

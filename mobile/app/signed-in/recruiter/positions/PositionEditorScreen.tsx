@@ -70,7 +70,6 @@ function Editor({ start, scoutId }: { start: Partial<Position>; scoutId?: string
     { draft: `position:${start.id ?? scoutId ?? 'new'}`, followsServer: true },
   );
   const { control } = form;
-  const { label: removeLabel, ...removeTexts } = texts.remove;
 
   const save = form.submit(
     async (values, clientId) => {
@@ -99,8 +98,8 @@ function Editor({ start, scoutId }: { start: Partial<Position>; scoutId?: string
       </FormSection>
       {id && (
         <ConfirmButton
-          label={removeLabel}
-          texts={removeTexts}
+          label={texts.remove.label}
+          texts={texts.remove}
           act={() => deletePosition(id)}
           onDone={() => form.abandon(() => navigation.goBack())}
         />

@@ -3,6 +3,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { Missing, shownData } from '@/components/data/QueryView';
 import { ScoutObstacle } from '@/components/scouts/ScoutObstacle';
 import { SignatureRow } from '@/components/scouts/SignatureRow';
+import { seekerName } from '@/components/seekers/seekerName';
 import { SeekerPhoto } from '@/components/ui/Avatars';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
@@ -80,7 +81,7 @@ function Recipient({ seeker }: { seeker: Seeker }) {
     <Row gap="md">
       <SeekerPhoto photoUrl={seeker.photoUrl} />
       <Column gap="xs" grow>
-        <Text variant="title">{texts.to(seeker.fullName || seeker.publicCode)}</Text>
+        <Text variant="title">{texts.to(seekerName(seeker))}</Text>
         {seeker.skills.length > 0 && (
           <Text variant="small" numberOfLines={2}>
             {seeker.skills.join(' · ')}

@@ -1,5 +1,5 @@
 import type { SeekerResult } from '@job-scouting/contract/search';
-import { seekerName } from '@/components/seekers/SeekerCard';
+import { seekerName } from '@/components/seekers/seekerName';
 import { Button } from '@/components/ui/Button';
 import { searchTexts as texts } from '@/constants/texts/search';
 import { usePassing } from './passing';

@@ -1,5 +1,5 @@
 import type { SearchPage } from '@job-scouting/contract/search';
-import { seekerName } from '@/components/seekers/SeekerCard';
+import { seekerName } from '@/components/seekers/seekerName';
 import { SeekerRow } from '@/components/seekers/SeekerRow';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
