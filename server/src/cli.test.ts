@@ -138,6 +138,11 @@ describe.skipIf(!ADMIN_URL)('on PostgreSQL', () => {
     expect([code, ...said]).toEqual([0, 'ready', 'answered']);
   });
 
+  test('a user who does not own the database is told so', async () => {
+    const DATABASE_URL = `${await createDatabase(ADMIN_URL)}?options=-crole=pg_monitor`;
+    expect(await run('migrate', { DATABASE_URL })).toEqual(saying(1, 'must own the database'));
+  });
+
   test("the demo works with a certificate, and serve refuses the demo's database", async () => {
     const DATABASE_URL = await createDatabase(ADMIN_URL);
     const demo = launch('demo', { ...CERTIFICATE, DATABASE_URL });

@@ -169,10 +169,6 @@
     nav a {
       flex-grow: 1;
       justify-content: center;
-
-      &[aria-current] {
-        box-shadow: inset 0 -3px var(--navy-accent);
-      }
     }
 
     .icon {
@@ -207,8 +203,8 @@
 
     h2,
     strong {
-      font-size: 2.25rem;
-      line-height: 1.3;
+      font-size: 1.875rem;
+      line-height: 1.25;
     }
 
     canvas {
