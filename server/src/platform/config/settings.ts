@@ -25,7 +25,7 @@ const optionalText = z.string().optional();
 
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(4000),
+  PORT: z.coerce.number('must be a number up to 65535').int().min(0).max(65535).default(4000),
   PUBLIC_URL: origin.optional(),
   TLS_CERT_FILE: optionalText,
   TLS_KEY_FILE: optionalText,
@@ -33,7 +33,12 @@ const settings = z.object({
   CORS_ORIGINS: listOf(origin),
   EXPO_PUBLIC_SENTRY_DSN: webAddress.optional(),
   DATA_DIR: z.string().default('./data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  DATABASE_URL: z
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: 'must be a postgres:// address, with its password percent-encoded',
+    })
+    .optional(),
   RATE_LIMITS: z.stringbool('must be on or off').default(true),
   TIME_ZONE: z.string().refine(isTimeZone, 'must be a time zone such as Asia/Tokyo').default('UTC'),
   CATALOG_FILE: optionalText,

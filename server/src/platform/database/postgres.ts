@@ -7,6 +7,7 @@ import type { Database, Db } from './queries';
 import { errorCode, isDatabaseDown, StartupError } from '../errors';
 
 export const MIGRATION_LOCK = 4_207_001;
+const NO_PRIVILEGE = '42501';
 
 /** A dropped connection fails its own query. Unheard, its error would also end the process. */
 const ignore = () => undefined;
@@ -25,6 +26,9 @@ async function migrateInTurn(config: pg.ClientConfig, migrationsFolder: string):
     // The lock ends with the connection, also when this process is killed.
     await drizzle(client).execute(sql`select pg_advisory_lock(${MIGRATION_LOCK})`);
     await migrate(drizzle(client), { migrationsFolder });
+  } catch (error) {
+    if (errorCode(error) !== NO_PRIVILEGE) throw error;
+    throw new StartupError('DATABASE_URL: its user must own the database and the tables in it');
   } finally {
     await client.end();
   }
