@@ -1,8 +1,10 @@
+import { MINUTE } from '@job-scouting/contract/time';
 import { expect, expectAccessible, screenshot, signIn, test } from './harness';
-import { button, heading, text } from './harness/controls';
+import { button, field, heading, text } from './harness/controls';
+import { messages } from './harness/conversation';
 import { hostEvent } from './harness/events';
-import { scouted } from './harness/scouted';
-import { SMALL_PHONE } from './harness/windows';
+import { HANA, scouted } from './harness/scouted';
+import { DESK, SMALL_PHONE } from './harness/windows';
 
 test('on a small phone, the menu, titles, offline banner and toasts hide nothing', async ({
   server,
@@ -43,6 +45,29 @@ test('on a small phone, the menu, titles, offline banner and toasts hide nothing
   await page.context().setOffline(true);
   await expect(text(page, 'Offline')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a double tap answers no question, and a resize closes none', async ({ server, phone }) => {
+  const { seeker, chat } = await scouted(server);
+  const page = await phone(seeker, chat);
+  const warning = page.getByRole('dialog', { name: 'This could reveal who you are' });
+  await field(page, 'Message').fill(`Call me ${HANA.fullName}`);
+  await expect(button(page, 'Send')).toBeEnabled();
+  const { x, y } = await button(page, 'Send').boundingBox();
+
+  // The page's clock stands still, so the taps are a quarter of a second apart on any machine.
+  await page.clock.pauseAt(Date.now() + MINUTE);
+  await page.mouse.click(x + 10, y + 10);
+  await warning.waitFor();
+  await page.clock.runFor(250);
+  await page.mouse.click(x + 10, y + 10);
+  await page.clock.resume();
+  await expect(warning).toBeVisible();
+  await expect(messages(page)).toHaveCount(0);
+
+  await page.setViewportSize(DESK);
+  await button(warning, 'Send anyway').click();
+  await expect(messages(page)).toHaveCount(1);
 });
 
 test('a link waits through sign-up, and a screen left by signing out does not', async ({ server, phone }) => {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { KeyboardProvider } from '@/components/ui/keyboard';
+import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useChosenPalette } from '@/hooks/useChosenPalette';
 import { useConnectionWatch } from '@/hooks/useConnectionWatch';
@@ -16,6 +17,7 @@ function Themed({ children }: { children: ReactNode }) {
     <PaletteContext value={colors}>
       <View style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.page }}>
         {children}
+        <TapShield />
         <ToastHost />
       </View>
     </PaletteContext>

@@ -1,15 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '@/constants/texts/common';
-import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { CONTENT_WIDTH, SPACE, TARGET, TYPE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
 import { useWide } from '@/hooks/useWide';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 import { Row } from './Layout';
 import { SheetGrip } from './SheetGrip';
+import { pauseTaps, TapShield } from './TapShield';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useSheetTurn } from './useSheetTurn';
@@ -48,6 +49,11 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
     rise.start();
     return () => rise.stop();
   }, [translateY]);
+  // "Send anyway" rises to where Send was, and a sheet that closes uncovers the screen's own buttons.
+  useLayoutEffect(() => {
+    pauseTaps();
+    return pauseTaps;
+  }, []);
   // A link, a notification or the browser's Back can take its screen from under it.
   const navigation = useContext(NavigationContext);
   useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
@@ -76,7 +82,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
         >
           <SheetGrip translateY={translateY} onClose={onClose}>
             <Row spread style={styles.heading}>
-              <Text variant="section" role="heading" numberOfLines={3}>
+              <Text variant="section" role="heading" numberOfLines={3} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" color="secondary" label={commonTexts.close} onPress={onClose} />
@@ -94,6 +100,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      <TapShield />
       <ToastHost />
     </Modal>
   );
@@ -111,7 +118,8 @@ const useStyles = makeStyles((colors) => ({
   },
   middle: { justifyContent: 'center' },
   dialog: { maxWidth: 560, marginBottom: SPACE.xxl, borderRadius: 24 },
-  heading: { paddingTop: SPACE.md, paddingLeft: SPACE.xl, paddingRight: SPACE.sm },
+  title: { paddingTop: (TARGET - TYPE.section.lineHeight) / 2 },
+  heading: { alignItems: 'flex-start', paddingTop: SPACE.md, paddingLeft: SPACE.xl, paddingRight: SPACE.sm },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.sm },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingTop: SPACE.md },
 }));

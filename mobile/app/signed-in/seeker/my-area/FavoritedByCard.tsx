@@ -10,6 +10,7 @@ import { PayLine } from '@/components/terms/PayLine';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { Card, CardLink } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
+import { pauseTaps } from '@/components/ui/TapShield';
 import { Text } from '@/components/ui/Text';
 import { myAreaTexts as texts } from '@/constants/texts/myArea';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
@@ -34,6 +35,7 @@ export function FavoritedByCard({ favorite, isNew, onEdit }: Props) {
   const isOpen = answer !== 'dismissed';
 
   async function give(next: FavoriteAnswer) {
+    pauseTaps();
     onEdit(company.id, { answer: next });
     if ((await send({ companyId: company.id, answer: next })).error) onEdit(company.id, { answer });
   }
