@@ -17,6 +17,7 @@ test('hiding takes effect though the rest is refused, and Back waits and then st
   await button(page, 'Back').click();
   await expect(toast(page, 'Saving first')).toBeVisible();
   answer();
+  await expect(page.getByText('You are hidden now. The rest is not saved yet.').first()).toBeVisible();
   await expect.poll(async () => (await seeker.get('/me/profile')).visible).toBe(false);
   await expect(page.getByRole('dialog')).toContainText('portfolio.example');
   await expect(page.getByLabel('Self-introduction', { exact: true })).toHaveValue(/portfolio/);

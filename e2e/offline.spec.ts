@@ -41,6 +41,10 @@ test(
     await button(page, 'Book').click();
     await expect(text(page, /^Your ticket/)).toBeVisible();
     await expect(banner(page)).toBeHidden();
+
+    await page.context().setOffline(true);
+    await expectNeedsConnection(page, button(page, 'Cancel booking'));
+    await expect(text(page, 'This needs a connection.')).toBeHidden();
   },
 );
 

@@ -2,7 +2,7 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import { cameraPicture, plainPicture } from '../server/src/testing/pictures';
 import { PROFILE } from '../server/src/testing/server';
 import { expect, expectAccessible, screenshot, signIn, test } from './harness';
-import { button, field, text } from './harness/controls';
+import { button, field, heading, text } from './harness/controls';
 import { COMPANY, HANA, pair, scouted } from './harness/scouted';
 
 const meter = (page) => page.getByRole('progressbar', { name: 'Profile completeness' });
@@ -73,7 +73,7 @@ test(
 
     await button(page, 'Save profile').click();
     await button(page, 'Save anyway').click();
-    await expect(text(page, 'Profile saved')).toBeVisible();
+    await expect(text(page, 'Profile saved, and hidden from companies')).toBeVisible();
     expect(await account.get('/me/profile')).toMatchObject({
       skills: ['SQL', 'Go', 'Rust'],
       areas: ['osaka'],
@@ -172,7 +172,9 @@ test('a hidden seeker blocks a company from a search by name, and another from i
   await expect(text(page, 'Rival is blocked')).toBeVisible();
 
   await button(page, 'Back').click();
-  await fromPrivacy(page, 'Blocked companies');
+  await fromMenu(page, 'Privacy');
+  await expect(heading(page, 'Who cannot find me').locator('..')).toContainText(/Rival.*Blocked/);
+  await button(page, 'Blocked companies').click();
   const search = page.getByLabel('Search for a company to block');
   await search.fill('nobody');
   await expect(text(page, 'No company by that name')).toBeVisible();

@@ -12,6 +12,8 @@ export function selectRestriction({ session }: RootState, allowed?: WriteExcepti
   return session.user.suspended && !allowed ? commonTexts.restrictions.suspended : undefined;
 }
 
+export const useRestriction = () => useAppSelector(selectRestriction);
+
 /** Why a write cannot be made now, if it cannot. */
 export function useWriteObstacle(allowed?: WriteException): string | undefined {
   return useAppSelector(

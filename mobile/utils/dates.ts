@@ -1,8 +1,7 @@
 import { DAY, MINUTE, type Instant } from '@job-scouting/contract/time';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
 import { commonTexts } from '@/constants/texts/common';
 import { serverTime } from './serverClock';
 
@@ -33,8 +32,8 @@ export function formatClock(instant: Instant, timeZone?: string): string {
 
 /** Today, Yesterday or the date. */
 export function formatDay(moment: Moment): string {
-  if (isToday(moment)) return commonTexts.today;
-  return isYesterday(moment) ? commonTexts.yesterday : formatDate(moment);
+  const daysAgo = differenceInCalendarDays(serverTime(), moment);
+  return [commonTexts.today, commonTexts.yesterday][daysAgo] ?? formatDate(moment);
 }
 
 /** "Just now" or "3 hours ago", and the date after a week. */

@@ -47,8 +47,11 @@ const PaneRouter: typeof StackRouter = (options) => {
 
 /** Android's line between a phone and a tablet, in points. */
 const TABLET_SIDE = 600;
-const { width, height } = Dimensions.get('screen');
-const CAN_BE_WIDE = Platform.OS === 'web' || Math.min(width, height) >= TABLET_SIDE;
+
+function canBeWide(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Platform.OS === 'web' || Math.min(width, height) >= TABLET_SIDE;
+}
 
 /**
  * On a phone, a native stack. Elsewhere the screens above the tabs have a pane, which stands beside the tabs in a wide
@@ -63,7 +66,8 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
     NativeStackNavigationEventMap
   >(PaneRouter, props);
   const wide = useWide();
-  const hasPane = CAN_BE_WIDE && state.routes[0]?.name === 'Tabs' && state.routes.length > 1;
+  const [usesPane] = useState(canBeWide);
+  const hasPane = usesPane && state.routes[0]?.name === 'Tabs' && state.routes.length > 1;
   const opened = hasPane && wide ? state.routes[1] : undefined;
   const covered = hasPane && !wide;
   const [listBeside, setListBeside] = useState(false);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState, Dimensions, Linking } from 'react-native';
 import { signedIn, signedOut } from '@/store/session';
 import { refuse } from '@/testing/fakeServer';
 import { COUNTS, openLink, pressAndroidBack, renderApp, USERS } from '@/testing/render';
@@ -89,4 +89,19 @@ test('coming back to the app reconnects and catches up', async () => {
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
   expect(await screen.findByLabelText('Inbox, 3 new')).toBeOnTheScreen();
   expect(transport.reconnectNow).toHaveBeenCalled();
+});
+
+test('turning a tablet keeps the open sheet, and shows the tabs only while they have room', async () => {
+  const phone = Dimensions.get('screen');
+  const resize = (size) => act(async () => Dimensions.set({ window: size, screen: size }));
+  const tabs = () => screen.queryByLabelText('My area');
+  await resize({ ...phone, width: 820, height: 1180 });
+  await renderApp({ user: USERS.seeker, link: 'settings' });
+  fireEvent.press(await screen.findByLabelText('Request data deletion'));
+  expect(tabs()).toBeNull();
+
+  await resize({ ...phone, width: 1180, height: 820 });
+  fireEvent.press(screen.getByLabelText('Keep my account'));
+  expect(tabs()).toBeOnTheScreen();
+  await resize(phone);
 });

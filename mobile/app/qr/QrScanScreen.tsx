@@ -19,13 +19,14 @@ export default function QrScanScreen({ navigation }: ScreenProps<'QrScan'>) {
   // The camera must not keep running under the next screen.
   const focused = useIsFocused();
   const [typed, setTyped] = useState('');
-  const [refused, setRefused] = useState(false);
+  const [refusedText, setRefusedText] = useState<string>();
+  const refused = typed === refusedText;
   const open = (code: string) => navigation.navigate('QrCode', { code });
 
   function submit() {
     const code = codeTyped(typed);
-    setRefused(!code);
     if (code) open(code);
+    else setRefusedText(typed);
   }
 
   return (

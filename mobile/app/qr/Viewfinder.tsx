@@ -40,17 +40,25 @@ export function Viewfinder({ onCode }: { onCode: (code: string) => void }) {
 
   if (denied) {
     // A page cannot open the browser's settings, so its text says where they are.
-    const way =
+    const { text, ...button } =
       Platform.OS === 'web'
-        ? { text: texts.deniedInBrowser, action: { label: commonTexts.retry, onPress: askPermission } }
-        : {
-            text: texts.denied,
-            action: { label: texts.openSettings, onPress: () => Linking.openSettings() },
-          };
-    return <EmptyState icon="camera-outline" title={texts.deniedTitle} {...way} />;
+        ? { text: texts.deniedInBrowser, label: commonTexts.retry, onPress: askPermission }
+        : { text: texts.denied, label: texts.openSettings, onPress: () => Linking.openSettings() };
+    return (
+      <EmptyState
+        icon="camera-outline"
+        title={texts.deniedTitle}
+        text={text}
+        action={{ ...button, variant: 'secondary' }}
+      />
+    );
   }
   if (broken) {
-    const action = { label: commonTexts.retry, onPress: () => setBroken(false) };
+    const action = {
+      variant: 'secondary',
+      label: commonTexts.retry,
+      onPress: () => setBroken(false),
+    } as const;
     return <EmptyState icon="camera-outline" title={texts.brokenTitle} text={texts.broken} action={action} />;
   }
   return (

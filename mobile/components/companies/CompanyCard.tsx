@@ -2,16 +2,20 @@ import type { Company } from '@job-scouting/contract/companies';
 import { useNavigation } from '@react-navigation/native';
 import { CompanyLogo } from '@/components/ui/Avatars';
 import { StatusPill } from '@/components/ui/Badges';
-import { Card, CardLink } from '@/components/ui/Card';
+import { Card, CardLink, type CardProps } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { companyTexts } from '@/constants/texts/companies';
 import { CompanyFacts } from './CompanyFacts';
 
-export function CompanyCard({ company }: { company: Company & { blocked?: boolean } }) {
+interface Props extends Pick<CardProps, 'style'> {
+  company: Company & { blocked?: boolean };
+}
+
+export function CompanyCard({ company, style }: Props) {
   const navigation = useNavigation();
   return (
-    <Card onPress={() => navigation.navigate('Company', { id: company.id })}>
+    <Card style={style} onPress={() => navigation.navigate('Company', { id: company.id })}>
       <Row gap="md">
         <CompanyLogo company={company} />
         <Column grow>

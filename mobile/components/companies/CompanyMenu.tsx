@@ -23,7 +23,7 @@ export function CompanyMenu({ company, onBrand }: Props) {
         label={texts.more(company.name)}
         onBrand={onBrand}
         entries={[
-          { icon: 'flag-outline', title: texts.report, onPress: () => setSheet('report') },
+          { icon: 'flag-outline', title: texts.report, tone: 'warning', onPress: () => setSheet('report') },
           company.blocked
             ? { icon: 'ban-outline', title: texts.manageBlocks, onPress: () => navigation.navigate('Blocks') }
             : { icon: 'ban-outline', title: texts.block, tone: 'danger', onPress: () => setSheet('block') },

@@ -7,7 +7,7 @@ import { SPACE } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useOnline } from '@/hooks/useOnline';
 import { makeStyles } from '@/hooks/useTheme';
-import { selectRestriction } from '@/hooks/useWriteObstacle';
+import { useRestriction } from '@/hooks/useWriteObstacle';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { retryAsked } from '@/store/live/failedRefreshes';
 import { probeServer } from '@/store/refresh';
@@ -18,7 +18,7 @@ export function Banners() {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const refreshFailed = useAppSelector((state) => state.failedRefreshes.onScreen > 0);
-  const restriction = useAppSelector(selectRestriction);
+  const restriction = useRestriction();
   return (
     <>
       {!online && (

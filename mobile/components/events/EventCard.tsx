@@ -1,16 +1,15 @@
 import type { CompanyEvent } from '@job-scouting/contract/events';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { CompanyLogo } from '@/components/ui/Avatars';
-import { Card } from '@/components/ui/Card';
+import { Card, type CardProps } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { EventFacts } from './EventFacts';
 
-export function EventCard({ event, footer }: { event: CompanyEvent; footer?: ReactNode }) {
+export function EventCard({ event, ...card }: { event: CompanyEvent } & Pick<CardProps, 'footer' | 'style'>) {
   const navigation = useNavigation();
   return (
-    <Card onPress={() => navigation.navigate('Event', { id: event.id })} footer={footer}>
+    <Card onPress={() => navigation.navigate('Event', { id: event.id })} {...card}>
       <Row gap="md">
         <CompanyLogo company={event.company} />
         <Column grow gap="xs">

@@ -75,7 +75,7 @@ export const useInputStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   text: { fontSize: TYPE.body.fontSize, color: colors.body, outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: 132, textAlignVertical: 'top' },
+  multiline: { minHeight: 132, lineHeight: TYPE.body.lineHeight, textAlignVertical: 'top' },
   focused: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 }));

@@ -25,7 +25,7 @@ export function TextField<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error },
+    fieldState: { error, isDirty },
   } = useField({ control, name, label });
   const text = String(value ?? '');
   return (
@@ -41,7 +41,8 @@ export function TextField<Values extends FieldValues, Output>({
         aria-label={label}
         value={text}
         invalid={!!error}
-        onBlur={onBlur}
+        // Leaving a field checks it, unless nothing was typed there.
+        onBlur={isDirty ? onBlur : undefined}
         onChangeText={(typed) => {
           onChange(typed);
           onChangeText?.(typed);

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-interface Props {
+export interface CardProps {
   children: ReactNode;
   /** Makes the content one button. Other buttons go in `corner` or `footer`, since buttons cannot nest. */
   onPress?: () => void;
@@ -21,7 +21,7 @@ interface Props {
   testID?: string;
 }
 
-export function Card({ children, onPress, label, corner, footer, edge, style, testID }: Props) {
+export function Card({ children, onPress, label, corner, footer, edge, style, testID }: CardProps) {
   const styles = useStyles();
   return (
     <View testID={testID} style={[styles.card, edge && styles[edge], style]}>

@@ -13,6 +13,8 @@ interface Props {
   children: ReactNode;
   /** The buttons pinned at the bottom. */
   action?: ReactNode;
+  /** For an action that writes nothing, which would otherwise be said to need a connection. */
+  worksOffline?: boolean;
   /** Turns on pull to refresh: pass a query's `refetch`. */
   onRefresh?: () => unknown;
   /** For content without a control: it takes the keyboard's focus itself, so that arrow keys scroll it. */
@@ -23,7 +25,7 @@ interface Props {
 const INPUT_MARGIN = 2 * SPACE.xxl;
 
 /** The frame of a detail screen or form: it scrolls, and stays clear of the keyboard and the home bar. */
-export function Screen({ children, action, onRefresh, textOnly }: Props) {
+export function Screen({ children, action, worksOffline, onRefresh, textOnly }: Props) {
   const bottom = useBottomInset();
   const [barHeight, setBarHeight] = useState(bottom);
   return (
@@ -44,7 +46,7 @@ export function Screen({ children, action, onRefresh, textOnly }: Props) {
           offset={{ opened: bottom }}
           onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
         >
-          <ActionBar>{action}</ActionBar>
+          <ActionBar worksOffline={worksOffline}>{action}</ActionBar>
         </KeyboardStickyView>
       ) : null}
     </>
@@ -52,13 +54,13 @@ export function Screen({ children, action, onRefresh, textOnly }: Props) {
 }
 
 /** Pins buttons below a list. `Screen` has one built in. */
-export function ActionBar({ children }: { children: ReactNode }) {
+export function ActionBar({ children, worksOffline }: Pick<Props, 'children' | 'worksOffline'>) {
   const styles = useStyles();
   const online = useOnline();
   return (
     <View style={[styles.bar, { paddingBottom: useBottomInset() }]}>
       <View style={styles.buttons}>
-        {!online && (
+        {!online && !worksOffline && (
           <Text variant="caption" centered>
             {commonTexts.offlineAction}
           </Text>

@@ -17,9 +17,8 @@ interface Props<Id> {
 
 export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Props<Id>) {
   const styles = useStyles();
-  const isNarrow = useNarrow();
-  // Tabs that shrank in proportion would then break a short label's one word.
-  const isTight = useLargeText() || isNarrow;
+  const largeText = useLargeText();
+  const smallLabels = useNarrow() && !largeText;
   return (
     <View role="tablist" style={styles.tray}>
       {tabs.map(({ id, label, count, hasNews }) => {
@@ -30,10 +29,10 @@ export function SegmentedTabs<Id extends string>({ tabs, value, onChange }: Prop
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(id)}
-            style={[styles.tab, isTight && styles.equal, selected && styles.selected]}
+            style={[styles.tab, largeText && styles.equal, selected && styles.selected]}
           >
             <Text
-              variant="label"
+              variant={smallLabels ? 'badge' : 'label'}
               color={selected ? 'onAction' : 'body'}
               centered
               maxFontSizeMultiplier={1.25}
@@ -65,6 +64,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', padding: SPACE.xs, borderRadius: RADIUS.sm },
+  /** Tabs that shrank in proportion would break a short label's one word. */
   equal: { flexBasis: 0, paddingHorizontal: 0 },
   selected: { backgroundColor: colors.action },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.action },

@@ -12,8 +12,9 @@ export const privacyTexts = {
   visible: 'You are visible, without your name',
   visibleLine: (code: string) => `Companies know you only as ${code} until you accept a scout.`,
   hidden: 'You are hidden from every company',
-  hiddenLine: 'Nobody finds you in search. Scouts that you already have go on.',
+  hiddenLine: 'Nobody finds you in search. Your existing scouts continue.',
   hideNow: 'Hide my profile',
+  showAgain: 'Change this in my profile',
   hiddenNow: 'Your profile is hidden',
 
   hiddenFrom: 'Who cannot find me',
@@ -23,6 +24,7 @@ export const privacyTexts = {
     name: 'Named under “Hide me from”',
     namesake: 'Has the name of a company that you blocked',
   } satisfies Record<HidingReason, string>,
+  blocked: 'Blocked',
   everyUnverified: 'Every company that is not verified',
   everyUnverifiedLine: 'So that nobody can look for you from a new account',
 
@@ -40,9 +42,9 @@ export const privacyTexts = {
     done: `${name} is off the list`,
   }),
 
-  keepingCard: 'Still has an earlier card',
+  keepingCard: 'Who still has my card',
   keepingCardLine:
-    'A scout that is open or accepted goes on. The company keeps your card as it last saw it, and sees no later change. Block it to end that.',
+    'A company whose scout is open or accepted keeps your card as it was before you hid, and sees no later change. Block it to end that.',
 
   workplace: 'Where do you work now?',
   workplaceHint: 'That company will not find you, even if it registers later. No company sees your answer.',

@@ -97,6 +97,7 @@ export const profileTexts = {
 
   save: 'Save profile',
   saved: 'Profile saved',
+  savedHidden: 'Profile saved, and hidden from companies',
   warningTitle: 'This could identify you',
   warning: 'Companies can read this text before you accept a scout.',
   couldIdentify: (parts: string[]) => `This could identify you: ${[...new Set(parts)].join(', ')}`,

@@ -15,7 +15,6 @@ export const settingsTexts = {
   terms: 'Terms',
   privacy: 'Privacy policy',
   contact: 'Contact us',
-  writeTo: (address: string) => `Our address is ${address}`,
   fileNotSaved: 'The file could not be saved. Free some space on this device, then try again.',
   account: 'Account',
   everywhere: {

@@ -43,12 +43,12 @@ function EventPage({ event, onRefresh }: { event: CompanyEvent; onRefresh: () =>
   const seatAction = myTicket ? <TicketStub ticket={myTicket} /> : <BookButton event={event} />;
   const hostActions = user?.companyId === event.companyId && <HostActions event={event} />;
   return (
-    <Screen onRefresh={onRefresh} action={isSeeker ? seatAction : hostActions}>
+    <Screen onRefresh={onRefresh} action={isSeeker ? seatAction : hostActions} worksOffline={!mayBook}>
       <Hero title={event.title} subtitle={company.name} leading={<CompanyLogo company={company} />} />
       <Card>
         <EventFacts event={event}>
-          {isSeeker && <IconText icon="people-outline">{texts.capacity(event.capacity)}</IconText>}
           <HostTime event={event} />
+          {isSeeker && <IconText icon="people-outline">{texts.capacity(event.capacity)}</IconText>}
         </EventFacts>
         {event.mode === 'online' && onlineUrl && event.status !== 'cancelled' ? (
           <Button

@@ -8,7 +8,7 @@ export function AboutLinks() {
   const { termsUrl, privacyUrl, contactEmail } = useAboutQuery().data ?? {};
   if (!termsUrl && !privacyUrl && !contactEmail) return null;
   return (
-    <SettingsGroup title={texts.about} note={contactEmail ? texts.writeTo(contactEmail) : undefined}>
+    <SettingsGroup title={texts.about}>
       {termsUrl ? (
         <SettingsRow icon="document-text-outline" title={texts.terms} onPress={() => openOutside(termsUrl)} />
       ) : null}
@@ -23,6 +23,7 @@ export function AboutLinks() {
         <SettingsRow
           icon="mail-outline"
           title={texts.contact}
+          subtitle={contactEmail}
           onPress={() => openOutside(`mailto:${contactEmail}`)}
         />
       ) : null}

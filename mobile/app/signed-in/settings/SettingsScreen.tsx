@@ -16,7 +16,7 @@ import { SignOutEverywhere } from './SignOutEverywhere';
 
 const THEMES = THEME_CHOICES.map((id) => ({ id, label: texts.themes[id] }));
 
-/** Notifications, the theme, the operator's links, the account's data, and signing out. */
+/** Notifications, the theme, the account's data, signing out, and the operator's links. */
 export default function SettingsScreen() {
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => state.preferences.theme);
@@ -35,7 +35,6 @@ export default function SettingsScreen() {
         <GroupTitle title={texts.theme} />
         <SegmentedTabs tabs={THEMES} value={theme} onChange={(choice) => dispatch(themeChosen(choice))} />
       </Column>
-      <AboutLinks />
       <SettingsGroup title={texts.yourData}>
         <DataDownload />
         {deletionRequestedAt ? null : <DeletionRequest role={role} />}
@@ -49,6 +48,7 @@ export default function SettingsScreen() {
           onPress={() => dispatch(signOut())}
         />
       </SettingsGroup>
+      <AboutLinks />
     </Screen>
   );
 }

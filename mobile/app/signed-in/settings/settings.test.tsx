@@ -39,7 +39,7 @@ test('only the links that the operator has set are offered', async () => {
   const about = { termsUrl: null, privacyUrl: null, contactEmail: 'help@example.com' };
   Linking.openURL.mockResolvedValue(true);
   await renderApp({ user: USERS.seeker, link: 'settings', replies: { 'GET /about': about } });
-  await press('Contact us');
+  fireEvent.press(await screen.findByText('help@example.com'));
   expect(Linking.openURL).toHaveBeenCalledWith('mailto:help@example.com');
   expect(screen.queryByLabelText('Terms')).toBeNull();
 });

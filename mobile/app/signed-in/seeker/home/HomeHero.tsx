@@ -21,7 +21,7 @@ export function HomeHero() {
           <IconText icon={visible ? 'eye' : 'eye-off'} color="onBrand" iconColor="onBrand">
             {visible ? texts.visible : texts.hidden}
           </IconText>
-          {profile.completeness < 100 ? (
+          {profile.completeness < 100 && !user?.suspended ? (
             <Button
               compact
               label={texts.finishProfile(profile.completeness)}

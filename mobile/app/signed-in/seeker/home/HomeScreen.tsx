@@ -13,6 +13,8 @@ import { WorkplacePrompt } from '../privacy/WorkplacePrompt';
 import { Carousel } from './Carousel';
 import { HomeHero } from './HomeHero';
 
+const EQUAL_HEIGHT = { flexGrow: 1 };
+
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const query = useHomeQuery();
   const openMyArea = (tab: MyAreaTab) => () => navigation.navigate('MyArea', { tab });
@@ -42,11 +44,11 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             <NextInterview />
             <SectionTitle title={texts.events} onSeeAll={() => navigation.navigate('Events')} />
             <Carousel items={upcomingEvents} empty={texts.noEvents}>
-              {(event) => <EventCard event={event} />}
+              {(event) => <EventCard event={event} style={EQUAL_HEIGHT} />}
             </Carousel>
             <SectionTitle title={texts.companies} onSeeAll={() => navigation.navigate('Companies')} />
             <Carousel items={featuredCompanies} empty={texts.noCompanies}>
-              {(company) => <CompanyCard company={company} />}
+              {(company) => <CompanyCard company={company} style={EQUAL_HEIGHT} />}
             </Carousel>
           </>
         )}

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { reachTexts as texts } from '@/constants/texts/reach';
 import type { Ink } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
+import { useRestriction } from '@/hooks/useWriteObstacle';
 import { useReachQuery } from '@/store/api/favorites';
 import { useProfileQuery } from '@/store/api/profile';
 import { formatDate } from '@/utils/dates';
@@ -70,9 +71,10 @@ function Measures({ reach }: { reach: Reach }) {
 function NextStep() {
   const navigation = useNavigation();
   const profile = useProfileQuery().data;
+  const restricted = useRestriction();
   const missing = profile ? completeness({ ...profile, hasPhoto: profile.photoUrl !== null }).missing : [];
   const step = (Object.keys(texts.steps) as CompletenessPart[]).find((part) => missing.includes(part));
-  if (!step) return null;
+  if (!step || restricted) return null;
   return (
     <Lead icon="bulb" title={texts.steps[step]} onPress={() => navigation.navigate('Profile')}>
       <Text variant="caption">{texts.nextStep}</Text>

@@ -14,12 +14,8 @@ export default function DisclosuresScreen() {
       query={useDisclosuresInfiniteQuery()}
       renderItem={renderDisclosure}
       keyOf={keyOf}
-      header={
-        <>
-          <Text variant="small">{privacyTexts.disclosuresLine}</Text>
-          <Text variant="caption">{privacyTexts.earlierDetails}</Text>
-        </>
-      }
+      header={<Text variant="small">{privacyTexts.disclosuresLine}</Text>}
+      footer={<Text variant="caption">{privacyTexts.earlierDetails}</Text>}
       empty={{
         icon: 'lock-closed-outline',
         title: privacyTexts.noDisclosuresTitle,

@@ -16,6 +16,7 @@ export default function OwnCardScreen({ navigation }: ScreenProps<'OwnCard'>) {
   return (
     <Screen
       textOnly
+      worksOffline
       onRefresh={card.refetch}
       action={<Button label={privacyTexts.editProfile} onPress={() => navigation.popTo('Profile')} />}
     >

@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
 import { privacyTexts as texts } from '@/constants/texts/privacy';
 import { useHiddenFromQuery } from '@/store/api/hiding';
+import { useBlocksInfiniteQuery } from '@/store/api/privacy';
 import { useProfileQuery } from '@/store/api/profile';
 import { HiddenCompanies } from './HiddenCompanies';
 import { HiddenNames } from './HiddenNames';
@@ -20,13 +21,14 @@ const LINKS = [
 export default function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const query = useHiddenFromQuery();
   const { data: profile } = useProfileQuery();
+  const blocks = useBlocksInfiniteQuery().data?.pages[0]?.items ?? [];
   const hiddenFrom = query.data;
   return (
     <Screen onRefresh={query.refetch}>
       {profile && <PrivacyHero profile={profile} />}
       {hiddenFrom ? (
         <>
-          <HiddenCompanies {...hiddenFrom} />
+          <HiddenCompanies {...hiddenFrom} blocks={blocks} />
           <KeepingCard companies={hiddenFrom.keepingCard} />
           <HiddenNames names={hiddenFrom.names} />
         </>

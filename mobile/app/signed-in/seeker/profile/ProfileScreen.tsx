@@ -10,10 +10,11 @@ import { CompletenessCard, CompletenessStrip } from './Completeness';
 import { FindingsLeft, FindingsSheet } from './Findings';
 import { FirstSteps } from './FirstSteps';
 import { PhotoSection } from './PhotoSection';
+import { PrivacyLinks } from './PrivacyLinks';
 import { IdentityFields, PublicFields } from './ProfileFields';
 import { SaveButton } from './SaveButton';
 import { useProfileEditor } from './useProfileEditor';
-import { PrivacyLinks, VisibilitySection } from './VisibilitySection';
+import { VisibilitySection } from './VisibilitySection';
 
 export default function ProfileScreen() {
   const query = useProfileQuery();

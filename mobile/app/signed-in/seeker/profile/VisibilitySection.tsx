@@ -1,10 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { FormSection } from '@/components/form/Field';
 import { SwitchField } from '@/components/form/SwitchField';
-import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsRow';
-import { navigationTexts } from '@/constants/texts/navigation';
-import { privacyTexts } from '@/constants/texts/privacy';
 import { profileTexts } from '@/constants/texts/profile';
 import type { ProfileControl } from './profileForm';
 import { VisibilityCallout } from './VisibilityCallout';
@@ -23,24 +19,5 @@ export function VisibilitySection({ control, saved }: { control: ProfileControl;
       />
       <VisibilityCallout visible={saved} />
     </FormSection>
-  );
-}
-
-export function PrivacyLinks() {
-  const navigation = useNavigation();
-  return (
-    <SettingsGroup>
-      <SettingsRow
-        icon="eye-outline"
-        title={privacyTexts.ownCard}
-        onPress={() => navigation.navigate('OwnCard')}
-      />
-      <SettingsRow
-        icon="shield-checkmark-outline"
-        title={navigationTexts.titles.Privacy}
-        subtitle={profileTexts.privacyLine}
-        onPress={() => navigation.navigate('Privacy')}
-      />
-    </SettingsGroup>
   );
 }

@@ -31,7 +31,7 @@ export function useProfileEditor(profile: Profile) {
         }
         return saving.unwrap();
       },
-      { toast: profileTexts.saved, values: draftOf },
+      { toast: form.getValues('visible') ? profileTexts.saved : profileTexts.savedHidden, values: draftOf },
     );
 
   async function save() {
