@@ -6,7 +6,7 @@ import { useAppSelector } from '@/store/hooks';
 export type WriteException = 'whileDeleting' | 'whileSuspended';
 
 /** Why this account may not make a write, in words for its owner. */
-export function selectRestriction({ session }: RootState, allowed?: WriteException): string | undefined {
+function selectRestriction({ session }: RootState, allowed?: WriteException): string | undefined {
   if (!session || allowed === 'whileDeleting') return undefined;
   if (session.user.deletionRequestedAt) return commonTexts.restrictions.deleting;
   return session.user.suspended && !allowed ? commonTexts.restrictions.suspended : undefined;
