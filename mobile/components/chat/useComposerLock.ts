@@ -5,9 +5,8 @@ import { useOnline } from '@/hooks/useOnline';
 import { useScoutOpening } from '@/hooks/useScoutOpening';
 import { useSide } from '@/hooks/useSide';
 import { useThreadState } from '@/hooks/useThread';
-import { selectRestriction } from '@/hooks/useWriteObstacle';
+import { useRestriction } from '@/hooks/useWriteObstacle';
 import { useProfileQuery } from '@/store/api/profile';
-import { useAppSelector } from '@/store/hooks';
 import type { Thread } from '@/utils/chat/thread';
 
 /** Whether a message can be written now and, if something that a retry may cure is in the way, what that is. */
@@ -15,7 +14,7 @@ export function useComposerLock(scout: Scout, thread: Thread) {
   const closeReason = useThreadState(thread, 'closeReason') ?? scout.closeReason;
   const link = useThreadState(thread, 'link');
   const interrupted = !useOnline() || link === 'interrupted';
-  const restriction = useAppSelector((state) => selectRestriction(state));
+  const restriction = useRestriction();
   const opening = useScoutOpening(scout);
 
   const anonymous = useSide() === 'seeker' && scout.seeker?.fullName === undefined;

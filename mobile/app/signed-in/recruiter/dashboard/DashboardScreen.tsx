@@ -13,11 +13,10 @@ import { Text } from '@/components/ui/Text';
 import { eventTexts } from '@/constants/texts/events';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
-import { selectRestriction } from '@/hooks/useWriteObstacle';
+import { useRestriction } from '@/hooks/useWriteObstacle';
 import { useFavoritesInfiniteQuery } from '@/store/api/favorites';
 import { useDashboardQuery } from '@/store/api/home';
 import { useOwnCompanyQuery } from '@/store/api/ownCompany';
-import { useAppSelector } from '@/store/hooks';
 import { HiringFunnel } from '../hiring/HiringFunnel';
 import { COMPANY_MENU } from '../menu';
 import { SavedSearches } from '../search/SavedSearches';
@@ -32,7 +31,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
   const query = useDashboardQuery();
   const { data: company, refetch: refetchCompany } = useOwnCompanyQuery();
   const interested = useFavoritesInfiniteQuery({ waiting: true, limit: INTERESTED_SHOWN });
-  const restricted = useAppSelector(selectRestriction);
+  const restricted = useRestriction();
   const openScouts = (status?: ScoutStatus) => navigation.navigate('Scouts', { status });
   return (
     <QueryView query={query}>
