@@ -9,6 +9,15 @@ const VARIANTS: [RegExp, string][] = [
   [/(cent|theat|fib)re/g, '$1er'],
   [/(licen|defen)ce/g, '$1se'],
   [/programme(?![dr])/g, 'program'],
+  [/(fulfil|enrol)(?=ment)/g, '$1l'],
+  [/mould/g, 'mold'],
+  [/paed/g, 'ped'],
+  [/mgmt/g, 'management'],
+  // A certificate's grade: 二級 and 2級.
+  [/一/g, '1'],
+  [/二/g, '2'],
+  [/三/g, '3'],
+  [/四/g, '4'],
   // Katakana, as `fold` leaves it: ヴァ and バ, ウェブ and ウエブ, サーバー and サーバ.
   [/ゔぁ/g, 'ば'],
   [/ゔぃ|ゔ(?=ゅ)/g, 'び'],
@@ -21,7 +30,7 @@ const VARIANTS: [RegExp, string][] = [
 
 const ANY_VARIANT = new RegExp(VARIANTS.map(([variant]) => variant.source).join('|'));
 
-/** One spelling for British and American words, and for a loanword's forms in katakana. Takes folded text. */
+/** One spelling for British and American words, a grade, and a loanword's forms in katakana. Takes folded text. */
 export function respell(folded: string): string {
   if (!ANY_VARIANT.test(folded)) return folded;
   return VARIANTS.reduce((text, [variant, usual]) => text.replace(variant, usual), folded);
