@@ -1,4 +1,5 @@
 import type { CatalogFile } from '../platform/config/catalog';
+import { fieldOf } from './fields';
 import { inLatinLetters } from './spelled-letters';
 import { beginningsOf, spellingOf } from './spelling';
 
@@ -13,10 +14,10 @@ const VERSION = /^(?:(?:v|ver|version|cs|cc)?\d{1,4}(?:\.\d+){0,2}[x+]?|cc)$/;
 const LONGEST_VERSION = 14;
 const KIND_OF_TOOL =
   /(?:js|lang|(?:programming)?language|programming|scripting|develop(?:ment|er)|framework|library|db|database|言語|開発)$/;
-const FILLER =
-  /(?:skills?|experience|knowledge|techniques|methodolog(?:y|ies)|の?(?:すきる|経験|知識|業務|能力|資格))$/;
 /** A shorter word can change its meaning with an "s": Rails, Teams, pandas. */
 const PLURAL = /(?<=.{6})(?:ies|(?<=ss)es|(?<=.{6}[^su])s)$/;
+/** Such a name can hold a company's, as "Toyota Production System" does. */
+const PROPER_NAME = / \p{Lu}/u;
 const TWO_NAMES = /^([^(（]+)[(（]([^(（]+)[)）]$/;
 /** Dropped even from a skill that the catalogue lacks. Not Google or Amazon, whose products have plain names. */
 const SELDOM_TELLING =
@@ -72,7 +73,7 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
     inSingular.get(singular(spelling)) ??
     lessKind(spelling) ??
     lessVersion(spelling) ??
-    listed.get(inLatinLetters(spelling) ?? spelling.replace(FILLER, ''));
+    listed.get(inLatinLetters(spelling) ?? fieldOf(spelling));
 
   /** As in "Machine learning (ML)". */
   function namedTwice(label: string): Skill | undefined {
@@ -96,7 +97,9 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
     lookUp,
     keyOf,
     beginnings: beginningsOf(listed.keys()),
-    subjectWords: new Set(names.flatMap(({ words, skill }) => (skill.isTool ? [] : words))),
+    subjectWords: new Set(
+      names.flatMap(({ name, words, skill }) => (skill.isTool || PROPER_NAME.test(name) ? [] : words)),
+    ),
     everydayWords: new Map(everydayWords.map((word) => [spellingOf(word), word])),
   };
 }
