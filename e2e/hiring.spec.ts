@@ -64,12 +64,19 @@ test('a team finds a candidate, hands them over, keeps notes and exports its lis
 
   await button(page, 'Export CSV').click();
   expect(await downloaded(page, inSheet(page, 'Export'))).toMatch(/^\ufeff"Code"[^]*佐藤 花子[^]*Hana Mori/);
+  await select(page, 'Stage').selectOption('Hired');
   await tab(page, /Dashboard/).click();
   await expect(page.getByTestId('funnel')).toHaveText(
     /Sent\s*3\s*Opened\s*3\s*Accepted\s*2\s*Interviewed\s*1\s*Hired\s*1/,
   );
   await expect(page.getByTestId('declines')).toHaveText(/pay\D*1/i);
   await expectAccessible(page);
+  await button(page, /1 Declined$/).click();
+  await expect(button(page, /Backend engineer/)).toHaveText([new RegExp(decliner.publicCode)]);
+  await select(page, 'Status').selectOption('Accepted');
+  await tab(page, /Inbox/).click();
+  await tab(page, /Scouts/).click();
+  await expect(button(page, /Backend engineer/)).toHaveCount(2);
 
   const seekers = await phone(hana.seeker, { path: 'profile/disclosures' });
   await expect(text(seekers, /exported/i)).toBeVisible();
@@ -87,7 +94,10 @@ test('an interview is proposed in Tokyo, chosen in London, put in a calendar and
 
   await button(company, 'Propose an interview').click();
   await company.getByLabel('Time 1', { exact: true }).fill('2020-01-06T18:00');
+  await button(company, 'Send proposal').click();
+  await expect(text(company, 'Give a place or a link')).toBeVisible();
   await field(company, 'Link').fill('meet.example/room-4');
+  await expect(text(company, 'Give a place or a link')).toBeHidden();
   await button(company, 'Send proposal').click();
   await expect(text(company, 'This time has passed. Choose a later one')).toBeVisible();
   await button(company, 'Add another time').click();

@@ -17,13 +17,14 @@ test('a position is written once, and each signed scout from it takes a pick and
   await button(recruiter, 'New position').click();
   await field(recruiter, 'Position').fill(OFFER.position);
   await field(recruiter, 'Letter').fill(LETTER);
-  await field(recruiter, 'Pay from').fill('６，０００，０００');
-  await field(recruiter, 'Pay up to').fill('850');
+  await field(recruiter, 'Pay from').fill('900万');
+  await field(recruiter, 'Pay up to').fill('850万');
   await recruiter.getByRole('combobox', { name: 'Work style' }).selectOption('Hybrid');
   await button(recruiter, 'Save position').click();
   await expect(text(recruiter, 'This is less than the lowest pay')).toBeVisible();
   await expectAccessible(recruiter);
-  await field(recruiter, 'Pay up to').fill('850万');
+  await field(recruiter, 'Pay from').fill('６，０００，０００');
+  await expect(text(recruiter, 'This is less than the lowest pay')).toBeHidden();
   await button(recruiter, 'Save position').click();
   await expect(button(recruiter, PAY)).toBeVisible();
   await expectAccessible(recruiter);
@@ -39,6 +40,9 @@ test('a position is written once, and each signed scout from it takes a pick and
   }
   await pickPositionFor(first, 'Your Go work stood out.');
   await expect(field(recruiter, 'A line for this person')).toBeFocused();
+  await button(recruiter, 'Back').click();
+  await button(recruiter, 'Send scout').click();
+  await expect(field(recruiter, 'A line for this person')).toHaveValue('Your Go work stood out.');
   await button(recruiter, /^Add your signature/).click();
   await field(recruiter, 'Name').fill('Aoi');
   await field(recruiter, 'Job title').fill('Head of platform');
@@ -53,6 +57,7 @@ test('a position is written once, and each signed scout from it takes a pick and
   await pickPositionFor(second);
   await button(recruiter, 'Send scout').click();
   await button(recruiter, 'Add a line').click();
+  await expect(field(recruiter, 'A line for this person')).toBeFocused();
   await button(recruiter, 'Send scout').click();
   await expect.poll(async () => (await second.get('/scouts')).items).toMatchObject([{ message: LETTER }]);
 

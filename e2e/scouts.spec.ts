@@ -33,7 +33,7 @@ test(
       sendScout(recruiter, OFFER),
     ]);
     await tab(recruiter, /Scouts/).click();
-    await button(recruiter, /Pay not stated/).click();
+    await text(recruiter, OFFER.position).click();
     await expect(recruiter.getByTestId('pinned-scout')).toContainText('Sent');
 
     await button(seeker, new RegExp(COMPANY)).click();
@@ -248,15 +248,16 @@ test('both scouts lists filter by state', async ({ server, phone }) => {
   const { seeker, recruiter } = await scouted(server);
   const myArea = await phone(seeker, { path: 'my-area' });
   await myArea.getByRole('tab', { name: /^Scouts/ }).click();
-  for (const [page, unopened] of [
-    [myArea, 'New'],
-    [await phone(recruiter, { path: 'scouts' }), 'Sent'],
+  const scouts = await phone(recruiter, { path: 'scouts?status=mistyped' });
+  for (const [page, unopened, choose] of [
+    [myArea, 'New', (name) => myArea.getByRole('checkbox', { name }).click()],
+    [scouts, 'Sent', (name) => scouts.getByRole('combobox', { name: 'Status' }).selectOption(name)],
   ]) {
     await expect(text(page, OFFER.position)).toBeVisible();
     await expectAccessible(page);
-    await page.getByRole('checkbox', { name: 'Accepted' }).click();
-    await expect(text(page, 'No scout is in this state.')).toBeVisible();
-    await page.getByRole('checkbox', { name: unopened }).click();
+    await choose('Accepted');
+    await expect(text(page, 'No scouts match')).toBeVisible();
+    await choose(unopened);
     await expect(text(page, OFFER.position)).toBeVisible();
   }
 });

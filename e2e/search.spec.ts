@@ -73,6 +73,7 @@ test('a recruiter finds people in their own words, sees why, passes, and saves t
   await expectCards(page, arrival, one, both);
   await button(page, 'Saved searches').click();
   await expect(button(page.getByRole('dialog'), /Gophers.*No new matches/)).toBeVisible();
+  await expect(inSheet(page, 'Save search')).toBeHidden();
   await inSheet(page, 'Delete Gophers').click();
   await inSheet(page, 'Delete').click();
   await expect(inSheet(page, 'Save search')).toBeVisible();
@@ -116,6 +117,12 @@ test('search scrolls through every page once, and narrows by suggestions and chi
   await expectCards(page, wanted);
   await button(page, 'Clear filters').click();
   await expect(text(page, '45 people')).toBeVisible();
+
+  await field(page, 'Keywords or a code').fill('figma, ＯＳＡＫＡ');
+  await button(page, 'Search Osaka as an area').click();
+  await expectCards(page, wanted);
+  await expect(field(page, 'Keywords or a code')).toHaveValue('figma');
+  await expect(button(page, 'Remove Osaka')).toBeVisible();
 });
 
 test('a seeker adds skills by Enter, by a pasted list and from the suggestions', async ({

@@ -2,7 +2,6 @@ import { isOpen } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { ContactRows } from '@/components/ContactRows';
 import { HiringBar } from '@/components/hiring/HiringBar';
 import { CompanyChangeLine } from '@/components/scouts/CompanyChangeNote';
 import { PartyPicture } from '@/components/scouts/PartyPicture';
@@ -24,12 +23,13 @@ export function PinnedScout({ scout }: { scout: Scout }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const side = useSide();
-  const awaitsAnswer = isOpen(useScoutStatus(scout)) && side === 'seeker';
+  const open = isOpen(useScoutStatus(scout));
+  const contacts = [scout.seeker?.email, scout.seeker?.phone].filter(Boolean);
   // On a small phone, the contacts and the keyboard together would leave no room for messages.
   const typing = useKeyboardVisible();
   // Large text needs the whole width, so the picture and the time left stay on the scout's own screen.
   const largeText = useLargeText();
-  const link = <CardLink label={awaitsAnswer ? chatTexts.respond : chatTexts.details} />;
+  const link = <CardLink label={open && side === 'seeker' ? chatTexts.respond : chatTexts.details} />;
   return (
     <View testID="pinned-scout" style={styles.bar}>
       <View style={styles.column}>
@@ -48,15 +48,23 @@ export function PinnedScout({ scout }: { scout: Scout }) {
                 <ScoutStatusPill scout={scout} />
                 {link}
               </Row>
-            ) : (
+            ) : open ? (
               <ScoutStatusLine scout={scout} />
+            ) : (
+              <ScoutStatusPill scout={scout} />
             )}
           </Column>
           {!largeText && link}
         </Touchable>
         {side === 'seeker' && <CompanyChangeLine scout={scout} />}
-        {side === 'company' && !typing && scout.seeker && (
-          <ContactRows seeker={scout.seeker} numberOfLines={2} />
+        {side === 'company' && !typing && contacts.length > 0 && (
+          <Row wrap gap="lg" style={styles.contacts}>
+            {contacts.map((contact) => (
+              <Text key={contact} variant="small" color="body" selectable numberOfLines={2}>
+                {contact}
+              </Text>
+            ))}
+          </Row>
         )}
         {scout.hiring && !typing && <HiringBar scout={scout} hiring={scout.hiring} />}
       </View>
@@ -71,5 +79,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.lg },
+  contacts: { rowGap: 0 },
   scout: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
 }));

@@ -31,13 +31,16 @@ function useOwnerOptions() {
 function StageAndOwner({ id, hiring }: { id: string; hiring: Hiring }) {
   const owners = useOwnerOptions();
   const [setHiring] = useSetHiringMutation();
-  const [unsaved, setUnsaved] = useState<HiringInput>();
-  const { stage, ownerId, ownerName } = { ...hiring, ...unsaved };
+  const [unsaved, setUnsaved] = useState<HiringInput[]>([]);
+  const { stage, ownerId, ownerName } = unsaved.reduce<Hiring>(
+    (shown, input) => ({ ...shown, ...input }),
+    hiring,
+  );
 
   async function change(input: HiringInput) {
-    setUnsaved(input);
+    setUnsaved((all) => [...all, input]);
     await setHiring({ id, ...input });
-    setUnsaved((latest) => (latest === input ? undefined : latest));
+    setUnsaved((all) => all.filter((other) => other !== input));
   }
   return (
     <>

@@ -60,7 +60,7 @@ export function InterviewCard({ interview, scout }: { interview: Interview; scou
             <ConfirmButton
               compact
               label={startsAt ? texts.cancel.confirm : texts.dropProposal[side]}
-              texts={texts.cancel}
+              texts={startsAt ? texts.cancel : texts.dropping}
               act={() => cancel(id)}
             />
             {startsAt ? <ProposeButton scout={scout} label={texts.proposeAnother} /> : null}

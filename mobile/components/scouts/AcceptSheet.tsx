@@ -28,7 +28,7 @@ const FIELDS = [
   {
     name: 'email',
     icon: 'mail',
-    input: { label: scoutTexts.email, autoComplete: 'email', inputMode: 'email', autoCapitalize: 'none' },
+    input: { label: scoutTexts.email, autoComplete: 'email', inputMode: 'email' },
   },
   {
     name: 'phone',

@@ -1,6 +1,6 @@
 import type { Scout } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
-import { isToday } from 'date-fns/isToday';
+import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 import { HiringTags } from '@/components/hiring/HiringTags';
 import { PayLine } from '@/components/terms/PayLine';
@@ -13,7 +13,7 @@ import { scoutTexts } from '@/constants/texts/scouts';
 import { useScoutStatus } from '@/hooks/useScoutStatus';
 import { useSide } from '@/hooks/useSide';
 import { useUser } from '@/hooks/useUser';
-import { formatDay, formatTime } from '@/utils/dates';
+import { formatDay, formatTime, now } from '@/utils/dates';
 import { partyName, writerName } from './party';
 import { PartyPicture } from './PartyPicture';
 import { ScoutStatusLine } from './ScoutStatusPill';
@@ -45,13 +45,15 @@ export function ScoutRow({ scout }: { scout: Scout }) {
               {partyName(scout, side)}
             </Text>
             <Text variant="caption" color={hasNews ? 'action' : 'secondary'} style={styles.time}>
-              {isToday(latest.createdAt) ? formatTime(latest.createdAt) : formatDay(latest.createdAt)}
+              {isSameDay(latest.createdAt, now())
+                ? formatTime(latest.createdAt)
+                : formatDay(latest.createdAt)}
             </Text>
           </Row>
           <Text variant="small" color="body" numberOfLines={1}>
             {position}
           </Text>
-          <PayLine terms={scout.terms} />
+          {side === 'seeker' && <PayLine terms={scout.terms} />}
           <Row spread>
             <Text variant={hasNews ? 'label' : 'small'} numberOfLines={1}>
               {preview}

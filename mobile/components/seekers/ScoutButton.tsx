@@ -13,8 +13,9 @@ import { seekerName } from './seekerName';
 export function ScoutButton({
   seeker,
   scout,
+  interested,
   compact,
-}: Pick<SeekerResult, 'seeker' | 'scout'> & { compact?: boolean }) {
+}: Pick<SeekerResult, 'seeker' | 'scout'> & { interested?: boolean; compact?: boolean }) {
   const navigation = useNavigation();
   const name = seekerName(seeker);
   if (scout && !scout.closeReason && (scout.status === 'accepted' || isOpen(statusAt(scout, now())))) {
@@ -42,6 +43,8 @@ export function ScoutButton({
   return (
     <Button
       compact={compact}
+      // In a list, green is kept for the people who are waiting for it.
+      variant={compact && !interested ? 'secondary' : 'primary'}
       icon="paper-plane"
       label={seekerTexts.sendScout}
       aria-label={compact ? seekerTexts.sendScoutTo(name) : undefined}

@@ -24,11 +24,12 @@ export function TermsFields<Values extends { terms: TermsInput }, Output>({
     label: termsTexts.fields[term],
     placeholder: termsTexts.notStated,
   });
+  const amount = { inputMode: 'numeric' as const, deps: ['terms' as FieldPath<Values>] };
   return (
     <FormSection title={termsTexts.title}>
       <SideBySide>
-        <TextField {...field('payMin')} inputMode="numeric" />
-        <TextField {...field('payMax')} inputMode="numeric" />
+        <TextField {...field('payMin')} {...amount} />
+        <TextField {...field('payMax')} {...amount} />
       </SideBySide>
       <SideBySide>
         <TextField {...field('currency')} autoCapitalize="characters" autoCorrect={false} />

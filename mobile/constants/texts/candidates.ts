@@ -1,5 +1,6 @@
 export const candidateTexts = {
   find: 'Find by name or code',
+  status: 'Status',
   mine: 'Mine',
   waiting: 'Waiting for our reply',
   export: {

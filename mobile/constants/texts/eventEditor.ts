@@ -36,6 +36,7 @@ export const eventEditorTexts = {
     keep: 'Keep draft',
     done: 'The draft is deleted.',
   },
+  deleted: 'This draft was deleted. Saving makes it again.',
   lockedTitle: 'This event cannot be changed',
   locked: 'It has started or was cancelled. Post a new event instead.',
 };

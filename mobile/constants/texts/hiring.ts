@@ -13,8 +13,4 @@ export const hiringTexts = {
   noOwner: 'No owner',
   stageNote: 'Stage (only your team sees it)',
   notes: 'Notes',
-  noMatch: {
-    title: 'No scouts match',
-    text: 'Try fewer filters. A name is found only while it is shared with you.',
-  },
 };

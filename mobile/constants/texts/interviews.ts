@@ -1,3 +1,5 @@
+const afterCancelling = 'The other side is told. The chat stays open, so you can agree on new times.';
+
 export const interviewTexts = {
   title: 'Interview',
   details: 'Interview details',
@@ -24,9 +26,16 @@ export const interviewTexts = {
   join: 'Join',
   openChat: 'Open chat',
   dropProposal: { seeker: 'None of these work', company: 'Withdraw proposal' },
+  dropping: {
+    title: 'Drop these times?',
+    text: afterCancelling,
+    confirm: 'Drop these times',
+    keep: 'Keep them',
+    done: 'Proposal dropped',
+  },
   cancel: {
     title: 'Cancel this interview?',
-    text: 'The other side is told. The chat stays open, so you can agree on new times.',
+    text: afterCancelling,
     confirm: 'Cancel interview',
     keep: 'Keep it',
     done: 'Interview cancelled',

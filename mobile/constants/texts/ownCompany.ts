@@ -1,5 +1,4 @@
 export const ownCompanyTexts = {
-  quota: (left: number, limit: number) => `${left} of ${limit} scouts left this month`,
   waitingTitle: 'Waiting for verification',
   waiting: 'You can send scouts once an operator has checked your company.',
   details: { website: 'a website', workEmail: 'a work e-mail' },
@@ -34,7 +33,8 @@ export const ownCompanyTexts = {
   website: 'Website',
   workEmail: 'Work e-mail',
   renameTitle: 'Renaming clears verification',
-  rename: 'You cannot send scouts until an operator has checked the new name.',
+  rename:
+    'Until an operator has checked the new name, you cannot send scouts, and nobody can accept those that are open.',
   save: 'Save',
   saveRenamed: 'Rename and save',
   saved: 'The company page is saved.',

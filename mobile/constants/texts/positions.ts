@@ -18,7 +18,7 @@ export const positionTexts = {
   listHint: 'Seekers see its title and terms, but not the letter.',
   save: 'Save position',
   saved: 'Position saved',
-  gone: { title: 'This position was deleted', text: 'Go back to see the others.' },
+  deleted: 'This position was deleted. Saving adds it again.',
   remove: {
     label: 'Delete position',
     title: 'Delete this position?',

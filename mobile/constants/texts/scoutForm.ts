@@ -24,10 +24,6 @@ export const scoutFormTexts = {
 
   quota: (left: number, limit: number) => `${left} of ${limit} scouts left this month`,
   quotaUsed: (date: string) => `This month’s scouts are used up. You can send more from ${date}.`,
-  ownUnverifiedTitle: 'Your company is not verified yet',
-  ownUnverified:
-    'Scouts can be sent once the operators have checked your website and work e-mail. Your text stays here.',
-  addDetails: 'Add company details',
   alreadyOpen: (position: string) =>
     `They have not answered your company’s scout for ${position}. Only one can be open at a time.`,
   viewScout: 'View scout',

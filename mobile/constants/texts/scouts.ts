@@ -28,8 +28,9 @@ export const scoutTexts = {
     company: 'Find someone who fits, open their card and send a scout.',
   },
   emptyAction: { seeker: 'Edit profile', company: 'Search talent' },
-  noMatchTitle: 'Nothing here',
-  noMatch: 'No scout is in this state.',
+  noMatchTitle: 'No scouts match',
+  noMatch: 'Change a filter, or show them all.',
+  noName: 'A name is found only while it is shared with you. Try the code, or fewer filters.',
   showAll: 'Show all scouts',
 
   from: (signature: string) => `From ${signature}`,

@@ -9,6 +9,7 @@ export const searchTexts = {
   filters: { jobType: 'Job type', area: 'Area', gradYear: 'Graduation year' },
   shortFilters: { jobType: 'Job type', area: 'Area', gradYear: 'Year' },
   clear: 'Clear filters',
+  asArea: (area: string) => `Search ${area} as an area`,
   count: people,
   sort: (order: string, other: string) => `Sorted by ${order}. Change to ${other}`,
   orders: { match: 'Best match', newest: 'Newest' },
@@ -46,7 +47,7 @@ export const searchTexts = {
   undoPass: 'Undo pass',
   undoPassOn: (name: string) => `Undo pass on ${name}`,
   passed: 'Passed',
-  passedNote: "Left out of your company's searches. They are never told.",
+  passedNote: 'Left out of your company’s searches. They are never told.',
   passedSince: (day: string) => `Passed ${day}`,
   backInSearch: 'Back in your searches',
   nonePassed: { title: 'Nobody passed', text: 'Tap Pass on a search result to leave that person out.' },
@@ -56,6 +57,7 @@ export const searchTexts = {
   save: 'Save search',
   saved: 'Search saved',
   saveHint: 'Your colleagues see it too, and the Dashboard counts its new matches.',
+  alreadySaved: 'This search is saved.',
   nothingToSave: 'Type keywords or choose a filter, and you can save that search here.',
   newMatches: (count: number) =>
     `${count === 0 ? 'No' : counted(count, count === LIMITS.countedMatches)} new ${count === 1 ? 'match' : 'matches'}`,
@@ -64,6 +66,7 @@ export const searchTexts = {
     title: 'Delete this saved search?',
     text: (name: string) => `“${name}” goes for your colleagues too.`,
     confirm: 'Delete',
+    done: 'Search deleted',
   },
 
   startOver: 'Show everyone',

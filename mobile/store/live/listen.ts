@@ -24,8 +24,7 @@ export const listenTo = (transport: Transport) => (dispatch: AppDispatch) => {
   }
 
   const stops = [
-    // A server that is still on 0.2.0 sends `topics` alone.
-    transport.on('changed', ({ topics, changes = topics.map((type) => ({ type })), patches = [] }) => {
+    transport.on('changed', ({ changes, patches }) => {
       for (const patch of patches) dispatch(applyPatch(patch));
       dispatch(markChanged(changes));
     }),

@@ -17,7 +17,7 @@ import { useScoutQuery } from '@/store/api/scouts';
 export default function ChatScreen({ route, navigation }: ScreenProps<'Chat'>) {
   return (
     <QueryView query={useScoutQuery(route.params.id)}>
-      {(scout) => <Conversation key={scout.id} scout={scout} navigation={navigation} />}
+      {(scout) => <Conversation scout={scout} navigation={navigation} />}
     </QueryView>
   );
 }

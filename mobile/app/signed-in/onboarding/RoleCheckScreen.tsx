@@ -10,6 +10,7 @@ import { onboardingTexts as texts } from '@/constants/texts/onboarding';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUser } from '@/hooks/useUser';
 import { useChooseRoleMutation, useLazyNamesakesQuery } from '@/store/api/account';
+import type { ApiError } from '@/utils/apiError';
 import { DeletionStatus } from '../settings/Deletion';
 import { NamesakeSheet } from './NamesakeSheet';
 import { RecruiterFields } from './RecruiterFields';
@@ -33,6 +34,9 @@ export default function RoleCheckScreen() {
   const save = form.submit((choice) =>
     chooseRole(choice)
       .unwrap()
+      .catch((error: ApiError) => {
+        throw error.code === 'INVITE_INVALID' ? { ...error, fields: { invite: error.message } } : error;
+      })
       .finally(() => setConfirming(false)),
   );
   const proceed = hasRole ? save : () => setConfirming(true);

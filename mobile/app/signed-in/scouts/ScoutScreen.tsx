@@ -1,3 +1,4 @@
+import { isOpen } from '@job-scouting/contract/scout-states';
 import type { Scout } from '@job-scouting/contract/scouts';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { ContactRows } from '@/components/ContactRows';
@@ -33,18 +34,23 @@ function ScoutDetail({ scout, onRefresh }: { scout: Scout; onRefresh: () => unkn
   const side = useSide();
   const menu = usePartyMenu(scout);
   useScoutOpening(scout);
+  const sender = scout.author?.name || (scout.sender && formatSignature(scout.sender));
   return (
-    <Screen onRefresh={onRefresh} action={<ScoutActions scout={scout} />}>
+    <Screen
+      worksOffline={!isOpen(scout.status)}
+      onRefresh={onRefresh}
+      action={<ScoutActions scout={scout} />}
+    >
       <Hero
         title={scout.position}
         subtitle={partyName(scout, side)}
         leading={<PartyPicture scout={scout} size={56} />}
       >
-        {scout.sender && (
+        {sender ? (
           <Text variant="small" color="onBrand">
-            {scoutTexts.from(formatSignature(scout.sender))}
+            {scoutTexts.from(sender)}
           </Text>
-        )}
+        ) : null}
         <ScoutStatusLine scout={scout} color="onBrand" />
       </Hero>
       {side === 'seeker' && <CompanyChangeNote scout={scout} />}

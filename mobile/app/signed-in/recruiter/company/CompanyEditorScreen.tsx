@@ -1,6 +1,7 @@
 import { companyInput, type CompanyRecord } from '@job-scouting/contract/companies';
 import { LIMITS } from '@job-scouting/contract/limits';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { QueryView } from '@/components/data/QueryView';
 import { FormSection } from '@/components/form/Field';
@@ -19,7 +20,6 @@ import { LogoPicker } from './LogoPicker';
 import { useLogoChoice } from './useLogoChoice';
 
 const PROSE = { multiline: true, limit: LIMITS.description };
-const ADDRESS = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export default function CompanyEditorScreen() {
   return <QueryView query={useOwnCompanyQuery()}>{(company) => <CompanyForm company={company} />}</QueryView>;
@@ -45,6 +45,15 @@ function CompanyForm({ company }: { company: CompanyRecord }) {
     toast: texts.saved,
     leave: () => navigation.goBack(),
   });
+  // As it was on opening, so that a verification moves no field under the finger.
+  const [detailsFirst] = useState(!company.verified);
+  const details = (
+    <FormSection title={texts.checkSection}>
+      <IconText icon="lock-closed">{texts.checkNote}</IconText>
+      <TextField control={control} name="website" label={texts.website} inputMode="url" />
+      <TextField control={control} name="workEmail" label={texts.workEmail} inputMode="email" />
+    </FormSection>
+  );
   return (
     <Screen
       action={
@@ -56,6 +65,7 @@ function CompanyForm({ company }: { company: CompanyRecord }) {
         />
       }
     >
+      {detailsFirst && details}
       <FormSection title={texts.publicSection}>
         <LogoPicker company={company} logo={logo} disabled={form.saving} />
         <TextField control={control} name="name" label={texts.name} />
@@ -67,17 +77,7 @@ function CompanyForm({ company }: { company: CompanyRecord }) {
         <TextField {...PROSE} control={control} name="description" label={texts.description} />
         <TextField {...PROSE} control={control} name="culture" label={texts.culture} />
       </FormSection>
-      <FormSection title={texts.checkSection}>
-        <IconText icon="lock-closed">{texts.checkNote}</IconText>
-        <TextField {...ADDRESS} control={control} name="website" label={texts.website} inputMode="url" />
-        <TextField
-          {...ADDRESS}
-          control={control}
-          name="workEmail"
-          label={texts.workEmail}
-          inputMode="email"
-        />
-      </FormSection>
+      {!detailsFirst && details}
       <LeaveGuard form={withLogo} />
     </Screen>
   );

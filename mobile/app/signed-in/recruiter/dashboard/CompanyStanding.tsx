@@ -5,6 +5,7 @@ import { Callout } from '@/components/ui/Callout';
 import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
 import { useUser } from '@/hooks/useUser';
 import { DeletionStatus } from '../../settings/Deletion';
+import { AwaitingVerification } from '../company/AwaitingVerification';
 
 /** What keeps the recruiter from scouting, if anything does, and what they can do about it. */
 export function CompanyStanding({ company }: { company: CompanyRecord }) {
@@ -23,23 +24,5 @@ export function CompanyStanding({ company }: { company: CompanyRecord }) {
       </Callout>
     );
   }
-  if (company.verified) return null;
-
-  const missing = (['website', 'workEmail'] as const).filter((detail) => !company[detail]);
-  const advice =
-    missing.length > 0
-      ? texts.addMissing(missing.map((detail) => texts.details[detail]))
-      : texts.nothingMissing;
-  return (
-    <Callout tone="warning" icon="hourglass" title={texts.waitingTitle} text={`${texts.waiting} ${advice}`}>
-      {missing.length > 0 && (
-        <Button
-          compact
-          variant="secondary"
-          label={texts.addDetails}
-          onPress={() => navigation.navigate('CompanyEditor')}
-        />
-      )}
-    </Callout>
-  );
+  return company.verified ? null : <AwaitingVerification company={company} />;
 }

@@ -13,6 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { eventTexts } from '@/constants/texts/events';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { ownCompanyTexts as texts } from '@/constants/texts/ownCompany';
+import { scoutFormTexts } from '@/constants/texts/scoutForm';
+import { scoutTexts } from '@/constants/texts/scouts';
 import { useRestriction } from '@/hooks/useWriteObstacle';
 import { useFavoritesInfiniteQuery } from '@/store/api/favorites';
 import { useDashboardQuery } from '@/store/api/home';
@@ -31,6 +33,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
   const query = useDashboardQuery();
   const { data: company, refetch: refetchCompany } = useOwnCompanyQuery();
   const interested = useFavoritesInfiniteQuery({ waiting: true, limit: INTERESTED_SHOWN });
+  const waiting = interested.data?.pages[0]?.items ?? [];
   const restricted = useRestriction();
   const openScouts = (status?: ScoutStatus) => navigation.navigate('Scouts', { status });
   return (
@@ -40,18 +43,26 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
           {company && (
             <Hero
               title={company.name}
-              subtitle={company.verified && !restricted ? texts.quota(quota.left, quota.limit) : undefined}
+              subtitle={
+                company.verified && !restricted ? scoutFormTexts.quota(quota.left, quota.limit) : undefined
+              }
               leading={<CompanyLogo company={company} />}
             />
           )}
           {company && <CompanyStanding company={company} />}
-          <InterestedSeekers favorites={interested.data?.pages[0]?.items ?? []} />
+          <InterestedSeekers favorites={waiting} />
+          {!restricted && waiting.length === 0 && !Object.values(scouts).some(Boolean) && (
+            <Button
+              icon="search"
+              label={scoutTexts.emptyAction.company}
+              onPress={() => navigation.navigate('Search')}
+            />
+          )}
           <NextInterview />
           <UnreadChats count={unreadChats} onPress={() => openScouts()} />
           <SavedSearches />
           <SectionTitle title={texts.scouts} onSeeAll={() => openScouts()} />
           <ScoutCounts counts={scouts} onOpen={openScouts} />
-          <HiringFunnel />
           <SectionTitle title={texts.upcoming} onSeeAll={() => navigation.navigate('CompanyEvents')} />
           {upcomingEvents.map((event) => (
             <EventCard key={event.id} event={event} />
@@ -64,6 +75,7 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
             label={eventTexts.create}
             onPress={() => navigation.navigate('EventEditor')}
           />
+          <HiringFunnel />
           <SettingsGroup title={texts.manage}>
             {COMPANY_MENU.map(({ screen, icon }) => (
               <SettingsRow

@@ -2,9 +2,10 @@ import { eventRefusal } from '@job-scouting/contract/event-rules';
 import type { CompanyEvent } from '@job-scouting/contract/events';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
+import { popPast } from '@/app/navigation/popPast';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { QueryView } from '@/components/data/QueryView';
+import { Missing, shownData } from '@/components/data/QueryView';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,6 +13,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Screen } from '@/components/ui/Screen';
 import { eventEditorTexts as texts } from '@/constants/texts/eventEditor';
 import { eventTexts } from '@/constants/texts/events';
+import { useLastKnown } from '@/hooks/useLastKnown';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
   useEventQuery,
@@ -31,23 +33,21 @@ export default function EventEditorScreen({ route, navigation }: ScreenProps<'Ev
     () => navigation.setOptions({ title: id ? texts.editTitle : eventTexts.create }),
     [id, navigation],
   );
-  // Kept here, since the form goes as soon as the app hears that its event has.
-  const [removed, setRemoved] = useState(false);
-  useEffect(() => {
-    if (!removed) return;
-    const beneath = navigation.getState().routes.at(-2);
-    navigation.pop(beneath?.name === 'Event' ? 2 : 1);
-  }, [navigation, removed]);
-
-  if (!id) return <EventForm />;
+  const stored = shownData(query);
+  const event = useLastKnown(stored);
+  if (id && !event) return <Missing query={query} />;
   return (
-    <QueryView query={query}>
-      {(event) => <EventForm key={id} event={event} onRemoved={() => setRemoved(true)} />}
-    </QueryView>
+    <EventForm event={event} isDeleted={!!id && !stored} onRemoved={() => popPast(navigation, 'Event')} />
   );
 }
 
-function EventForm({ event, onRemoved }: { event?: CompanyEvent; onRemoved?: () => void }) {
+interface Props {
+  event: CompanyEvent | undefined;
+  isDeleted: boolean;
+  onRemoved: () => void;
+}
+
+function EventForm({ event, isDeleted, onRemoved }: Props) {
   const navigation = useNavigation();
   const form = useSchemaForm(eventForm, draftOf(event), {
     draft: `event:${event?.id ?? 'new'}`,
@@ -57,13 +57,14 @@ function EventForm({ event, onRemoved }: { event?: CompanyEvent; onRemoved?: () 
   const [editEvent] = useEditEventMutation();
   const [publishEvent] = usePublishEventMutation();
   // The form stays open if more is typed during a save, and the next save must reach the same event.
-  const [id, setId] = useState(event?.id);
+  const [createdId, setCreatedId] = useState<string>();
+  const id = createdId ?? (isDeleted ? undefined : event?.id);
 
   const save = (publish: boolean) =>
     form.submit(
       async (input, clientId) => {
         const saved = await (id ? editEvent({ ...input, id }) : createEvent({ ...input, clientId })).unwrap();
-        setId(saved.id);
+        if (!id) setCreatedId(saved.id);
         if (publish) await publishEvent(saved.id).unwrap();
       },
       { toast: publish ? texts.published : texts.saved, leave: () => navigation.goBack() },
@@ -84,6 +85,7 @@ function EventForm({ event, onRemoved }: { event?: CompanyEvent; onRemoved?: () 
         />
       }
     >
+      {isDeleted && <Callout tone="warning" icon="trash" text={texts.deleted} />}
       {event?.bookedCount ? <Callout icon="notifications" text={texts.guestsAreTold} /> : null}
       <EventFields control={form.control} />
       {isDraft && (
@@ -95,15 +97,7 @@ function EventForm({ event, onRemoved }: { event?: CompanyEvent; onRemoved?: () 
           onPress={save(false)}
         />
       )}
-      {event && (
-        <RemoveEventButton
-          event={event}
-          onDone={() => {
-            form.discard();
-            onRemoved?.();
-          }}
-        />
-      )}
+      {event && !isDeleted && <RemoveEventButton event={event} onDone={() => form.abandon(onRemoved)} />}
       <LeaveGuard form={form} />
     </Screen>
   );

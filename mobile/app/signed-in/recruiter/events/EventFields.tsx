@@ -49,8 +49,6 @@ export function EventFields({ control }: Props) {
             label={texts.onlineUrl}
             hint={texts.onlineUrlHint}
             inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
           />
         ) : (
           <TextField key="place" control={control} name="place" label={texts.place} />

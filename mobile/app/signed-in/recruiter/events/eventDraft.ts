@@ -1,8 +1,8 @@
 import { eventInput, type CompanyEvent, type EventInput } from '@job-scouting/contract/events';
 import { HOUR, shift } from '@job-scouting/contract/time';
 import { addWeeks } from 'date-fns/addWeeks';
-import { startOfHour } from 'date-fns/startOfHour';
 import * as z from 'zod';
+import { now } from '@/utils/dates';
 import { deviceZone } from '@/utils/timeZone';
 
 /** The other mode's field keeps its text while it is hidden, but is neither checked nor sent. */
@@ -13,7 +13,7 @@ export const eventForm = z
   }))
   .pipe(eventInput);
 
-/** What the editor opens with. A new event lasts an hour, a week from now. */
+/** What the editor opens with. A new event lasts an hour, on the afternoon a week from now. */
 export function draftOf(event: CompanyEvent | undefined): EventInput {
   if (event)
     return {
@@ -22,7 +22,7 @@ export function draftOf(event: CompanyEvent | undefined): EventInput {
       onlineUrl: event.onlineUrl ?? '',
       capacity: String(event.capacity),
     };
-  const startsAt = startOfHour(addWeeks(Date.now(), 1)).toISOString();
+  const startsAt = new Date(addWeeks(now(), 1).setHours(14, 0, 0, 0)).toISOString();
   return {
     title: '',
     kind: 'session',

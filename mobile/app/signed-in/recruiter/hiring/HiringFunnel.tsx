@@ -11,7 +11,7 @@ import { scoutTexts } from '@/constants/texts/scouts';
 import { useFunnelQuery } from '@/store/api/hiring';
 
 const { funnel: texts } = candidateTexts;
-const SHOWN_AT_FIRST = 2;
+const SHOWN_AT_FIRST = 3;
 
 /** How far the scouts for each position got, and why people declined. */
 export function HiringFunnel() {

@@ -58,8 +58,7 @@ export default function InterviewFormScreen({ route, navigation }: ScreenProps<'
           label={texts.link}
           hint={texts.linkHint}
           inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
+          deps={['place']}
         />
       </FormSection>
       <LeaveGuard form={form} />

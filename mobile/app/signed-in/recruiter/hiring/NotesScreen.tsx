@@ -27,7 +27,7 @@ export default function NotesScreen({ route }: ScreenProps<'Notes'>) {
       renderItem={renderNote}
       keyOf={byId}
       empty={{ icon: 'document-text-outline', ...texts.none }}
-      header={shownData(query) && <NewNote key={publicCode} publicCode={publicCode} />}
+      header={shownData(query) && <NewNote publicCode={publicCode} />}
     />
   );
 }

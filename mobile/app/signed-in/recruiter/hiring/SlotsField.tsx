@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { proposalTexts as texts } from '@/constants/texts/candidates';
 import { commonTexts } from '@/constants/texts/common';
+import { SPACE } from '@/constants/theme';
 import { useField } from '@/hooks/useField';
 import { now } from '@/utils/dates';
 import { formatZone } from '@/utils/timeZone';
@@ -24,7 +25,7 @@ export function SlotsField({ control }: { control: Control<InterviewInput, unkno
     <Field label={texts.times} hint={texts.timesHint(formatZone(slots))} error={messageOf(error)}>
       <Column>
         {slots.map((slot, index) => (
-          <Row key={index} gap="xs" wrap style={styles.slot}>
+          <Row key={index} wrap style={slots.length > 1 && styles.removable}>
             <Column style={styles.time}>
               <DateTimeInput
                 label={texts.time(index + 1)}
@@ -54,7 +55,8 @@ export function SlotsField({ control }: { control: Control<InterviewInput, unkno
 }
 
 const styles = StyleSheet.create({
-  slot: { justifyContent: 'flex-end' },
+  // The cross lies in the card's padding, or a small phone would have no room for it.
+  removable: { justifyContent: 'flex-end', gap: 0, marginRight: -SPACE.md },
   // Any narrower, and a browser cuts off AM or PM.
-  time: { flexBasis: 240, flexGrow: 1 },
+  time: { flexBasis: 220, flexGrow: 1 },
 });

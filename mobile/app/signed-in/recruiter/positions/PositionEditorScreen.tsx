@@ -4,7 +4,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { QueryView } from '@/components/data/QueryView';
+import { Missing, QueryView } from '@/components/data/QueryView';
 import { FormSection } from '@/components/form/Field';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { SwitchField } from '@/components/form/SwitchField';
@@ -12,11 +12,12 @@ import { TextField } from '@/components/form/TextField';
 import { TermsFields } from '@/components/terms/TermsFields';
 import { termsField, termsValues } from '@/components/terms/termsForm';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { positionTexts as texts } from '@/constants/texts/positions';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useLastKnown } from '@/hooks/useLastKnown';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
   useCreatePositionMutation,
@@ -33,6 +34,8 @@ export default function PositionEditorScreen({ route }: ScreenProps<'PositionEdi
   const { id, scoutId } = route.params ?? {};
   const positions = usePositionsQuery();
   const scout = useScoutQuery(scoutId ?? skipToken);
+  const stored = positions.data?.pages[0]?.items.find((position) => position.id === id);
+  const position = useLastKnown(stored);
   if (scoutId) {
     return (
       <QueryView query={scout}>
@@ -43,23 +46,20 @@ export default function PositionEditorScreen({ route }: ScreenProps<'PositionEdi
     );
   }
   if (!id) return <Editor start={{}} />;
-  return (
-    <QueryView query={positions}>
-      {({ pages }) => {
-        const stored = pages[0]?.items.find((position) => position.id === id);
-        return stored ? (
-          <Editor key={id} start={stored} />
-        ) : (
-          <EmptyState icon="trash-outline" {...texts.gone} />
-        );
-      }}
-    </QueryView>
-  );
+  if (!positions.data) return <Missing query={positions} />;
+  return <Editor start={position ?? { id }} isDeleted={!stored} />;
 }
 
-function Editor({ start, scoutId }: { start: Partial<Position>; scoutId?: string }) {
+interface Props {
+  start: Partial<Position>;
+  scoutId?: string;
+  isDeleted?: boolean;
+}
+
+function Editor({ start, scoutId, isDeleted }: Props) {
   const navigation = useNavigation();
-  const [id, setId] = useState(start.id);
+  const [createdId, setCreatedId] = useState<string>();
+  const id = createdId ?? (isDeleted ? undefined : start.id);
   const [createPosition] = useCreatePositionMutation();
   const [editPosition] = useEditPositionMutation();
   const [deletePosition] = useDeletePositionMutation();
@@ -73,14 +73,15 @@ function Editor({ start, scoutId }: { start: Partial<Position>; scoutId?: string
 
   const save = form.submit(
     async (values, clientId) => {
-      const saving = id ? editPosition({ ...values, id }) : createPosition({ ...values, clientId });
-      setId((await saving.unwrap()).id);
+      if (id) await editPosition({ ...values, id }).unwrap();
+      else setCreatedId((await createPosition({ ...values, clientId }).unwrap()).id);
     },
     { toast: texts.saved, leave: () => navigation.goBack() },
   );
 
   return (
     <Screen action={<Button label={texts.save} busy={form.saving} needsConnection onPress={save} />}>
+      {isDeleted && <Callout tone="warning" icon="trash" text={texts.deleted} />}
       <FormSection>
         <TextField control={control} name="title" label={texts.name} placeholder={texts.nameExample} />
         <TextField

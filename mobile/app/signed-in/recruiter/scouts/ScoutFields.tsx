@@ -46,6 +46,7 @@ export function ScoutFields({ draft }: { draft: ReturnType<typeof useScoutForm> 
               label={texts.message}
               hint={picked ? undefined : texts.messageHint}
               limit={LIMITS.scoutMessage}
+              deps={['line']}
               multiline
             />
           </FormSection>

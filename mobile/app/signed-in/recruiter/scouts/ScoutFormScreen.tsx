@@ -1,7 +1,7 @@
 import type { Seeker } from '@job-scouting/contract/profiles';
+import { popPast } from '@/app/navigation/popPast';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Missing, shownData } from '@/components/data/QueryView';
-import { ScoutObstacle } from '@/components/scouts/ScoutObstacle';
 import { SignatureRow } from '@/components/scouts/SignatureRow';
 import { seekerName } from '@/components/seekers/seekerName';
 import { SeekerPhoto } from '@/components/ui/Avatars';
@@ -15,6 +15,7 @@ import { useOwnCompanyQuery } from '@/store/api/ownCompany';
 import { useScoutQuotaQuery } from '@/store/api/scouts';
 import { useSeekerQuery } from '@/store/api/search';
 import { ScoutFields } from './ScoutFields';
+import { ScoutObstacle } from './ScoutObstacle';
 import { useScoutForm } from './useScoutForm';
 
 /** Writes a scout to one seeker. The text stays through a refusal, and through leaving the screen. */
@@ -23,11 +24,9 @@ export default function ScoutFormScreen({ route, navigation }: ScreenProps<'Scou
   const seekerQuery = useSeekerQuery(publicCode);
   const card = shownData(seekerQuery);
   const { data: quota } = useScoutQuotaQuery();
-  const unverified = useOwnCompanyQuery().data?.verified === false;
+  const { data: company } = useOwnCompanyQuery();
   // Past the seeker's card too, to the place in the list where the next person is.
-  const draft = useScoutForm(publicCode, () =>
-    navigation.pop(navigation.getState().routes.at(-2)?.name === 'SeekerCard' ? 2 : 1),
-  );
+  const draft = useScoutForm(publicCode, () => popPast(navigation, 'SeekerCard'));
 
   if (!card && !draft.form.formState.isDirty) return <Missing query={seekerQuery} />;
   return (
@@ -43,7 +42,7 @@ export default function ScoutFormScreen({ route, navigation }: ScreenProps<'Scou
             label={texts.send}
             icon="paper-plane"
             busy={draft.form.saving}
-            disabled={unverified || quota?.left === 0 || !!card?.scout?.waitUntil}
+            disabled={company?.verified === false || quota?.left === 0 || !!card?.scout?.waitUntil}
             needsConnection
             onPress={draft.sendOrAsk}
           />
@@ -51,21 +50,21 @@ export default function ScoutFormScreen({ route, navigation }: ScreenProps<'Scou
       }
     >
       {card && <Recipient seeker={card.seeker} />}
-      <ScoutObstacle unverified={unverified} quota={quota} latest={card?.scout} />
+      <ScoutObstacle company={company} quota={quota} latest={card?.scout} />
       <ScoutFields draft={draft} />
       <SignatureRow />
       <Sheet
         visible={draft.asking}
         title={texts.impersonal.title}
-        onClose={() => draft.answer(false)}
+        onClose={draft.addLine}
         footer={
           <>
-            <Button label={texts.impersonal.write} onPress={() => draft.answer(false)} />
+            <Button label={texts.impersonal.write} onPress={draft.addLine} />
             <Button
               label={texts.impersonal.send}
               variant="secondary"
               needsConnection
-              onPress={() => draft.answer(true)}
+              onPress={draft.sendAnyway}
             />
           </>
         }
@@ -76,9 +75,10 @@ export default function ScoutFormScreen({ route, navigation }: ScreenProps<'Scou
   );
 }
 
+/** Enough of the profile to write a personal line from. */
 function Recipient({ seeker }: { seeker: Seeker }) {
   return (
-    <Row gap="md">
+    <Row gap="md" style={{ alignItems: 'flex-start' }}>
       <SeekerPhoto photoUrl={seeker.photoUrl} />
       <Column gap="xs" grow>
         <Text variant="title">{texts.to(seekerName(seeker))}</Text>
@@ -87,6 +87,11 @@ function Recipient({ seeker }: { seeker: Seeker }) {
             {seeker.skills.join(' · ')}
           </Text>
         )}
+        {seeker.intro ? (
+          <Text variant="caption" numberOfLines={3}>
+            {seeker.intro}
+          </Text>
+        ) : null}
       </Column>
     </Row>
   );

@@ -1,6 +1,6 @@
 import type { Position } from '@job-scouting/contract/positions';
 import { isBlank } from '@job-scouting/contract/text';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { termsValues } from '@/components/terms/termsForm';
 import { scoutFormTexts } from '@/constants/texts/scoutForm';
@@ -17,7 +17,7 @@ export function useScoutForm(publicCode: string, leave: () => void) {
   const { currency } = useCatalog();
   const positions = usePositionsQuery().data?.pages[0]?.items;
   const [sendScout] = useSendScoutMutation();
-  const [question, setQuestion] = useState<'unasked' | 'open' | 'asked'>('unasked');
+  const [question, setQuestion] = useState<'unasked' | 'open' | 'addLine' | 'sendAnyway'>('unasked');
   const [adjusting, setAdjusting] = useState(false);
 
   const fieldsOf = (position?: Position) => ({
@@ -40,7 +40,7 @@ export function useScoutForm(publicCode: string, leave: () => void) {
 
   function pick(chosen?: Position) {
     // What was written before picking was written for this person.
-    if (!picked) form.setValue('line', wholeLetter({ line, message }), { shouldDirty: true });
+    if (!positionId) form.setValue('line', wholeLetter({ line, message }), { shouldDirty: true });
     const fields = fieldsOf(chosen);
     for (const name of ['positionId', 'position', 'message', 'terms'] as const)
       form.setValue(name, fields[name], { shouldDirty: true });
@@ -60,6 +60,11 @@ export function useScoutForm(publicCode: string, leave: () => void) {
     { toast: scoutFormTexts.sent, leave },
   );
   const isImpersonal = !!picked && isBlank(line) && !('message' in edits);
+  // A browser returns the focus to Send as the question closes, and the first space typed would press it.
+  const { setFocus } = form;
+  useEffect(() => {
+    if (question === 'addLine') setFocus('line');
+  }, [question, setFocus]);
 
   function sendOrAsk() {
     if (positions?.length && isBlank(position + message))
@@ -78,9 +83,10 @@ export function useScoutForm(publicCode: string, leave: () => void) {
     takesLine: !!picked || line !== '',
     sendOrAsk,
     asking: question === 'open',
-    answer(sendAnyway: boolean) {
-      setQuestion('asked');
-      if (sendAnyway) void send();
+    addLine: () => setQuestion('addLine'),
+    sendAnyway() {
+      setQuestion('sendAnyway');
+      void send();
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { SavedSearch, SearchCriteria } from '@job-scouting/contract/search';
 import { useState } from 'react';
 import { QueryView } from '@/components/data/QueryView';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmWriteSheet } from '@/components/ui/ConfirmWriteSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,6 +11,7 @@ import { searchTexts as texts } from '@/constants/texts/search';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { makeStyles } from '@/hooks/useTheme';
 import { useDeleteSearchMutation, useSavedSearchesQuery } from '@/store/api/search';
+import { findsTheSame } from './filters';
 import { SaveSearchForm } from './SaveSearchForm';
 
 interface Props {
@@ -22,8 +23,9 @@ interface Props {
 function SavedSearchesSheet({ criteria, onOpen, onClose }: Props & { onClose: () => void }) {
   const styles = useStyles();
   const query = useSavedSearchesQuery();
-  const [deleteSearch, { isLoading }] = useDeleteSearchMutation();
+  const [deleteSearch] = useDeleteSearchMutation();
   const [deleting, setDeleting] = useState<SavedSearch>();
+  const isSaved = criteria && query.data?.items.some((search) => findsTheSame(search.query, criteria));
 
   function open(search: SavedSearch) {
     onClose();
@@ -31,29 +33,20 @@ function SavedSearchesSheet({ criteria, onOpen, onClose }: Props & { onClose: ()
   }
 
   if (deleting) {
-    const back = () => setDeleting(undefined);
     return (
-      <ConfirmSheet
-        visible
-        title={texts.deleting.title}
-        text={texts.deleting.text(deleting.name)}
-        confirm={{
-          label: texts.deleting.confirm,
-          variant: 'danger',
-          busy: isLoading,
-          needsConnection: true,
-          onPress: () => deleteSearch(deleting.id).then(back),
-        }}
-        onClose={back}
+      <ConfirmWriteSheet
+        texts={{ ...texts.deleting, text: texts.deleting.text(deleting.name) }}
+        act={() => deleteSearch(deleting.id)}
+        onClose={() => setDeleting(undefined)}
       />
     );
   }
   return (
     <Sheet visible title={texts.savedSearches} onClose={onClose}>
-      {criteria ? (
+      {criteria && !isSaved ? (
         <SaveSearchForm criteria={criteria} onSaved={onClose} />
       ) : (
-        <Text color="secondary">{texts.nothingToSave}</Text>
+        <Text color="secondary">{isSaved ? texts.alreadySaved : texts.nothingToSave}</Text>
       )}
       <QueryView query={query}>
         {({ items }) =>

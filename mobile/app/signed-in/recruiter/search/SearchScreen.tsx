@@ -7,14 +7,17 @@ import { byPublicCode } from '@/components/seekers/SeekerRow';
 import { UnverifiedNote } from '@/components/seekers/UnverifiedNote';
 import { Column, Row } from '@/components/ui/Layout';
 import { SearchField } from '@/components/ui/SearchField';
+import { ownCompanyTexts } from '@/constants/texts/ownCompany';
 import { searchTexts } from '@/constants/texts/search';
 import { SPACE } from '@/constants/theme';
 import { useEditedRows } from '@/hooks/useEditedRows';
+import { useUser } from '@/hooks/useUser';
 import {
   useMarkSearchSeenMutation,
   useSavedSearchesQuery,
   useSeekersInfiniteQuery,
 } from '@/store/api/search';
+import { AreaSuggestion } from './AreaSuggestion';
 import { FilterChips } from './FilterChips';
 import { PassListener } from './passing';
 import { ResultBar } from './ResultBar';
@@ -42,7 +45,8 @@ function useOpenedSearch({ route, navigation }: ScreenProps<'Search'>) {
 
 /** Talent search: keywords, filters, the count and the cards. */
 export default function SearchScreen(props: ScreenProps<'Search'>) {
-  const { criteria, setCriteria, typed, setTyped, clear } = useCriteria(useOpenedSearch(props));
+  const { criteria, setCriteria, typed, setTyped, replace } = useCriteria(useOpenedSearch(props));
+  const suspended = useUser()?.suspended;
   const asked = withoutUnset(criteria);
   const isNarrowed = Object.keys(asked).some((name) => name !== 'sort');
   const listed = useSeekersInfiniteQuery(asked);
@@ -65,8 +69,13 @@ export default function SearchScreen(props: ScreenProps<'Search'>) {
         empty={{
           icon: 'people-outline',
           ...(isNarrowed
-            ? { ...searchTexts.noMatch, action: { label: searchTexts.startOver, onPress: clear } }
+            ? { ...searchTexts.noMatch, action: { label: searchTexts.startOver, onPress: () => replace({}) } }
             : searchTexts.nobody),
+          ...(suspended && {
+            title: ownCompanyTexts.suspendedTitle,
+            text: ownCompanyTexts.suspended,
+            action: undefined,
+          }),
         }}
         header={
           <Column gap="xs" style={{ marginBottom: -SPACE.md }}>
@@ -87,6 +96,7 @@ export default function SearchScreen(props: ScreenProps<'Search'>) {
             <Column style={{ gap: 2 }}>
               <SearchFilters criteria={criteria} count={count} onChange={setCriteria} />
               <FilterChips criteria={criteria} onChange={setCriteria} />
+              <AreaSuggestion criteria={criteria} onChange={replace} />
               <UnverifiedNote />
               <ResultBar criteria={criteria} count={count} onChange={setCriteria} />
             </Column>

@@ -35,7 +35,7 @@ export default function SeekerCardScreen({ route }: ScreenProps<'SeekerCard'>) {
   const { seeker, favorite, scout, interested, passed } = result;
 
   return (
-    <Screen onRefresh={query.refetch} action={<ScoutButton seeker={seeker} scout={scout} />}>
+    <Screen worksOffline onRefresh={query.refetch} action={<ScoutButton seeker={seeker} scout={scout} />}>
       <UnverifiedNote />
       <SeekerCard seeker={seeker} corner={<FavoriteHeart seeker={seeker} saved={favorite} />}>
         {interested && <InterestedPill />}

@@ -1,4 +1,5 @@
 import type { SearchCriteria } from '@job-scouting/contract/search';
+import { NO_CRITERIA } from '@job-scouting/contract/search-criteria';
 import { searchTexts } from '@/constants/texts/search';
 import { seekerTexts } from '@/constants/texts/seekers';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -12,6 +13,11 @@ export interface FilterProps {
 
 export const SKILL_KINDS = ['skill', 'anySkill', 'notSkill'] as const;
 export type SkillKind = (typeof SKILL_KINDS)[number];
+
+export function findsTheSame(one: Partial<SearchCriteria>, other: Partial<SearchCriteria>): boolean {
+  const keyOf = (criteria: typeof one) => JSON.stringify({ ...NO_CRITERIA, ...criteria, sort: undefined });
+  return keyOf(one) === keyOf(other);
+}
 
 type Kind = Exclude<keyof SearchCriteria, 'q' | 'sort'>;
 

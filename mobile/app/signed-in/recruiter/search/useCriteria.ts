@@ -9,7 +9,8 @@ export function useCriteria(opened: SavedSearch | undefined) {
   const [typed, setTyped] = useState<string>();
   const settled = useDebounced(typed);
 
-  function reset(query: SavedSearch['query'] = {}) {
+  /** Unlike `setCriteria`, it also takes the place of what was typed. */
+  function replace(query: SavedSearch['query']) {
     setChosen({ ...NO_CRITERIA, ...query });
     setTyped(undefined);
   }
@@ -18,7 +19,7 @@ export function useCriteria(opened: SavedSearch | undefined) {
   if (opened?.id !== lastOpened) {
     setLastOpened(opened?.id);
     // In newest order, the new matches are the first cards.
-    if (opened) reset(opened.newCount > 0 ? { ...opened.query, sort: 'newest' } : opened.query);
+    if (opened) replace(opened.newCount > 0 ? { ...opened.query, sort: 'newest' } : opened.query);
   }
 
   const q = typed === undefined ? chosen.q : (settled ?? chosen.q);
@@ -27,6 +28,6 @@ export function useCriteria(opened: SavedSearch | undefined) {
     setCriteria: setChosen,
     typed: typed ?? chosen.q,
     setTyped,
-    clear: () => reset(),
+    replace,
   };
 }

@@ -1,3 +1,4 @@
+import type { CompanyRecord } from '@job-scouting/contract/companies';
 import { isOpen } from '@job-scouting/contract/scout-states';
 import type { ScoutQuota, ScoutSummary } from '@job-scouting/contract/scouts';
 import { useNavigation } from '@react-navigation/native';
@@ -5,26 +6,19 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { scoutFormTexts as texts } from '@/constants/texts/scoutForm';
 import { formatDate } from '@/utils/dates';
+import { AwaitingVerification } from '../company/AwaitingVerification';
 
 interface Props {
-  unverified: boolean;
+  company: CompanyRecord | undefined;
   quota: ScoutQuota | undefined;
   /** The company's latest scout to this seeker. */
   latest: ScoutSummary | null | undefined;
 }
 
-const link = { variant: 'secondary', compact: true, style: { alignSelf: 'flex-start' } } as const;
-
 /** Says why a scout would be refused, before the recruiter spends time on it. */
-export function ScoutObstacle({ unverified, quota, latest }: Props) {
+export function ScoutObstacle({ company, quota, latest }: Props) {
   const navigation = useNavigation();
-  if (unverified) {
-    return (
-      <Callout tone="warning" icon="time" title={texts.ownUnverifiedTitle} text={texts.ownUnverified}>
-        <Button {...link} label={texts.addDetails} onPress={() => navigation.navigate('CompanyEditor')} />
-      </Callout>
-    );
-  }
+  if (company?.verified === false) return <AwaitingVerification company={company} />;
   if (quota?.left === 0)
     return <Callout tone="warning" icon="hourglass" text={texts.quotaUsed(formatDate(quota.resetsAt))} />;
   if (latest?.waitUntil)
@@ -33,7 +27,8 @@ export function ScoutObstacle({ unverified, quota, latest }: Props) {
   return (
     <Callout tone="warning" icon="paper-plane" text={texts.alreadyOpen(latest.position)}>
       <Button
-        {...link}
+        compact
+        variant="secondary"
         label={texts.viewScout}
         onPress={() => navigation.navigate('Scout', { id: latest.id })}
       />
