@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldValues, Path, PathValue, UseFormReturn } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import type { Store } from '@reduxjs/toolkit';
@@ -76,6 +76,7 @@ function createDraft<Values extends FieldValues>(
 export function useFormDraft<Values extends FieldValues>(form: Form<Values>, base: Values, name: string) {
   const store = useStore<RootState>();
   const [draft] = useState(() => createDraft(form, base, store, name));
-  useLayoutEffect(() => draft.open(), [draft]);
+  // Not a layout effect: a `useWatch` further down the same component subscribes in one, and would miss the edits.
+  useEffect(() => draft.open(), [draft]);
   return draft;
 }

@@ -1,3 +1,4 @@
+import { describeChanges } from '@job-scouting/contract/changes';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Dimensions, Linking } from 'react-native';
 import { signedIn, signedOut } from '@/store/session';
@@ -16,7 +17,7 @@ test.each([
 test('a badge follows the server, also after a lost connection', async () => {
   const { server, transport } = await renderApp({ user: USERS.seeker });
   server.replies['GET /me/counts'] = { ...COUNTS, unreadInbox: 2 };
-  await transport.emit('changed', { topics: ['inbox'] });
+  await transport.emit('changed', describeChanges('inbox'));
   expect(await screen.findByLabelText('Inbox, 2 new')).toBeOnTheScreen();
 
   server.replies['GET /me/counts'] = { ...COUNTS, newFavorites: 1 };

@@ -35,7 +35,7 @@ export function DateTimeInput({ label, value, invalid, dateOnly, onChange }: Dat
           minWidth: 0,
           border: 0,
           background: 'none',
-          font: `${TYPE.body.fontSize}px system-ui`,
+          font: `${TYPE.body.fontSize}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
           color: colors.body,
           colorScheme: colors.dark ? 'dark' : 'light',
         }}

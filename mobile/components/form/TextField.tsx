@@ -1,6 +1,6 @@
 import { countCharacters } from '@job-scouting/contract/text';
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldPath, FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useField } from '@/hooks/useField';
@@ -11,6 +11,8 @@ interface Props<Values extends FieldValues, Output> extends FieldProps<Values, O
   /** Shows a counter. Typing past it is allowed, so that pasted text is never cut. */
   limit?: number;
   aside?: ReactNode;
+  /** Other fields whose errors a change of this one can cure. */
+  deps?: FieldPath<Values>[];
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -20,13 +22,15 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   limit,
   aside,
+  deps,
   onChangeText,
   ...input
 }: Props<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error, isDirty },
-  } = useField({ control, name, label });
+  } = useField({ control, name, label, rules: { deps } });
+  const isAddress = input.inputMode === 'url' || input.inputMode === 'email';
   const text = String(value ?? '');
   return (
     <Field
@@ -36,6 +40,7 @@ export function TextField<Values extends FieldValues, Output>({
       aside={limit ? <Counter text={text} limit={limit} /> : aside}
     >
       <Input
+        {...(isAddress && { autoCapitalize: 'none', autoCorrect: false })}
         {...input}
         ref={ref}
         aria-label={label}

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -61,12 +61,11 @@ export function Chip({ label, onRemove }: { label: string; onRemove: () => void 
 }
 
 /** One line of pills that scrolls sideways to the screen's edges. */
-export function PillRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
+export function PillRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const wide = useWide();
   return (
     <ScrollView
-      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

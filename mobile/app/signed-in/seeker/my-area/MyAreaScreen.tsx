@@ -1,8 +1,5 @@
-import type { ScoutStatus } from '@job-scouting/contract/scout-states';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MyAreaTab, ScreenProps } from '@/app/navigation/routes';
-import { ScoutList } from '@/components/scouts/ScoutList';
 import { pageStyles } from '@/components/ui/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { myAreaTexts } from '@/constants/texts/myArea';
@@ -10,13 +7,13 @@ import { SPACE } from '@/constants/theme';
 import { useCountsQuery } from '@/store/api/account';
 import { BookingList } from './BookingList';
 import { FavoritedByList } from './FavoritedByList';
+import { ReceivedScouts } from './ReceivedScouts';
 
 const TABS: readonly MyAreaTab[] = ['favorites', 'bookings', 'scouts'];
 
 export default function MyAreaScreen({ route, navigation }: ScreenProps<'MyArea'>) {
   // A link can name a tab that does not exist.
   const tab = TABS.find((id) => id === route.params?.tab) ?? 'favorites';
-  const [status, setStatus] = useState<ScoutStatus>();
   const counts = useCountsQuery().data;
   const news = counts && {
     favorites: counts.newFavorites,
@@ -39,7 +36,7 @@ export default function MyAreaScreen({ route, navigation }: ScreenProps<'MyArea'
       </View>
       {tab === 'favorites' && <FavoritedByList />}
       {tab === 'bookings' && <BookingList />}
-      {tab === 'scouts' && <ScoutList status={status} onStatusChange={setStatus} />}
+      {tab === 'scouts' && <ReceivedScouts />}
     </View>
   );
 }

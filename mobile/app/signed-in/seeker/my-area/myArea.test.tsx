@@ -1,3 +1,4 @@
+import { describeChanges } from '@job-scouting/contract/changes';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
 import { page } from '@/testing/fakeServer';
@@ -47,7 +48,7 @@ async function openMyArea(favorites, link = 'my-area') {
   });
   const change = (next) => {
     held.favorites = next;
-    return app.transport.emit('changed', { topics: ['favorites'] });
+    return app.transport.emit('changed', describeChanges('favorites'));
   };
   return { ...app, change };
 }

@@ -52,14 +52,7 @@ export function IdentityFields({ control }: { control: ProfileControl }) {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <TextField
-        {...locked}
-        name="email"
-        label={texts.email}
-        autoComplete="email"
-        inputMode="email"
-        autoCapitalize="none"
-      />
+      <TextField {...locked} name="email" label={texts.email} autoComplete="email" inputMode="email" />
       <TextField {...locked} name="phone" label={texts.phone} autoComplete="tel" inputMode="tel" />
     </FormSection>
   );

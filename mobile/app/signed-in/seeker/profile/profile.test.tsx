@@ -1,3 +1,4 @@
+import { describeChanges } from '@job-scouting/contract/changes';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, useMediaLibraryPermissions } from 'expo-image-picker';
@@ -90,7 +91,7 @@ test('a change from another device reaches untouched fields and spares typed one
   const { server, transport, saves } = await openEditor();
   type('Self-introduction', 'I build things');
   server.replies['GET /me/profile'] = { ...PROFILE, visible: true };
-  await transport.emit('changed', { topics: ['profile'] });
+  await transport.emit('changed', describeChanges('profile'));
   await screen.findByText('Your profile is visible');
   await press('Save profile');
   await screen.findByText(/^Profile saved/);
