@@ -1,3 +1,4 @@
+import { SECOND } from '@job-scouting/contract/time';
 import PQueue from 'p-queue';
 import type { Context } from '../context';
 import { fault } from '../errors';
@@ -32,4 +33,28 @@ export function takeTurn(context: Context, caller: string): Promise<() => void> 
   return new Promise((begin, refuse) => {
     inTurn(context, caller, () => new Promise<void>((end) => begin(end))).catch(refuse);
   });
+}
+
+/** Enough to keep the pool busy, and few enough that a query hardly waits for a connection. */
+export const CALLS_IN_ALL = 20;
+const LONGEST_WAIT = 10 * SECOND;
+
+const running = new PQueue({ concurrency: CALLS_IN_ALL });
+
+/**
+ * Runs everyone's calls oldest first, so that on an overloaded server a call waits once. Left to the pool, it would
+ * join the back of the line for each of its queries, and so would each call that waits for its turn to end.
+ */
+export function inOrderOfArrival<Result>(
+  context: Context,
+  arrivedAt: number,
+  run: () => Result | Promise<Result>,
+): Promise<Result> {
+  const queuedAt = performance.now();
+  async function runUnlessLate(): Promise<Result> {
+    if (context.settings.RATE_LIMITS && performance.now() - queuedAt > LONGEST_WAIT)
+      throw fault('UNAVAILABLE', 'The service is too busy right now. Try again in a moment.', 5);
+    return run();
+  }
+  return running.add(runUnlessLate, { priority: -arrivedAt, throwOnTimeout: true });
 }

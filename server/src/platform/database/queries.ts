@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as rest } from 'node:timers/promises';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
@@ -60,20 +60,29 @@ export function prepared<Query extends object, Shape = void>(
   };
 }
 
-/** Look-ups that arrive together, such as a list's pictures, share one query. It takes `keys` and `now`. */
+/** So that a query on a dead connection holds up no later batch. */
+const LONGEST_BATCHING = 100;
+
+/**
+ * Look-ups share one query when they arrive together, or while the last one runs, so the busier the server, the less
+ * each costs. The query takes `keys` and `now`.
+ */
 export function batchedLookUp<Row extends { key: string }>(
   build: (db: Db) => {
     prepare: (name: string) => { execute: (values: { keys: string[]; now: string }) => Promise<Row[]> };
   },
 ) {
   const query = prepared(build);
-  const batchOf = perDatabase((db) =>
-    batched(setImmediate, async (asked: { key: string; now: () => string }[]) => {
+  const batchOf = perDatabase((db) => {
+    let answered: Promise<unknown> = Promise.resolve();
+    const wait = () => Promise.race([answered, rest(LONGEST_BATCHING)]).then(setImmediate);
+    return batched(wait, async (asked: { key: string; now: () => string }[]) => {
       const keys = [...new Set(asked.map(({ key }) => key))];
-      const rows = await query(db).execute({ keys, now: only(asked).now() });
-      return new Map(rows.map((row) => [row.key, row]));
-    }),
-  );
+      const rows = query(db).execute({ keys, now: only(asked).now() });
+      answered = Promise.allSettled([rows]);
+      return new Map((await rows).map((row) => [row.key, row]));
+    });
+  });
   return async ({ db, now }: { db: Db; now: () => string }, key: string) =>
     (await batchOf(db)({ key, now })).get(key);
 }

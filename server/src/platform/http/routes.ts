@@ -6,11 +6,11 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import fastJson, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { type Actor, type ActorByAccess } from '../access/actors';
+import type { Actor, ActorByAccess } from '../access/actors';
 import type { Context } from '../context';
 import { parseInput } from './input';
 import { spend } from '../access/rate-limits';
-import { takeTurn } from '../access/concurrency';
+import { inOrderOfArrival, takeTurn } from '../access/concurrency';
 import { admit, currentActor } from './admission';
 
 declare module 'fastify' {
@@ -103,7 +103,7 @@ export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E
 
   async function answer(context: Context, request: FastifyRequest, response: FastifyReply) {
     const parse = (schema: z.ZodType | undefined, input: unknown) => schema && parseInput(schema, input);
-    const result: unknown = await handle({
+    const call = {
       context,
       actor: await currentActor(context, declared, response),
       params: parse(declared.params, request.params),
@@ -113,7 +113,11 @@ export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E
         'cache-control': 'no-store',
         date: new Date(context.now()).toUTCString(),
       }),
-    } as Call<Endpoints[E]>);
+    } as Call<Endpoints[E]>;
+    // Sign-ins wait for a provider, and uploads for the decoder, so neither may hold a place in the line.
+    const result: unknown = await (access === 'public' || isUpload
+      ? handle(call)
+      : inOrderOfArrival(context, performance.now() - response.elapsedTime, () => handle(call)));
     if (serialize) return response.type('application/json; charset=utf-8').send(serialize(result));
     if (typeof kind === 'object' && 'file' in kind) {
       const { name, content } = result as Download;

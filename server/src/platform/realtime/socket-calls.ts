@@ -1,7 +1,7 @@
 import type { ClientCalls } from '@job-scouting/contract/socket';
 import type { Socket } from 'socket.io';
 import type * as z from 'zod';
-import { inTurn } from '../access/concurrency';
+import { inOrderOfArrival, inTurn } from '../access/concurrency';
 import { requireAccess, type Actor } from '../access/actors';
 import { rooms } from './announcements';
 import type { Context } from '../context';
@@ -101,8 +101,10 @@ export function serveSocketCalls(context: Context, realtime: Realtime, calls: So
         return acknowledge(failure(fault('RATE_LIMITED', limit)));
       }
       waiting++;
+      const arrivedAt = performance.now();
+      const run = () => inOrderOfArrival(context, arrivedAt, () => answer(socket, name, sent[0]));
       queue = queue.then(async () => {
-        acknowledge(await inTurn(context, actor.userId, () => answer(socket, name, sent[0])).catch(failure));
+        acknowledge(await inTurn(context, actor.userId, run).catch(failure));
         waiting--;
       });
     });
