@@ -71,14 +71,47 @@ function spell(key: string, words: string[], start: number): boolean {
 
 const holds = (words: string[], key: string) => words.some((_, start) => spell(key, words, start));
 
-/** Whether the text holds the name as whole words, or is its first words. */
-export function namesCompany(text: string, name: string): boolean {
+/** In a script without spaces, any part of the name will do. */
+function begins(nameWords: string[], words: string[]): boolean {
+  const key = words.join('');
+  return ALL_UNSPACED.test(key) ? holds(nameWords, key) : spell(key, nameWords, 0);
+}
+
+const BEFORE_AN_EMPLOYER = /\s(?:at\s|@)|(?:^|\s)ex-/;
+const BETWEEN_PHRASES = /[,;:()/|、]|\s[-–—]\s|\s(?:as|in|from|since|until|\d{4})\b/;
+
+/** Those of "Kumo" in "Engineer at Kumo since 2020". A text without such an "at" gives all of its words. */
+export function employerWords(text: string): string[] {
+  const [, afterRole = ''] = fold(text).split(BEFORE_AN_EMPLOYER);
+  const words = companyWords(afterRole.split(BETWEEN_PHRASES)[0] ?? '');
+  return words.length > 0 ? words : companyWords(text);
+}
+
+/** "Kumo" stands for "Kumo Company" only by itself, as in "Sales, Kumo". "Kumo University" is someone else. */
+function leavesOutCompany(text: string, nameKey: string): boolean {
+  const phrases = nameKey.endsWith('company') ? fold(text).split(BETWEEN_PHRASES) : [];
+  return phrases.map(companyKey).some((key) => key !== '' && `${key}company` === nameKey);
+}
+
+function namesAsSpelled(text: string, name: string): boolean {
   const [textWords, nameWords] = [companyWords(text), companyWords(name)];
-  const textKey = textWords.join('');
+  const nameKey = nameWords.join('');
   return (
-    holds(textWords, nameWords.join('')) ||
-    (ALL_UNSPACED.test(textKey) ? holds(nameWords, textKey) : spell(textKey, nameWords, 0))
+    holds(textWords, nameKey) ||
+    begins(nameWords, textWords) ||
+    begins(nameWords, employerWords(text)) ||
+    leavesOutCompany(text, nameKey)
   );
+}
+
+/** "Müller" is also written "Mueller", where dropping the accent gives only "Muller". */
+function spellingsOf(text: string): string[] {
+  return [...new Set([text, text.replace(/[äöüø]|[aou]\u0308/gi, '$&e').replace(/å|a\u030a/gi, '$&a')])];
+}
+
+/** Whether the text holds the name as whole words, or is its first words, perhaps after a role. */
+export function namesCompany(text: string, name: string): boolean {
+  return spellingsOf(text).some((typed) => spellingsOf(name).some((known) => namesAsSpelled(typed, known)));
 }
 
 /** Keeps the first spelling of each. */

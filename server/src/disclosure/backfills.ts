@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { gt, inArray, sql } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { checkedNames, hidings, hidingTexts } from '../db/hiding';
@@ -7,8 +8,8 @@ import { checkedNameRow } from './checked-names';
 import { addHidings, employerOf, hidingsOfBlocks, hidingsOfTexts } from './hidings';
 import { nameIndexOf } from './name-index';
 
-/** Raise it when `companyWords` or `nameIndexOf` would give a stored name another result. */
-const NAME_RULES_VERSION = '1';
+/** Raise it when `namesCompany`, `companyKey` or `name-index.ts` would give a stored name another result. */
+const NAME_RULES_VERSION = '2';
 const BATCH = 1000;
 
 export const checkedNamesBackfill: Backfill = {
@@ -52,12 +53,17 @@ export const hidingsBackfill: Backfill = {
     const earlier = await tx.db.delete(hidingTexts).where(inBatch(hidingTexts)).returning();
     const entries = earlier.filter(({ because }) => because === 'name').sort((a, b) => a.ordinal - b.ordinal);
     const employers = batch
-      .map((profile) => ({ seekerId: profile.userId, because: 'employer', text: employerOf(profile) }))
+      .map((profile) => ({
+        id: randomUUID(),
+        seekerId: profile.userId,
+        because: 'employer',
+        text: employerOf(profile),
+      }))
       .filter(({ text }) => text !== '');
     const texts = [...entries, ...employers].map((row) => ({ ...row, ...nameIndexOf(row.text) }));
-    await tx.db.execute(sql`insert into ${hidingTexts} (seeker_id, because, text, head, runs)
+    await tx.db.execute(sql`insert into ${hidingTexts} (id, seeker_id, because, text, head, runs)
       select * from json_to_recordset(${JSON.stringify(texts)}::text::json)
-        as added ("seekerId" uuid, because text, text text, head text, runs text[])`);
+        as added (id uuid, "seekerId" uuid, because text, text text, head text, runs text[])`);
 
     await tx.db.delete(hidings).where(inBatch(hidings));
     for (const because of hidingTexts.because.enumValues)

@@ -7,7 +7,7 @@ import type { Context, Transaction } from '../platform/context';
 import { refusal } from '../platform/errors';
 import { thawCards } from './frozen-cards';
 import { addHidings, hidingsOfBlocks, namesLock } from './hidings';
-import { mayMatch, nameIndexOf, nameIndexParams } from './name-index';
+import { checkedNameIndexOf, mayMatch, nameIndexParams } from './name-index';
 
 interface Named {
   id: string;
@@ -15,7 +15,7 @@ interface Named {
 }
 
 export function checkedNameRow({ id, name }: Named) {
-  return { companyId: id, name, nameKey: companyKey(name), ...nameIndexOf(name) };
+  return { companyId: id, name, nameKey: companyKey(name), ...checkedNameIndexOf(name) };
 }
 
 async function hasVerifiedNamesake({ db }: Context, { id, name }: Named): Promise<boolean> {
@@ -29,7 +29,7 @@ async function hasVerifiedNamesake({ db }: Context, { id, name }: Named): Promis
 }
 
 async function hideThoseNaming({ db }: Transaction, name: string): Promise<void> {
-  const isCandidate = mayMatch(hidingTexts, nameIndexParams(name));
+  const isCandidate = mayMatch(hidingTexts, nameIndexParams(name, checkedNameIndexOf));
   const candidates = await db.selectDistinct({ text: hidingTexts.text }).from(hidingTexts).where(isCandidate);
   const naming = candidates.map(({ text }) => text).filter((text) => namesCompany(text, name));
   const seekers = db

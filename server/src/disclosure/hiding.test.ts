@@ -30,6 +30,8 @@ test.each([
   ['Wrenmoor', 'Wrenmoor Optics'],
   ['Ox', 'Ox & Plough Ltd'],
   ['株式会社タヌキ精密電機工業 営業部', 'たぬき精密電機工業(株)'],
+  ['Engineer at Kumo', 'Kumo Company'],
+  ['Gruenhold', 'Grünhold Logistik'],
   ['山猫', '東京山猫商事'],
 ])('"%s" hides from %s, whichever came first', async (schoolOrEmployer, name) => {
   const earlier = await server.seeker({ schoolOrEmployer });
@@ -185,7 +187,7 @@ test('profiles, blocks and verified companies from before the rule follow it aft
     [{ schoolOrEmployer: 'Dunmere' }, {}, {}, {}].map(server.seeker),
   );
   await blocker.put(`/me/blocks/${employer.companyId}`);
-  await lister.post('/me/hidden-from', { name: 'Dunmere' });
+  const entry = await lister.post('/me/hidden-from', { name: 'Dunmere' });
   await server.db.delete(hidingTexts).where(eq(hidingTexts.because, 'employer'));
   for (const table of [checkedNames, hidings]) await server.db.delete(table);
   const found = () =>
@@ -195,4 +197,5 @@ test('profiles, blocks and verified companies from before the rule follow it aft
   for (const backfill of [checkedNamesBackfill, hidingsBackfill])
     await runBackfill(server.context, { ...backfill, version: () => 'next' });
   expect(await found()).toEqual([false, false, false, true]);
+  expect((await lister.get('/me/hidden-from')).names).toEqual([entry]);
 });

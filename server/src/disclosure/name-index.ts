@@ -1,4 +1,4 @@
-import { companyWords } from '@job-scouting/contract/company-names';
+import { companyWords, employerWords } from '@job-scouting/contract/company-names';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 
 /** Long enough to be rare, and short enough that a text has few of them. */
@@ -6,18 +6,33 @@ const RUN_BYTES = 18;
 
 const cut = (run: string) => Buffer.from(run).toString('utf8', 0, RUN_BYTES);
 
-/** The start of a whole text, and the start of each run of its words. */
-export function nameIndexOf(text: string) {
-  const words = companyWords(text);
+/** Without whatever two spellings of one name may differ in, as "Müller Company" and "Mueller" do. */
+const outline = (word: string) => word.replace(/company|[ae]/g, '');
+
+/** The start of `headWords`, and the start of each run of `words`. */
+function indexOf(headWords: string[], words: string[]) {
+  const outlines = words.map(outline);
   const runs = new Set<string>();
-  for (let start = 0; start < words.length; start++) {
+  for (let start = 0; start < outlines.length; start++) {
     let run = '';
-    for (let next = start; next < words.length && Buffer.byteLength(run) < RUN_BYTES; next++) {
-      run += words[next];
+    for (let next = start; next < outlines.length && Buffer.byteLength(run) < RUN_BYTES; next++) {
+      run += outlines[next];
       runs.add(cut(run));
     }
   }
-  return { head: cut(words.join('')), runs: [...runs] };
+  return { head: cut(headWords.map(outline).join('')), runs: [...runs] };
+}
+
+/** For a text that a seeker typed. */
+export const nameIndexOf = (text: string) => indexOf(employerWords(text), companyWords(text));
+
+/** A run also starts after each "at", since "Care at Home" has the head "Home" and names "CareAtHome Services". */
+export function checkedNameIndexOf(name: string) {
+  const words = companyWords(name);
+  return indexOf(
+    words,
+    words.flatMap((word) => word.split(/(?<=at)/)),
+  );
 }
 
 interface NameIndex {
@@ -25,13 +40,13 @@ interface NameIndex {
   runs: SQLWrapper;
 }
 
-export function nameIndexParams(text: string): NameIndex {
-  const { head, runs } = nameIndexOf(text);
+export function nameIndexParams(text: string, index = nameIndexOf): NameIndex {
+  const { head, runs } = index(text);
   return { head: sql`${head}::text`, runs: sql`${sql.param(runs)}::text[]` };
 }
 
 /**
- * When a text names a company, one is a run of the other's words. Indexes find those few rows, and
+ * When a text names a company, the head of one is a run of the other. Indexes find those few rows, and
  * `namesCompany` then decides.
  */
 export function mayMatch(table: NameIndex, other: NameIndex) {
