@@ -95,7 +95,6 @@ export const member = z.object({
 export type Member = z.output<typeof member>;
 
 export const invite = z.object({ invite: z.string(), expiresAt: instant });
-export type Invite = z.output<typeof invite>;
 
 export const deletionRequest = z.object({
   userId: id,

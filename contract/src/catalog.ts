@@ -19,4 +19,3 @@ export const about = z.object({
   privacyUrl: z.string().nullable(),
   contactEmail: z.string().nullable(),
 });
-export type About = z.output<typeof about>;

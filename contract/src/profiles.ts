@@ -99,7 +99,6 @@ export function hidingIn(
 }
 
 export const ownCard = z.object({ seeker });
-export type OwnCard = z.output<typeof ownCard>;
 
 export const REVOKE_REASONS = ['block', 'takenBack', 'suspension', 'deletion'] as const;
 export type RevokeReason = (typeof REVOKE_REASONS)[number];

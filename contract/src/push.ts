@@ -13,7 +13,7 @@ export const pushes = z.object({
 export type Pushes = z.output<typeof pushes>;
 
 /** A notice that the server will send `at` that time, so that a phone can schedule it for itself. */
-export const reminder = z.object({
+const reminder = z.object({
   type: z.string(),
   title: z.string(),
   target: z.enum(INBOX_TARGETS),

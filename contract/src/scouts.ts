@@ -66,7 +66,7 @@ export const declineInput = z.object({ reason: z.enum(DECLINE_REASONS).nullish()
 /** `hideName` is for the seeker: it also takes their name and contacts back from the company. */
 export const endInput = z.object({ hideName: z.boolean().optional() }).nullish();
 
-/** Latest scout or message first. Several states are alternatives. */
+/** Latest scout, acceptance or message first. Several states are alternatives. */
 export const scoutQuery = pageQuery.extend({ status: repeated(status), ...companyScoutFilters.shape });
 export type ScoutQuery = z.output<typeof scoutQuery>;
 

@@ -3,8 +3,8 @@ import { parseAmount } from './amounts';
 import { text } from './fields';
 import { LIMITS } from './limits';
 
-export const PAY_PERIODS = ['year', 'month', 'hour'] as const;
-export const EMPLOYMENTS = ['fullTime', 'partTime', 'contract', 'internship'] as const;
+const PAY_PERIODS = ['year', 'month', 'hour'] as const;
+const EMPLOYMENTS = ['fullTime', 'partTime', 'contract', 'internship'] as const;
 export const WORK_STYLES = ['onSite', 'hybrid', 'remote'] as const;
 
 /** What a scout or a position offers. A term that was not stated is absent. */

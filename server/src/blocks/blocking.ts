@@ -2,9 +2,7 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import { and, eq } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { favoriteOf } from '../db/favorites';
-import { blocks, frozenCards } from '../db/profiles';
-import { scouts } from '../db/scouts';
-import { thawCards } from '../disclosure/frozen-cards';
+import { blocks } from '../db/profiles';
 import { rebuildHidings } from '../disclosure/hidings';
 import { lockOwnProfile, revoke } from '../disclosure/seekers';
 import { endInterest } from '../favorites/answers';
@@ -13,17 +11,20 @@ import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
 import { found, invalid } from '../platform/errors';
 import { endThreads } from '../scouts/endings';
+import { isOfPair } from '../scouts/ownership';
 import { lockScouts } from '../scouts/state';
 
 /** A company that had no favorite or scout hears nothing, so blocking one's employer is silent. */
 export async function blockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
   const { name } = found((await tx.db.select().from(companies).where(eq(companies.id, companyId)))[0]);
   await lockOwnProfile(tx, seekerId);
-  const ofPair = and(eq(scouts.seekerId, seekerId), eq(scouts.companyId, companyId));
+  const ofPair = isOfPair(companyId, seekerId);
   // Before favorites and reveals, in the order that a company's suspension or going locks them.
   await lockScouts(tx, ofPair);
   await removeFavorites(tx, favoriteOf(companyId, seekerId));
   await endInterest(tx, seekerId, companyId);
+  await revoke(tx, { seekerId, companyId }, 'block');
+  await endThreads(tx, ofPair);
   await tx.db
     .insert(blocks)
     .values({ seekerId, companyId, companyName: name, createdAt: tx.now() })
@@ -31,9 +32,6 @@ export async function blockCompany(tx: Transaction, seekerId: string, companyId:
   if ((await tx.db.$count(blocks, eq(blocks.seekerId, seekerId))) > LIMITS.blocks)
     throw invalid({ companyId: `You can block at most ${LIMITS.blocks} companies. Unblock one first.` });
   await rebuildHidings(tx, seekerId, 'namesake');
-  await revoke(tx, { seekerId, companyId }, 'block');
-  await endThreads(tx, ofPair);
-  await thawCards(tx, eq(frozenCards.seekerId, seekerId));
   tx.announce(changed(rooms.user(seekerId), 'blocks'));
 }
 

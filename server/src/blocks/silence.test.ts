@@ -41,8 +41,9 @@ test('after a decline alone, the company still sees that its message was read', 
   expect(await companySocket.heard('message:read')).toEqual([{ ...thread, by: 'seeker', seq: 1 }]);
 });
 
-test('a blocked company does not hear the seeker hide', async () => {
-  const { seeker, companySocket } = await chatAfter(block);
-  await seeker.put('/me/profile', { ...PROFILE, visible: false });
-  expect(await companySocket.heard('changed')).toEqual([]);
+test('a blocked company does not hear the seeker hide, block it again or ask for deletion', async () => {
+  const chat = await chatAfter(block);
+  await chat.seeker.put('/me/profile', { ...PROFILE, visible: false });
+  for (const step of [block, requestDeletion]) await step(chat);
+  expect(await chat.companySocket.heard('changed')).toEqual([]);
 });

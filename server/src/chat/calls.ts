@@ -5,6 +5,7 @@ import { rooms } from '../platform/realtime/announcements';
 import { transact } from '../platform/context';
 import { loggable } from '../platform/errors';
 import { socketCall, type Caller } from '../platform/realtime/socket-calls';
+import { markStateNoticesRead } from '../scouts/read-notices';
 import { sendMessage, type Sent } from './sending';
 import { findThread, markRead } from './thread';
 import { noticeIfAway } from './unread-notices';
@@ -20,8 +21,9 @@ function acknowledge(caller: Caller, { message, unnoticed }: Sent) {
 
 export const chatCalls = [
   socketCall('conversation:join', conversationRef, async ({ context, actor, socket }, { conversationId }) => {
-    await findThread(context, actor, conversationId);
+    const { id } = await findThread(context, actor, conversationId);
     if (socket.connected) await socket.join(rooms.thread(conversationId, partyOf(actor).side));
+    await markStateNoticesRead(context, actor.userId, id);
     return {};
   }),
   socketCall('conversation:leave', conversationRef, async ({ actor, socket }, { conversationId }) => {

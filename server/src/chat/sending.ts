@@ -146,6 +146,7 @@ export async function sendMessage(context: Context, actor: Actor, input: SendInp
   if (actor.suspended) throw refusal('SUSPENDED');
   if (closeReasonAt(thread, context.now())) throw refusal('CONVERSATION_CLOSED');
   if (actor.deletionRequestedAt) throw refusal('DELETION_PENDING');
+  // Not by the status, since the scout may have been opened in the meantime.
   if (from === 'seeker' && thread.unansweredFrom !== from) throw refusal('SCOUT_NOT_OPENED');
   throw fault(
     'RATE_LIMITED',

@@ -9,8 +9,9 @@ import type { Context, Transaction } from '../platform/context';
 import { limitParam, param, prepared } from '../platform/database/queries';
 import { found, only } from '../platform/errors';
 import { rowsToFetch } from '../platform/http/paging';
-import { settleNotices, sideRooms } from '../scouts/notices';
-import { partyColumn } from '../scouts/reading';
+import { sideRooms } from '../scouts/notices';
+import { partyColumn } from '../scouts/ownership';
+import { markChatNoticesRead } from '../scouts/read-notices';
 import { authorOf, signatureOf } from '../scouts/senders';
 import { closeReasonAt } from '../scouts/state';
 
@@ -21,9 +22,10 @@ export const isOwnThread = (side: Side) =>
   and(eq(scouts.conversationId, param('conversationId')), eq(partyColumn[side], param('partyId')));
 
 const threadState = prepared((db, side: Side) => {
-  const { status, expiresAt, ending, unansweredFrom, seekerReadSeq, companyReadSeq } = scouts;
+  const { id, status, expiresAt, ending, unansweredFrom, seekerReadSeq, companyReadSeq } = scouts;
   return db
     .select({
+      id,
       status,
       expiresAt,
       ending,
@@ -132,7 +134,7 @@ export async function markRead(
     (scout.ending === 'ended' || (await isGoneFrom(tx, actor.userId, scout.companyId)));
   const readSeq = isPrivate ? scout[`${by}ReadSeq`] : seq;
   const { unreadCount } = only(await storeReadMark(tx.db, by).execute({ conversationId, seq, readSeq }));
-  if (scout[`${by}Notified`]) await settleNotices(tx, scout, by, 'chat');
+  if (scout[`${by}Notified`]) await markChatNoticesRead(tx, scout, by);
   const watching = isPrivate ? rooms.thread(conversationId, by) : threadRooms(conversationId);
   tx.announce(
     emit(watching, 'message:read', { conversationId, by, seq }),

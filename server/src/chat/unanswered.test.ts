@@ -69,7 +69,7 @@ test("a message names its scout and brings the unread count, and a read mark bri
     unreadBefore,
     unreadCount,
   });
-  await companySocket.succeed('conversation:join', thread);
+  await companySocket.succeed('conversation:join', thread).then(companySocket.forget);
   await seekerSocket.succeed('message:send', { ...thread, text: 'Hello' });
   await companySocket.succeed('message:read', thread);
 

@@ -10,6 +10,7 @@ import { profiles } from '../db/profiles';
 import { canOpenCard } from '../disclosure/gate';
 import { answersFavorite, saysInterested } from '../disclosure/interest';
 import { lockOwnProfile } from '../disclosure/seekers';
+import { interestSubject } from '../inbox/favorite-notices';
 import { notify } from '../inbox/notify';
 import type { Transaction } from '../platform/context';
 import { found } from '../platform/errors';
@@ -71,7 +72,7 @@ export async function answerFavorite(
   if (notifies)
     await notify(tx, { companyId }, 'seekerInterested', {
       values: { other: publicCode },
-      subject: `interested:${publicCode}`,
+      subject: interestSubject(publicCode),
     });
 }
 

@@ -6,7 +6,8 @@ import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { found, notFound } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
-import { isPartyTo, readScout } from '../scouts/reading';
+import { isOwnScout } from '../scouts/ownership';
+import { readScout } from '../scouts/reading';
 
 export function isInterviewOf(actor: Actor) {
   const { side, partyId } = partyOf(actor);
@@ -14,18 +15,15 @@ export function isInterviewOf(actor: Actor) {
 }
 
 export async function findInterview({ db }: Context, actor: Actor, id: string) {
-  return found(
-    (
-      await db
-        .select()
-        .from(interviews)
-        .where(and(eq(interviews.id, id), isInterviewOf(actor)))
-    )[0],
-  );
+  const [row] = await db
+    .select()
+    .from(interviews)
+    .where(and(eq(interviews.id, id), isInterviewOf(actor)));
+  return found(row);
 }
 
 export async function listInterviews({ db }: Context, actor: Actor, scoutId: string, query: PageQuery) {
-  if (!(await db.$count(scouts, and(eq(scouts.id, scoutId), isPartyTo(actor))))) throw notFound();
+  if (!(await db.$count(scouts, isOwnScout(actor, scoutId)))) throw notFound();
   return newestFirst(
     query,
     ({ before, limit }) =>

@@ -1,7 +1,8 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import { DAY, HOUR, MINUTE, shift } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { agreeOnInterview, candidateOf, joinAsColleague, proposalAt } from '../testing/hiring';
+import { addColleague } from '../testing/companies';
+import { agreeOnInterview, candidateOf, proposalAt } from '../testing/hiring';
 import { noticesOf, sendScout } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 
@@ -139,7 +140,7 @@ test.each([
 
 test('the seeker and the owner are reminded once a day before, and once an hour before', async () => {
   const { seeker, recruiter, choose, slots } = await proposed();
-  const colleague = await joinAsColleague(server, recruiter, 'Noor');
+  const colleague = await addColleague(server, recruiter, 'Noor');
   await choose(slots[0]);
   const steps = [
     [DAY + MINUTE, []],

@@ -6,15 +6,15 @@ import { MINUTE, shift } from '@job-scouting/contract/time';
 import { and, eq } from 'drizzle-orm';
 import { interviews, type InterviewRow } from '../db/hiring';
 import { inboxMessages } from '../db/inbox';
-import { scouts, type ScoutRow } from '../db/scouts';
+import type { ScoutRow } from '../db/scouts';
 import { markNoticesRead } from '../inbox/mark-read';
 import { partyOf, type Actor, type Recruiter } from '../platform/access/actors';
 import type { Transaction } from '../platform/context';
 import { found, invalid, only, refusal } from '../platform/errors';
 import { changed } from '../platform/realtime/announcements';
 import { notifyParty, partyRooms } from '../scouts/notices';
-import { isPartyTo } from '../scouts/reading';
-import { closeReasonAt, lockScouts } from '../scouts/state';
+import { lockOwnScout } from '../scouts/ownership';
+import { closeReasonAt } from '../scouts/state';
 import { findInterview } from './interview-lists';
 import { REMINDER_LEADS } from './reminders';
 
@@ -23,7 +23,7 @@ const PAST = 'This time has passed. Choose a later one';
 /** The scout's lock orders every change to its interviews, and the closing of its thread. */
 async function lockInterview(tx: Transaction, actor: Actor, id: string) {
   const { scoutId } = await findInterview(tx, actor, id);
-  const scout = only(await lockScouts(tx, eq(scouts.id, scoutId)));
+  const scout = await lockOwnScout(tx, actor, scoutId);
   return { scout, interview: await findInterview(tx, actor, id) };
 }
 
@@ -59,7 +59,7 @@ export async function proposeInterview(
   scoutId: string,
   values: InterviewValues & { id?: string },
 ) {
-  const scout = found((await lockScouts(tx, and(eq(scouts.id, scoutId), isPartyTo(actor))))[0]);
+  const scout = await lockOwnScout(tx, actor, scoutId);
   const now = tx.now();
   if (scout.status !== 'accepted') throw refusal('SCOUT_NOT_ACCEPTED');
   if (closeReasonAt(scout, now)) throw refusal('CONVERSATION_CLOSED');

@@ -2,7 +2,7 @@ import { LIMITS } from '@job-scouting/contract/limits';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seekerNotes } from '../db/hiring';
-import { joinAsColleague } from '../testing/hiring';
+import { addColleague } from '../testing/companies';
 import { sendScout } from '../testing/scouts';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
@@ -25,7 +25,7 @@ async function purge(account) {
 
 test('colleagues read a note, its author alone changes it, and nobody else learns of it', async () => {
   const { seeker, recruiter, path, texts } = await pair();
-  const author = await joinAsColleague(server, recruiter, 'Noor');
+  const author = await addColleague(server, recruiter, 'Noor');
   const outsider = await server.recruiter();
   const socket = await openSocket(server.url, seeker);
   const note = await author.post(path, { text: ' Strong on queues 👍 ', clientId: 'once' });
@@ -94,7 +94,7 @@ test('a note written or edited during a reveal goes out of reach with the name',
 
 test('a note outlives its author, without their name', async () => {
   const { recruiter, path } = await pair();
-  const author = await joinAsColleague(server, recruiter, 'Noor');
+  const author = await addColleague(server, recruiter, 'Noor');
   await author.post(path, { text: 'Kept' });
   await purge(author);
   expect((await recruiter.get(path)).items).toMatchObject([{ text: 'Kept', author: null }]);

@@ -1,6 +1,7 @@
 import { MINUTE } from '@job-scouting/contract/time';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { candidateOf, joinAsColleague } from '../testing/hiring';
+import { addColleague } from '../testing/companies';
+import { candidateOf } from '../testing/hiring';
 import { noticesOf, sendScout } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
@@ -11,7 +12,7 @@ afterAll(() => server.close());
 
 async function team() {
   const recruiter = await server.recruiter();
-  return { recruiter, colleague: await joinAsColleague(server, recruiter, 'Noor') };
+  return { recruiter, colleague: await addColleague(server, recruiter, 'Noor') };
 }
 
 async function say(client, { conversationId }, text = 'Hello') {

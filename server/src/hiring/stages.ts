@@ -1,17 +1,16 @@
 import { one } from '@job-scouting/contract/changes';
 import type { HiringInput } from '@job-scouting/contract/hiring';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { lockCompany } from '../db/companies';
 import { candidates } from '../db/hiring';
-import { scouts } from '../db/scouts';
 import type { Recruiter } from '../platform/access/actors';
 import type { Transaction } from '../platform/context';
-import { found, invalid, refusal } from '../platform/errors';
+import { invalid, refusal } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { canOwn, changeOwner } from '../scouts/candidates';
 import { notifyParty } from '../scouts/notices';
-import { isPartyTo, readScout } from '../scouts/reading';
-import { lockScouts } from '../scouts/state';
+import { lockOwnScout } from '../scouts/ownership';
+import { readScout } from '../scouts/reading';
 
 /** Only the company hears of it, and the scout keeps its place in the seeker's list. */
 export async function setHiring(
@@ -22,7 +21,7 @@ export async function setHiring(
 ) {
   const { companyId } = actor;
   await lockCompany(tx.db, companyId);
-  const scout = found((await lockScouts(tx, and(eq(scouts.id, id), isPartyTo(actor))))[0]);
+  const scout = await lockOwnScout(tx, actor, id);
   const ofScout = eq(candidates.scoutId, id);
   const [candidate] = await tx.db.select().from(candidates).where(ofScout);
   if (!candidate) throw refusal('SCOUT_NOT_ACCEPTED');

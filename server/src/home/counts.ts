@@ -10,7 +10,7 @@ import { partyOf, type Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { param, prepared } from '../platform/database/queries';
 import { only } from '../platform/errors';
-import { partyColumn } from '../scouts/reading';
+import { partyColumn } from '../scouts/ownership';
 import { currentStatus } from '../scouts/state';
 
 const status = currentStatus(param('now'));

@@ -36,8 +36,9 @@ export const inboxRoutes = [
   route('POST /inbox/:id/read', async ({ context, actor, params }) => {
     const mine = and(eq(inboxMessages.id, params.id), eq(inboxMessages.userId, actor.userId));
     const [row] = await context.db.update(inboxMessages).set({ read: true }).where(mine).returning();
-    if (row) await announceReadNotices(context, [row]);
-    return withTitle(found(row));
+    const notice = withTitle(found(row));
+    await announceReadNotices(context, [notice]);
+    return notice;
   }),
   route(
     'GET /me/notifications',

@@ -2,16 +2,18 @@ import { otherSide, type Ending, type Side } from '@job-scouting/contract/scout-
 import { and, eq, gt, not, type SQL } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { scouts, type ScoutRow } from '../db/scouts';
+import { hasBlocked } from '../disclosure/gate';
 import { lockOwnProfile, revoke } from '../disclosure/seekers';
 import { partyOf, type Actor } from '../platform/access/actors';
 import type { Transaction } from '../platform/context';
 import type { Backfill } from '../platform/database/backfills';
-import { found, refusal } from '../platform/errors';
+import { refusal } from '../platform/errors';
 import { changed } from '../platform/realtime/announcements';
 import { afterClosing } from './closing';
 import { applyMove } from './moves';
 import { announceScouts, isAmong, notifyParty, partyRooms } from './notices';
-import { isPartyTo, readScout } from './reading';
+import { isOfPair, lockOwnScout } from './ownership';
+import { readScout } from './reading';
 import { closeReasonAt, hasOpenThread, isOpenAt, lockScouts } from './state';
 
 async function closeThreads(
@@ -30,17 +32,14 @@ export async function finishConversation(tx: Transaction, actor: Actor, id: stri
   const takesNameBack = hideName && side === 'seeker';
   if (actor.suspended && !takesNameBack) throw refusal('SUSPENDED');
   if (takesNameBack) await lockOwnProfile(tx, actor.userId);
-  const scout = found((await lockScouts(tx, and(eq(scouts.id, id), isPartyTo(actor))))[0]);
+  const scout = await lockOwnScout(tx, actor, id);
   if (scout.status !== 'accepted') throw refusal('SCOUT_NOT_ACCEPTED');
 
   const tookNameBack =
     takesNameBack && (await revoke(tx, { seekerId: actor.userId, companyId: scout.companyId }, 'takenBack'));
   // The name went to the company, not to one scout, so all that rests on it ends together.
   const accepted = tookNameBack
-    ? await lockScouts(
-        tx,
-        and(isPartyTo(actor), eq(scouts.companyId, scout.companyId), eq(scouts.status, 'accepted')),
-      )
+    ? await lockScouts(tx, and(isOfPair(scout.companyId, actor.userId), eq(scouts.status, 'accepted')))
     : [scout];
   const open = accepted.filter(({ ending }) => !ending);
   await closeThreads(tx, open, 'finished', side);
@@ -49,10 +48,10 @@ export async function finishConversation(tx: Transaction, actor: Actor, id: stri
   return readScout(tx, actor, id);
 }
 
-/** For a block or a deletion, which look the same to the company. */
+/** For a block or a deletion, which look the same to the company. One that is already blocked hears nothing more. */
 export async function endThreads(tx: Transaction, which: SQL | undefined): Promise<void> {
   const now = tx.now();
-  const all = await lockScouts(tx, which);
+  const all = await lockScouts(tx, and(which, not(hasBlocked(scouts.seekerId, scouts.companyId))));
   const unanswered = all.filter((scout) => isOpenAt(scout, now));
   await tx.db.update(scouts).set({ status: 'declined', respondedAt: now }).where(isAmong(unanswered));
   const open = all.filter((scout) => !closeReasonAt(scout, now));

@@ -5,6 +5,7 @@ import type { Transaction } from '../platform/context';
 import { inBatches, type Job } from '../platform/jobs';
 import { applyMove } from './moves';
 import { isAmong, notifyParty } from './notices';
+import { markSeekerNoticesRead } from './read-notices';
 import { storedOpen } from './state';
 
 export const EXPIRY_WARNING_LEAD = 2 * DAY;
@@ -37,6 +38,7 @@ export const warnOfExpiry: Job = (context) =>
     );
     const due = await claim(tx, soon, size);
     await tx.db.update(scouts).set({ expiryWarned: true }).where(isAmong(due));
+    await markSeekerNoticesRead(tx, due, 'scout');
     await notifyParty(tx, due, 'seeker', 'scoutExpiring');
     return due.length;
   });

@@ -8,6 +8,7 @@ import {
   type ScoutMove,
 } from '@job-scouting/contract/scout-states';
 import { and, eq, sql } from 'drizzle-orm';
+import { NEXT_ORDINAL } from '../db/columns';
 import { lockCompany } from '../db/companies';
 import { scouts, type ScoutRow } from '../db/scouts';
 import { lockOwnProfile, reveal } from '../disclosure/seekers';
@@ -16,9 +17,10 @@ import type { Transaction } from '../platform/context';
 import { found, only, refusal } from '../platform/errors';
 import { startHiring } from './candidates';
 import { afterClosing } from './closing';
-import { announceScouts, isAmong, notifyParty, settleNotices, type Parties } from './notices';
-import { isPartyTo, readScout } from './reading';
-import { lockScouts } from './state';
+import { announceScouts, isAmong, notifyParty, type Parties } from './notices';
+import { isOwnScout, lockOwnScout } from './ownership';
+import { markSeekerNoticesRead } from './read-notices';
+import { readScout } from './reading';
 
 type Moved = Parties & Pick<ScoutRow, 'opened'>;
 
@@ -33,8 +35,9 @@ async function notifyOfMove(tx: Transaction, moved: Moved[], move: ScoutMove): P
   if (move === 'expire') await notifyParty(tx, moved, 'seeker', 'scoutExpired');
   if (move !== 'withdraw') return notifyParty(tx, moved, 'company', COMPANY_NOTICES[move]);
   const opened = moved.filter((scout) => scout.opened);
+  const unopened = moved.filter((scout) => !scout.opened);
   await notifyParty(tx, opened, 'seeker', 'scoutWithdrawn');
-  for (const scout of moved) if (!scout.opened) await settleNotices(tx, scout, 'seeker');
+  await markSeekerNoticesRead(tx, unopened);
 }
 
 export async function applyMove(
@@ -47,8 +50,8 @@ export async function applyMove(
   const status = SCOUT_MOVES[move].to;
   const recorded = {
     read: { opened: true },
-    // Accepting answers the company's messages, as a reply would.
-    accept: { opened: true, respondedAt: now, unanswered: 0 },
+    // As a reply would, accepting answers the company's messages and lifts the scout in its list.
+    accept: { opened: true, respondedAt: now, unanswered: 0, ordinal: NEXT_ORDINAL },
     decline: { opened: true, respondedAt: now, declineReason },
     // An unopened one leaves no badge behind either.
     withdraw: {
@@ -62,9 +65,27 @@ export async function applyMove(
     .set({ status, ...recorded[move] })
     .where(isAmong(moved));
   const reason = closeReason(status);
-  if (reason) await afterClosing(tx, moved, reason);
+  await (reason ? afterClosing(tx, moved, reason) : markSeekerNoticesRead(tx, moved, 'scout'));
   await announceScouts(tx, moved);
   await notifyOfMove(tx, moved, move);
+}
+
+/** False for a repeat, which succeeds without a change. */
+function isNewMove(tx: Transaction, scout: ScoutRow, move: PartyMove): boolean {
+  const outcome = outcomeOf(move, statusAt(scout, tx.now()));
+  if (outcome === 'refused') throw refusal('SCOUT_FINAL');
+  return outcome === 'moves';
+}
+
+/** An acceptance reveals a name, so it first takes the locks that order it against a rename and a block. */
+async function lockParties(tx: Transaction, seeker: Actor, id: string) {
+  const [scout] = await tx.db
+    .select({ companyId: scouts.companyId })
+    .from(scouts)
+    .where(isOwnScout(seeker, id));
+  const company = only(await lockCompany(tx.db, found(scout).companyId));
+  await lockOwnProfile(tx, seeker.userId);
+  return company;
 }
 
 export async function moveScout(
@@ -74,20 +95,15 @@ export async function moveScout(
   move: PartyMove,
   declineReason?: DeclineReason | null,
 ) {
-  const mine = and(eq(scouts.id, id), isPartyTo(actor));
-  const { companyId } = found((await tx.db.select().from(scouts).where(mine))[0]);
-  const company = move === 'accept' ? only(await lockCompany(tx.db, companyId)) : undefined;
-  if (company) await lockOwnProfile(tx, actor.userId);
+  const revealTo = move === 'accept' ? await lockParties(tx, actor, id) : undefined;
+  const scout = await lockOwnScout(tx, actor, id);
+  if (!isNewMove(tx, scout, move)) return readScout(tx, actor, id);
 
-  const scout = only(await lockScouts(tx, mine));
-  const outcome = outcomeOf(move, statusAt(scout, tx.now()));
-  if (outcome === 'refused') throw refusal('SCOUT_FINAL');
-  if (outcome === 'moves') {
-    if (company && !company.verified) throw refusal('COMPANY_UNVERIFIED');
-    if (company) await reveal(tx, actor.userId, companyId);
-    if (company) await startHiring(tx, scout);
-    await applyMove(tx, [scout], move, declineReason);
-    if (move !== 'withdraw') await settleNotices(tx, scout, 'seeker', 'scout');
+  if (revealTo) {
+    if (!revealTo.verified) throw refusal('COMPANY_UNVERIFIED');
+    await reveal(tx, actor.userId, revealTo.id);
+    await startHiring(tx, scout);
   }
+  await applyMove(tx, [scout], move, declineReason);
   return readScout(tx, actor, id);
 }

@@ -1,17 +1,13 @@
 import { one } from '@job-scouting/contract/changes';
 import { SIDES, type Side } from '@job-scouting/contract/scout-states';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { users } from '../db/accounts';
+import { eq, sql } from 'drizzle-orm';
 import { companies } from '../db/companies';
-import { inboxMessages } from '../db/inbox';
 import { profiles } from '../db/profiles';
 import { scouts, type ScoutRow } from '../db/scouts';
-import { markNoticesRead } from '../inbox/mark-read';
 import type { NoticeType, NoticeValues, Other } from '../inbox/notices';
 import { notifyEach, type PushRules } from '../inbox/notify';
 import { changed, rooms } from '../platform/realtime/announcements';
 import type { Transaction } from '../platform/context';
-import { found } from '../platform/errors';
 import { ownerColumn } from './candidates';
 
 export type Parties = Pick<ScoutRow, 'id' | 'companyId' | 'seekerId' | 'conversationId'>;
@@ -83,14 +79,4 @@ export async function notifyParty(
     subject: subject && `${subject}:${id}`,
   }));
   await notifyEach(tx, type, deliveries, pushRules);
-}
-
-/** What a side has seen for itself, or need no longer see, stops counting as news in its Inbox, for every colleague. */
-export async function settleNotices(tx: Transaction, scout: Parties, side: Side, target?: 'scout' | 'chat') {
-  const members = tx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(side === 'seeker' ? eq(users.id, found(scout.seekerId)) : eq(users.companyId, scout.companyId));
-  const aboutScout = and(target && eq(inboxMessages.target, target), eq(inboxMessages.targetId, scout.id));
-  await markNoticesRead(tx, and(inArray(inboxMessages.userId, members), aboutScout));
 }

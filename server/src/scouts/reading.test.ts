@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { addColleague } from '../testing/companies';
-import { openedChat, sendScout } from '../testing/scouts';
+import { openedChat, scoutedPair, sendScout } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
@@ -35,6 +35,22 @@ test('both lists filter by state, and page from the latest scout or message', as
     expect(await listed(`cursor=${nextCursor}`)).toEqual([ids.declined]);
   }
   expect((await (await server.recruiter()).get('/scouts')).items).toEqual([]);
+});
+
+test('an acceptance lifts its scout above those sent since', async () => {
+  const { seeker, recruiter, scout, path } = await scoutedPair(server);
+  const later = await sendScout(recruiter, await server.seeker());
+  await seeker.post(`${path}/accept`);
+  expect((await recruiter.get('/scouts')).items.map(({ id }) => id)).toEqual([scout.id, later.id]);
+});
+
+test("a hidden seeker's old scout shows the code alone, though another company holds an open one", async () => {
+  const { seeker, recruiter, path } = await scoutedPair(server);
+  await seeker.post(`${path}/decline`);
+  await sendScout(await server.recruiter(), seeker);
+  await seeker.post('/me/profile/hide', { visible: false });
+  for (const client of [seeker, recruiter])
+    expect((await client.get(path)).seeker).toMatchObject({ publicCode: seeker.publicCode, skills: [] });
 });
 
 test('unread counts agree in the list, the detail, the badge and the dashboard, for every colleague', async () => {

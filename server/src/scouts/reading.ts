@@ -15,15 +15,9 @@ import { found } from '../platform/errors';
 import { newestFirst } from '../platform/http/paging';
 import { hiringColumn } from './candidates';
 import { companyFilter } from './company-filters';
+import { partyColumn } from './ownership';
 import { authorOf, signatureOf } from './senders';
 import { closingOf, currentStatus, isLastMessage } from './state';
-
-export const partyColumn = { seeker: scouts.seekerId, company: scouts.companyId };
-
-export function isPartyTo(actor: Actor) {
-  const { side, partyId } = partyOf(actor);
-  return eq(partyColumn[side], partyId);
-}
 
 /** A few are warning enough, and they begin with the name that sent the scout. */
 const namesSinceSent = jsonRows({ name: formerNames.name, renamedAt: formerNames.renamedAt }, formerNames, {

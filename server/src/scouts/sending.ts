@@ -10,12 +10,14 @@ import { lockCompany } from '../db/companies';
 import { scouts } from '../db/scouts';
 import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
 import { lockSeeker } from '../disclosure/seekers';
+import { markInterestNoticesRead } from '../inbox/favorite-notices';
 import { requireStaffed, type Recruiter } from '../platform/access/actors';
 import type { Context, Transaction } from '../platform/context';
 import { notFound, only, refusal } from '../platform/errors';
 import { param, prepared } from '../platform/database/queries';
 import { applyMove } from './moves';
 import { announceScouts, notifyParty, type Parties } from './notices';
+import { isOfPair } from './ownership';
 import { readScout } from './reading';
 import { signatureInUse } from './senders';
 import { isOpenAt, lockScouts, storedOpen } from './state';
@@ -25,9 +27,11 @@ const PESTERING_WITHDRAWALS = 3;
 /** The company keeps withdrawing scouts that this seeker has not opened, so it gets no more pushes for a day. */
 export async function isPestering(context: Context, { companyId, seekerId }: Parties): Promise<boolean> {
   if (!seekerId) return false;
-  const ofPair = and(eq(scouts.companyId, companyId), eq(scouts.seekerId, seekerId));
   const withdrawnUnopened = and(not(scouts.opened), gt(scouts.withdrawnAt, shift(context.now(), -DAY)));
-  return (await context.db.$count(scouts, and(ofPair, withdrawnUnopened))) >= PESTERING_WITHDRAWALS;
+  return (
+    (await context.db.$count(scouts, and(isOfPair(companyId, seekerId), withdrawnUnopened))) >=
+    PESTERING_WITHDRAWALS
+  );
 }
 
 const sentSince = prepared((db) =>
@@ -68,8 +72,7 @@ export async function sendScout(
   const { seekerId, visible } = await lockSeeker(tx, companyId, publicCode);
   const now = tx.now();
 
-  const ofPair = and(eq(scouts.companyId, companyId), eq(scouts.seekerId, seekerId));
-  const [earlier] = await lockScouts(tx, and(ofPair, storedOpen));
+  const [earlier] = await lockScouts(tx, and(isOfPair(companyId, seekerId), storedOpen));
   if (earlier && isOpenAt(earlier, now)) throw refusal('SCOUT_OPEN');
   if (!visible) throw notFound();
   await requireNoWait(tx, companyId, seekerId);
@@ -92,6 +95,7 @@ export async function sendScout(
       .returning(),
   );
   await announceScouts(tx, [scout]);
+  await markInterestNoticesRead(tx, companyId, publicCode);
   await notifyParty(tx, [scout], 'seeker', 'scoutSent', { silent: await isPestering(tx, scout) });
   return readScout(tx, actor, scout.id);
 }

@@ -4,13 +4,6 @@ import type { Client } from './client';
 import { sendScout } from './scouts';
 import type { TestServer } from './server';
 
-export async function joinAsColleague(server: TestServer, recruiter: Client, name: string) {
-  const { invite } = (await recruiter.post('/company/invites')) as unknown as { invite: string };
-  const client = await server.account();
-  const { id } = await client.post('/me/role', { role: 'recruiter', invite, name });
-  return { ...client, id };
-}
-
 /** A new seeker who has accepted this recruiter's scout. */
 export async function candidateOf(
   server: TestServer,
