@@ -105,7 +105,7 @@ function namesAsSpelled(text: string, name: string): boolean {
 }
 
 /** "Müller" is also written "Mueller", where dropping the accent gives only "Muller". */
-function spellingsOf(text: string): string[] {
+export function spellingsOf(text: string): string[] {
   return [...new Set([text, text.replace(/[äöüø]|[aou]\u0308/gi, '$&e').replace(/å|a\u030a/gi, '$&a')])];
 }
 

@@ -3,7 +3,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { notify } from '../inbox/notify';
 import { transact } from '../platform/context';
 import { eventAt, publishEvent } from '../testing/events';
-import { agreeOnInterview, candidateOf, joinAsColleague } from '../testing/hiring';
+import { addColleague } from '../testing/companies';
+import { agreeOnInterview, candidateOf } from '../testing/hiring';
 import { noticesOf, sendScout } from '../testing/scouts';
 import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
@@ -54,7 +55,7 @@ test('a silent notice is never given, and a quiet replacement is not a second pu
 
 test('each reminder that a phone schedules is one that the server then sends, at that time', async () => {
   const recruiter = await server.recruiter();
-  const colleague = await joinAsColleague(server, recruiter, 'Noor');
+  const colleague = await addColleague(server, recruiter, 'Noor');
   const candidate = await candidateOf(server, recruiter);
   const { seeker } = candidate;
   const { expiresAt } = await sendScout(await server.recruiter(), seeker);

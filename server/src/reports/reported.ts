@@ -11,7 +11,7 @@ import { listedPositions } from '../disclosure/listed-positions';
 import type { Actor } from '../platform/access/actors';
 import type { Context } from '../platform/context';
 import { found } from '../platform/errors';
-import { isPartyTo } from '../scouts/reading';
+import { isPartyTo } from '../scouts/ownership';
 
 type Reported = Pick<
   typeof reports.$inferInsert,
