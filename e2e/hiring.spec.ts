@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { candidateOf, joinAsColleague } from '../server/src/testing/hiring';
+import { addColleague } from '../server/src/testing/companies';
+import { candidateOf } from '../server/src/testing/hiring';
 import { sendScout } from '../server/src/testing/scouts';
 import { expect, expectAccessible, test } from './harness';
 import { button, field, inSheet, tab, text } from './harness/controls';
@@ -18,7 +19,7 @@ test('a team finds a candidate, hands them over, keeps notes and exports its lis
   phone,
 }) => {
   const founder = await server.recruiter({ name: COMPANY });
-  const noor = await joinAsColleague(server, founder, 'Noor');
+  const noor = await addColleague(server, founder, 'Noor');
   const hana = await candidateOf(server, founder, HANA);
   await candidateOf(server, founder, { fullName: '佐藤 花子' });
   const decliner = await server.seeker();
