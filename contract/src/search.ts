@@ -6,7 +6,9 @@ import { gradYear, seeker, skill } from './profiles';
 import { scoutSummary } from './scouts';
 import { splitSkills } from './skill-list';
 
-const exclusion = z.enum(['scouted', 'favorited', 'seen']);
+export const EXCLUSIONS = ['scouted', 'favorited', 'seen'] as const;
+
+const exclusion = z.enum(EXCLUSIONS);
 export type Exclusion = z.output<typeof exclusion>;
 
 const searchOrder = z.enum(['match', 'newest']);

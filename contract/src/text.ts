@@ -30,7 +30,8 @@ export function withPlainDigits(text: string): string {
   });
 }
 
-const NOT_ASCII = /[^\0-~]/;
+/** All but ASCII and everyday Japanese, with the character before, to which a mark may belong. */
+const UNUSUAL = /[^]?[^\0-~、。「」ぁ-ゖァ-ヶ・ー一-鿿]+/g;
 const TRADE_MARKS = /[™®©℠]/g;
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowels, and keycaps. Kana voicing and Indic vowels change the word. */
 const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\u20e3]+|\u0640/g;
@@ -43,9 +44,10 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const LETTER_VARIANTS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Drops differences of case, width, accent, kana and digits, and keeps spaces and punctuation. The result is in NFC. */
-export function fold(text: string): string {
-  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+const inHiragana = (text: string) =>
+  text.replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+
+function foldUnusual(text: string): string {
   const letters = withoutInvisible(text)
     .replace(TRADE_MARKS, '')
     .replace(PILED_MARKS, '$1')
@@ -53,9 +55,13 @@ export function fold(text: string): string {
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(PILED_MARKS, '$1')
-    .replace(LETTER_VARIANTS, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
-  return withPlainDigits(letters).normalize('NFC');
+    .replace(LETTER_VARIANTS, (letter) => PLAIN_LETTERS[letter] ?? letter);
+  return withPlainDigits(inHiragana(letters)).normalize('NFC');
+}
+
+/** Drops differences of case, width, accent, kana and digits, and keeps spaces and punctuation. The result is in NFC. */
+export function fold(text: string): string {
+  return inHiragana(text.replace(UNUSUAL, foldUnusual).toLowerCase());
 }
 
 /** Letters and digits, and the signs that tell C from C++ and C#, .NET from a net, and 6.5 from 65. */

@@ -9,18 +9,22 @@ const DOT = `(?:[.。]|${bracketed('dot|\\.')}| dot |_dot_|どっと)`;
 const MAIL_HOSTS = 'gmail|googlemail|outlook|hotmail|icloud|protonmail';
 const ENDINGS = 'com|net|org|edu|io|dev|me|co|jp|uk|de|fr|ac|ne|info';
 
-const EMAILS = [
-  `${LOCAL}${AT}${LABEL}(?:${DOT}${LABEL}){0,4}${DOT}[a-z]{2,24}`,
-  `${LOCAL} ?@ ?${LABEL}(?:${DOT}${LABEL}){0,4} ?${DOT}(?:${ENDINGS})\\b`,
+const AFTER_LOCAL = [
+  `${AT}${LABEL}(?:${DOT}${LABEL}){0,4}${DOT}[a-z]{2,24}`,
+  ` ?@ ?${LABEL}(?:${DOT}${LABEL}){0,4} ?${DOT}(?:${ENDINGS})\\b`,
   // A bare "at" is ordinary English ("worked at example.com") unless the rest is spelled out too.
-  `${LOCAL} at (?!(?:a|an|the|one|my|that|some|several|two) )${LABEL}(?: dot ${LABEL}){0,3} dot (?:${ENDINGS})\\b`,
-  `${LOCAL}(?:@| at (?=[a-z]{5,10}\\.))(?:${MAIL_HOSTS})\\b(?:\\.[a-z]{2,3}){0,2}`,
-].map((source) => new RegExp(source, 'g'));
+  ` at (?!(?:a|an|the|one|my|that|some|several|two) )${LABEL}(?: dot ${LABEL}){0,3} dot (?:${ENDINGS})\\b`,
+  `(?:@| at (?=[a-z]{5,10}\\.))(?:${MAIL_HOSTS})\\b(?:\\.[a-z]{2,3}){0,2}`,
+];
+const EMAILS = AFTER_LOCAL.map((source) => new RegExp(LOCAL + source, 'g'));
+/** Far quicker than the whole patterns, which are tried at every letter. */
+const SIGN_OF_EMAIL = new RegExp(['@', ...AFTER_LOCAL].join('|'));
 
 const ANY_SCRIPT_EMAIL =
   /(?<![\p{L}\p{M}\d._+-])[\p{L}\p{M}\d._+-]{1,64}@(?:[\p{L}\p{M}\d-]{1,63}\.){1,4}\p{L}{2,24}/gu;
 
 export function findEmails(folded: string): Span[] {
+  if (!SIGN_OF_EMAIL.test(folded)) return [];
   return [...EMAILS, ANY_SCRIPT_EMAIL].flatMap((pattern) => spansOf(folded, pattern));
 }
 

@@ -35,12 +35,16 @@ export interface NameSpan extends Span {
 
 /** Finds each whole word that spells the name or a part of it, longest first, and says what it means there. */
 export function nameFinder(fullName: string): (text: FoldedText) => NameSpan[] {
-  const parts = partsOfName(fullName).map((part) => ({ part, pattern: patternOf(part) }));
+  const parts = partsOfName(fullName).map((part) => ({
+    part,
+    spelling: lettersOf(part.text),
+    pattern: patternOf(part),
+  }));
   return ({ original, folded, toOriginal }) => {
     const letters = lettersOf(folded);
-    return parts.flatMap(({ part, pattern }) => {
+    return parts.flatMap(({ part, spelling, pattern }) => {
       // A pattern is compiled on its first use, which costs far more than this check.
-      if (!letters.includes(lettersOf(part.text))) return [];
+      if (!letters.includes(spelling)) return [];
       const read = UNSPACED.test(part.text) ? readUnspaced : readSpaced;
       return spansOf(folded, pattern).flatMap((span) => {
         const reading = read({

@@ -41,6 +41,8 @@ export function foldWithPositions(original: string): FoldedText {
 }
 
 export function spansOf(text: string, pattern: RegExp): Span[] {
+  // Few texts match, and `matchAll` copies the pattern first.
+  if (text.search(pattern) < 0) return [];
   return Array.from(text.matchAll(pattern), (match) => ({
     start: match.index,
     end: match.index + match[0].length,

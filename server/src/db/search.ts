@@ -18,8 +18,11 @@ import { companyRef } from './companies';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
-/** How many ordinals share an era. One index look-up reads one era, so this bounds its cost. */
-export const ERA_SIZE = 4096;
+/** How many ordinals share an era. One index look-up reads at most one era, so this bounds its cost. */
+export const ERA_SIZE = 32_768;
+
+/** A search that most cards match is over in a slice or two of its first era. */
+export const SLICE_SIZE = 1024;
 
 export const verifiedOrdinals = pgSequence('search_ordinals_verified');
 export const unverifiedOrdinals = pgSequence('search_ordinals_unverified');
@@ -29,6 +32,9 @@ export const ERA_MARK = '@';
 
 export const eraPrefix = (verified: SQLWrapper | boolean, era: SQLWrapper | number) =>
   sql`(case when ${verified} then 'v' else 'u' end || ${era}::int)`;
+
+export const sliceToken = (ordinal: SQLWrapper) =>
+  sql`(${sql.raw(`'${ERA_MARK}n'`)} || ${ordinal} / ${sql.raw(String(SLICE_SIZE))})`;
 
 /**
  * A profile that has ever been visible has two: its card as verified companies see it, and as the others do.
@@ -54,8 +60,8 @@ export const searchEntries = pgTable(
   (table) => [
     primaryKey({ columns: [table.seekerId, table.verified] }),
     index().on(table.verified, table.era, table.ordinal),
-    // With `fastupdate`, each era's look-up would read the whole list of pending tokens.
-    index().using('gin', table.tokens).with({ fastupdate: 'off' }),
+    // Tokens enter the index in batches of this many kilobytes. Every look-up reads those that still wait.
+    index().using('gin', table.tokens).with({ gin_pending_list_limit: 256 }),
   ],
 );
 

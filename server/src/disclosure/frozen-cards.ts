@@ -3,7 +3,7 @@ import { images } from '../db/images';
 import { disclosures, frozenCards, profiles } from '../db/profiles';
 import { scouts } from '../db/scouts';
 import type { Transaction } from '../platform/context';
-import { param, prepared } from '../platform/database/queries';
+import type { Db } from '../platform/database/queries';
 import { cardColumnsOf, hasRevealed, hidesFrom, isOpenScout, type Value } from './gate';
 
 /** The ids of the companies that the seeker hides from, and that hold an open scout or a reveal all the same. */
@@ -15,26 +15,27 @@ export function keepersOf(seekerId: Value, now: Value) {
     ) as holder (id) where ${hidesFrom(seekerId, sql`holder.id`)}`;
 }
 
-const freeze = prepared((db) =>
-  db
-    .insert(frozenCards)
-    .select(
-      db
-        .select({
-          seekerId: profiles.userId,
-          companyId: sql<string>`keeper.id`.as('company_id'),
-          ...cardColumnsOf(profiles),
-        })
-        .from(profiles)
-        .crossJoin(sql`(${keepersOf(param('seekerId'), param('now'))}) as keeper`)
-        .where(eq(profiles.userId, param('seekerId'))),
-    )
-    .onConflictDoNothing(),
-);
-
-/** Just before a public field changes. Until the first such change, the live card is what a company last saw. */
-export async function freezeCards(tx: Transaction, seekerId: string): Promise<void> {
-  await freeze(tx.db).execute({ seekerId, now: tx.now() });
+/**
+ * For the statement that changes a public field, in which it still sees the card from before. Until the first such
+ * change, the live card is what a company last saw.
+ */
+export function freezingCards(db: Db, seekerId: Value, now: Value) {
+  return db.$with('frozen').as(
+    db
+      .insert(frozenCards)
+      .select(
+        db
+          .select({
+            seekerId: profiles.userId,
+            companyId: sql<string>`keeper.id`.as('company_id'),
+            ...cardColumnsOf(profiles),
+          })
+          .from(profiles)
+          .crossJoin(sql`(${keepersOf(seekerId, now)}) as keeper`)
+          .where(eq(profiles.userId, seekerId)),
+      )
+      .onConflictDoNothing(),
+  );
 }
 
 /** Deletes each of these photos that no profile and no frozen card has. */

@@ -9,7 +9,7 @@ import { lockOwnProfile } from '../disclosure/seekers';
 import type { Context, Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database/queries';
 import { found, invalid, only } from '../platform/errors';
-import { indexProfile } from './search-entry';
+import { indexProfiles } from './search-entry';
 
 const nameColumns = { id: hidingTexts.id, name: hidingTexts.text };
 
@@ -33,7 +33,7 @@ export async function addHiddenName(tx: Transaction, seekerId: string, name: str
     .values({ seekerId, because: 'name', text: name, ...nameIndexOf(name) })
     .returning(nameColumns);
   await rebuildHidings(tx, seekerId, 'name');
-  await indexProfile(tx, seekerId);
+  await indexProfiles(tx, [seekerId]);
   return only(added);
 }
 
@@ -45,7 +45,7 @@ export async function removeHiddenName(tx: Transaction, seekerId: string, id: st
     .returning(nameColumns);
   found(removed);
   await rebuildHidings(tx, seekerId, 'name');
-  await indexProfile(tx, seekerId);
+  await indexProfiles(tx, [seekerId]);
 }
 
 const saveEmployerText = prepared((db) => {

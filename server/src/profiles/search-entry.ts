@@ -6,7 +6,7 @@ import { searchEntries } from '../db/search';
 import { cardColumnsOf, isSearchable, presentSeeker } from '../disclosure/gate';
 import type { Transaction } from '../platform/context';
 import type { Backfill } from '../platform/database/backfills';
-import { opaqueParam, prepared } from '../platform/database/queries';
+import { opaqueParam, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { tokensOfCard } from '../vocabulary/card-tokens';
 import { digest, TOKEN_RULES_VERSION } from '../vocabulary/tokens';
@@ -17,7 +17,8 @@ type StoredEntry = Pick<
   'verified' | 'era' | 'ordinal' | 'liftedAt' | 'cardDigest'
 >;
 
-const profilesToIndex = prepared((db) => {
+/** What indexing needs, from a statement that has `profiles` in it. */
+export function columnsToIndex(db: Db) {
   const hiddenNames = db
     .select({ text: hidingTexts.text })
     .from(hidingTexts)
@@ -26,17 +27,22 @@ const profilesToIndex = prepared((db) => {
   const entries = sql`select to_json(entry) from (
     select verified, era, ordinal, lifted_at as "liftedAt", card_digest as "cardDigest"
     from ${searchEntries} where ${searchEntries.seekerId} = ${profiles.userId} for no key update) as entry`;
-  return db
-    .select({
-      seekerId: profiles.userId,
-      card: { publicCode: profiles.publicCode, ...cardColumnsOf(profiles) },
-      searchable: sql<boolean>`${isSearchable}`,
-      hiddenNames: sql<string[]>`array${hiddenNames}`,
-      entries: sql<StoredEntry[]>`to_json(array(${entries}))`,
-    })
+  return {
+    seekerId: profiles.userId,
+    publicCode: profiles.publicCode,
+    ...cardColumnsOf(profiles),
+    searchable: sql<boolean>`${isSearchable}`,
+    hiddenNames: sql<string[]>`array${hiddenNames}`,
+    entries: sql<StoredEntry[]>`to_json(array(${entries}))`,
+  };
+}
+
+const profilesToIndex = prepared((db) =>
+  db
+    .select(columnsToIndex(db))
     .from(profiles)
-    .where(sql`${profiles.userId} = any(${opaqueParam('ids', 'uuid[]')})`);
-});
+    .where(sql`${profiles.userId} = any(${opaqueParam('ids', 'uuid[]')})`),
+);
 
 type ProfileToIndex = Awaited<ReturnType<ReturnType<typeof profilesToIndex>['execute']>>[number];
 
@@ -48,7 +54,7 @@ function entryOf(tx: Transaction, profile: ProfileToIndex, verified: boolean): E
     return stored ? [{ ...stored, seekerId, tokens: [], rankTokens: [], skills: [] }] : [];
 
   const stranger = { gone: false, cardOpen: true, frozen: null, identity: null };
-  const card = found(presentSeeker('', { ...profile.card, ...stranger }, verified));
+  const card = found(presentSeeker('', { ...profile, ...stranger }, verified));
   const { isEmpty, ...content } = tokensOfCard(tx.catalog, card, profile.hiddenNames);
   const entry = { seekerId, verified, cardDigest: digest(JSON.stringify(card)), ...content };
   if (!stored) return [{ ...entry, liftedAt: null }];
@@ -58,16 +64,17 @@ function entryOf(tx: Transaction, profile: ProfileToIndex, verified: boolean): E
   return [isEdit && mayLift ? { ...entry, liftedAt: tx.now() } : { ...stored, ...entry }];
 }
 
-export async function indexProfiles(tx: Transaction, ids: string[]): Promise<void> {
-  const rows = await profilesToIndex(tx.db).execute({ ids });
+export async function indexRows(tx: Transaction, rows: ProfileToIndex[]): Promise<void> {
   const entries = rows.flatMap((profile) =>
     [true, false].flatMap((verified) => entryOf(tx, profile, verified)),
   );
   if (entries.length > 0) await writeEntries(tx.db, entries);
 }
 
-/** Follows any change to a locked profile's public fields, its visibility or the names that it hides from. */
-export const indexProfile = (tx: Transaction, userId: string) => indexProfiles(tx, [userId]);
+/** The caller holds these profiles' locks. */
+export async function indexProfiles(tx: Transaction, ids: string[]): Promise<void> {
+  await indexRows(tx, await profilesToIndex(tx.db).execute({ ids }));
+}
 
 const BACKFILL_BATCH = 200;
 

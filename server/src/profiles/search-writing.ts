@@ -6,6 +6,7 @@ import {
   eraPrefix,
   searchEntries,
   searchSkills,
+  sliceToken,
   unverifiedOrdinals,
   verifiedOrdinals,
 } from '../db/search';
@@ -29,10 +30,12 @@ const LONGEST_KEY = sql.raw('200');
 
 const nextOf = ({ seqName }: PgSequence) => sql.raw(`nextval('${seqName}')`);
 
+const withSlice = sql`coalesce(${sliceToken(sql`place`)} || nullif(tokens, ''), '')`;
+
 const upsertEntries = sql`
   insert into ${searchEntries} as stored (seeker_id, verified, era, ordinal, lifted_at, card_digest, rank_tokens, tokens)
   select "seekerId", verified, its.era, place, "liftedAt", "cardDigest", "rankTokens"::tsvector,
-    array_to_tsvector(string_to_array(replace(tokens, ${ERA_MARK}, ${eraPrefix(sql`verified`, sql`its.era`)}), ' '))
+    array_to_tsvector(string_to_array(replace(${withSlice}, ${ERA_MARK}, ${eraPrefix(sql`verified`, sql`its.era`)}), ' '))
   from (
     select *, coalesce(ordinal, case when verified then ${nextOf(verifiedOrdinals)} else ${nextOf(unverifiedOrdinals)} end) as place
     from json_to_recordset(${param('entries')}::text::json) as given ("seekerId" uuid, verified boolean, era int, ordinal bigint,
@@ -69,7 +72,7 @@ export async function writeEntries(db: Db, entries: EntryToWrite[]): Promise<voi
     entries: JSON.stringify(
       entries.map(({ tokens, rankTokens, skills: _, ...place }) => ({
         ...place,
-        tokens: tokens.map((token) => ERA_MARK + token).join(' '),
+        tokens: ['', ...tokens].join(` ${ERA_MARK}`),
         rankTokens: rankTokens.join(' '),
       })),
     ),

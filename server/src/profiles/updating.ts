@@ -3,7 +3,7 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import { favorites } from '../db/favorites';
 import { frozenCards, profiles, type ProfileRow } from '../db/profiles';
 import { scouts } from '../db/scouts';
-import { dropFrozenCards, freezeCards } from '../disclosure/frozen-cards';
+import { dropFrozenCards, freezingCards } from '../disclosure/frozen-cards';
 import { CARD_FIELDS, mayFind } from '../disclosure/gate';
 import { employerOf } from '../disclosure/hidings';
 import { lockProfile, revoke } from '../disclosure/seekers';
@@ -11,7 +11,7 @@ import type { Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database/queries';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { hideFromEmployer } from './hiding';
-import { indexProfile } from './search-entry';
+import { columnsToIndex, indexRows } from './search-entry';
 
 export function differ<Row>(before: Row, after: NoInfer<Row>, fields: readonly (keyof Row)[]): boolean {
   return fields.some((field) => !isDeepStrictEqual(before[field], after[field]));
@@ -31,13 +31,15 @@ async function announceVisibility(tx: Transaction, userId: string): Promise<void
   tx.announce(changed(companyRooms, 'favorites', 'seekers', 'scouts'));
 }
 
-const writeProfile = prepared((db) => {
+const writeProfile = prepared((db, isPublicChange: boolean) => {
   const { userId, publicCode: _, ...editable } = getTableColumns(profiles);
   const values = Object.fromEntries(Object.keys(editable).map((name) => [name, param(name)]));
   return db
+    .with(...(isPublicChange ? [freezingCards(db, param('userId'), param('updatedAt'))] : []))
     .update(profiles)
     .set(values)
-    .where(eq(userId, param('userId')));
+    .where(eq(userId, param('userId')))
+    .returning(columnsToIndex(db));
 });
 
 /** Every change to a profile goes through here. `before` is its locked row. */
@@ -49,9 +51,8 @@ export async function updateProfile(tx: Transaction, before: ProfileRow, changes
 
   // First, so that the company that this very edit hides from keeps the card from before it.
   if (employerOf(before) !== employerOf(after)) await hideFromEmployer(tx, userId, employerOf(after));
-  if (isPublicChange) await freezeCards(tx, userId);
-  await writeProfile(tx.db).execute(after);
-  if (isPublicChange || cameOrWent) await indexProfile(tx, userId);
+  const written = await writeProfile(tx.db, isPublicChange).execute(after);
+  if (isPublicChange || cameOrWent) await indexRows(tx, written);
   // A deletion must send a company just what a block does.
   if (cameOrWent && !after.deletionRequested) await announceVisibility(tx, userId);
   tx.announce(changed(rooms.user(userId), 'profile'));

@@ -4,7 +4,7 @@ import { readTag } from '../vocabulary/card-tokens';
 import { evidenceFor, holds, type Condition } from '../vocabulary/conditions';
 import { readKeywords, skillToken } from '../vocabulary/keywords';
 import { sieveFor } from '../vocabulary/sieve';
-import { occurrencesIn, TOKEN, type Occurrence } from '../vocabulary/tokens';
+import { occurrencesIn, TOKEN, valueOf, type Occurrence } from '../vocabulary/tokens';
 import { unitsOf } from '../vocabulary/units';
 import type { Vocabulary } from '../vocabulary/vocabulary';
 import type { Plan } from './plan';
@@ -28,6 +28,13 @@ function inParts(sentence: string, marks: Occurrence[]): Match['line'] {
   return [{ text: shown === lead.text ? shown : `…${shown}`, marked: false }, ...rest];
 }
 
+/** A word's pairs of characters overlap. One that stands alone is part of another word, as エン is of フロントエンド. */
+function withoutStrays(found: Occurrence[]): Occurrence[] {
+  const pairs = found.filter(({ token }) => token === TOKEN.pair(valueOf(token) ?? ''));
+  const strays = pairs.filter(({ start }) => !pairs.some((other) => Math.abs(other.start - start) === 1));
+  return strays.length === pairs.length ? found : found.filter((one) => !strays.includes(one));
+}
+
 /** The first of the sentences that have the most of what was asked for. */
 function bestLine(vocabulary: Vocabulary, sentences: string[], asked: Condition[]): Match['line'] {
   let best = { sentence: '', marks: [] as Occurrence[], answered: 0 };
@@ -39,10 +46,11 @@ function bestLine(vocabulary: Vocabulary, sentences: string[], asked: Condition[
       .map((condition) => evidenceFor(condition, tokens))
       .filter(({ length }) => length > 0);
     if (evidence.length <= best.answered) continue;
-    const shown = new Set(evidence.flat());
     best = {
       sentence,
-      marks: occurrences.filter(({ token }) => shown.has(token)),
+      marks: evidence.flatMap((shown) =>
+        withoutStrays(occurrences.filter(({ token }) => shown.includes(token))),
+      ),
       answered: evidence.length,
     };
   }

@@ -3,7 +3,9 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { ERA_SIZE, eraPrefix, searchEntries } from '../db/search';
 import type { Context } from '../platform/context';
 import { inBatches } from '../platform/jobs';
-import { erasDownwards } from './eras';
+
+/** So that the other jobs do not wait for a whole era. */
+const BATCHES_IN_A_RUN = 20;
 
 const { era, ordinal, seekerId, tokens } = searchEntries;
 
@@ -11,7 +13,9 @@ const { era, ordinal, seekerId, tokens } = searchEntries;
 function moveEntries(context: Context, verified: boolean, from: number, to: number) {
   const inEra = and(eq(searchEntries.verified, verified), eq(era, from));
   const tokenStart = (number: number) => sql`'''' || ${eraPrefix(verified, number)}`;
+  let batches = 0;
   return inBatches(context, async ({ db }, size) => {
+    if (++batches > BATCHES_IN_A_RUN) return 0;
     const oldest = db.select({ seekerId }).from(searchEntries).where(inEra).orderBy(ordinal).limit(size);
     const moved = await db
       .update(searchEntries)
@@ -25,8 +29,13 @@ function moveEntries(context: Context, verified: boolean, from: number, to: numb
   });
 }
 
-async function listEras({ db }: Context, verified: boolean): Promise<number[]> {
-  const rows = await db.select({ era: sql<number>`era` }).from(erasDownwards(verified));
+/** One index look-up for each era, where `distinct` would read every entry. */
+async function listErasDownwards({ db }: Context, verified: boolean): Promise<number[]> {
+  const ofKind = sql`select era from ${searchEntries} where verified = ${verified}`;
+  const rows = await db.select({ era: sql<number>`era` }).from(sql`(with recursive eras as (
+      (${ofKind} order by era desc limit 1)
+      union all select older.era from eras, lateral (${ofKind} and era < eras.era order by era desc limit 1) as older)
+    table eras) as eras`);
   return rows.map((row) => row.era);
 }
 
@@ -38,7 +47,7 @@ export async function mergeThinEras(context: Context): Promise<void> {
   const turn = Math.floor(Date.parse(context.now()) / MINUTE);
   for (const verified of [true, false]) {
     // The newest is still filling.
-    const eras = (await listEras(context, verified)).slice(1);
+    const eras = (await listErasDownwards(context, verified)).slice(1);
     const [newer, older] = eras.slice(turn % (eras.length - 1));
     if (newer === undefined || older === undefined) continue;
     const inBoth = and(eq(searchEntries.verified, verified), inArray(era, [newer, older]));

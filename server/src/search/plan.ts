@@ -4,10 +4,10 @@ import { orderOf } from '@job-scouting/contract/search-criteria';
 import { isBlank } from '@job-scouting/contract/text';
 import { mapTokens, type Condition } from '../vocabulary/conditions';
 import { readKeywords, skillToken } from '../vocabulary/keywords';
+import { twoOfOnePile } from '../vocabulary/skill-pairs';
 import { TOKEN } from '../vocabulary/tokens';
 import type { Vocabulary } from '../vocabulary/vocabulary';
 
-/** The index is asked for "at least so many of these", which grows faster than their square. */
 const MOST_MERITS = LIMITS.anyOfSkills;
 
 /** A search's criteria, in tokens. */
@@ -24,16 +24,17 @@ export function planSearch(vocabulary: Vocabulary, criteria: SearchCriteria) {
   ];
   const wanted: Condition[] = [
     ...(typed ? [typed.match] : []),
-    ...required,
+    ...(required.length > 1 ? [twoOfOnePile([required.slice(0, 2)]), { all: required }] : required),
     ...choices.filter(({ length }) => length > 0).map((any) => ({ any })),
   ];
   const unwanted = tokensOf(criteria.notSkill).map((not) => ({ not }));
-  const merits: Condition[] = [...anyOf, ...keywords.map((keyword) => mapTokens(keyword, TOKEN.inSkills))];
+  const words = keywords
+    .slice(0, MOST_MERITS - anyOf.length)
+    .map((keyword) => mapTokens(keyword, TOKEN.inSkills));
   return {
-    // With nothing but "not", the index would be read whole.
-    match: { all: [...(wanted.length > 0 ? wanted : [TOKEN.anyone]), ...unwanted] },
+    conditions: [...(wanted.length > 0 ? wanted : [TOKEN.anyone]), ...unwanted],
     /** Each one that a card has ranks it higher. */
-    merits: orderOf(criteria) === 'match' ? merits.slice(0, MOST_MERITS) : [],
+    merits: orderOf(criteria) === 'match' ? { skills: anyOf, words } : { skills: [], words: [] },
     exclude: criteria.exclude,
     keywords,
     skills: [...criteria.skill, ...criteria.anySkill],

@@ -1,33 +1,31 @@
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { atLeast, type Condition } from '../vocabulary/conditions';
+import type { Condition } from '../vocabulary/conditions';
 import { TOKEN } from '../vocabulary/tokens';
 import type { Plan } from './plan';
-import { walk, type Hit } from './walk';
+import { shortlistOf } from './shortlist';
+import { walk, type Band, type Hit } from './walk';
 
 export type Place = Pick<Hit, 'score' | 'ordinal'>;
-
-interface Band {
-  least: number;
-  most: number;
-  before?: number;
-}
 
 const NOT_EMPTY: Condition = { not: TOKEN.emptyCard };
 
 const byRank = (a: Hit, b: Hit) => b.score - a.score || b.ordinal - a.ordinal;
 
 /** Orders a plan's matches: a point for not being empty and one for each merit, then the newest first. */
-export function rankingOf(context: Context, actor: Recruiter, { match, merits, exclude }: Plan) {
-  const points = [NOT_EMPTY, ...merits];
-  // Merits are skills, so a card that has one is not empty.
-  const reaches = (score: number) => (score === 1 ? NOT_EMPTY : atLeast(score - 1, merits));
-  const staysAt = (score: number) => (score === 0 ? TOKEN.emptyCard : { not: reaches(score + 1) });
+export function rankingOf(context: Context, actor: Recruiter, { conditions, merits, exclude }: Plan) {
+  const points = [NOT_EMPTY, ...merits.skills, ...merits.words];
 
-  function newestIn({ least, most, before }: Band, best: number, limit = best) {
-    const bounds = [least > 0 ? reaches(least) : [], most < points.length ? staysAt(most) : []].flat();
-    return walk(context, actor, { match: { all: [match, ...bounds] }, points, exclude, before, limit, best });
+  function narrowTo({ least, most }: Band): Condition[] {
+    if (most === 0) return [TOKEN.emptyCard, ...conditions];
+    if (least === 1) return [...conditions, NOT_EMPTY];
+    // Merits are skills, so a card that has one is not empty.
+    return [...shortlistOf(least - 1, merits), ...conditions];
+  }
+
+  function newestIn(band: Band, best: number, limit = best) {
+    return walk(context, actor, { ...band, conditions: narrowTo(band), points, exclude, limit, best });
   }
 
   /**
@@ -41,7 +39,7 @@ export function rankingOf(context: Context, actor: Recruiter, { match, merits, e
     for (let asked = firstStep; step.counted === asked; asked = size) {
       const least = (hits.at(-1)?.score ?? 0) + 1;
       if (least > band.most) break;
-      step = await newestIn({ least, most: band.most, before: step.oldest }, size);
+      step = await newestIn({ least, most: band.most, before: step.oldest, isSparse: true }, size);
       hits = [...hits, ...step.hits].sort(byRank).slice(0, size);
     }
     return { hits, counted };

@@ -30,13 +30,13 @@ const announceSearches = (context: Context, { companyId }: Recruiter) =>
   context.announce(changed(rooms.company(companyId), 'searches'));
 
 async function withNewCount(context: Context, actor: Recruiter, row: Row): Promise<SavedSearch> {
-  const { match, exclude } = planSearch(vocabularyOf(context.catalog), { ...NO_CRITERIA, ...row.query });
+  const { conditions, exclude } = planSearch(vocabularyOf(context.catalog), { ...NO_CRITERIA, ...row.query });
   const after = actor.companyVerified ? row.seenVerified : row.seenUnverified;
   const { counted } = await walk(context, actor, {
     best: 1,
-    match,
+    conditions,
     exclude,
-    points: [],
+    ...{ points: [], least: 0, most: 0 },
     after,
     limit: LIMITS.countedMatches,
   });

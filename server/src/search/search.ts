@@ -11,8 +11,8 @@ import { planSearch, type Plan } from './plan';
 import { rankingOf, type Place } from './ranking';
 
 /** A place means something only in its own search, so a cursor that was changed or made elsewhere is refused. */
-export function cursorKey({ match, merits }: Plan, { score, ordinal }: Place) {
-  return { score, ordinal, check: digest(JSON.stringify([match, merits, score, ordinal])) };
+export function cursorKey({ conditions, merits }: Plan, { score, ordinal }: Place) {
+  return { score, ordinal, check: digest(JSON.stringify([conditions, merits, score, ordinal])) };
 }
 
 export async function searchSeekers(

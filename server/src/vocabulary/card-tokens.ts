@@ -3,6 +3,8 @@ import { splitSkills } from '@job-scouting/contract/skill-list';
 import { isBlank } from '@job-scouting/contract/text';
 import type { CatalogFile } from '../platform/config/catalog';
 import { cutterOf, spellingsOfCompany } from './hidden-names';
+import { pairTokensOf } from './skill-pairs';
+import { remembered } from './remembered';
 import { respell, spellingOf } from './spelling';
 import { occurrencesIn, stemToken, TOKEN } from './tokens';
 import { spell, unitsOf } from './units';
@@ -40,16 +42,12 @@ function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames = cutterOf([]
   };
 }
 
-const MOST_REMEMBERED = 10_000;
-const readTags = new WeakMap<Vocabulary, Map<string, ReturnType<typeof readTagAnew>>>();
+const tagReaders = new WeakMap<Vocabulary, (tag: string) => ReturnType<typeof readTagAnew>>();
 
-/** Remembered, since most cards repeat the same few thousand tags. */
 export function readTag(vocabulary: Vocabulary, tag: string) {
-  let known = readTags.get(vocabulary);
-  if (!known || known.size >= MOST_REMEMBERED) readTags.set(vocabulary, (known = new Map()));
-  const read = known.get(tag) ?? readTagAnew(vocabulary, tag);
-  known.set(tag, read);
-  return read;
+  const read = tagReaders.get(vocabulary) ?? remembered((text) => readTagAnew(vocabulary, text));
+  tagReaders.set(vocabulary, read);
+  return read(tag);
 }
 
 /** All that search knows of a card. The companies in `hiddenNames` are cut from its text first. */
@@ -61,17 +59,13 @@ export function tokensOfCard(catalog: CatalogFile, card: Seeker, hiddenNames: st
   );
   const skills = tags.flatMap((tag) => tag.skills);
   const skillWords = tags.flatMap((tag) => tag.words);
-  const otherWords = [
-    ...catalog.jobTypes
-      .filter(({ id }) => card.jobTypes.includes(id))
-      .flatMap(({ label }) => occurrencesIn(vocabulary, unitsOf(label), 'label')),
-    ...[card.intro, card.schoolOrEmployer].flatMap((text) =>
-      occurrencesIn(vocabulary, cutNames(unitsOf(text)), 'prose'),
-    ),
-  ];
+  const jobTypeWords = catalog.jobTypes
+    .filter(({ id }) => card.jobTypes.includes(id))
+    .flatMap(({ label }) => readTag(vocabulary, label).words);
   const isEmpty = card.skills.length === 0 && card.jobTypes.length === 0 && isBlank(card.intro);
+  const skillTokens = [...new Set(skills.map(({ key }) => TOKEN.skill(key)))];
   const rankTokens = new Set([
-    ...skills.map(({ key }) => TOKEN.skill(key)),
+    ...skillTokens,
     ...skillWords.map(TOKEN.inSkills),
     ...(isEmpty ? [TOKEN.emptyCard] : []),
   ]);
@@ -82,8 +76,11 @@ export function tokensOfCard(catalog: CatalogFile, card: Seeker, hiddenNames: st
     ...card.areas.map(TOKEN.area),
     ...(card.gradYear === null ? [] : [TOKEN.gradYear(card.gradYear)]),
     ...rankTokens,
+    ...pairTokensOf(skillTokens),
     ...skillWords,
-    ...otherWords.map(({ token }) => token),
+    ...jobTypeWords,
   ]);
+  for (const text of [card.intro, card.schoolOrEmployer])
+    for (const { token } of occurrencesIn(vocabulary, cutNames(unitsOf(text)), 'prose')) tokens.add(token);
   return { tokens: [...tokens], rankTokens: [...rankTokens], skills, isEmpty };
 }

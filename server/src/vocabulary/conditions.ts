@@ -34,26 +34,11 @@ export function mapTokens(condition: Condition, change: (token: string) => strin
   return 'all' in condition ? { all: condition.all.map(changePart) } : { any: condition.any.map(changePart) };
 }
 
-/** Halving keeps it far smaller than a list of every combination. `count` is from 1 to the number of parts. */
-export function atLeast(count: number, parts: Condition[]): Condition {
-  if (count === parts.length) return { all: parts };
-  if (count === 1) return { any: parts };
-  const [left, right] = [parts.slice(0, parts.length / 2), parts.slice(parts.length / 2)];
-  const ways: Condition[] = [];
-  for (let inLeft = Math.max(0, count - right.length); inLeft <= Math.min(count, left.length); inLeft++) {
-    const shares = [
-      inLeft > 0 ? atLeast(inLeft, left) : [],
-      inLeft < count ? atLeast(count - inLeft, right) : [],
-    ];
-    ways.push({ all: shares.flat() });
-  }
-  return { any: ways };
-}
-
 /** No token holds a quote or an operator, so none needs escaping. */
 export function toTsquery(condition: Condition): string {
   if (typeof condition === 'string') return `'${condition}'`;
   if ('startsWith' in condition) return `'${condition.startsWith}':*`;
   if ('not' in condition) return `!${toTsquery(condition.not)}`;
-  return `(${'all' in condition ? condition.all.map(toTsquery).join('&') : condition.any.map(toTsquery).join('|')})`;
+  const parts = [...new Set(('all' in condition ? condition.all : condition.any).map(toTsquery))];
+  return parts.length === 1 ? parts.join() : `(${parts.join('all' in condition ? '&' : '|')})`;
 }

@@ -44,7 +44,10 @@ function swallows(outer: Mention, inner: Mention): boolean {
 
 export function mentionsIn(vocabulary: Vocabulary, units: Unit[]): Mention[] {
   const mentions: Mention[] = [];
-  for (const from of units.keys()) mentions.push(...mentionsAt(vocabulary, units, from));
+  units.forEach(({ folded, isCharacter }, from) => {
+    if (!isCharacter || vocabulary.beginnings.has(folded))
+      mentions.push(...mentionsAt(vocabulary, units, from));
+  });
   const long = mentions.filter(({ from, to }) => to - from > 1);
   return mentions.filter((inner) => !long.some((outer) => swallows(outer, inner)));
 }

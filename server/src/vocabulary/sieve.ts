@@ -4,7 +4,8 @@ import { respell } from './spelling';
 import { TOKEN, valueOf } from './tokens';
 import type { Vocabulary } from './vocabulary';
 
-const lettersOf = (text: string) => text.replaceAll('&', 'and').replace(/[^\p{L}\p{M}\p{N}\n]|ー/gu, '');
+/** Of English and Japanese. A word in another script leaves an empty clue, which every sentence holds. */
+const lettersOf = (text: string) => text.replaceAll('&', 'and').replace(/[^a-z\dぁ-ゖ一-鿿\n]+/g, '');
 
 /** Letters that any text with this token holds. A word ending can change the last few. */
 function cluesTo({ names }: Vocabulary, token: string): string[] {
@@ -20,9 +21,10 @@ function cluesTo({ names }: Vocabulary, token: string): string[] {
 
 /** Returns a quick test that leaves the sentences worth reading in full, which costs ten times as much. */
 export function sieveFor(vocabulary: Vocabulary, conditions: Condition[]) {
-  const clues = conditions.flatMap(tokensIn).flatMap((token) => cluesTo(vocabulary, token));
+  const tokens = [...new Set(conditions.flatMap(tokensIn))];
+  const anyClue = new RegExp(tokens.flatMap((token) => cluesTo(vocabulary, token)).join('|'));
   return (sentences: string[]) => {
     const spelled = respell(lettersOf(fold(sentences.join('\n')))).split('\n');
-    return sentences.filter((_, at) => clues.some((clue) => spelled[at]?.includes(clue)));
+    return sentences.filter((_, at) => anyClue.test(spelled[at] ?? ''));
   };
 }

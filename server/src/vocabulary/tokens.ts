@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { stem } from 'porter2';
 import { mentionsIn, type Mention } from './mentions';
+import { remembered } from './remembered';
 import { respell } from './spelling';
 import { continues, type Unit } from './units';
 import type { Vocabulary } from './vocabulary';
@@ -25,7 +26,7 @@ export const TOKEN = {
   /** An everyday word that is also a skill, unstemmed: "go", but not "going". */
   everydayWord: kind('x'),
   /** Two neighbouring characters, or the last one of a run. */
-  pair: kind('p'),
+  pair: remembered(kind('p')),
   mention: kind('m'),
   skill: kind('t'),
   jobType: kind('j'),
@@ -33,6 +34,9 @@ export const TOKEN = {
   gradYear: (year: number) => `y${year}`,
   /** One of the first four, found among the skills. */
   inSkills: (token: string) => `s${token}`,
+  /** A few pairs of skills share each number. */
+  twoSkills: (number: number) => `d${number.toString(36)}`,
+  tooManyToPair: 'b',
   anyone: 'o',
   emptyCard: 'e',
 };
@@ -40,7 +44,9 @@ export const TOKEN = {
 /** They join keywords in a sentence, and say nothing of a person. */
 export const LINKING_WORDS = new Set('a an and at for in it of the to with'.split(' '));
 
-export const stemToken = (folded: string) => TOKEN.stem(stem(respell(folded).replace(/(?<=.{3})js$/, '')));
+export const stemToken = remembered((folded) =>
+  TOKEN.stem(stem(respell(folded).replace(/(?<=.{3})js$/, ''))),
+);
 
 /** As in "TOEIC900", which the keyword "TOEIC" should find. */
 const BEFORE_LEVEL = /^[a-z]{3,}(?=[\d.]+$)/;
@@ -82,13 +88,17 @@ export function occurrencesIn(vocabulary: Vocabulary, units: Unit[], style: 'lab
     if (skill.isTool && to === from + 1) toolWords.add(from);
   }
 
+  function addWord(folded: string, at: number) {
+    if (!toolWords.has(at) && !LINKING_WORDS.has(folded)) add(stemToken(folded), at);
+    const withLevel = vocabulary.listed.get(BEFORE_LEVEL.exec(folded)?.[0] ?? '');
+    if (withLevel && !withLevel.isTool) add(TOKEN.mention(withLevel.key), at);
+  }
+
   units.forEach((unit, at) => {
     const next = units[at + 1];
     if (unit.isCharacter && next && continues(next)) add(TOKEN.pair(unit.folded + next.folded), at, at + 2);
     else if (unit.isCharacter) add(TOKEN.pair(unit.folded), at);
-    else if (!toolWords.has(at) && !LINKING_WORDS.has(unit.folded)) add(stemToken(unit.folded), at);
-    const withLevel = vocabulary.listed.get(BEFORE_LEVEL.exec(unit.folded)?.[0] ?? '');
-    if (withLevel && !withLevel.isTool) add(TOKEN.mention(withLevel.key), at);
+    else addWord(unit.folded, at);
   });
   return found;
 }

@@ -1,5 +1,6 @@
 import type { CatalogFile } from '../platform/config/catalog';
 import { fieldOf } from './fields';
+import { remembered } from './remembered';
 import { inLatinLetters } from './spelled-letters';
 import { beginningsOf, spellingOf } from './spelling';
 
@@ -68,12 +69,14 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
   }
 
   /** The catalogue's skill of this spelling, or of the one that a rule leads to. */
-  const lookUp = (spelling: string) =>
-    listed.get(spelling) ??
-    inSingular.get(singular(spelling)) ??
-    lessKind(spelling) ??
-    lessVersion(spelling) ??
-    listed.get(inLatinLetters(spelling) ?? fieldOf(spelling));
+  const lookUp = remembered(
+    (spelling) =>
+      listed.get(spelling) ??
+      inSingular.get(singular(spelling)) ??
+      lessKind(spelling) ??
+      lessVersion(spelling) ??
+      listed.get(inLatinLetters(spelling) ?? fieldOf(spelling)),
+  );
 
   /** As in "Machine learning (ML)". */
   function namedTwice(label: string): Skill | undefined {
