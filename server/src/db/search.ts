@@ -33,8 +33,10 @@ export const ERA_MARK = '@';
 export const eraPrefix = (verified: SQLWrapper | boolean, era: SQLWrapper | number) =>
   sql`(case when ${verified} then 'v' else 'u' end || ${era}::int)`;
 
+export const SLICE_MARK = `${ERA_MARK}n`;
+
 export const sliceToken = (ordinal: SQLWrapper) =>
-  sql`(${sql.raw(`'${ERA_MARK}n'`)} || ${ordinal} / ${sql.raw(String(SLICE_SIZE))})`;
+  sql`(${sql.raw(`'${SLICE_MARK}'`)} || ${ordinal} / ${sql.raw(String(SLICE_SIZE))})`;
 
 /**
  * A profile that has ever been visible has two: its card as verified companies see it, and as the others do.

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@job-scouting/contract/time';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { ERA_SIZE } from '../db/search';
+import { ERA_SIZE, SLICE_SIZE } from '../db/search';
 import { searchPath, skipOrdinals } from '../testing/searching';
 import { PROFILE, startTestServer } from '../testing/server';
 import { mergeThinEras } from './merging-eras';
@@ -18,7 +18,7 @@ const meaningOf = (word) => MEANINGS.find((spellings) => spellings.includes(word
 const hasMeaning = (words, typed) => words.some((word) => meaningOf(word) === meaningOf(typed));
 
 const EMPLOYER = 'Marlowick';
-const SEEKERS = 10;
+const SEEKERS = 14;
 
 const words = (maxLength) =>
   fc.uniqueArray(fc.constantFrom(...MEANINGS.flat()), { maxLength, selector: meaningOf });
@@ -28,7 +28,7 @@ const jobTypes = fc.subarray(['legal', 'sales']);
 
 const step = fc.record({
   who: fc.nat(SEEKERS - 1),
-  gap: fc.constantFrom(0, 0, ERA_SIZE - 2, 3 * ERA_SIZE),
+  gap: fc.constantFrom(0, SLICE_SIZE, ERA_SIZE - 2, 3 * ERA_SIZE),
   wait: fc.constantFrom(MINUTE, 7 * HOUR + MINUTE),
   edit: fc.record(
     {

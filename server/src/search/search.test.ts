@@ -28,6 +28,12 @@ test('a card says why it matches, in the seeker’s own words', async () => {
   });
 });
 
+test('a Japanese word is marked where it stands whole', async () => {
+  await server.seeker({ intro: 'エンドのエンジンです。' });
+  const { items } = await recruiter.get(searchPath({ q: 'エンジン' }));
+  expect(items[0].match.line.filter(({ marked }) => marked)).toEqual([{ text: 'エンジン', marked: true }]);
+});
+
 test('newest order: first visible is new, an edit lifts once a day, and hiding or emptying gains nothing', async () => {
   const late = await server.seeker({ visible: false });
   const [first, second] = [await server.seeker(), await server.seeker()];

@@ -1,4 +1,4 @@
-import { companyKey, companyTerms } from '@job-scouting/contract/company-names';
+import { companyKey, companyTerms, spellingsOf } from '@job-scouting/contract/company-names';
 import { stem } from 'porter2';
 import { beginningsOf, respell } from './spelling';
 import { LINKING_WORDS } from './tokens';
@@ -16,26 +16,37 @@ function wordsOf(text: string): string[] {
   return words;
 }
 
+const MOST_JOINED = 5;
+
+const runsFromStart = (words: string[]) => words.map((_, last) => words.slice(0, last + 1).join(''));
+
 /**
  * What could stand for the company in an entry under "Hide me from": its first words, unless they are a field
  * of work, as in "Design Partners", and each other word that is not in the name of one, as "software" is.
  */
-export function spellingsOfCompany({ listed, subjectWords }: Vocabulary, entry: string): string[] {
+function namesIn({ listed, subjectWords }: Vocabulary, entry: string): string[] {
+  const isNoSubject = (spelling: string) => listed.get(respell(spelling))?.isTool !== false;
   const firstWords = [entry, ...entry.split(BEFORE_A_NAME)]
-    .map((part) => wordsOf(companyTerms(part).join(' ')))
-    .flatMap((words) => words.map((_, last) => words.slice(0, last + 1).join('')))
-    .filter((spelling) => listed.get(respell(spelling))?.isTool !== false);
-  const otherWords = wordsOf(entry)
+    .flatMap((part) => runsFromStart(wordsOf(companyTerms(part).join(' '))))
+    .filter(isNoSubject);
+  const words = wordsOf(entry);
+  const otherWords = words
     .map(companyKey)
     .filter((word) => !subjectWords.has(respell(word)) && !/^\d+$/.test(word));
   // As in a web address: "larkfieldlabs".
-  const joinedWords = wordsOf(entry).flatMap((word, at, words) =>
-    otherWords.includes(word) ? word + (words[at + 1] ?? '') : [],
-  );
+  const joinedWords = words
+    .flatMap((_, at) => runsFromStart(words.slice(at, at + MOST_JOINED)).slice(1))
+    .filter(isNoSubject);
   const telling = [...firstWords, ...otherWords, ...joinedWords].filter(
     (spelling) => spelling.length > 1 && !LINKING_WORDS.has(spelling),
   );
   return [...telling, companyKey(entry)];
+}
+
+/** With "ü" also as "ue", and the other way round. */
+export function spellingsOfCompany(vocabulary: Vocabulary, entry: string): string[] {
+  const written = new Set([...spellingsOf(entry), entry.replace(/(?<=[aou])e(?=[a-z])/gi, '')]);
+  return [...written].flatMap((text) => namesIn(vocabulary, text));
 }
 
 /** Returns a function that takes these spellings out of a text, and leaves a stop in the place of each. */

@@ -30,12 +30,19 @@ async function loadFixture(release, engine) {
   };
 }
 
-const DERIVED = ['profiles.ordinal', 'profiles.skill_keys', 'companies.name_key'];
+const DERIVED_TABLE = /^search_|^backfills$/;
+const DERIVED = [
+  'profiles.ordinal',
+  'profiles.skill_keys',
+  'companies.name_key',
+  'checked_names.id',
+  ...['hiding_texts', 'checked_names'].flatMap((table) => [`${table}.head`, `${table}.runs`]),
+];
 /** For a thread whose company had gone, and the reveals of a seeker who was leaving. */
 const FILLED_IN = ['scouts.closed_at', 'disclosures.revoked_at'];
 
 const ENGINES = process.env.TEST_DATABASE_URL ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
-const UPGRADES = ['0.1.0', '0.2.0'].flatMap((release) => ENGINES.map((engine) => [release, engine]));
+const UPGRADES = ['0.1.0', '0.2.0', '0.3.0'].flatMap((release) => ENGINES.map((engine) => [release, engine]));
 
 describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
   let server, recorded, before, after;
@@ -47,7 +54,10 @@ describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
     server = await startTestServer({ open });
     after = await readTables(query);
     // A poster's link has since gained a parameter.
-    const answers = read(release, 'answers.json').replace(/PUBLIC_URL\/app\/qr\/\w+/g, `$&?${LEAVE_LINE}`);
+    const answers = read(release, 'answers.json').replace(
+      /PUBLIC_URL\/app\/qr\/\w+(?=")/g,
+      `$&?${LEAVE_LINE}`,
+    );
     recorded = JSON.parse(answers.replaceAll('PUBLIC_URL', server.url));
     server.clock.set(recorded.at);
   });
@@ -60,7 +70,7 @@ describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
 
   test('the upgrade keeps every value of every table, but for what is derived from others', () => {
     expect(before.messages).not.toEqual([]);
-    for (const [table, rows] of Object.entries(before).filter(([name]) => !name.startsWith('search_'))) {
+    for (const [table, rows] of Object.entries(before).filter(([name]) => !DERIVED_TABLE.test(name))) {
       // A thread that it closes makes a notice.
       if (table !== 'inbox_messages') expect(after[table], table).toHaveLength(rows.length);
       for (const row of rows) {
