@@ -35,14 +35,16 @@ const DERIVED = [
   'profiles.ordinal',
   'profiles.skill_keys',
   'companies.name_key',
-  'checked_names.id',
-  ...['hiding_texts', 'checked_names'].flatMap((table) => [`${table}.head`, `${table}.runs`]),
+  'hiding_texts.ordinal',
+  ...['hiding_texts', 'checked_names'].flatMap((table) => [`${table}.id`, `${table}.head`, `${table}.runs`]),
 ];
 /** For a thread whose company had gone, and the reveals of a seeker who was leaving. */
 const FILLED_IN = ['scouts.closed_at', 'disclosures.revoked_at'];
 
 const ENGINES = process.env.TEST_DATABASE_URL ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
-const UPGRADES = ['0.1.0', '0.2.0', '0.3.0'].flatMap((release) => ENGINES.map((engine) => [release, engine]));
+const UPGRADES = ['0.1.0', '0.2.0', '9b24d68'].flatMap((release) =>
+  ENGINES.map((engine) => [release, engine]),
+);
 
 describe.each(UPGRADES)('a database made by %s, on %s', (release, engine) => {
   let server, recorded, before, after;

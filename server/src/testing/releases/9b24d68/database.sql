@@ -1,4 +1,4 @@
--- A pg_dump of a database that 0.3.0 made through its API.
+-- A pg_dump of a database that commit 9b24d68 made through its API.
 -- Everyone in it is fictional. Never change it: it stands for the databases that are in use.
 CREATE SCHEMA drizzle;
 CREATE FUNCTION public.refuse_log_change() RETURNS trigger
