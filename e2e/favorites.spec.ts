@@ -30,7 +30,7 @@ test(
     await heart(recruiter, accounts.seeker).click();
     await expect(card).toContainText(/Just now.*New.*Software.*Tokyo.*Verified/);
     await expect(tab(seeker, 'Favorited me')).toHaveText('Favorited me1');
-    await expect(text(seeker, /tells it your code and no name/)).toBeVisible();
+    await expect(text(seeker, /your code, not your name/)).toBeVisible();
     await expectAccessible(seeker);
 
     await text(recruiter, accounts.seeker.publicCode).click();
