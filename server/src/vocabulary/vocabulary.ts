@@ -1,5 +1,6 @@
 import type { CatalogFile } from '../platform/config/catalog';
 import { fieldOf } from './fields';
+import { splitGrade } from './grades';
 import { remembered } from './remembered';
 import { inLatinLetters } from './spelled-letters';
 import { beginningsOf, spellingOf } from './spelling';
@@ -14,7 +15,7 @@ export interface Skill {
 const VERSION = /^(?:(?:v|ver|version|cs|cc)?\d{1,4}(?:\.\d+){0,2}[x+]?|cc)$/;
 const LONGEST_VERSION = 14;
 const KIND_OF_TOOL =
-  /(?:js|lang|(?:programming)?language|programming|scripting|develop(?:ment|er)|framework|library|db|database|言語|開発)$/;
+  /(?:js|lang|(?:programming)?language|programming|scripting|develop(?:ment|er)|framework|library|software|db|database|言語|開発|操作)$/;
 /** A shorter word can change its meaning with an "s": Rails, Teams, pandas. */
 const PLURAL = /(?<=.{6})(?:ies|(?<=ss)es|(?<=.{6}[^su])s)$/;
 /** Such a name can hold a company's, as "Toyota Production System" does. */
@@ -68,14 +69,30 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
     return tool;
   }
 
+  const named = (spelling: string) => listed.get(spelling) ?? inSingular.get(singular(spelling));
+
+  function inOtherWords(spelling: string): Skill | undefined {
+    const plain = inLatinLetters(spelling) ?? fieldOf(spelling);
+    return plain === spelling ? undefined : (named(plain) ?? lessMaker(plain));
+  }
+
+  /** The same for each name of a certificate, wherever its grade stands. */
+  function gradedKey(spelling: string): string | undefined {
+    const graded = splitGrade(spelling);
+    return graded && ((named(graded.name) ?? inOtherWords(graded.name))?.key ?? graded.name) + graded.grade;
+  }
+
+  const byGrade = new Map(names.map(({ spelling, skill }) => [gradedKey(spelling), skill]));
+  byGrade.delete(undefined);
+
   /** The catalogue's skill of this spelling, or of the one that a rule leads to. */
   const lookUp = remembered(
     (spelling) =>
-      listed.get(spelling) ??
-      inSingular.get(singular(spelling)) ??
+      named(spelling) ??
       lessKind(spelling) ??
       lessVersion(spelling) ??
-      listed.get(inLatinLetters(spelling) ?? fieldOf(spelling)),
+      inOtherWords(spelling) ??
+      byGrade.get(gradedKey(spelling)),
   );
 
   /** As in "Machine learning (ML)". */
