@@ -9,7 +9,9 @@ export function remembered<Value>(workOut: (text: string) => Value): (text: stri
     let entry = known.get(text);
     if (!entry) {
       if (known.size === MOST_REMEMBERED) known.clear();
-      known.set(text, (entry = { value: workOut(text) }));
+      // A word that was cut from an intro would keep all of it in memory.
+      const copy = structuredClone(text);
+      known.set(copy, (entry = { value: workOut(copy) }));
     }
     return entry.value;
   };
