@@ -51,7 +51,7 @@ test('each accepted scout has a row, with a name only while it stands, and that 
       'E-mail': 'seeker@example.com',
       Phone: "'09012345678",
       Position: 'エンジニア, "上級"',
-      Stage: 'Offer',
+      Stage: 'offer',
       Areas: 'Tokyo',
     },
     { Code: withdrawn.seeker.publicCode, Name: '', 'E-mail': '' },

@@ -1,6 +1,5 @@
 import { tz } from '@date-fns/tz';
 import type { CatalogEntry } from '@job-scouting/contract/catalog';
-import type { Stage } from '@job-scouting/contract/hiring';
 import { stringify } from 'csv-stringify/sync';
 import { format } from 'date-fns/format';
 import { and, desc, eq } from 'drizzle-orm';
@@ -24,14 +23,6 @@ function acceptedScouts({ db, now }: Transaction, companyId: string) {
 
 /** The library marks a formula as text only at the very start of a cell, and Excel drops a phone number's leading zero. */
 const asText = (cell: string) => cell.trim().replace(/^0\d+$/, "'$&");
-
-const STAGE_LABELS: Record<Stage, string> = {
-  talking: 'Talking',
-  interviewing: 'Interviewing',
-  offer: 'Offer',
-  hired: 'Hired',
-  notHired: 'Not hired',
-};
 
 const COLUMNS = {
   publicCode: 'Code',
@@ -62,7 +53,7 @@ export async function exportCandidates(tx: Transaction, actor: Recruiter): Promi
   const records = rows.map(({ seeker, position, hiring, respondedAt }) => ({
     ...(seeker ?? { fullName: 'Deleted user' }),
     position,
-    stage: hiring && STAGE_LABELS[hiring.stage],
+    stage: hiring?.stage,
     owner: hiring?.ownerName,
     accepted: respondedAt && format(respondedAt, 'yyyy-MM-dd', { in: tz(tx.settings.TIME_ZONE) }),
     jobTypes: labels(tx.catalog.jobTypes, seeker?.jobTypes),
