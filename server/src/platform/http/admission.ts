@@ -38,7 +38,7 @@ export async function admit(
   return authorize(actor, declared, request);
 }
 
-/** A call that waited for its turn or its body must not run on rights that have ended meanwhile. */
+/** A call that waited for its turn, its body or its place in line must not run on rights that have ended meanwhile. */
 export async function currentActor(
   context: Context,
   declared: Declaration,

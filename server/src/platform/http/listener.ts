@@ -10,6 +10,8 @@ const CLOSING_GRACE = 10 * SECOND;
 const IDLE_SWEEP = 50;
 /** Longer than proxies keep an idle connection, so that they never reuse one as it closes. */
 const KEEP_ALIVE = 72 * SECOND;
+/** Past Node's own 511, a busy server's new connections are dropped, and tried again only seconds later. */
+const BACKLOG = 4096;
 
 /** Answers a request that does not get as far as the routes. */
 export function turnAway(response: ServerResponse, { status, body, retryAfterSeconds }: ApiError): void {
@@ -60,7 +62,7 @@ export async function listen(settings: Settings) {
   });
   server.keepAliveTimeout = KEEP_ALIVE;
   const drain = drainerOf(server, TLS_CERT_FILE ? 'secureConnection' : 'connection');
-  await once(server.listen(PORT, HOST), 'listening').catch((error: unknown) => {
+  await once(server.listen(PORT, HOST, BACKLOG), 'listening').catch((error: unknown) => {
     throw new StartupError(
       errorCode(error) === 'EADDRINUSE'
         ? `Port ${PORT} is in use. Stop what is using it, or set PORT.`

@@ -101,9 +101,9 @@ export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E
     else if (declared.rate && declared.rate !== 'none') await spend(context, declared.rate, actor.userId);
   }
 
-  async function answer(context: Context, request: FastifyRequest, response: FastifyReply) {
+  async function run(context: Context, request: FastifyRequest, response: FastifyReply) {
     const parse = (schema: z.ZodType | undefined, input: unknown) => schema && parseInput(schema, input);
-    const call = {
+    return handle({
       context,
       actor: await currentActor(context, declared, response),
       params: parse(declared.params, request.params),
@@ -113,11 +113,16 @@ export function route<E extends Endpoint>(endpoint: E, handle: NoInfer<Handler<E
         'cache-control': 'no-store',
         date: new Date(context.now()).toUTCString(),
       }),
-    } as Call<Endpoints[E]>;
+    } as Call<Endpoints[E]>);
+  }
+
+  async function answer(context: Context, request: FastifyRequest, response: FastifyReply) {
     // Sign-ins wait for a provider, and uploads for the decoder, so neither may hold a place in the line.
     const result: unknown = await (access === 'public' || isUpload
-      ? handle(call)
-      : inOrderOfArrival(context, performance.now() - response.elapsedTime, () => handle(call)));
+      ? run(context, request, response)
+      : inOrderOfArrival(context, performance.now() - response.elapsedTime, () =>
+          run(context, request, response),
+        ));
     if (serialize) return response.type('application/json; charset=utf-8').send(serialize(result));
     if (typeof kind === 'object' && 'file' in kind) {
       const { name, content } = result as Download;
