@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './harness';
+import { expect, expectAccessible, screenshot, test } from './harness';
 import { button, field, tab, text } from './harness/controls';
 import { hostEvent } from './harness/events';
 import { isApi } from './harness/faults';
@@ -72,6 +72,12 @@ test('with the server unreachable, every visited list is there after a restart',
   await visitLists();
   await restartWithoutServer(page);
   await visitLists();
+  await button(page, 'Account menu').click();
+  await button(page, 'Settings').click();
+  await expect(text(page, 'New chat messages')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'settings-offline');
+  await button(page, 'Back').click();
   await button(page, /Open day/).click();
   await expectNeedsConnection(page, button(page, 'Book'));
 
