@@ -25,6 +25,7 @@ export async function blockCompany(tx: Transaction, seekerId: string, companyId:
   await endInterest(tx, seekerId, companyId);
   await revoke(tx, { seekerId, companyId }, 'block');
   await endThreads(tx, ofPair);
+  // Last, since the steps above tell nothing to a company that is already blocked.
   await tx.db
     .insert(blocks)
     .values({ seekerId, companyId, companyName: name, createdAt: tx.now() })
