@@ -7,7 +7,7 @@ import {
   type PartyMove,
   type ScoutMove,
 } from '@job-scouting/contract/scout-states';
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { NEXT_ORDINAL } from '../db/columns';
 import { lockCompany } from '../db/companies';
 import { scouts, type ScoutRow } from '../db/scouts';
