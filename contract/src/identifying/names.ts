@@ -38,15 +38,16 @@ export function nameFinder(fullName: string): (text: FoldedText) => NameSpan[] {
   const parts = partsOfName(fullName).map((part) => ({
     part,
     spelling: lettersOf(part.text),
-    pattern: patternOf(part),
+    pattern: undefined as RegExp | undefined,
   }));
   return ({ original, folded, toOriginal }) => {
     const letters = lettersOf(folded);
-    return parts.flatMap(({ part, spelling, pattern }) => {
-      // A pattern is compiled on its first use, which costs far more than this check.
+    return parts.flatMap((sought) => {
+      const { part, spelling } = sought;
+      // A pattern is made on its first use, which costs far more than this check.
       if (!letters.includes(spelling)) return [];
       const read = UNSPACED.test(part.text) ? readUnspaced : readSpaced;
-      return spansOf(folded, pattern).flatMap((span) => {
+      return spansOf(folded, (sought.pattern ??= patternOf(part))).flatMap((span) => {
         const reading = read({
           ...inContext(folded, span),
           part,

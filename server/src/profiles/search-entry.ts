@@ -1,5 +1,5 @@
 import { DAY, shift } from '@job-scouting/contract/time';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { hidingTexts } from '../db/hiding';
 import { profiles } from '../db/profiles';
 import { searchEntries } from '../db/search';
@@ -17,7 +17,7 @@ type StoredEntry = Pick<
   'verified' | 'era' | 'ordinal' | 'liftedAt' | 'cardDigest'
 >;
 
-/** What indexing needs, from a statement that has `profiles` in it. */
+/** What indexing needs beside the card, from a statement that has `profiles` in it. */
 export function columnsToIndex(db: Db) {
   const hiddenNames = db
     .select({ text: hidingTexts.text })
@@ -29,8 +29,6 @@ export function columnsToIndex(db: Db) {
     from ${searchEntries} where ${searchEntries.seekerId} = ${profiles.userId} for no key update) as entry`;
   return {
     seekerId: profiles.userId,
-    publicCode: profiles.publicCode,
-    ...cardColumnsOf(profiles),
     searchable: sql<boolean>`${isSearchable}`,
     hiddenNames: sql<string[]>`array${hiddenNames}`,
     entries: sql<StoredEntry[]>`to_json(array(${entries}))`,
@@ -39,7 +37,7 @@ export function columnsToIndex(db: Db) {
 
 const profilesToIndex = prepared((db) =>
   db
-    .select(columnsToIndex(db))
+    .select({ ...columnsToIndex(db), publicCode: profiles.publicCode, ...cardColumnsOf(profiles) })
     .from(profiles)
     .where(sql`${profiles.userId} = any(${opaqueParam('ids', 'uuid[]')})`),
 );
@@ -81,16 +79,22 @@ const BACKFILL_BATCH = 200;
 export const searchIndexBackfill: Backfill = {
   name: 'the search index',
   version: ({ catalog }) => digest(JSON.stringify([TOKEN_RULES_VERSION, catalog.jobTypes, catalog.skills])),
+  // In the order of the entries, since those of one era share their pages of the index.
   async step(tx, after) {
+    const { seekerId, verified, era, ordinal } = searchEntries;
+    const [lastEra, lastOrdinal] = (after ?? '0 0').split(' ');
     const batch = await tx.db
-      .select({ id: profiles.userId })
-      .from(profiles)
-      .where(after ? gt(profiles.userId, after) : undefined)
-      .orderBy(profiles.userId)
+      .select({ seekerId, era, ordinal })
+      .from(searchEntries)
+      .innerJoin(profiles, eq(profiles.userId, seekerId))
+      .where(sql`${verified} = true and (${era}, ${ordinal}) > (${lastEra}::int, ${lastOrdinal}::bigint)`)
+      .orderBy(era, ordinal)
       .limit(BACKFILL_BATCH)
-      .for('no key update');
-    const ids = batch.map(({ id }) => id);
-    await indexProfiles(tx, ids);
-    return ids;
+      .for('no key update', { of: profiles });
+    await indexProfiles(
+      tx,
+      batch.map((entry) => entry.seekerId),
+    );
+    return batch.map((entry) => `${entry.era} ${entry.ordinal}`);
   },
 };

@@ -9,6 +9,7 @@ import { employerOf } from '../disclosure/hidings';
 import { lockProfile, revoke } from '../disclosure/seekers';
 import type { Transaction } from '../platform/context';
 import { param, prepared } from '../platform/database/queries';
+import { only } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { hideFromEmployer } from './hiding';
 import { columnsToIndex, indexRows } from './search-entry';
@@ -52,7 +53,7 @@ export async function updateProfile(tx: Transaction, before: ProfileRow, changes
   // First, so that the company that this very edit hides from keeps the card from before it.
   if (employerOf(before) !== employerOf(after)) await hideFromEmployer(tx, userId, employerOf(after));
   const written = await writeProfile(tx.db, isPublicChange).execute(after);
-  if (isPublicChange || cameOrWent) await indexRows(tx, written);
+  if (isPublicChange || cameOrWent) await indexRows(tx, [{ ...after, ...only(written) }]);
   // A deletion must send a company just what a block does.
   if (cameOrWent && !after.deletionRequested) await announceVisibility(tx, userId);
   tx.announce(changed(rooms.user(userId), 'profile'));

@@ -1,9 +1,9 @@
 import type { Seeker } from '@job-scouting/contract/profiles';
 import type { Match } from '@job-scouting/contract/search';
 import { readTag } from '../vocabulary/card-tokens';
-import { evidenceFor, holds, type Condition } from '../vocabulary/conditions';
+import { evidenceFor, holds } from '../vocabulary/conditions';
 import { readKeywords, skillToken } from '../vocabulary/keywords';
-import { sieveFor } from '../vocabulary/sieve';
+import { sieveFor, type Sifted } from '../vocabulary/sieve';
 import { occurrencesIn, TOKEN, valueOf, type Occurrence } from '../vocabulary/tokens';
 import { unitsOf } from '../vocabulary/units';
 import type { Vocabulary } from '../vocabulary/vocabulary';
@@ -36,13 +36,13 @@ function withoutStrays(found: Occurrence[]): Occurrence[] {
 }
 
 /** The first of the sentences that have the most of what was asked for. */
-function bestLine(vocabulary: Vocabulary, sentences: string[], asked: Condition[]): Match['line'] {
+function bestLine(vocabulary: Vocabulary, sentences: Sifted): Match['line'] {
   let best = { sentence: '', marks: [] as Occurrence[], answered: 0 };
-  for (const sentence of sentences.map((text) => text.trim())) {
-    if (best.answered === asked.length) break;
+  for (const { sentence, mayMeet } of sentences) {
+    if (mayMeet.length <= best.answered) continue;
     const occurrences = occurrencesIn(vocabulary, unitsOf(sentence), 'prose');
     const tokens = occurrences.map(({ token }) => token);
-    const evidence = asked
+    const evidence = mayMeet
       .map((condition) => evidenceFor(condition, tokens))
       .filter(({ length }) => length > 0);
     if (evidence.length <= best.answered) continue;
@@ -60,19 +60,27 @@ function bestLine(vocabulary: Vocabulary, sentences: string[], asked: Condition[
 /** Says why a card was found, from that card alone. A search by no word or skill needs no reason. */
 export function explainerOf(vocabulary: Vocabulary, { keywords, skills }: Plan) {
   if (keywords.length + skills.length === 0) return undefined;
-  const inSkills = [...keywords, ...skills.map((typed) => skillToken(vocabulary, typed))];
-  const inIntro =
-    keywords.length > 0 ? keywords : skills.map((typed) => readKeywords(vocabulary, typed).match);
-  const mayAnswer = sieveFor(vocabulary, inIntro);
+  const wanted = skills.map((typed) => ({
+    asTag: skillToken(vocabulary, typed),
+    inIntro: readKeywords(vocabulary, typed).match,
+  }));
+  const inSkills = [...keywords, ...wanted.map(({ asTag }) => asTag)];
+  const sift = sieveFor(vocabulary, [...keywords, ...wanted.map(({ inIntro }) => inIntro)]);
 
-  function matches(tag: string): boolean {
+  function tokensOf(tag: string): string[] {
     const read = readTag(vocabulary, tag);
-    const tokens = [...read.words, ...read.skills.map(({ key }) => TOKEN.skill(key))];
-    return inSkills.some((condition) => holds(condition, tokens));
+    return [...read.words, ...read.skills.map(({ key }) => TOKEN.skill(key))];
   }
 
-  return (seeker: Seeker): Match => ({
-    skills: seeker.skills.filter(matches),
-    line: bestLine(vocabulary, mayAnswer(seeker.intro.split(SENTENCE_END)), inIntro),
-  });
+  return (seeker: Seeker): Match => {
+    const tags = seeker.skills
+      .map((tag) => ({ tag, tokens: tokensOf(tag) }))
+      .filter(({ tokens }) => inSkills.some((condition) => holds(condition, tokens)));
+    const held = wanted.filter(({ asTag }) => tags.some(({ tokens }) => tokens.includes(asTag)));
+    const asked = keywords.length > 0 ? keywords : held.map(({ inIntro }) => inIntro);
+    return {
+      skills: tags.map(({ tag }) => tag),
+      line: bestLine(vocabulary, sift(seeker.intro.split(SENTENCE_END), asked)),
+    };
+  };
 }

@@ -7,8 +7,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { ERA_SIZE, searchEntries } from '../db/search';
 import { PACKAGE_FILES } from '../package-files';
 import { readCatalog } from '../platform/config/catalog';
+import { transact } from '../platform/context';
 import { runBackfill } from '../platform/database/backfills';
-import { searchIndexBackfill } from '../profiles/search-entry';
+import { indexProfiles, searchIndexBackfill } from '../profiles/search-entry';
 import { codesFound, codesOf, searchPath, skipOrdinals } from '../testing/searching';
 import { startTestServer } from '../testing/server';
 
@@ -39,10 +40,15 @@ test('past 1,000 matches the count is capped, and the oldest profile is still ra
   const { server, recruiter } = await start();
   const best = await server.seeker({ skills: ['Go', 'Rust', 'Haskell'] });
   const second = await server.seeker({ skills: ['Go', 'Rust'] });
-  await server.db.execute(sql`with made as (
+  const { rows } = await server.db.execute(sql`with made as (
       insert into users (auth_id, created_at) select 'demo:' || n, now() from generate_series(1, 1000) n returning id, auth_id)
-    insert into profiles (user_id, public_code, skills, visible, updated_at) select id, auth_id, '{Go}', true, now() from made`);
-  await runBackfill(server.context, { ...searchIndexBackfill, version: () => 'another' });
+    insert into profiles (user_id, public_code, skills, visible, updated_at) select id, auth_id, '{Go}', true, now() from made returning user_id`);
+  await transact(server.context, (tx) =>
+    indexProfiles(
+      tx,
+      rows.map((row) => row.user_id),
+    ),
+  );
 
   expect(await recruiter.get(searchPath({ notSkill: 'Rust' }))).toMatchObject({
     total: 1000,

@@ -16,8 +16,8 @@ export function planSearch(vocabulary: Vocabulary, criteria: SearchCriteria) {
   const [required, anyOf] = [tokensOf(criteria.skill), tokensOf(criteria.anySkill)];
   const typed = isBlank(criteria.q) ? undefined : readKeywords(vocabulary, criteria.q);
   const keywords = typed?.each ?? [];
+  const hasAnySkill: Condition = { any: anyOf };
   const choices = [
-    anyOf,
     criteria.jobType.map(TOKEN.jobType),
     criteria.area.map(TOKEN.area),
     criteria.gradYear.map(TOKEN.gradYear),
@@ -25,6 +25,7 @@ export function planSearch(vocabulary: Vocabulary, criteria: SearchCriteria) {
   const wanted: Condition[] = [
     ...(typed ? [typed.match] : []),
     ...(required.length > 1 ? [twoOfOnePile([required.slice(0, 2)]), { all: required }] : required),
+    ...(anyOf.length > 0 ? [hasAnySkill] : []),
     ...choices.filter(({ length }) => length > 0).map((any) => ({ any })),
   ];
   const unwanted = tokensOf(criteria.notSkill).map((not) => ({ not }));
@@ -33,6 +34,7 @@ export function planSearch(vocabulary: Vocabulary, criteria: SearchCriteria) {
     .map((keyword) => mapTokens(keyword, TOKEN.inSkills));
   return {
     conditions: [...(wanted.length > 0 ? wanted : [TOKEN.anyone]), ...unwanted],
+    hasAnySkill,
     /** Each one that a card has ranks it higher. */
     merits: orderOf(criteria) === 'match' ? { skills: anyOf, words } : { skills: [], words: [] },
     exclude: criteria.exclude,

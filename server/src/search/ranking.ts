@@ -14,14 +14,21 @@ const NOT_EMPTY: Condition = { not: TOKEN.emptyCard };
 const byRank = (a: Hit, b: Hit) => b.score - a.score || b.ordinal - a.ordinal;
 
 /** Orders a plan's matches: a point for not being empty and one for each merit, then the newest first. */
-export function rankingOf(context: Context, actor: Recruiter, { conditions, merits, exclude }: Plan) {
+export function rankingOf(
+  context: Context,
+  actor: Recruiter,
+  { conditions, hasAnySkill, merits, exclude }: Plan,
+) {
   const points = [NOT_EMPTY, ...merits.skills, ...merits.words];
 
   function narrowTo({ least, most }: Band): Condition[] {
     if (most === 0) return [TOKEN.emptyCard, ...conditions];
     if (least === 1) return [...conditions, NOT_EMPTY];
     // Merits are skills, so a card that has one is not empty.
-    return [...shortlistOf(least - 1, merits), ...conditions];
+    const count = least - 1;
+    const isImplied = (condition: Condition) =>
+      condition === hasAnySkill && count > Math.max(1, merits.words.length);
+    return [...shortlistOf(count, merits), ...conditions.filter((condition) => !isImplied(condition))];
   }
 
   function newestIn(band: Band, best: number, limit = best) {

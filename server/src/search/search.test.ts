@@ -190,7 +190,19 @@ describe('bad input', () => {
   });
 
   test('any character is just text', async () => {
-    const odd = ["'", '\\', '%', '@', '!&|', ':*', '<->', '🧶', 'ﷺ'.repeat(40), `a${'\u0301'.repeat(300)}b`];
+    const odd = [
+      "'",
+      '\\',
+      '%',
+      '@',
+      '!&|',
+      ':*',
+      '<->',
+      '🧶',
+      '㈀㈜',
+      'ﷺ'.repeat(40),
+      `a${'\u0301'.repeat(300)}b`,
+    ];
     const seeker = await server.seeker({ skills: odd, intro: odd.join(' '), acknowledged: true });
     await server.seeker();
     for (const typed of odd) {

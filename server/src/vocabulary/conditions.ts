@@ -34,7 +34,7 @@ export function mapTokens(condition: Condition, change: (token: string) => strin
   return 'all' in condition ? { all: condition.all.map(changePart) } : { any: condition.any.map(changePart) };
 }
 
-/** No token holds a quote or an operator, so none needs escaping. */
+/** No token holds a quote or a backslash, so none needs escaping. */
 export function toTsquery(condition: Condition): string {
   if (typeof condition === 'string') return `'${condition}'`;
   if ('startsWith' in condition) return `'${condition.startsWith}':*`;

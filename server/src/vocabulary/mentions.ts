@@ -26,11 +26,12 @@ export function mentionsAt(
     if (!last || (folded && last.gap === 'stop')) break;
     folded += last.folded;
     const spelling = beginnings.has(folded) ? folded : respell(folded);
-    const skill = last.isCharacter ? listed.get(spelling) : lookUp(spelling);
+    const goesOn = beginnings.has(spelling);
+    const skill = last.isCharacter ? goesOn && listed.get(spelling) : lookUp(spelling);
     const isInsideWord = units[from]?.gap === 'none' || units[to]?.gap === 'none';
     if (skill && !(isInsideWord && TOO_SHORT_INSIDE_A_WORD.test(folded)))
       mentions.push({ skill, spelling, from, to });
-    if (!beginnings.has(spelling)) break;
+    if (!goesOn) break;
   }
   return mentions;
 }

@@ -8,23 +8,26 @@ import type { Vocabulary } from './vocabulary';
 const lettersOf = (text: string) => text.replaceAll('&', 'and').replace(/[^a-z\dぁ-ゖ一-鿿\n]+/g, '');
 
 /** Letters that any text with this token holds. A word ending can change the last few. */
-function cluesTo({ names }: Vocabulary, token: string): string[] {
+function cluesTo({ listed }: Vocabulary, token: string): string[] {
   const value = valueOf(token) ?? '';
-  const spellings =
-    token === TOKEN.mention(value)
-      ? names.filter(({ skill }) => skill.key === value).map(({ spelling }) => spelling)
-      : [value];
+  const spellings = token === TOKEN.mention(value) ? (listed.get(value)?.spellings ?? [value]) : [value];
   return spellings.map((spelling) =>
     respell(lettersOf(spelling)).replace(/(?<=[a-z]{4})[a-z]{1,3}$|(?<=[a-z])[ie]{1,2}$/, ''),
   );
 }
 
-/** Returns a quick test that leaves the sentences worth reading in full, which costs ten times as much. */
+/** Returns a quick test of which conditions each sentence may meet. Reading one in full costs ten times as much. */
 export function sieveFor(vocabulary: Vocabulary, conditions: Condition[]) {
-  const tokens = [...new Set(conditions.flatMap(tokensIn))];
-  const anyClue = new RegExp(tokens.flatMap((token) => cluesTo(vocabulary, token)).join('|'));
-  return (sentences: string[]) => {
-    const spelled = respell(lettersOf(fold(sentences.join('\n')))).split('\n');
-    return sentences.filter((_, at) => anyClue.test(spelled[at] ?? ''));
-  };
+  const anyClueTo = (condition: Condition) =>
+    new RegExp([...new Set(tokensIn(condition))].flatMap((token) => cluesTo(vocabulary, token)).join('|'));
+  const clues = new Map(conditions.map((condition) => [condition, anyClueTo(condition)]));
+  return (sentences: string[], asked: Condition[]) =>
+    respell(lettersOf(fold(sentences.join('\n'))))
+      .split('\n')
+      .map((spelled, at) => ({
+        sentence: sentences[at]?.trim() ?? '',
+        mayMeet: asked.filter((condition) => clues.get(condition)?.test(spelled)),
+      }));
 }
+
+export type Sifted = ReturnType<ReturnType<typeof sieveFor>>;

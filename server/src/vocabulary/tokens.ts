@@ -25,8 +25,8 @@ export const TOKEN = {
   stem: kind('w'),
   /** An everyday word that is also a skill, unstemmed: "go", but not "going". */
   everydayWord: kind('x'),
-  /** Two neighbouring characters, or the last one of a run. */
-  pair: remembered(kind('p')),
+  /** Two neighbouring characters, or the last one of a run. None of them is a quote or a space. */
+  pair: (characters: string) => `p${characters}`,
   mention: kind('m'),
   skill: kind('t'),
   jobType: kind('j'),

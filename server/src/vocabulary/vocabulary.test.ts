@@ -179,7 +179,8 @@ describe('keywords', () => {
     ['🎨', 'I paint 🎨'],
   ])('%s finds "%s"', (typed, intro) => {
     expect(finds(typed, { intro })).toBe(true);
-    expect(sieveFor(vocabulary, readKeywords(vocabulary, typed).each)([intro])).toEqual([intro]);
+    const { each } = readKeywords(vocabulary, typed);
+    expect(sieveFor(vocabulary, each)([intro], each)).toEqual([{ sentence: intro, mayMeet: each }]);
   });
 
   test.each([

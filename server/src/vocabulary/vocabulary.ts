@@ -9,6 +9,7 @@ export interface Skill {
   /** The spelling of its usual name. */
   key: string;
   usualName: string;
+  spellings: string[];
   isTool: boolean;
 }
 
@@ -30,7 +31,12 @@ const singular = (spelling: string) => spelling.replace(PLURAL, (ending) => (end
 function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFile['skills']) {
   const names = [...tools, ...subjects].flatMap((group, index) => {
     const [usualName = ''] = group;
-    const skill: Skill = { key: spellingOf(usualName), usualName, isTool: index < tools.length };
+    const skill: Skill = {
+      key: spellingOf(usualName),
+      usualName,
+      spellings: group.map(spellingOf),
+      isTool: index < tools.length,
+    };
     return group.map((name) => ({
       name,
       spelling: spellingOf(name),
