@@ -1,5 +1,6 @@
 import { companyKey, companyTerms, spellingsOf } from '@job-scouting/contract/company-names';
 import { stem } from 'porter2';
+import { remembered } from './remembered';
 import { beginningsOf, respell } from './spelling';
 import { LINKING_WORDS } from './tokens';
 import { unitsOf, type Unit } from './units';
@@ -16,9 +17,15 @@ function wordsOf(text: string): string[] {
   return words;
 }
 
-const MOST_JOINED = 5;
+/** Beyond these, a word is cut by itself only. They bound what 50 long entries cost a save. */
+const [MOST_WORDS, MOST_JOINED] = [16, 5];
 
-const runsFromStart = (words: string[]) => words.map((_, last) => words.slice(0, last + 1).join(''));
+const keyOfWord = remembered(companyKey);
+
+function runsFromStart(words: string[]): string[] {
+  let run = '';
+  return words.map((word) => (run += word));
+}
 
 /**
  * What could stand for the company in an entry under "Hide me from": its first words, unless they are a field
@@ -26,15 +33,16 @@ const runsFromStart = (words: string[]) => words.map((_, last) => words.slice(0,
  */
 function namesIn({ listed, subjectWords }: Vocabulary, entry: string): string[] {
   const isNoSubject = (spelling: string) => listed.get(respell(spelling))?.isTool !== false;
-  const firstWords = [entry, ...entry.split(BEFORE_A_NAME)]
-    .flatMap((part) => runsFromStart(wordsOf(companyTerms(part).join(' '))))
+  const firstWords = [...new Set([entry, ...entry.split(BEFORE_A_NAME)])]
+    .flatMap((part) => runsFromStart(wordsOf(companyTerms(part).join(' ')).slice(0, MOST_WORDS)))
     .filter(isNoSubject);
   const words = wordsOf(entry);
   const otherWords = words
-    .map(companyKey)
+    .map(keyOfWord)
     .filter((word) => !subjectWords.has(respell(word)) && !/^\d+$/.test(word));
   // As in a web address: "larkfieldlabs".
   const joinedWords = words
+    .slice(0, MOST_WORDS)
     .flatMap((_, at) => runsFromStart(words.slice(at, at + MOST_JOINED)).slice(1))
     .filter(isNoSubject);
   const telling = [...firstWords, ...otherWords, ...joinedWords].filter(
@@ -46,7 +54,7 @@ function namesIn({ listed, subjectWords }: Vocabulary, entry: string): string[] 
 /** With "ü" also as "ue", and the other way round. */
 export function spellingsOfCompany(vocabulary: Vocabulary, entry: string): string[] {
   const written = new Set([...spellingsOf(entry), entry.replace(/(?<=[aou])e(?=[a-z])/gi, '')]);
-  return [...written].flatMap((text) => namesIn(vocabulary, text));
+  return [...new Set([...written].flatMap((text) => namesIn(vocabulary, text)))];
 }
 
 /** Returns a function that takes these spellings out of a text, and leaves a stop in the place of each. */
