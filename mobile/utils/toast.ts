@@ -21,6 +21,7 @@ export function showToast(tone: Tone, text: string, onPress?: () => void): void 
 }
 
 export function hideToast(): void {
+  clearTimeout(timer);
   latest = undefined;
   Toast.hide();
 }
