@@ -31,15 +31,11 @@ const singular = (spelling: string) => spelling.replace(PLURAL, (ending) => (end
 function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFile['skills']) {
   const names = [...tools, ...subjects].flatMap((group, index) => {
     const [usualName = ''] = group;
-    const skill: Skill = {
-      key: spellingOf(usualName),
-      usualName,
-      spellings: group.map(spellingOf),
-      isTool: index < tools.length,
-    };
-    return group.map((name) => ({
+    const spellings = group.map(spellingOf);
+    const skill: Skill = { key: spellings[0] ?? '', usualName, spellings, isTool: index < tools.length };
+    return group.map((name, at) => ({
       name,
-      spelling: spellingOf(name),
+      spelling: spellings[at] ?? '',
       words: name.split(' ').map(spellingOf),
       skill,
     }));
