@@ -7,6 +7,7 @@ import { clearSignIns } from './accounts/sign-in';
 import { chatCalls } from './chat/calls';
 import { featureBackfills, featureJobs, featureRoutes } from './features';
 import { PACKAGE_FILES } from './package-files';
+import { caughtUp } from './platform/afterwards';
 import { readCatalog } from './platform/config/catalog';
 import type { Context } from './platform/context';
 import { runBackfill } from './platform/database/backfills';
@@ -86,7 +87,7 @@ export async function startServer({
   async function close(): Promise<void> {
     listener.drain();
     const jobsStopped = jobs.stop();
-    await realtime.close(() => jobsStopped.then(database.close));
+    await realtime.close(() => jobsStopped.then(caughtUp).then(database.close));
   }
 
   return { context, localUrl: listener.localUrl, jobs, close };

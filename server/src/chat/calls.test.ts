@@ -23,7 +23,7 @@ test('a burst makes one notice, which reading settles, and the next burst makes 
       ['a', 'b', 'c', 'd'].map((text) => seekerSocket.succeed('message:send', { ...thread, text })),
     );
     for (const client of [recruiter, colleague])
-      await expect.poll(() => chatNotices(client)).toMatchObject([{ ...notice, read: false }]);
+      expect(await chatNotices(client)).toMatchObject([{ ...notice, read: false }]);
     await seekerSocket.succeed('message:send', { ...thread, text: 'e' });
     await companySocket.succeed('message:read', thread);
 

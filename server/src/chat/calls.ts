@@ -1,9 +1,9 @@
 import { conversationRef, readInput, sendInput } from '@job-scouting/contract/chat';
 import { otherSide } from '@job-scouting/contract/scout-states';
 import { partyOf } from '../platform/access/actors';
+import { afterwards } from '../platform/afterwards';
 import { rooms } from '../platform/realtime/announcements';
 import { transact } from '../platform/context';
-import { loggable } from '../platform/errors';
 import { socketCall, type Caller } from '../platform/realtime/socket-calls';
 import { markStateNoticesRead } from '../scouts/read-notices';
 import { sendMessage, type Sent } from './sending';
@@ -11,11 +11,8 @@ import { findThread, markRead } from './thread';
 import { noticeIfAway } from './unread-notices';
 
 function acknowledge(caller: Caller, { message, unnoticed }: Sent) {
-  if (!unnoticed) return { message };
-  // Not awaited: the message is stored, so its acknowledgement must not depend on the notice.
-  noticeIfAway(caller, unnoticed, otherSide(message.from)).catch((error: unknown) =>
-    caller.context.log.error({ error: loggable(error) }, 'message notice failed'),
-  );
+  if (unnoticed)
+    afterwards(caller.context, 'message notice', noticeIfAway(caller, unnoticed, otherSide(message.from)));
   return { message };
 }
 

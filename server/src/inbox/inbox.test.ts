@@ -16,7 +16,7 @@ async function causeNotices(seeker) {
   await recruiter.put(`/favorites/${publicCode}`);
   const { conversationId } = await recruiter.post('/scouts', { publicCode, position: 'Cook', message: 'Hi' });
   await (await openSocket(server.url, recruiter)).succeed('message:send', { conversationId, text: 'Hello' });
-  await expect.poll(async () => (await seeker.get('/inbox')).items).toHaveLength(3);
+  expect((await seeker.get('/inbox')).items).toHaveLength(3);
   const event = await publishEvent(recruiter, eventAt(server.now()));
   await seeker.post(`/events/${event.id}/book`);
   await recruiter.post(`/events/${event.id}/cancel`);

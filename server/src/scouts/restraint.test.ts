@@ -70,7 +70,7 @@ describe('a scout that is withdrawn unopened', () => {
     const { seeker, recruiter, scout, path } = await scoutedPair(server);
     const socket = await openSocket(server.url, recruiter);
     await socket.succeed('message:send', { conversationId: scout.conversationId, text: 'Hello' });
-    await expect.poll(() => noticesOf(seeker)).toHaveLength(2);
+    expect(await noticesOf(seeker)).toHaveLength(2);
     await recruiter.post(`${path}/withdraw`);
     server.clock.advance(HOUR);
     await server.runJobs();
@@ -89,7 +89,7 @@ describe('a scout that is withdrawn unopened', () => {
     for (let round = 0; round < 5; round++) await withdraw(await sendScout(recruiter, seeker));
     const last = await sendScout(recruiter, seeker);
     await companySocket.succeed('message:send', { conversationId: last.conversationId, text: 'Hello?' });
-    await expect.poll(async () => (await noticesOf(seeker)).filter(({ read }) => !read)).toHaveLength(2);
+    expect((await noticesOf(seeker)).filter(({ read }) => !read)).toHaveLength(2);
     expect(await pushes()).toBe(3);
 
     await withdraw(last);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Acknowledgement, ClientCalls, ServerPayloads } from '@job-scouting/contract/socket';
 import { io } from 'socket.io-client';
+import { caughtUp } from '../platform/afterwards';
 
 type EventName = keyof ServerPayloads;
 
@@ -18,8 +19,12 @@ export async function openSocket(url: string, { token }: { token?: string }) {
     socket.once('connect', resolve).once('connect_error', reject).once('disconnect', reject),
   );
 
-  const call = <Name extends keyof ClientCalls>(name: Name, payload: ClientCalls[Name]['payload']) =>
-    socket.emitWithAck(name as string, payload) as Promise<Acknowledgement<ClientCalls[Name]['reply']>>;
+  async function call<Name extends keyof ClientCalls>(name: Name, payload: ClientCalls[Name]['payload']) {
+    const result: unknown = await socket.emitWithAck(name as string, payload);
+    // A message's notice follows its acknowledgement, and would land anywhere in the rest of a test.
+    await caughtUp();
+    return result as Acknowledgement<ClientCalls[Name]['reply']>;
+  }
 
   const soFar = <Name extends EventName>(name: Name) =>
     events.filter((event) => event.name === name).map(({ payload }) => payload as ServerPayloads[Name]);
