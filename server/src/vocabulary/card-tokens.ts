@@ -2,7 +2,7 @@ import type { Seeker } from '@job-scouting/contract/profiles';
 import { splitSkills } from '@job-scouting/contract/skill-list';
 import { isBlank } from '@job-scouting/contract/text';
 import type { CatalogFile } from '../platform/config/catalog';
-import { cutterOf, spellingsOfCompany } from './hidden-names';
+import { cutNothing, cutterOf } from './cutting';
 import { pairTokensOf } from './skill-pairs';
 import { remembered } from './remembered';
 import { respell, spellingOf } from './spelling';
@@ -23,9 +23,9 @@ function skillsInTag({ lookUp }: Vocabulary, tag: string): string[] {
 }
 
 /** The skills that a card's tag stands for, and the keywords that find it. */
-function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames = cutterOf([])) {
+function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames = cutNothing) {
   const whole = unitsOf(tag);
-  const units = cutNames(whole);
+  const units = cutNames(whole, 'skill');
   const labels =
     units.length === whole.length
       ? skillsInTag(vocabulary, tag)
@@ -53,7 +53,11 @@ export function readTag(vocabulary: Vocabulary, tag: string) {
 /** All that search knows of a card. The companies in `hiddenNames` are cut from its text first. */
 export function tokensOfCard(catalog: CatalogFile, card: Seeker, hiddenNames: string[]) {
   const vocabulary = vocabularyOf(catalog);
-  const cutNames = cutterOf(hiddenNames.flatMap((name) => spellingsOfCompany(vocabulary, name)));
+  const [intro, school] = [unitsOf(card.intro), unitsOf(card.schoolOrEmployer)];
+  const cutNames =
+    hiddenNames.length > 0
+      ? cutterOf(vocabulary, hiddenNames, [intro, school, ...card.skills.map(unitsOf)])
+      : cutNothing;
   const tags = card.skills.map((tag) =>
     hiddenNames.length > 0 ? readTagAnew(vocabulary, tag, cutNames) : readTag(vocabulary, tag),
   );
@@ -80,7 +84,7 @@ export function tokensOfCard(catalog: CatalogFile, card: Seeker, hiddenNames: st
     ...skillWords,
     ...jobTypeWords,
   ]);
-  for (const text of [card.intro, card.schoolOrEmployer])
-    for (const { token } of occurrencesIn(vocabulary, cutNames(unitsOf(text)), 'prose')) tokens.add(token);
+  for (const units of [cutNames(intro, 'intro'), cutNames(school, 'school')])
+    for (const { token } of occurrencesIn(vocabulary, units, 'prose')) tokens.add(token);
   return { tokens: [...tokens], rankTokens: [...rankTokens], skills, isEmpty };
 }

@@ -1,9 +1,8 @@
 import { companyKey, companyTerms, spellingsOf } from '@job-scouting/contract/company-names';
-import { stem } from 'porter2';
 import { remembered } from './remembered';
-import { beginningsOf, respell } from './spelling';
+import { respell } from './spelling';
 import { LINKING_WORDS } from './tokens';
-import { unitsOf, type Unit } from './units';
+import { unitsOf } from './units';
 import type { Vocabulary } from './vocabulary';
 
 /** Where the name may start in an entry that says more: "Works for Larkfield Labs", or "現職：元キツネ商事". */
@@ -17,70 +16,55 @@ function wordsOf(text: string): string[] {
   return words;
 }
 
-/** Beyond these, a word is cut by itself only. They bound what 50 long entries cost a save. */
-const [MOST_WORDS, MOST_JOINED] = [16, 5];
+/** Beyond these, a word is cut by itself only. */
+const [MOST_FIRST_WORDS, MOST_JOINED] = [16, 5];
 
 const keyOfWord = remembered(companyKey);
 
-function runsFromStart(words: string[]): string[] {
-  let run = '';
-  return words.map((word) => (run += word));
+function firstWordsOf(entry: string): string[] {
+  return [...new Set([entry, ...entry.split(BEFORE_A_NAME)])].flatMap((part) => {
+    let run = '';
+    return wordsOf(companyTerms(part).join(' '))
+      .slice(0, MOST_FIRST_WORDS)
+      .map((word) => (run += word));
+  });
 }
 
-/**
- * What could stand for the company in an entry under "Hide me from": its first words, unless they are a field
- * of work, as in "Design Partners", and each other word that is not in the name of one, as "software" is.
- */
-function namesIn({ listed, subjectWords }: Vocabulary, entry: string): string[] {
-  const isNoSubject = (spelling: string) => listed.get(respell(spelling))?.isTool !== false;
-  const firstWords = [...new Set([entry, ...entry.split(BEFORE_A_NAME)])]
-    .flatMap((part) => runsFromStart(wordsOf(companyTerms(part).join(' ')).slice(0, MOST_WORDS)))
-    .filter(isNoSubject);
-  const words = wordsOf(entry);
-  const otherWords = words
-    .map(keyOfWord)
-    .filter((word) => !subjectWords.has(respell(word)) && !/^\d+$/.test(word));
-  // As in a web address: "larkfieldlabs".
-  const joinedWords = words
-    .slice(0, MOST_WORDS)
-    .flatMap((_, at) => runsFromStart(words.slice(at, at + MOST_JOINED)).slice(1))
-    .filter(isNoSubject);
-  const telling = [...firstWords, ...otherWords, ...joinedWords].filter(
-    (spelling) => spelling.length > 1 && !LINKING_WORDS.has(spelling),
-  );
-  return [...telling, companyKey(entry)];
+/** As in a web address: "larkfieldlabs". Only what the card's letters could hold, which bounds the cost of long entries. */
+function joinedWordsOf(words: string[], letters: string): string[] {
+  const runs: string[] = [];
+  words.forEach((run, at) => {
+    for (const word of words.slice(at + 1, at + MOST_JOINED)) {
+      if (!letters.includes(run + word.charAt(0))) break;
+      runs.push((run += word));
+    }
+  });
+  return runs;
 }
 
 /** With "ü" also as "ue", and the other way round. */
-export function spellingsOfCompany(vocabulary: Vocabulary, entry: string): string[] {
-  const written = new Set([...spellingsOf(entry), entry.replace(/(?<=[aou])e(?=[a-z])/gi, '')]);
-  return [...new Set([...written].flatMap((text) => namesIn(vocabulary, text)))];
-}
+const waysToWrite = (entry: string) => [...spellingsOf(entry), entry.replace(/(?<=[aou])e(?=[a-z])/gi, '')];
 
-/** Returns a function that takes these spellings out of a text, and leaves a stop in the place of each. */
-export function cutterOf(spellings: string[]) {
-  const stems = new Set(spellings.map(stem));
-  const beginnings = beginningsOf(spellings);
+const isTelling = (spelling: string) => spelling.length > 1 && !LINKING_WORDS.has(spelling);
 
-  /** Where the longest name ends that starts at this unit. Spacing, "and" and a word ending make no difference. */
-  function endOfName(units: Unit[], from: number): number {
-    let [spelled, end] = ['', 0];
-    for (let at = from; at < units.length && (at === from || beginnings.has(spelled)); at++) {
-      const folded = units[at]?.folded ?? '';
-      if (spelled && folded === 'and') continue;
-      spelled += folded;
-      if (stems.has(stem(spelled))) end = at + 1;
-    }
-    return end;
-  }
-
-  return (units: Unit[]): Unit[] => {
-    if (spellings.length === 0) return units;
-    let cutUntil = -1;
-    return units.flatMap((unit, at): Unit[] => {
-      const followsCut = cutUntil === at;
-      cutUntil = Math.max(cutUntil, endOfName(units, at));
-      return at < cutUntil ? [] : [followsCut ? { ...unit, gap: 'stop' } : unit];
-    });
+/**
+ * What could stand for the companies under "Hide me from" on a card with these letters: an entry's first words, and
+ * each other word that is not in the name of a field of work, as "software" is. First words that are such a field,
+ * as in "Design Partners", are `doubtful`.
+ */
+export function namesToCut({ listed, subjectWords }: Vocabulary, hiddenNames: string[], letters: string) {
+  const isSubject = (spelling: string) => listed.get(respell(spelling))?.isTool === false;
+  const entries = [...new Set(hiddenNames.flatMap(waysToWrite))];
+  const firstWords = entries.flatMap(firstWordsOf);
+  const words = entries.map(wordsOf);
+  const otherWords = words
+    .flat()
+    .map(keyOfWord)
+    .filter((word) => !subjectWords.has(respell(word)) && !/^\d+$/.test(word));
+  const runs = new Set([...firstWords, ...words.flatMap((own) => joinedWordsOf(own, letters))]);
+  const telling = [...[...runs].filter((run) => !isSubject(run)), ...new Set(otherWords)].filter(isTelling);
+  return {
+    sure: [...telling, ...entries.map(companyKey)],
+    doubtful: firstWords.filter(isSubject).filter(isTelling),
   };
 }

@@ -7,7 +7,7 @@ import { continues, type Unit } from './units';
 import type { Vocabulary } from './vocabulary';
 
 /** Raise it with any change to what a text's tokens are, and every profile is indexed again. */
-export const TOKEN_RULES_VERSION = 2;
+export const TOKEN_RULES_VERSION = 3;
 
 export const digest = (text: string) => createHash('sha256').update(text).digest('base64url').slice(0, 16);
 

@@ -224,6 +224,7 @@ describe('a name under "Hide me from"', () => {
     ['Sales manager Cisco', 'I lead a team at Cisco.', 'cisco'],
     ['My employer Blue Sky Data Systems', 'Find us as blueskydatasystems.', 'blueskydatasystems'],
     ['My employer Design Systems Lab', 'Find us as designsystemslab.', 'designsystemslab'],
+    [`${'so it is '.repeat(6)}Larkfield Labs`, 'Find us as larkfieldlabs.', 'larkfieldlabs'],
     ['Mueller Logistik', 'Drei Jahre bei Müller.', 'Müller'],
     ['Müller Logistik', 'Drei Jahre bei Mueller.', 'Mueller'],
     ['Sales manager Sprint', 'I lead a team at Sprint.', 'sprint'],
@@ -237,6 +238,19 @@ describe('a name under "Hide me from"', () => {
   ])('%s is cut from "%s"', (name, text, typed) => {
     for (const card of [{ intro: text }, { schoolOrEmployer: text }, { skills: [text] }])
       expect([finds(typed, card), finds(typed, card, [name])]).toEqual([true, false]);
+  });
+
+  test.each([
+    [{ intro: 'I joined Resilience in May.' }, false],
+    [{ intro: 'i work at resilience' }, false],
+    [{ schoolOrEmployer: 'resilience' }, false],
+    [{ intro: 'Known for my resilience.' }, true],
+    [{ skills: ['Resilience'] }, true],
+  ])('that starts with a field of work leaves that word of %o: %s', (card, isLeft) => {
+    expect([finds('resilience', card), finds('resilience', card, ['Resilience Labs'])]).toEqual([
+      true,
+      isLeft,
+    ]);
   });
 
   test('leaves the rest of the text, and the skill that a maker is cut from', () => {
