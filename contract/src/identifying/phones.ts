@@ -85,14 +85,12 @@ const DIALLING_PREFIX = `\\(?(?:(?:\\+|00)\\d{1,3}${ANY_GROUPING}|\\d{1,3})?(?:0
 export function ownPhoneFinder(phone: string): (folded: string) => Span[] {
   const digits = nationalDigits(phone);
   if (!digits) return () => [];
-  const pattern = new RegExp(
-    `(?<!\\d)${DIALLING_PREFIX}${Array.from(digits).join(ANY_GROUPING)}(?!\\d)`,
-    'g',
-  );
   return (folded) => {
     const text = withoutKanjiDigits(folded);
-    // A pattern is compiled on its first use, which costs far more than this check.
-    return text.replace(/\D/g, '').includes(digits) ? spansOf(text, pattern) : [];
+    // Making the pattern costs far more than this check.
+    if (!text.replace(/\D+/g, '').includes(digits)) return [];
+    const grouped = Array.from(digits).join(ANY_GROUPING);
+    return spansOf(text, new RegExp(`(?<!\\d)${DIALLING_PREFIX}${grouped}(?!\\d)`, 'g'));
   };
 }
 

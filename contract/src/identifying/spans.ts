@@ -19,25 +19,25 @@ const PIECE = new RegExp(`([\\0-~、。ぁ-ゖァ-ヶー一-鿿가-힣！-～]+)
 
 const SEAM = '\0';
 
+/** For each folded letter, where it came from. */
+function originsOf(pieces: RegExpExecArray[], plains: string[]): Span[] {
+  return pieces.flatMap(({ 0: piece, 1: run, index: start }, place) =>
+    Array.from({ length: plains[place]?.length ?? 0 }, (_, offset) =>
+      run ? { start: start + offset, end: start + offset + 1 } : { start, end: start + piece.length },
+    ),
+  );
+}
+
 export function foldWithPositions(original: string): FoldedText {
-  const pieces = Array.from(original.replaceAll(SEAM, ' ').matchAll(PIECE));
+  const text = original.replaceAll(SEAM, ' ');
   // One call for all the pieces costs a fraction of one for each.
-  const plains = fold(pieces.map(([piece]) => piece).join(SEAM)).split(SEAM);
-  const folded = plains.join('');
-  const [starts, ends] = [new Uint32Array(folded.length), new Uint32Array(folded.length)];
-  let at = 0;
-  pieces.forEach(({ 0: piece, 1: run, index: start }, place) => {
-    const { length } = plains[place] ?? '';
-    for (let offset = 0; offset < length; offset++, at++) {
-      starts[at] = run ? start + offset : start;
-      ends[at] = run ? start + offset + 1 : start + piece.length;
-    }
-  });
-  const toOriginal = ({ start, end }: Span) => ({
-    start: starts[start] ?? 0,
-    end: ends[end - 1] ?? original.length,
-  });
-  return { original, folded, toOriginal };
+  const plains = fold(text.match(PIECE)?.join(SEAM) ?? '').split(SEAM);
+  let origins: Span[] | undefined;
+  function toOriginal({ start, end }: Span): Span {
+    origins ??= originsOf(Array.from(text.matchAll(PIECE)), plains);
+    return { start: origins[start]?.start ?? 0, end: origins[end - 1]?.end ?? original.length };
+  }
+  return { original, folded: plains.join(''), toOriginal };
 }
 
 export function spansOf(text: string, pattern: RegExp): Span[] {

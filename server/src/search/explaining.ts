@@ -1,6 +1,6 @@
 import type { Seeker } from '@job-scouting/contract/profiles';
 import type { Match } from '@job-scouting/contract/search';
-import { readTag } from '../vocabulary/card-tokens';
+import { readTag } from '../vocabulary/tags';
 import { evidenceFor, holds } from '../vocabulary/conditions';
 import { readKeywords, skillToken } from '../vocabulary/keywords';
 import { sieveFor, type Sifted } from '../vocabulary/sieve';
@@ -68,8 +68,8 @@ export function explainerOf(vocabulary: Vocabulary, { keywords, skills }: Plan) 
   const sift = sieveFor(vocabulary, [...keywords, ...wanted.map(({ inIntro }) => inIntro)]);
 
   function tokensOf(tag: string): string[] {
-    const read = readTag(vocabulary, tag);
-    return [...read.words, ...read.skills.map(({ key }) => TOKEN.skill(key))];
+    const { words, exact } = readTag(vocabulary, tag);
+    return [...words, ...exact];
   }
 
   return (seeker: Seeker): Match => {

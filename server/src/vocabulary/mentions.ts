@@ -1,4 +1,3 @@
-import { respell } from './spelling';
 import type { Unit } from './units';
 import type { Skill, Vocabulary } from './vocabulary';
 
@@ -14,24 +13,17 @@ export interface Mention {
 const TOO_SHORT_INSIDE_A_WORD = /^(?:[ぁ-ゖー]{1,3}|.)$/u;
 
 /** The skills whose names start at this unit, the shortest first. */
-export function mentionsAt(
-  { beginnings, listed, lookUp }: Vocabulary,
-  units: Unit[],
-  from: number,
-): Mention[] {
+export function mentionsAt({ startOfName }: Vocabulary, units: Unit[], from: number): Mention[] {
   const mentions: Mention[] = [];
-  let folded = '';
-  for (let to = from + 1; to <= units.length; to++) {
+  let read = startOfName();
+  for (let to = from + 1; read.next; to++) {
     const last = units[to - 1];
-    if (!last || (folded && last.gap === 'stop')) break;
-    folded += last.folded;
-    const spelling = beginnings.has(folded) ? folded : respell(folded);
-    const goesOn = beginnings.has(spelling);
-    const skill = last.isCharacter ? goesOn && listed.get(spelling) : lookUp(spelling);
+    if (!last || (read.folded && last.gap === 'stop')) break;
+    read = read.next(last);
+    const { skill, spelling, folded } = read;
+    if (!skill) continue;
     const isInsideWord = units[from]?.gap === 'none' || units[to]?.gap === 'none';
-    if (skill && !(isInsideWord && TOO_SHORT_INSIDE_A_WORD.test(folded)))
-      mentions.push({ skill, spelling, from, to });
-    if (!goesOn) break;
+    if (!(isInsideWord && TOO_SHORT_INSIDE_A_WORD.test(folded))) mentions.push({ skill, spelling, from, to });
   }
   return mentions;
 }
@@ -45,10 +37,8 @@ function swallows(outer: Mention, inner: Mention): boolean {
 
 export function mentionsIn(vocabulary: Vocabulary, units: Unit[]): Mention[] {
   const mentions: Mention[] = [];
-  units.forEach(({ folded, isCharacter }, from) => {
-    if (!isCharacter || vocabulary.beginnings.has(folded))
-      mentions.push(...mentionsAt(vocabulary, units, from));
-  });
+  for (let from = 0; from < units.length; from++)
+    for (const mention of mentionsAt(vocabulary, units, from)) mentions.push(mention);
   const long = mentions.filter(({ from, to }) => to - from > 1);
   return mentions.filter((inner) => !long.some((outer) => swallows(outer, inner)));
 }

@@ -7,9 +7,11 @@ const PAIR_NUMBERS = 36 ** 3;
 
 function pairsOf(skills: string[]): string[] {
   const hashes = skills.map((skill) => crc32(skill));
-  return hashes.flatMap((first, at) =>
-    hashes.slice(at + 1).map((second) => TOKEN.twoSkills((first + second) % PAIR_NUMBERS)),
-  );
+  const pairs: string[] = [];
+  hashes.forEach((first, at) => {
+    for (const second of hashes.slice(at + 1)) pairs.push(TOKEN.twoSkills((first + second) % PAIR_NUMBERS));
+  });
+  return pairs;
 }
 
 /** Two common skills are rare together, so a token for each pair spares a search the cards that have only one. */

@@ -90,7 +90,8 @@ export function occurrencesIn(vocabulary: Vocabulary, units: Unit[], style: 'lab
 
   function addWord(folded: string, at: number) {
     if (!toolWords.has(at) && !LINKING_WORDS.has(folded)) add(stemToken(folded), at);
-    const withLevel = vocabulary.listed.get(BEFORE_LEVEL.exec(folded)?.[0] ?? '');
+    const beforeLevel = BEFORE_LEVEL.exec(folded)?.[0];
+    const withLevel = beforeLevel && vocabulary.listed.get(beforeLevel);
     if (withLevel && !withLevel.isTool) add(TOKEN.mention(withLevel.key), at);
   }
 

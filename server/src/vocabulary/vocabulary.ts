@@ -1,9 +1,10 @@
 import type { CatalogFile } from '../platform/config/catalog';
 import { fieldOf } from './fields';
 import { splitGrade } from './grades';
+import { nameReader } from './name-reader';
 import { remembered } from './remembered';
 import { inLatinLetters } from './spelled-letters';
-import { beginningsOf, spellingOf } from './spelling';
+import { spellingOf } from './spelling';
 
 export interface Skill {
   /** The spelling of its usual name. */
@@ -118,7 +119,7 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
     listed,
     lookUp,
     keyOf,
-    beginnings: beginningsOf(listed.keys()),
+    startOfName: nameReader(listed, lookUp),
     subjectWords: new Set(
       names.flatMap(({ name, words, skill }) => (skill.isTool || PROPER_NAME.test(name) ? [] : words)),
     ),
