@@ -38,6 +38,9 @@ export const SLICE_MARK = `${ERA_MARK}n`;
 export const sliceToken = (ordinal: SQLWrapper) =>
   sql`(${sql.raw(`'${SLICE_MARK}'`)} || ${ordinal} / ${sql.raw(String(SLICE_SIZE))})`;
 
+/** Written out, as a query must have it to use that kind's index of tokens. */
+export const isOfKind = (verified: boolean) => sql.raw(verified ? 'verified' : 'not verified');
+
 /**
  * A profile that has ever been visible has two: its card as verified companies see it, and as the others do.
  * Each has a place of its own in the order, so an edit of the intro moves nothing for those who cannot read it.
@@ -62,8 +65,15 @@ export const searchEntries = pgTable(
   (table) => [
     primaryKey({ columns: [table.seekerId, table.verified] }),
     index().on(table.verified, table.era, table.ordinal),
-    // Tokens enter the index in batches of this many kilobytes. Every look-up reads those that still wait.
-    index().using('gin', table.tokens).with({ gin_pending_list_limit: 256 }),
+    // Tokens enter an index in batches of so many kilobytes, about 80 cards. Every look-up reads those that still wait.
+    index('search_entries_verified_tokens')
+      .using('gin', table.tokens)
+      .where(isOfKind(true))
+      .with({ gin_pending_list_limit: 448 }),
+    index('search_entries_unverified_tokens')
+      .using('gin', table.tokens)
+      .where(isOfKind(false))
+      .with({ gin_pending_list_limit: 160 }),
   ],
 );
 

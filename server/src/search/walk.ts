@@ -1,6 +1,6 @@
 import { EXCLUSIONS, type Exclusion } from '@job-scouting/contract/search';
 import { and, sql } from 'drizzle-orm';
-import { ERA_MARK, eraPrefix, passes, searchEntries } from '../db/search';
+import { ERA_MARK, eraPrefix, isOfKind, passes, searchEntries } from '../db/search';
 import { mayFind } from '../disclosure/gate';
 import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
@@ -51,12 +51,13 @@ const askedOfStretch = sql`lateral (select array(
     from unnest(stretch.slice || ${opaqueParam('queries', 'text[]')}) as query where query is not null) as queries
   offset 0) as asked`;
 
-interface Counts {
+interface Shape {
+  isVerified: boolean;
   queries: number;
   points: number;
 }
 
-function hitsOfStretch({ queries, points }: Counts) {
+function hitsOfStretch({ isVerified, queries, points }: Shape) {
   // A whole era leaves out the slice, and so has one query fewer.
   const lookUps = numbersTo(queries + 1).map(
     (nth) => sql`tokens @@ coalesce(asked.queries[${nth}], '!none')`,
@@ -67,13 +68,13 @@ function hitsOfStretch({ queries, points }: Counts) {
   // Each `offset 0` keeps a step inside the loop over stretches. That fixes the order, and lets the limit end the walk.
   return sql`lateral (
     select * from (
-      select seeker_id, ordinal, 0${sql.join(gains)} as score from ${searchEntries} where ${and(...lookUps)} offset 0) as entry
+      select seeker_id, ordinal, 0${sql.join(gains)} as score from ${searchEntries} where ${and(isOfKind(isVerified), ...lookUps)} offset 0) as entry
     where ordinal <= stretch.top and ordinal > ${after}
       and score between ${opaqueParam('least', 'int')} and ${opaqueParam('most', 'int')}
     order by ordinal desc offset 0) as hit`;
 }
 
-const walkQuery = prepared((db, counts: Counts) => {
+const walkQuery = prepared((db, shape: Shape) => {
   const seekerId = sql`hit.seeker_id`;
   const marks = marksOf(companyId, seekerId, param('now'));
   const isOffered = and(
@@ -92,7 +93,7 @@ const walkQuery = prepared((db, counts: Counts) => {
       oldest: sql`min(ordinal) over ()`.mapWith(Number),
     })
     .from(
-      sql`(select hit.* from ${stretchesDownwards(verified, before, after, opaqueParam('slices', 'int'))}, ${askedOfStretch}, ${hitsOfStretch(counts)}
+      sql`(select hit.* from ${stretchesDownwards(verified, before, after, opaqueParam('slices', 'int'))}, ${askedOfStretch}, ${hitsOfStretch(shape)}
         where ${isOffered} limit ${opaqueParam('reach', 'int')}) as hit`,
     )
     .orderBy(sql`score desc, ordinal desc`)
@@ -111,7 +112,8 @@ function toQueries(conditions: Condition[]): string[] {
 export async function walk({ db, now }: Context, actor: Recruiter, wanted: Walk) {
   const { exclude, least, most, before = Number.MAX_SAFE_INTEGER, after = 0 } = wanted;
   const [queries, points] = [toQueries(wanted.conditions), wanted.points.map(toTsquery)];
-  const rows = await walkQuery(db, { queries: queries.length, points: points.length }).execute({
+  const shape = { isVerified: actor.companyVerified, queries: queries.length, points: points.length };
+  const rows = await walkQuery(db, shape).execute({
     companyId: actor.companyId,
     verified: actor.companyVerified,
     now: now(),
