@@ -32,13 +32,13 @@ export async function blockCompany(tx: Transaction, seekerId: string, companyId:
     .onConflictDoNothing();
   if ((await tx.db.$count(blocks, eq(blocks.seekerId, seekerId))) > LIMITS.blocks)
     throw invalid({ companyId: `You can block at most ${LIMITS.blocks} companies. Unblock one first.` });
-  await rebuildHidings(tx, seekerId, 'namesake');
+  await rebuildHidings(tx, [seekerId], 'namesake');
   tx.announce(changed(rooms.user(seekerId), 'blocks'));
 }
 
 export async function unblockCompany(tx: Transaction, seekerId: string, companyId: string): Promise<void> {
   await lockOwnProfile(tx, seekerId);
   await tx.db.delete(blocks).where(and(eq(blocks.seekerId, seekerId), eq(blocks.companyId, companyId)));
-  await rebuildHidings(tx, seekerId, 'namesake');
+  await rebuildHidings(tx, [seekerId], 'namesake');
   tx.announce(changed(rooms.user(seekerId), 'blocks'));
 }

@@ -19,7 +19,7 @@ export function keepersOf(seekerId: Value, now: Value) {
  * For the statement that changes a public field, in which it still sees the card from before. Until the first such
  * change, the live card is what a company last saw.
  */
-export function freezingCards(db: Db, seekerId: Value, now: Value) {
+export function freezingCards(db: Db, whichProfiles: SQL, now: Value) {
   return db.$with('frozen').as(
     db
       .insert(frozenCards)
@@ -31,8 +31,8 @@ export function freezingCards(db: Db, seekerId: Value, now: Value) {
             ...cardColumnsOf(profiles),
           })
           .from(profiles)
-          .crossJoin(sql`(${keepersOf(seekerId, now)}) as keeper`)
-          .where(eq(profiles.userId, seekerId)),
+          .crossJoin(sql`lateral (${keepersOf(profiles.userId, now)}) as keeper`)
+          .where(whichProfiles),
       )
       .onConflictDoNothing(),
   );

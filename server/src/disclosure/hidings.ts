@@ -1,6 +1,6 @@
 import { companyKey, namesCompany } from '@job-scouting/contract/company-names';
 import type { HidingReason } from '@job-scouting/contract/privacy';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
 import { isOneOf } from '../db/columns';
 import { checkedNames, hidings, hidingTexts } from '../db/hiding';
 import { blocks, frozenCards, type ProfileRow } from '../db/profiles';
@@ -37,13 +37,15 @@ export async function addHidings({ db }: Transaction, rows: Hiding[]): Promise<v
     .onConflictDoNothing();
 }
 
+const isOfSeekers = (seekerId: Column) => sql`${seekerId} = any(${opaqueParam('seekerIds', 'uuid[]')})`;
+
 const textsWithCandidates = prepared((db, reason: TextReason) => {
   const candidates = sql`select distinct ${checkedNames.name} from ${checkedNames} where ${mayMatch(checkedNames, hidingTexts)}`;
   const { seekerId, because, text } = hidingTexts;
   return db
     .select({ seekerId, because, text, candidates: sql<string[]>`array(${candidates})` })
     .from(hidingTexts)
-    .where(and(sql`${seekerId} = any(${opaqueParam('seekerIds', 'uuid[]')})`, isOneOf(because, [reason])));
+    .where(and(isOfSeekers(seekerId), isOneOf(because, [reason])));
 });
 
 export async function hidingsOfTexts(
@@ -79,26 +81,25 @@ export async function hidingsOfBlocks({ db }: Transaction, which: SQL | undefine
 
 /** One round trip, since every change of employer makes it. */
 const dropHidingsAndLock = prepared((db) => {
-  const seekerId = param('seekerId');
   const dropped = db.$with('dropped').as(
     db
       .delete(hidings)
-      .where(and(eq(hidings.seekerId, seekerId), eq(hidings.because, param('because'))))
+      .where(and(isOfSeekers(hidings.seekerId), eq(hidings.because, param('because'))))
       .returning(),
   );
   return db
     .with(dropped)
-    .select({ frozen: db.$count(frozenCards, eq(frozenCards.seekerId, seekerId)) })
+    .select({ frozen: db.$count(frozenCards, isOfSeekers(frozenCards.seekerId)) })
     .from(namesLock.forSeeker);
 });
 
-/** After a change to the seeker's texts or blocks of this kind. The caller holds their profile's lock. */
-export async function rebuildHidings(tx: Transaction, seekerId: string, because: HidingReason) {
-  const { frozen } = only(await dropHidingsAndLock(tx.db).execute({ seekerId, because }));
+/** After a change to these seekers' texts or blocks of this kind. The caller holds their profiles' locks. */
+export async function rebuildHidings(tx: Transaction, seekerIds: string[], because: HidingReason) {
+  const { frozen } = only(await dropHidingsAndLock(tx.db).execute({ seekerIds, because }));
   const rows = await (because === 'namesake'
-    ? hidingsOfBlocks(tx, eq(blocks.seekerId, seekerId))
-    : hidingsOfTexts(tx, [seekerId], because));
+    ? hidingsOfBlocks(tx, inArray(blocks.seekerId, seekerIds))
+    : hidingsOfTexts(tx, seekerIds, because));
   await addHidings(tx, rows);
-  if (frozen > 0) await thawCards(tx, eq(frozenCards.seekerId, seekerId));
-  tx.announce(changed(rooms.user(seekerId), 'hiddenFrom', 'favorites'));
+  if (frozen > 0) await thawCards(tx, inArray(frozenCards.seekerId, seekerIds));
+  tx.announce(changed(seekerIds.map(rooms.user), 'hiddenFrom', 'favorites'));
 }

@@ -1,13 +1,14 @@
 import { companyKey } from '@job-scouting/contract/company-names';
 import { LIMITS } from '@job-scouting/contract/limits';
 import type { HiddenName } from '@job-scouting/contract/privacy';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { hidingTexts, isEmployerText } from '../db/hiding';
 import { rebuildHidings } from '../disclosure/hidings';
 import { nameIndexOf } from '../disclosure/name-index';
 import { lockOwnProfile } from '../disclosure/seekers';
 import type { Context, Transaction } from '../platform/context';
-import { param, prepared } from '../platform/database/queries';
+import { givenRows } from '../platform/database/json';
+import { opaqueParam, param, prepared } from '../platform/database/queries';
 import { found, invalid, only } from '../platform/errors';
 import { indexProfiles } from './search-entry';
 
@@ -32,7 +33,7 @@ export async function addHiddenName(tx: Transaction, seekerId: string, name: str
     .insert(hidingTexts)
     .values({ seekerId, because: 'name', text: name, ...nameIndexOf(name) })
     .returning(nameColumns);
-  await rebuildHidings(tx, seekerId, 'name');
+  await rebuildHidings(tx, [seekerId], 'name');
   await indexProfiles(tx, [seekerId]);
   return only(added);
 }
@@ -44,22 +45,29 @@ export async function removeHiddenName(tx: Transaction, seekerId: string, id: st
     .where(and(namesOf(seekerId), eq(hidingTexts.id, id)))
     .returning(nameColumns);
   found(removed);
-  await rebuildHidings(tx, seekerId, 'name');
+  await rebuildHidings(tx, [seekerId], 'name');
   await indexProfiles(tx, [seekerId]);
 }
 
-const saveEmployerText = prepared((db) => {
-  const values = { text: param('text'), head: param('head'), runs: param('runs') };
-  return db
-    .insert(hidingTexts)
-    .values({ seekerId: param('seekerId'), because: 'employer', ...values })
-    .onConflictDoUpdate({ target: hidingTexts.seekerId, targetWhere: isEmployerText, set: values });
+const saveEmployerTexts = prepared((db) => {
+  const { seekerId, text, head, runs } = hidingTexts;
+  const saved = db.$with('saved', {}).as(sql`
+    insert into ${hidingTexts} (seeker_id, because, text, head, runs)
+    select "seekerId", 'employer', text, head, runs from ${givenRows(param('texts'), { seekerId, text, head, runs })}
+    on conflict (seeker_id) where ${isEmployerText}
+      do update set (text, head, runs) = (excluded.text, excluded.head, excluded.runs)`);
+  const isCleared = sql`${seekerId} = any(${opaqueParam('cleared', 'uuid[]')})`;
+  return db.with(saved).delete(hidingTexts).where(and(isCleared, isEmployerText));
 });
 
 /** An empty text hides from nobody. */
-export async function hideFromEmployer(tx: Transaction, seekerId: string, text: string): Promise<void> {
-  await (text === ''
-    ? tx.db.delete(hidingTexts).where(and(eq(hidingTexts.seekerId, seekerId), isEmployerText))
-    : saveEmployerText(tx.db).execute({ seekerId, text, ...nameIndexOf(text) }));
-  await rebuildHidings(tx, seekerId, 'employer');
+export async function hideFromEmployers(tx: Transaction, employers: { seekerId: string; text: string }[]) {
+  if (employers.length === 0) return;
+  const named = employers.filter(({ text }) => text !== '');
+  await saveEmployerTexts(tx.db).execute({
+    texts: JSON.stringify(named.map((employer) => ({ ...employer, ...nameIndexOf(employer.text) }))),
+    cleared: employers.filter(({ text }) => text === '').map(({ seekerId }) => seekerId),
+  });
+  const seekerIds = employers.map(({ seekerId }) => seekerId);
+  await rebuildHidings(tx, seekerIds, 'employer');
 }

@@ -1,18 +1,20 @@
 import { completeness } from '@job-scouting/contract/completeness';
 import { findInProfile } from '@job-scouting/contract/identifying-text';
 import { hidingIn, type Identity, type Profile, type ProfileValues } from '@job-scouting/contract/profiles';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { identities, identityColumns } from '../db/identity';
 import { profiles, type ProfileRow } from '../db/profiles';
 import { CARD_FIELDS, photoUrlOf } from '../disclosure/gate';
 import { announceIdentity } from '../disclosure/seekers';
 import { requireListed } from '../platform/config/catalog';
 import type { Context, Transaction } from '../platform/context';
-import { param, prepared } from '../platform/database/queries';
+import { jsonOf } from '../platform/database/json';
+import { opaqueParam, prepared } from '../platform/database/queries';
 import { found, refusal } from '../platform/errors';
 import { readableCode } from '../platform/access/secrets';
+import { sharingTransactions } from '../platform/shared-transactions';
 import { rememberIfRevealed } from './former-identities';
-import { differ, updateProfile } from './updating';
+import { differ, editOf, updateProfile, updateProfiles } from './updating';
 
 const IDENTITY_FIELDS = ['fullName', 'email', 'phone'] as const;
 const SCANNED_FIELDS = ['fullName', 'phone', 'intro', 'skills', 'schoolOrEmployer'] as const;
@@ -27,21 +29,31 @@ export async function createProfile(tx: Transaction, userId: string): Promise<vo
   await tx.db.insert(identities).values({ userId });
 }
 
-const profileById = prepared((db, { lock }: { lock: boolean }) => {
+type Lock = 'none' | 'waiting' | 'skipping';
+
+const profilesById = prepared((db, lock: Lock) => {
   const query = db
-    .select({ profile: profiles, identity: identityColumns })
+    .select({ whole: jsonOf({ ...getTableColumns(profiles), ...identityColumns }) })
     .from(profiles)
     .innerJoin(identities, eq(identities.userId, profiles.userId))
-    .where(eq(profiles.userId, param('userId')));
-  return lock ? query.for('no key update') : query;
+    .where(sql`${profiles.userId} = any(${opaqueParam('userIds', 'uuid[]')})`);
+  return lock === 'none'
+    ? query
+    : query.for('no key update', lock === 'skipping' ? { skipLocked: true } : {});
 });
 
 type WholeProfile = ProfileRow & Identity;
 
-async function load({ db }: Context, userId: string, { lock = false } = {}): Promise<WholeProfile> {
-  const { profile, identity } = found((await profileById(db, { lock }).execute({ userId }))[0]);
-  if (lock && profile.deletionRequested) throw refusal('DELETION_PENDING');
-  return { ...profile, ...identity };
+/** Returns a function that hands out each profile once, so that no edit starts from a row that another outdates. */
+async function load({ db }: Context, userIds: string[], lock: Lock) {
+  const rows = await profilesById(db, lock).execute({ userIds });
+  const left = new Map(rows.map(({ whole }) => [whole.userId, whole]));
+  return (userId: string): WholeProfile => {
+    const profile = found(left.get(userId));
+    left.delete(userId);
+    if (lock !== 'none' && profile.deletionRequested) throw refusal('DELETION_PENDING');
+    return profile;
+  };
 }
 
 function present({ publicUrl }: Context, row: WholeProfile): Profile {
@@ -50,12 +62,12 @@ function present({ publicUrl }: Context, row: WholeProfile): Profile {
 }
 
 export async function readProfile(context: Context, userId: string): Promise<Profile> {
-  return present(context, await load(context, userId));
+  return present(context, (await load(context, [userId], 'none'))(userId));
 }
 
 /** Applies only those switches of the edit that show less. */
 export async function hideProfile(tx: Transaction, userId: string, edit: Partial<ProfileValues>) {
-  const before = await load(tx, userId, { lock: true });
+  const before = (await load(tx, [userId], 'waiting'))(userId);
   const hiding = hidingIn(edit, before);
   return present(tx, { ...before, ...(hiding && (await updateProfile(tx, before, hiding))) });
 }
@@ -71,23 +83,32 @@ function onlyHides(before: WholeProfile, after: WholeProfile): boolean {
   return !doesMore && (hiding !== undefined || !after.visible);
 }
 
-export async function saveProfile(tx: Transaction, userId: string, input: ProfileValues): Promise<Profile> {
-  const before = await load(tx, userId, { lock: true });
-  const after = { ...before, ...input };
+function checkedEdit(tx: Transaction, before: WholeProfile, { acknowledged, ...input }: ProfileValues) {
+  const { after } = editOf(tx, before, input);
   if (before.suspended && !onlyHides(before, after)) throw refusal('SUSPENDED');
   requireListed(tx.catalog.jobTypes, 'jobTypes', input.jobTypes, before.jobTypes);
   requireListed(tx.catalog.areas, 'areas', input.areas, before.areas);
-
-  const { fullName, email, phone, acknowledged, ...shown } = input;
   if (!acknowledged && differ(before, after, SCANNED_FIELDS)) {
     const findings = findInProfile(input);
     if (findings.length > 0) throw refusal('CONTACT_IN_PROFILE', { findings });
   }
-  if (differ(before, after, IDENTITY_FIELDS)) {
-    await rememberIfRevealed(tx, userId);
-    await announceIdentity(tx, userId);
-    await tx.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
-  }
-  const saved = await updateProfile(tx, before, shown);
-  return present(tx, { ...saved, fullName, email, phone });
+  return { before, after };
 }
+
+async function saveIdentity(tx: Transaction, { userId, fullName, email, phone }: WholeProfile) {
+  await rememberIfRevealed(tx, userId);
+  await announceIdentity(tx, userId);
+  await tx.db.update(identities).set({ fullName, email, phone }).where(eq(identities.userId, userId));
+}
+
+export const saveProfile = sharingTransactions(
+  async (tx, saves: { userId: string; input: ProfileValues }[]): Promise<Profile[]> => {
+    const userIds = saves.map(({ userId }) => userId);
+    const take = await load(tx, userIds, saves.length > 1 ? 'skipping' : 'waiting');
+    const edits = saves.map(({ userId, input }) => checkedEdit(tx, take(userId), input));
+    for (const { before, after } of edits)
+      if (differ(before, after, IDENTITY_FIELDS)) await saveIdentity(tx, after);
+    await updateProfiles(tx, edits);
+    return edits.map(({ after }) => present(tx, after));
+  },
+);

@@ -29,7 +29,7 @@ export const profileRoutes = [
   route('GET /me/profile', ({ context, actor }) => readProfile(context, actor.userId)),
   route('PUT /me/profile', async ({ context, actor, body }) => {
     try {
-      return await transact(context, (tx) => saveProfile(tx, actor.userId, body));
+      return await saveProfile(context, { userId: actor.userId, input: body });
     } catch (error) {
       // Someone who hides in a hurry is hidden, whatever else is refused.
       if (error instanceof ApiError) await transact(context, (tx) => hideProfile(tx, actor.userId, body));

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { favorites } from '../db/favorites';
 import { frozenCards, profiles, type ProfileRow } from '../db/profiles';
 import { scouts } from '../db/scouts';
@@ -8,10 +8,11 @@ import { CARD_FIELDS, mayFind } from '../disclosure/gate';
 import { employerOf } from '../disclosure/hidings';
 import { lockProfile, revoke } from '../disclosure/seekers';
 import type { Transaction } from '../platform/context';
-import { param, prepared } from '../platform/database/queries';
-import { only } from '../platform/errors';
+import { givenRows, jsonOf } from '../platform/database/json';
+import { opaqueParam, param, prepared } from '../platform/database/queries';
+import { found } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
-import { hideFromEmployer } from './hiding';
+import { hideFromEmployers } from './hiding';
 import { columnsToIndex, indexRows } from './search-entry';
 
 export function differ<Row>(before: Row, after: NoInfer<Row>, fields: readonly (keyof Row)[]): boolean {
@@ -32,32 +33,63 @@ async function announceVisibility(tx: Transaction, userId: string): Promise<void
   tx.announce(changed(companyRooms, 'favorites', 'seekers', 'scouts'));
 }
 
-const writeProfile = prepared((db, isPublicChange: boolean) => {
+const writeProfiles = prepared((db) => {
   const { userId, publicCode: _, ...editable } = getTableColumns(profiles);
-  const values = Object.fromEntries(Object.keys(editable).map((name) => [name, param(name)]));
+  const values = Object.keys(editable).map((name) => [name, sql`given.${sql.identifier(name)}`] as const);
+  const hasNewCard = sql`${userId} = any(${opaqueParam('withNewCard', 'uuid[]')})`;
   return db
-    .with(...(isPublicChange ? [freezingCards(db, param('userId'), param('updatedAt'))] : []))
+    .with(freezingCards(db, hasNewCard, param('now')))
     .update(profiles)
-    .set(values)
-    .where(eq(userId, param('userId')))
-    .returning(columnsToIndex(db));
+    .set(Object.fromEntries(values))
+    .from(givenRows(param('rows'), { userId, ...editable }))
+    .where(eq(userId, sql`given."userId"`))
+    .returning({ written: jsonOf(columnsToIndex(db)) });
 });
 
-/** Every change to a profile goes through here. `before` is its locked row. */
-export async function updateProfile(tx: Transaction, before: ProfileRow, changes: Partial<ProfileRow>) {
-  const { userId } = before;
-  const after = { ...before, ...changes, updatedAt: tx.now() };
-  const isPublicChange = differ(before, after, CARD_FIELDS);
-  const cameOrWent = isShown(before) !== isShown(after);
+/** `before` is the profile's locked row. */
+interface Edit {
+  before: ProfileRow;
+  after: ProfileRow;
+}
 
+const comesOrGoes = ({ before, after }: Edit) => isShown(before) !== isShown(after);
+
+export function editOf<Row extends ProfileRow>(tx: Transaction, before: Row, changes: Partial<Row>) {
+  return { before, after: { ...before, ...changes, updatedAt: tx.now() } };
+}
+
+/** Every change to a profile goes through here. */
+export async function updateProfiles(tx: Transaction, edits: Edit[]): Promise<void> {
   // First, so that the company that this very edit hides from keeps the card from before it.
-  if (employerOf(before) !== employerOf(after)) await hideFromEmployer(tx, userId, employerOf(after));
-  const written = await writeProfile(tx.db, isPublicChange).execute(after);
-  if (isPublicChange || cameOrWent) await indexRows(tx, [{ ...after, ...only(written) }]);
+  await hideFromEmployers(
+    tx,
+    edits
+      .filter(({ before, after }) => employerOf(before) !== employerOf(after))
+      .map(({ after }) => ({ seekerId: after.userId, text: employerOf(after) })),
+  );
+  const withNewCard = edits
+    .filter(({ before, after }) => differ(before, after, CARD_FIELDS))
+    .map(({ after }) => after.userId);
+  const rows = JSON.stringify(edits.map(({ after }) => after));
+  const results = await writeProfiles(tx.db).execute({ rows, withNewCard, now: tx.now() });
+  const writtenOf = new Map(results.map(({ written }) => [written.seekerId, written]));
+  await indexRows(
+    tx,
+    edits
+      .filter((edit) => withNewCard.includes(edit.after.userId) || comesOrGoes(edit))
+      .map(({ after }) => ({ ...after, ...found(writtenOf.get(after.userId)) })),
+  );
   // A deletion must send a company just what a block does.
-  if (cameOrWent && !after.deletionRequested) await announceVisibility(tx, userId);
-  tx.announce(changed(rooms.user(userId), 'profile'));
-  return after;
+  for (const { after } of edits.filter(comesOrGoes))
+    if (!after.deletionRequested) await announceVisibility(tx, after.userId);
+  const seekerRooms = edits.map(({ after }) => rooms.user(after.userId));
+  tx.announce(changed(seekerRooms, 'profile'));
+}
+
+export async function updateProfile(tx: Transaction, before: ProfileRow, changes: Partial<ProfileRow>) {
+  const edit = editOf(tx, before, changes);
+  await updateProfiles(tx, [edit]);
+  return edit.after;
 }
 
 /** For a deletion request. */

@@ -42,3 +42,11 @@ export function jsonRows<Selected extends Fields>(
   const source = sql`from ${table} where ${where} order by ${order} limit ${sql.raw(String(limit))}`;
   return sql<SelectResultFields<Selected>[]>`to_json(array(${selectObjects(fields, source)}))`;
 }
+
+/** The other way: a table named `given`, from a JSON array of objects whose fields have these columns' types. */
+export function givenRows(json: SQLWrapper | string, columns: Record<string, Column>): SQL {
+  const typed = Object.entries(columns).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`json_to_recordset(${json}::text::json) as given (${sql.join(typed, sql`, `)})`;
+}

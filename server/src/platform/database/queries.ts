@@ -1,8 +1,7 @@
-import { setImmediate, setTimeout as rest } from 'node:timers/promises';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
-import { batched } from '../batched';
+import { batchedWhileBusy } from '../batched';
 import { only } from '../errors';
 
 export type Db = PgDatabase<PgQueryResultHKT>;
@@ -60,29 +59,20 @@ export function prepared<Query extends object, Shape = void>(
   };
 }
 
-/** So that a query on a dead connection holds up no later batch. */
-const LONGEST_BATCHING = 100;
-
-/**
- * Look-ups share one query when they arrive together, or while the last one runs, so the busier the server, the less
- * each costs. The query takes `keys` and `now`.
- */
+/** One query for the keys that are asked about at the same time. It takes `keys` and `now`. */
 export function batchedLookUp<Row extends { key: string }>(
   build: (db: Db) => {
     prepare: (name: string) => { execute: (values: { keys: string[]; now: string }) => Promise<Row[]> };
   },
 ) {
   const query = prepared(build);
-  const batchOf = perDatabase((db) => {
-    let answered: Promise<unknown> = Promise.resolve();
-    const wait = () => Promise.race([answered, rest(LONGEST_BATCHING)]).then(setImmediate);
-    return batched(wait, async (asked: { key: string; now: () => string }[]) => {
+  const batchOf = perDatabase((db) =>
+    batchedWhileBusy({ longestWait: 100 }, async (asked: { key: string; now: () => string }[]) => {
       const keys = [...new Set(asked.map(({ key }) => key))];
-      const rows = query(db).execute({ keys, now: only(asked).now() });
-      answered = Promise.allSettled([rows]);
-      return new Map((await rows).map((row) => [row.key, row]));
-    });
-  });
+      const rows = await query(db).execute({ keys, now: only(asked).now() });
+      return new Map(rows.map((row) => [row.key, row]));
+    }),
+  );
   return async ({ db, now }: { db: Db; now: () => string }, key: string) =>
     (await batchOf(db)({ key, now })).get(key);
 }
