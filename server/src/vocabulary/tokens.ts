@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { stem } from 'porter2';
-import { mentionsIn, type Mention } from './mentions';
+import { isEverydayUse, isSpelledByChance } from './everyday-use';
+import { mentionsIn } from './mentions';
 import { remembered } from './remembered';
 import { respell } from './spelling';
 import { continues, type Unit } from './units';
@@ -57,19 +58,6 @@ export interface Occurrence {
   end: number;
 }
 
-/** "I write Go" names the skill, and "I go hiking" does not. */
-function isEverydayUse(
-  { everydayWords, listed }: Vocabulary,
-  units: Unit[],
-  { spelling, from }: Mention,
-): boolean {
-  const { typed = '', folded = '' } = units[from] ?? {};
-  // "The next 5 years" is no version of Next.js, so a name found by rule is judged by its first word.
-  const asSkill = everydayWords.get(listed.has(spelling) ? spelling : folded);
-  if (asSkill === undefined) return false;
-  return asSkill === asSkill.toLowerCase() || (typed !== asSkill && typed !== asSkill.toUpperCase());
-}
-
 /** Everything that a keyword can find in a text, and where. */
 export function occurrencesIn(vocabulary: Vocabulary, units: Unit[], style: 'label' | 'prose'): Occurrence[] {
   const found: Occurrence[] = [];
@@ -80,6 +68,7 @@ export function occurrencesIn(vocabulary: Vocabulary, units: Unit[], style: 'lab
   const toolWords = new Set<number>();
   for (const mention of mentionsIn(vocabulary, units)) {
     const { skill, spelling, from, to } = mention;
+    if (style === 'prose' && isSpelledByChance(units, mention)) continue;
     if (style === 'prose' && isEverydayUse(vocabulary, units, mention)) {
       if (!LINKING_WORDS.has(spelling)) add(TOKEN.everydayWord(spelling), from, to);
       continue;
