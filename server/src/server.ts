@@ -8,7 +8,7 @@ import { chatCalls } from './chat/calls';
 import { featureBackfills, featureJobs, featureRoutes } from './features';
 import { PACKAGE_FILES } from './package-files';
 import { caughtUp } from './platform/afterwards';
-import { readCatalog } from './platform/config/catalog';
+import { readCatalog, type CatalogFile } from './platform/config/catalog';
 import type { Context } from './platform/context';
 import { runBackfill } from './platform/database/backfills';
 import type { Database } from './platform/database/queries';
@@ -23,9 +23,11 @@ import type { Settings } from './platform/config/settings';
 import { dropStaleSockets, resyncClients } from './platform/realtime/resync';
 import { serveSocketCalls } from './platform/realtime/socket-calls';
 import { serveWebSurface } from './platform/http/web-surfaces';
+import { vocabularyOf } from './vocabulary/vocabulary';
 
 export interface ServerOptions {
   settings: Settings;
+  catalog?: CatalogFile;
   /** Runs before the first request, and returns the ways to sign in. */
   setUp: (app: FastifyInstance, context: Context) => Promise<SignInProvider[]>;
   open?: (settings: Settings) => Promise<Database>;
@@ -41,12 +43,14 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promis
 
 export async function startServer({
   settings,
+  catalog = readCatalog(settings.CATALOG_FILE ?? PACKAGE_FILES.catalog),
   setUp,
   open = openDatabase,
   now = () => new Date().toISOString(),
   logStream,
 }: ServerOptions) {
-  const catalog = readCatalog(settings.CATALOG_FILE ?? PACKAGE_FILES.catalog);
+  // Now, or the first search would hold up every other call while the names are read.
+  vocabularyOf(catalog);
   const listener = await listen(settings);
   const database = await open(settings);
   const app = await createApp(settings, () => listener.server, logStream);

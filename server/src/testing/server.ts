@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { ProfileInput } from '@job-scouting/contract/profiles';
 import { setUpDemo } from '../demo/set-up';
+import { PACKAGE_FILES } from '../package-files';
+import { readCatalog } from '../platform/config/catalog';
 import { readSettings, type Environment } from '../platform/config/settings';
 import { startServer, type ServerOptions } from '../server';
 import { clientFor, fetchSignInCode } from './client';
 import { openTestDatabase } from './database';
+
+/** One for all servers, so that its skills' names are read once. */
+const CATALOG = readCatalog(PACKAGE_FILES.catalog);
 
 export const PROFILE: ProfileInput = {
   fullName: 'Test Seeker',
@@ -82,6 +87,7 @@ export async function startTestServer({
   const log: string[] = [];
   const server = await startServer({
     settings: readSettings({ PORT: '0', ...environment }),
+    catalog: environment?.CATALOG_FILE ? undefined : CATALOG,
     setUp,
     open,
     now,

@@ -64,6 +64,12 @@ const DOING_A_THING = new RegExp(`^(${[...FIELD_OF_DOING.keys(), DOINGS].join('|
 
 const inNounOrder = (_: string, doing: string, thing: string) => thing + (FIELD_OF_DOING.get(doing) ?? doing);
 
+/** "Gathering data" is "gather data". Not any verb: accounting is no account. */
+export const withPlainVerb = (spelling: string) =>
+  spelling
+    .replace(/^(analyz|creat|defin|ensur|evaluat|handl|manag|prepar|provid)ing(?=.{4})/, '$1e')
+    .replace(/^(apply|assess|conduct|develop|gather|identify|implement|maintain|perform)ing(?=.{4})/, '$1');
+
 /** The field that a spelling names in other words, or by its job title: "brand manager" is brand management. */
 export const fieldOf = (spelling: string) =>
   spelling

@@ -7,12 +7,15 @@ import type { Vocabulary } from './vocabulary';
 /** Of English and Japanese. A word in another script leaves an empty clue, which every sentence holds. */
 const lettersOf = (text: string) => text.replaceAll('&', 'and').replace(/[^a-z\dぁ-ゖ一-鿿\n]+/g, '');
 
-/** Letters that any text with this token holds. A word ending can change the last few. */
+/** Letters that any text with this token holds. A word ending or a job title can change the last few. */
 function cluesTo({ listed }: Vocabulary, token: string): string[] {
   const value = valueOf(token) ?? '';
   const spellings = token === TOKEN.mention(value) ? (listed.get(value)?.spellings ?? [value]) : [value];
   return spellings.map((spelling) =>
-    respell(lettersOf(spelling)).replace(/(?<=[a-z]{4})[a-z]{1,3}$|(?<=[a-z])[ie]{1,2}$/, ''),
+    respell(lettersOf(spelling)).replace(
+      /(?<=[a-z]{4})(?:istration|ment|[a-z]{1,3})$|(?<=[a-z])[ie]{1,2}$/,
+      '',
+    ),
   );
 }
 

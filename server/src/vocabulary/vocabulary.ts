@@ -1,6 +1,8 @@
 import type { CatalogFile } from '../platform/config/catalog';
-import { fieldOf } from './fields';
+import { fieldOf, withPlainVerb } from './fields';
 import { splitGrade } from './grades';
+import { inUsualJapanese } from './japanese';
+import { labelRules } from './labels';
 import { nameReader } from './name-reader';
 import { remembered } from './remembered';
 import { inLatinLetters } from './spelled-letters';
@@ -14,6 +16,21 @@ export interface Skill {
   isTool: boolean;
 }
 
+export interface Name {
+  name: string;
+  spelling: string;
+  words: string[];
+  skill: Skill;
+}
+
+/** What the rules for a whole label build on. */
+export interface Listing {
+  names: Name[];
+  listed: Map<string, Skill>;
+  everydayWords: Map<string, string>;
+  lookUp: (spelling: string) => Skill | undefined;
+}
+
 const VERSION = /^(?:(?:v|ver|version|cs|cc)?\d{1,4}(?:\.\d+){0,2}[x+]?|cc)$/;
 const LONGEST_VERSION = 14;
 const KIND_OF_TOOL =
@@ -22,22 +39,23 @@ const KIND_OF_TOOL =
 const PLURAL = /(?<=.{6})(?:ies|(?<=ss)es|(?<=.{6}[^su])s)$/;
 /** Such a name can hold a company's, as "Toyota Production System" does. */
 const PROPER_NAME = / \p{Lu}/u;
-const TWO_NAMES = /^([^(（]+)[(（]([^(（]+)[)）]$/;
 /** Dropped even from a skill that the catalogue lacks. Not Google or Amazon, whose products have plain names. */
 const SELDOM_TELLING =
   /^(?:adobe|apache|atlassian|autodesk|hashicorp|jetbrains|microsoft)(?=.{3})|(?<=.{3})js$/g;
 
-const singular = (spelling: string) => spelling.replace(PLURAL, (ending) => (ending === 'ies' ? 'y' : ''));
+const singular = (spelling: string) =>
+  spelling.endsWith('s') ? spelling.replace(PLURAL, (ending) => (ending === 'ies' ? 'y' : '')) : spelling;
 
 function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFile['skills']) {
-  const names = [...tools, ...subjects].flatMap((group, index) => {
+  const spellingOfWord = remembered(spellingOf);
+  const names = [...tools, ...subjects].flatMap((group, index): Name[] => {
     const [usualName = ''] = group;
     const spellings = group.map(spellingOf);
     const skill: Skill = { key: spellings[0] ?? '', usualName, spellings, isTool: index < tools.length };
     return group.map((name, at) => ({
       name,
       spelling: spellings[at] ?? '',
-      words: name.split(' ').map(spellingOf),
+      words: name.includes(' ') ? name.split(' ').map(spellingOfWord) : spellings.slice(at, at + 1),
       skill,
     }));
   });
@@ -51,10 +69,11 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
     return skill?.isTool && (spelling.length > 2 || spelling === skill.key) ? skill : undefined;
   }
 
+  /** One letter after a maker is chance: "MSc" is not C, nor "SAP R/3" R. */
   function lessMaker(spelling: string): Skill | undefined {
     let tool = toolNamed(spelling);
     for (const maker of makerSpellings)
-      if (spelling[0] === maker[0] && spelling.startsWith(maker))
+      if (spelling[0] === maker[0] && spelling.length > maker.length + 1 && spelling.startsWith(maker))
         tool ??= toolNamed(spelling.slice(maker.length));
     return tool;
   }
@@ -88,8 +107,8 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
   const byGrade = new Map(names.map(({ spelling, skill }) => [gradedKey(spelling), skill]));
   byGrade.delete(undefined);
 
-  /** The catalogue's skill of this spelling, or of the one that a rule leads to. */
-  const lookUp = remembered(
+  /** By the rules that are safe on any words in a row, as in an intro. */
+  const lookUpInProse = remembered(
     (spelling) =>
       named(spelling) ??
       lessKind(spelling) ??
@@ -98,32 +117,35 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
       byGrade.get(gradedKey(spelling)),
   );
 
-  /** As in "Machine learning (ML)". */
-  function namedTwice(label: string): Skill | undefined {
-    const [first, second] = (TWO_NAMES.exec(label)?.slice(1) ?? []).map((name) => lookUp(spellingOf(name)));
-    return first === second ? first : undefined;
-  }
+  /** The catalogue's skill of this spelling, or of the one that a rule leads to. */
+  const lookUp = remembered(
+    (spelling) => lookUpInProse(spelling) ?? lookUpInProse(inUsualJapanese(spelling)),
+  );
+  const listing: Listing = {
+    names,
+    listed,
+    lookUp,
+    everydayWords: new Map(everydayWords.map((word) => [spellingOf(word), word])),
+  };
+  const lookUpLabel = labelRules(listing);
 
   /** Two labels are of the same skill when their keys are the same. */
   function keyOf(label: string): string {
     const spelling = spellingOf(label);
-    const skill = lookUp(spelling) ?? namedTwice(label);
+    const skill = lookUp(spelling) ?? lookUpLabel(label);
     if (skill) return skill.key;
     const bare = spelling.replace(SELDOM_TELLING, '');
     // If what is left is listed, it is a subject, and "Adobe Marketing" is not marketing.
-    return singular(lookUp(bare) ? spelling : bare);
+    return singular(withPlainVerb(lookUp(bare) ? spelling : bare));
   }
 
   return {
-    names,
-    listed,
-    lookUp,
+    ...listing,
     keyOf,
-    startOfName: nameReader(listed, lookUp),
+    startOfName: nameReader(listed, lookUpInProse),
     subjectWords: new Set(
       names.flatMap(({ name, words, skill }) => (skill.isTool || PROPER_NAME.test(name) ? [] : words)),
     ),
-    everydayWords: new Map(everydayWords.map((word) => [spellingOf(word), word])),
   };
 }
 
