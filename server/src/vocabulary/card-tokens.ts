@@ -37,7 +37,7 @@ export function tokensOfCard(catalog: CatalogFile, card: Seeker, hiddenNames: st
   tokens.push(...rankTokens, ...pairTokensOf([...new Set(exact)]));
   for (const { id, label } of catalog.jobTypes)
     if (card.jobTypes.includes(id)) tokens.push(...readTag(vocabulary, label).words);
-  for (const units of [cutNames(intro, 'intro'), cutNames(school, 'school')])
+  for (const units of [cutNames(intro, 'text'), cutNames(school, 'school')])
     for (const { token } of occurrencesIn(vocabulary, units, 'prose')) tokens.push(token);
   return { tokens, rankTokens, skills, isEmpty };
 }

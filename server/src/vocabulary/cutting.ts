@@ -23,8 +23,8 @@ function finderOf(spellings: string[]) {
 
 /** Whether a field of work that starts at this unit may be a company's name. */
 const MAY_BE_A_NAME = {
-  skill: () => false,
-  intro: (units: Unit[], at: number) =>
+  knownSkill: () => false,
+  text: (units: Unit[], at: number) =>
     units[at - 1]?.folded === 'at' || /^\p{Lu}/u.test(units[at]?.typed ?? ''),
   school: () => true,
 };

@@ -48,23 +48,21 @@ const waysToWrite = (entry: string) => [...spellingsOf(entry), entry.replace(/(?
 const isTelling = (spelling: string) => spelling.length > 1 && !LINKING_WORDS.has(spelling);
 
 /**
- * What could stand for the companies under "Hide me from" on a card with these letters: an entry's first words, and
- * each other word that is not in the name of a field of work, as "software" is. First words that are such a field,
- * as in "Design Partners", are `doubtful`.
+ * What could stand for the companies under "Hide me from" on a card with these letters: an entry's first words, its
+ * words run together, and each word alone. A field of work, or a word of one such as "software", is `doubtful`.
  */
 export function namesToCut({ listed, subjectWords }: Vocabulary, hiddenNames: string[], letters: string) {
-  const isSubject = (spelling: string) => listed.get(respell(spelling))?.isTool === false;
   const entries = [...new Set(hiddenNames.flatMap(waysToWrite))];
-  const firstWords = entries.flatMap(firstWordsOf);
-  const words = entries.map(wordsOf);
-  const otherWords = words
-    .flat()
-    .map(keyOfWord)
-    .filter((word) => !subjectWords.has(respell(word)) && !/^\d+$/.test(word));
-  const runs = new Set([...firstWords, ...words.flatMap((own) => joinedWordsOf(own, letters))]);
-  const telling = [...[...runs].filter((run) => !isSubject(run)), ...new Set(otherWords)].filter(isTelling);
-  return {
-    sure: [...telling, ...entries.map(companyKey)],
-    doubtful: firstWords.filter(isSubject).filter(isTelling),
-  };
+  const wordsOfEach = entries.map(wordsOf);
+  const runs = [
+    ...entries.flatMap(firstWordsOf),
+    ...wordsOfEach.flatMap((own) => joinedWordsOf(own, letters)),
+  ];
+  const words = wordsOfEach.flat().map(keyOfWord);
+  const names = { sure: entries.map(companyKey), doubtful: [] as string[] };
+  const add = (spelling: string, isField: boolean) =>
+    isTelling(spelling) && names[isField ? 'doubtful' : 'sure'].push(spelling);
+  for (const run of new Set(runs)) add(run, listed.get(respell(run))?.isTool === false);
+  for (const word of new Set(words)) if (!/^\d+$/.test(word)) add(word, subjectWords.has(respell(word)));
+  return names;
 }

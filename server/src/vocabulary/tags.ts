@@ -21,7 +21,7 @@ function skillsInTag({ lookUp }: Vocabulary, tag: string): string[] {
 /** The skills that a card's tag stands for, and the keywords that find it. */
 export function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames = cutNothing) {
   const whole = unitsOf(tag);
-  const units = cutNames(whole, 'skill');
+  const units = cutNames(whole, vocabulary.listed.has(vocabulary.keyOf(tag)) ? 'knownSkill' : 'text');
   const labels =
     units.length === whole.length
       ? skillsInTag(vocabulary, tag)
