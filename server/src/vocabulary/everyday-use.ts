@@ -1,4 +1,5 @@
 import type { Mention } from './mentions';
+import { singular } from './spelling';
 import type { Unit } from './units';
 import type { Vocabulary } from './vocabulary';
 
@@ -16,14 +17,27 @@ export function isEverydayUse(
 }
 
 const PRONOUN = /^(?:I|[Ww]e|[Hh]e|[Ss]he|[Yy]ou|[Tt]hey)$/;
-const SMALL_WORD = /^(?:a[mnst]?|be|by|do|for|[Ii][fnst]|m[ey]|o[fnr]|[Ss]o|[Tt]o|u[ps])$/;
+const SMALL_WORD = /^(?:a[mnst]?|be|by|do|for|[Ii][fnst]|m[ey]|o[fnr]|[Ss]o|[Tt]o|u[ps]|s)$/;
 /** Longer runs of words seldom spell a name that nobody meant. */
 const LONGEST_BY_CHANCE = 5;
 
+/** "Segments" and "initiatives" are plain words, whatever "Segment" and "Initiative" may be. */
+function isPlainInOtherNumber(
+  { everydayWords, listed }: Vocabulary,
+  typed: string,
+  { skill, spelling }: Mention,
+) {
+  if (listed.has(spelling) || typed !== typed.toLowerCase()) return false;
+  const name = skill.spellings.find((other) => singular(other) === singular(spelling));
+  return name !== undefined && (skill.isTool || everydayWords.has(name));
+}
+
 /** "I am" is not IAM, "red is" not Redis, and the end of "I'd" not D. */
-export function isSpelledByChance(units: Unit[], { spelling, from, to }: Mention): boolean {
-  const typedAt = (at: number) => units[at]?.typed ?? '';
-  if (to === from + 1) return typedAt(from) === 'd' && PRONOUN.test(typedAt(from - 1));
+export function isSpelledByChance(vocabulary: Vocabulary, units: Unit[], mention: Mention): boolean {
+  const { spelling, from, to } = mention;
+  const [before = '', first = '', last = ''] = [from - 1, from, to - 1].map((at) => units[at]?.typed);
+  if (to === from + 1)
+    return (first === 'd' && PRONOUN.test(before)) || isPlainInOtherNumber(vocabulary, first, mention);
   const isSmall = (word: string) => PRONOUN.test(word) || SMALL_WORD.test(word);
-  return spelling.length <= LONGEST_BY_CHANCE && (isSmall(typedAt(from)) || isSmall(typedAt(to - 1)));
+  return spelling.length <= LONGEST_BY_CHANCE && (isSmall(first) || isSmall(last));
 }

@@ -38,6 +38,12 @@ export function respell(folded: string): string {
 
 export const spellingOf = (name: string) => respell(matchKey(name));
 
+/** A shorter word can change its meaning with an "s": Rails, Teams, pandas. */
+const PLURAL = /(?<=.{6})(?:ies|(?<=ss)es|(?<=.{6}[^su])s)$/;
+
+export const singular = (spelling: string) =>
+  spelling.endsWith('s') ? spelling.replace(PLURAL, (ending) => (ending === 'ies' ? 'y' : '')) : spelling;
+
 /** Every beginning of each, so that a scan of a text knows when to give up. */
 export function beginningsOf(spellings: Iterable<string>): Set<string> {
   const beginnings = new Set<string>();

@@ -68,7 +68,7 @@ export function occurrencesIn(vocabulary: Vocabulary, units: Unit[], style: 'lab
   const toolWords = new Set<number>();
   for (const mention of mentionsIn(vocabulary, units)) {
     const { skill, spelling, from, to } = mention;
-    if (style === 'prose' && isSpelledByChance(units, mention)) continue;
+    if (style === 'prose' && isSpelledByChance(vocabulary, units, mention)) continue;
     if (style === 'prose' && isEverydayUse(vocabulary, units, mention)) {
       if (!LINKING_WORDS.has(spelling)) add(TOKEN.everydayWord(spelling), from, to);
       continue;

@@ -220,6 +220,8 @@ describe('keywords', () => {
     ['IT', 'It is what I like about it.'],
     ['Rails', 'I worked in rail.'],
     ['IAM', 'I am a cook.'],
+    ['TimescaleDB', 'I meet tight timescales.'],
+    ['Active Directory', 'It adds up.'],
     ['Redis', 'For me red is best.'],
     ['D', "I'd like to teach."],
     ['iOS', 'Fast IO matters.'],

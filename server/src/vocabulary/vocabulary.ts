@@ -6,7 +6,7 @@ import { labelRules } from './labels';
 import { nameReader } from './name-reader';
 import { remembered } from './remembered';
 import { inLatinLetters } from './spelled-letters';
-import { spellingOf } from './spelling';
+import { singular, spellingOf } from './spelling';
 
 export interface Skill {
   /** The spelling of its usual name. */
@@ -35,16 +35,11 @@ const VERSION = /^(?:(?:v|ver|version|cs|cc)?\d{1,4}(?:\.\d+){0,2}[x+]?|cc)$/;
 const LONGEST_VERSION = 14;
 const KIND_OF_TOOL =
   /(?:js|lang|(?:programming)?language|programming|scripting|develop(?:ment|er)|framework|library|software|db|database|言語|開発|操作)$/;
-/** A shorter word can change its meaning with an "s": Rails, Teams, pandas. */
-const PLURAL = /(?<=.{6})(?:ies|(?<=ss)es|(?<=.{6}[^su])s)$/;
 /** Such a name can hold a company's, as "Toyota Production System" does. */
 const PROPER_NAME = / \p{Lu}/u;
 /** Dropped even from a skill that the catalogue lacks. Not Google or Amazon, whose products have plain names. */
 const SELDOM_TELLING =
   /^(?:adobe|apache|atlassian|autodesk|hashicorp|jetbrains|microsoft)(?=.{3})|(?<=.{3})js$/g;
-
-const singular = (spelling: string) =>
-  spelling.endsWith('s') ? spelling.replace(PLURAL, (ending) => (ending === 'ies' ? 'y' : '')) : spelling;
 
 function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFile['skills']) {
   const spellingOfWord = remembered(spellingOf);
