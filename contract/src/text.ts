@@ -77,7 +77,7 @@ export function matchKey(text: string): string {
 /** Keeps the first spelling of each. */
 export function withoutRepeats(labels: readonly string[]): string[] {
   const keys = labels.map(matchKey);
-  return labels.filter((label, index) => keys.indexOf(matchKey(label)) === index);
+  return labels.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);
 }
 
 export function isBlank(text: string): boolean {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { stem } from 'porter2';
 import { isEverydayUse, isSpelledByChance } from './everyday-use';
 import { mentionsIn } from './mentions';
@@ -10,7 +10,7 @@ import type { Vocabulary } from './vocabulary';
 /** Raise it with any change to what a text's tokens are, and every profile is indexed again. */
 export const TOKEN_RULES_VERSION = 3;
 
-export const digest = (text: string) => createHash('sha256').update(text).digest('base64url').slice(0, 16);
+export const digest = (text: string) => hash('sha256', text, 'base64url').slice(0, 16);
 
 const PLAIN = /^[\p{L}\p{M}\p{N}+#.-]{1,40}$/u;
 const HASHED = '=';

@@ -23,6 +23,8 @@ const UNSPACED_SCRIPTS = [
 const RUN = UNSPACED_SCRIPTS.map((script) => `[${script}][${script}${SILENT}]*`).join('|');
 const LETTER = String.raw`(?:(?![${UNSPACED_SCRIPTS.join('')}])[\p{L}\p{N}])`;
 const WORDS = [
+  // Only for speed: most words need none of the patterns below.
+  String.raw`[a-z]+(?=[ ,])`,
   String.raw`\.net(?![a-z])`,
   String.raw`[a-z](?:\+\+|#|\+(?!\p{L}))`,
   String.raw`(?:${LETTER}[${SILENT}]*)+(?:\.js(?![a-z])|\+\+|(?:(?<=\d)\.\d+)+)?`,

@@ -41,6 +41,6 @@ export function requireListed(
   chosen: string | readonly string[],
   stored: string | readonly string[] = [],
 ): void {
-  const allowed = new Set([...entries.map(({ id }) => id), stored].flat());
-  if (![chosen].flat().every((id) => allowed.has(id))) throw invalid({ [field]: 'Choose from the list' });
+  const isAllowed = (id: string) => entries.some((entry) => entry.id === id) || [stored].flat().includes(id);
+  if (![chosen].flat().every(isAllowed)) throw invalid({ [field]: 'Choose from the list' });
 }
