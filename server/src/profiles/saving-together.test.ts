@@ -7,6 +7,7 @@ import { codesFound, codesOf } from '../testing/searching';
 import { PROFILE, startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 import { saveProfile } from './profile';
+import { updateProfile } from './updating';
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -65,14 +66,17 @@ test('two saves of one profile are applied one after the other', async () => {
   expect(await seeker.get('/me/profile')).toMatchObject({ photoAfterAccept: true, hideFromEmployer: false });
 });
 
-test.runIf(process.env.TEST_DATABASE_URL)('a locked profile holds up only its own save', async () => {
-  const [locked, free] = await seekers({}, {});
-  let waiting;
-  await transact(server.context, async (tx) => {
-    await lockProfile(tx, locked.id);
-    waiting = save(locked, { intro: 'Waited' });
-    await save(free, { intro: 'Went ahead' });
-    expect(await Promise.all([locked, free].map(introOf))).toEqual([PROFILE.intro, 'Went ahead']);
-  });
-  expect((await waiting).intro).toBe('Waited');
-});
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'a locked profile holds up only its own save, which then keeps what changed meanwhile',
+  async () => {
+    const [locked, free] = await seekers({}, {});
+    let waiting;
+    await transact(server.context, async (tx) => {
+      await updateProfile(tx, await lockProfile(tx, locked.id), { photoAfterAccept: true });
+      waiting = save(locked, { intro: 'Waited' });
+      await save(free, { intro: 'Went ahead' });
+      expect(await Promise.all([locked, free].map(introOf))).toEqual([PROFILE.intro, 'Went ahead']);
+    });
+    expect(await waiting).toMatchObject({ intro: 'Waited', photoAfterAccept: true });
+  },
+);

@@ -25,7 +25,7 @@ function finderOf(spellings: string[]) {
 const MAY_BE_A_NAME = {
   knownSkill: () => false,
   text: (units: Unit[], at: number) =>
-    units[at - 1]?.folded === 'at' || /^\p{Lu}/u.test(units[at]?.typed ?? ''),
+    units[at - 1]?.folded === 'at' || /^[\p{Lu}\p{sc=Katakana}]/u.test(units[at]?.typed ?? ''),
   school: () => true,
 };
 

@@ -1,4 +1,4 @@
-import { pairsIn } from './pairs';
+import { pairsIn } from './short-tables';
 
 const USUAL_WORDS = new Map(
   pairsIn(

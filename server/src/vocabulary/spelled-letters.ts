@@ -1,4 +1,4 @@
-import { pairsIn } from './pairs';
+import { pairsIn } from './short-tables';
 
 /** The Japanese names of each letter and digit, as `fold` leaves them and without their long vowels. */
 const LETTERS = new Map(

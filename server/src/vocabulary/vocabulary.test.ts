@@ -265,6 +265,7 @@ describe('a name under "Hide me from"', () => {
     ['Müller Logistik', 'Drei Jahre bei Mueller.', 'Mueller'],
     ['Sales manager Sprint', 'I lead a team at Sprint.', 'sprint'],
     ['Currently sales manager Target', 'I joined Target in May.', 'target'],
+    ['コンサル 東京支社', 'コンサルで働いています', 'コンサル'],
     ['Entwickler bei Larkfield', 'I lead a team at Larkfield.', 'larkfield'],
     ['Works for Lathe Brothers', 'With Lathe Brothers since May.', 'brothers'],
     ['株式会社キツネに勤務', 'キツネで営業をしています', 'キツネ'],
