@@ -154,6 +154,8 @@ test('a recruiter is offered the pool’s skills, beginnings first, and a seeker
   expect(await suggested(seeker, 'tyre fit')).toEqual([]);
   expect(await suggested(seeker, 'Payment Card Industry'), 'too long to save').toEqual([]);
   expect(await suggested(seeker, 'hask')).toEqual(['Haskell']);
+  expect((await suggested(seeker, 'py'))[0]).toBe('Python');
+  expect((await suggested(seeker, 'かんごし'))[0]).toBe('看護師');
 });
 
 describe('bad input', () => {

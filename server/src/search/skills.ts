@@ -34,12 +34,22 @@ function listedLike({ names }: Vocabulary, typed: string) {
   return alike.filter(({ key }) => !offered.has(key) && offered.add(key));
 }
 
+/** Not "Py" for Python, nor the reading かんごし for 看護師. */
+function nameToOffer({ names, listed }: Vocabulary, { key, name }: { key: string; name: string }): string {
+  const skill = listed.get(key);
+  if (skill && key.startsWith(spellingOf(name))) return skill.usualName;
+  if (!/^[ぁ-ゖー]+$/.test(name)) return name;
+  return names.find((other) => other.skill === skill && /\p{sc=Han}/u.test(other.name))?.name ?? name;
+}
+
 /** For a seeker, who must learn nothing of the others. */
 export function suggestListedSkills({ catalog }: Context, typed: string): string[] {
-  return listedLike(vocabularyOf(catalog), spellingOf(typed))
-    .filter(({ name }) => name.length <= LIMITS.skill)
-    .slice(0, SUGGESTIONS)
-    .map(({ name }) => name);
+  const vocabulary = vocabularyOf(catalog);
+  return listedLike(vocabulary, spellingOf(typed))
+    .slice(0, 2 * SUGGESTIONS)
+    .map((match) => nameToOffer(vocabulary, match))
+    .filter((name) => name.length <= LIMITS.skill)
+    .slice(0, SUGGESTIONS);
 }
 
 const heldSkills = prepared((db) => {
