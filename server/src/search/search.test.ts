@@ -151,7 +151,7 @@ test('a recruiter is offered the pool’s skills, beginnings first, and a seeker
   expect(await suggested(recruiter, 'ＴＹ')).toEqual(['Tyre fitting', 'Type Script', 'Prototyping']);
   expect(await suggested(recruiter, 'kuber')).toEqual(['k8s']);
   expect(await suggested(recruiter, '%')).toEqual([]);
-  expect(await suggested(seeker, 'tyre fit')).toEqual([]);
+  expect(await suggested(seeker, 'tyre')).toEqual([]);
   expect(await suggested(seeker, 'Payment Card Industry'), 'too long to save').toEqual([]);
   expect(await suggested(seeker, 'hask')).toEqual(['Haskell']);
   expect((await suggested(seeker, 'py'))[0]).toBe('Python');

@@ -20,7 +20,8 @@ function closenessOf({ name, spelling, words, skill }: Vocabulary['names'][numbe
   if (name !== skill.usualName)
     return spelling.startsWith(typed) ? CLOSENESS.beginningOfOtherName : CLOSENESS.none;
   if (spelling.startsWith(typed)) return words[0] === typed ? CLOSENESS.firstWord : CLOSENESS.beginning;
-  return typed.length > 1 && words.some((word) => word.includes(typed)) ? CLOSENESS.middle : CLOSENESS.none;
+  const isInOneWord = typed.length > 1 && name.split(/[ -]/).some((word) => spellingOf(word).includes(typed));
+  return isInOneWord ? CLOSENESS.middle : CLOSENESS.none;
 }
 
 /** The catalogue's skills that complete the text, the closest first, each by its closest name. */
