@@ -31,8 +31,6 @@ const MAY_BE_A_NAME = {
 
 export type Cutter = (units: Unit[], field: keyof typeof MAY_BE_A_NAME) => Unit[];
 
-export const cutNothing: Cutter = (units) => units;
-
 /** Returns a function that takes these companies' names out of any of the texts, and leaves a stop in their place. */
 export function cutterOf(vocabulary: Vocabulary, hiddenNames: string[], texts: Unit[][]): Cutter {
   const { sure, doubtful } = namesToCut(vocabulary, hiddenNames, texts.map(spell).join(' '));

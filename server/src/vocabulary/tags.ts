@@ -1,5 +1,5 @@
 import { splitSkills } from '@job-scouting/contract/skill-list';
-import { cutNothing } from './cutting';
+import type { Cutter } from './cutting';
 import { remembered } from './remembered';
 import { respell, spellingOf } from './spelling';
 import { occurrencesIn, stemToken, TOKEN } from './tokens';
@@ -19,9 +19,10 @@ function skillsInTag({ lookUp }: Vocabulary, tag: string): string[] {
 }
 
 /** The skills that a card's tag stands for, and the keywords that find it. */
-export function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames = cutNothing) {
+export function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames?: Cutter) {
   const whole = unitsOf(tag);
-  const units = cutNames(whole, vocabulary.listed.has(vocabulary.keyOf(tag)) ? 'knownSkill' : 'text');
+  const units =
+    cutNames?.(whole, vocabulary.listed.has(vocabulary.keyOf(tag)) ? 'knownSkill' : 'text') ?? whole;
   const labels =
     units.length === whole.length
       ? skillsInTag(vocabulary, tag)
