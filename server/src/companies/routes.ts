@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { companies } from '../db/companies';
 import { images } from '../db/images';
 import { withLogoUrl } from '../disclosure/companies';
@@ -6,7 +6,7 @@ import { transact } from '../platform/context';
 import { found, only } from '../platform/errors';
 import { cleanLogo } from '../platform/images/clean';
 import { route } from '../platform/http/routes';
-import { batchedLookUp, opaqueParam, param, prepared } from '../platform/database/queries';
+import { batchedLookUp, isInList, param, prepared } from '../platform/database/queries';
 import { editCompany, setLogo } from './company';
 import { listCompanies } from './listing';
 import { readCompanyPage } from './page';
@@ -16,7 +16,7 @@ const logoById = batchedLookUp((db) =>
     .select({ key: images.id, bytes: images.bytes })
     .from(images)
     .innerJoin(companies, eq(companies.logoId, images.id))
-    .where(sql`${companies.logoId} = any(${opaqueParam('keys', 'uuid[]')})`),
+    .where(isInList(companies.logoId, 'keys')),
 );
 
 const ownCompany = prepared((db) =>

@@ -1,11 +1,12 @@
 import { companyKey, namesCompany } from '@job-scouting/contract/company-names';
 import type { HidingReason } from '@job-scouting/contract/privacy';
-import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { isOneOf } from '../db/columns';
 import { checkedNames, hidings, hidingTexts } from '../db/hiding';
 import { blocks, frozenCards, type ProfileRow } from '../db/profiles';
 import type { Transaction } from '../platform/context';
-import { opaqueParam, param, prepared } from '../platform/database/queries';
+import { givenRows } from '../platform/database/json';
+import { isInList, param, prepared } from '../platform/database/queries';
 import { only } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { thawCards } from './frozen-cards';
@@ -31,13 +32,9 @@ export async function addHidings({ db }: Transaction, rows: Hiding[]): Promise<v
   if (rows.length === 0) return;
   await db
     .insert(hidings)
-    .select(
-      sql`select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as added ("seekerId" uuid, "nameKey" text, because text)`,
-    )
+    .select(sql`select * from ${givenRows(JSON.stringify(rows), getTableColumns(hidings))}`)
     .onConflictDoNothing();
 }
-
-const isOfSeekers = (seekerId: Column) => sql`${seekerId} = any(${opaqueParam('seekerIds', 'uuid[]')})`;
 
 const textsWithCandidates = prepared((db, reason: TextReason) => {
   const candidates = sql`select distinct ${checkedNames.name} from ${checkedNames} where ${mayMatch(checkedNames, hidingTexts)}`;
@@ -45,7 +42,7 @@ const textsWithCandidates = prepared((db, reason: TextReason) => {
   return db
     .select({ seekerId, because, text, candidates: sql<string[]>`array(${candidates})` })
     .from(hidingTexts)
-    .where(and(isOfSeekers(seekerId), isOneOf(because, [reason])));
+    .where(and(isInList(seekerId, 'seekerIds'), isOneOf(because, [reason])));
 });
 
 export async function hidingsOfTexts(
@@ -84,12 +81,12 @@ const dropHidingsAndLock = prepared((db) => {
   const dropped = db.$with('dropped').as(
     db
       .delete(hidings)
-      .where(and(isOfSeekers(hidings.seekerId), eq(hidings.because, param('because'))))
+      .where(and(isInList(hidings.seekerId, 'seekerIds'), eq(hidings.because, param('because'))))
       .returning(),
   );
   return db
     .with(dropped)
-    .select({ frozen: db.$count(frozenCards, isOfSeekers(frozenCards.seekerId)) })
+    .select({ frozen: db.$count(frozenCards, isInList(frozenCards.seekerId, 'seekerIds')) })
     .from(namesLock.forSeeker);
 });
 

@@ -1,17 +1,15 @@
 import type { Topic } from '@job-scouting/contract/changes';
-import { and, count, not, sql } from 'drizzle-orm';
+import { and, count, not } from 'drizzle-orm';
 import { inboxMessages } from '../db/inbox';
 import type { Context } from '../platform/context';
-import { opaqueParam, prepared } from '../platform/database/queries';
+import { isInList, prepared } from '../platform/database/queries';
 import { changed, rooms } from '../platform/realtime/announcements';
 
 const unreadCounts = prepared((db) =>
   db
     .select({ userId: inboxMessages.userId, unread: count() })
     .from(inboxMessages)
-    .where(
-      and(sql`${inboxMessages.userId} = any(${opaqueParam('userIds', 'uuid[]')})`, not(inboxMessages.read)),
-    )
+    .where(and(isInList(inboxMessages.userId, 'userIds'), not(inboxMessages.read)))
     .groupBy(inboxMessages.userId),
 );
 

@@ -8,7 +8,7 @@ import { nameIndexOf } from '../disclosure/name-index';
 import { lockOwnProfile } from '../disclosure/seekers';
 import type { Context, Transaction } from '../platform/context';
 import { givenRows } from '../platform/database/json';
-import { opaqueParam, param, prepared } from '../platform/database/queries';
+import { isInList, param, prepared } from '../platform/database/queries';
 import { found, invalid, only } from '../platform/errors';
 import { indexProfiles } from './search-entry';
 
@@ -56,7 +56,7 @@ const saveEmployerTexts = prepared((db) => {
     select "seekerId", 'employer', text, head, runs from ${givenRows(param('texts'), { seekerId, text, head, runs })}
     on conflict (seeker_id) where ${isEmployerText}
       do update set (text, head, runs) = (excluded.text, excluded.head, excluded.runs)`);
-  const isCleared = sql`${seekerId} = any(${opaqueParam('cleared', 'uuid[]')})`;
+  const isCleared = isInList(seekerId, 'cleared');
   return db.with(saved).delete(hidingTexts).where(and(isCleared, isEmployerText));
 });
 

@@ -1,7 +1,7 @@
 import { completeness } from '@job-scouting/contract/completeness';
 import { findInProfile } from '@job-scouting/contract/identifying-text';
 import { hidingIn, type Identity, type Profile, type ProfileValues } from '@job-scouting/contract/profiles';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { identities, identityColumns } from '../db/identity';
 import { profiles, type ProfileRow } from '../db/profiles';
 import { CARD_FIELDS, photoUrlOf } from '../disclosure/gate';
@@ -9,7 +9,7 @@ import { announceIdentity } from '../disclosure/seekers';
 import { requireListed } from '../platform/config/catalog';
 import type { Context, Transaction } from '../platform/context';
 import { jsonOf } from '../platform/database/json';
-import { opaqueParam, prepared } from '../platform/database/queries';
+import { isInList, prepared } from '../platform/database/queries';
 import { found, refusal } from '../platform/errors';
 import { readableCode } from '../platform/access/secrets';
 import { sharingTransactions } from '../platform/shared-transactions';
@@ -36,7 +36,7 @@ const profilesById = prepared((db, lock: Lock) => {
     .select({ whole: jsonOf({ ...getTableColumns(profiles), ...identityColumns }) })
     .from(profiles)
     .innerJoin(identities, eq(identities.userId, profiles.userId))
-    .where(sql`${profiles.userId} = any(${opaqueParam('userIds', 'uuid[]')})`);
+    .where(isInList(profiles.userId, 'userIds'));
   return lock === 'none'
     ? query
     : query.for('no key update', lock === 'skipping' ? { skipLocked: true } : {});

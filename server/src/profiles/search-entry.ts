@@ -6,7 +6,7 @@ import { searchEntries } from '../db/search';
 import { cardColumnsOf, isSearchable, presentSeeker } from '../disclosure/gate';
 import type { Transaction } from '../platform/context';
 import type { Backfill } from '../platform/database/backfills';
-import { opaqueParam, prepared, type Db } from '../platform/database/queries';
+import { isInList, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { tokensOfCard } from '../vocabulary/card-tokens';
 import { digest, TOKEN_RULES_VERSION } from '../vocabulary/tokens';
@@ -39,7 +39,7 @@ const profilesToIndex = prepared((db) =>
   db
     .select({ ...columnsToIndex(db), publicCode: profiles.publicCode, ...cardColumnsOf(profiles) })
     .from(profiles)
-    .where(sql`${profiles.userId} = any(${opaqueParam('ids', 'uuid[]')})`),
+    .where(isInList(profiles.userId, 'ids')),
 );
 
 type ProfileToIndex = Awaited<ReturnType<ReturnType<typeof profilesToIndex>['execute']>>[number];

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgSequence } from 'drizzle-orm/pg-core';
 import {
   ERA_MARK,
@@ -10,6 +10,7 @@ import {
   unverifiedOrdinals,
   verifiedOrdinals,
 } from '../db/search';
+import { givenRows } from '../platform/database/json';
 import { param, prepared, type Db } from '../platform/database/queries';
 
 export interface EntryToWrite {
@@ -46,7 +47,7 @@ const upsertEntries = sql`
   where (stored.card_digest, stored.tokens) is distinct from (excluded.card_digest, excluded.tokens)`;
 
 const wantedSkills = sql`select distinct on (1, 2) "seekerId" as seeker_id, left(key, ${LONGEST_KEY}) as key, label
-  from json_to_recordset(${param('skills')}::text::json) as given ("seekerId" uuid, key text, label text)`;
+  from ${givenRows(param('skills'), getTableColumns(searchSkills))}`;
 
 const dropSkills = sql`delete from ${searchSkills}
   where seeker_id = any(array(select seeker_id from written)) and (seeker_id, key) not in (select seeker_id, key from wanted)`;

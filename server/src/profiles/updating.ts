@@ -9,7 +9,7 @@ import { employerOf } from '../disclosure/hidings';
 import { lockProfile, revoke } from '../disclosure/seekers';
 import type { Transaction } from '../platform/context';
 import { givenRows, jsonOf } from '../platform/database/json';
-import { opaqueParam, param, prepared } from '../platform/database/queries';
+import { isInList, param, prepared } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { hideFromEmployers } from './hiding';
@@ -36,7 +36,7 @@ async function announceVisibility(tx: Transaction, userId: string): Promise<void
 const writeProfiles = prepared((db) => {
   const { userId, publicCode: _, ...editable } = getTableColumns(profiles);
   const values = Object.keys(editable).map((name) => [name, sql`given.${sql.identifier(name)}`] as const);
-  const hasNewCard = sql`${userId} = any(${opaqueParam('withNewCard', 'uuid[]')})`;
+  const hasNewCard = isInList(userId, 'withNewCard');
   return db
     .with(freezingCards(db, hasNewCard, param('now')))
     .update(profiles)

@@ -5,7 +5,7 @@ import { canOpenCard, gatedColumns, isVisibleTo, presentSeeker } from '../disclo
 import { latestScout, presentScoutSummary } from '../disclosure/scout-summary';
 import type { Recruiter } from '../platform/access/actors';
 import type { Context } from '../platform/context';
-import { opaqueParam, param, prepared, type Db } from '../platform/database/queries';
+import { isInList, param, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import { marksOf } from './marks';
 
@@ -34,7 +34,7 @@ type Reach = 'findable' | 'openable';
 const cardsById = prepared((db, reach: Reach) =>
   selectCards(db).where(
     and(
-      sql`${profiles.userId} = any(${opaqueParam('ids', 'uuid[]')})`,
+      isInList(profiles.userId, 'ids'),
       reach === 'findable' ? isVisibleTo(companyId) : canOpenCard(companyId, now),
     ),
   ),

@@ -5,7 +5,7 @@ import { companies } from '../../db/companies';
 import type { Actor } from './actors';
 import { disconnect, rooms } from '../realtime/announcements';
 import type { Context } from '../context';
-import { batchedLookUp, opaqueParam } from '../database/queries';
+import { batchedLookUp, isInList } from '../database/queries';
 import { fault } from '../errors';
 import { randomToken, sha256 } from './secrets';
 
@@ -29,7 +29,7 @@ const sessionByHash = batchedLookUp((db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(sql`${sessions.tokenHash} = any(${opaqueParam('keys', 'text[]')})`),
+    .where(isInList(sessions.tokenHash, 'keys', 'text[]')),
 );
 
 export function bearerToken(header: string | undefined): string | undefined {

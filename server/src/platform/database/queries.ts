@@ -1,4 +1,4 @@
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
 import { batchedWhileBusy } from '../batched';
@@ -21,6 +21,11 @@ export function param(name: string): SQL {
 /** Hidden from the planner by a subquery, for a value that would tempt it to plan every run anew. */
 export function opaqueParam(name: string, type: 'int' | 'text[]' | 'uuid[]' | 'timestamptz'): SQL {
   return sql`(select ${param(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
+/** Whether the column's value is in the list that this parameter holds. */
+export function isInList(column: SQLWrapper, name: string, type: 'text[]' | 'uuid[]' = 'uuid[]'): SQL {
+  return sql`${column} = any(${opaqueParam(name, type)})`;
 }
 
 /** For `.limit()` in a prepared query. */

@@ -1,8 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { images } from '../../db/images';
 import type { Context, Transaction } from '../context';
-import { batchedLookUp, opaqueParam } from '../database/queries';
+import { batchedLookUp, isInList } from '../database/queries';
 import { found, only } from '../errors';
 
 /** A list's avatar, on a screen with three pixels to the point. */
@@ -10,10 +10,7 @@ const SMALL_SIDE = 168;
 
 const lookUpOf = (column: 'bytes' | 'small') =>
   batchedLookUp((db) =>
-    db
-      .select({ key: images.id, bytes: images[column] })
-      .from(images)
-      .where(sql`${images.id} = any(${opaqueParam('keys', 'uuid[]')})`),
+    db.select({ key: images.id, bytes: images[column] }).from(images).where(isInList(images.id, 'keys')),
   );
 const [fullSize, smallSize] = [lookUpOf('bytes'), lookUpOf('small')];
 
