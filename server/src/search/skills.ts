@@ -88,12 +88,12 @@ export async function suggestHeldSkills(
   const typed = spellingOf(text);
   const vocabulary = vocabularyOf(catalog);
   const listed = [
-    { key: vocabulary.keyOf(text), closeness: CLOSENESS.whole },
+    { key: vocabulary.writtenKeyOf(text), closeness: CLOSENESS.whole },
     ...listedLike(vocabulary, typed),
   ];
   const held = await heldSkills(db).execute({
     companyId,
-    typed: vocabulary.lookUp(typed) ? typed : vocabulary.keyOf(text),
+    typed: vocabulary.lookUp(typed) ? typed : vocabulary.writtenKeyOf(text),
     listed: listed.map(({ key }) => key),
   });
   const closeness = (key: string) =>

@@ -1,17 +1,17 @@
 import { stem } from 'porter2';
 import { namesToCut } from './hidden-names';
-import { beginningsOf } from './spelling';
+import { beginsAnyOf } from './spelling';
 import { spell, type Unit } from './units';
 import type { Vocabulary } from './vocabulary';
 
 /** Returns where the longest of these names ends that starts at a unit, or 0. */
 function finderOf(spellings: string[]) {
   const stems = new Set(spellings.map(stem));
-  const beginnings = beginningsOf(spellings);
+  const beginsAName = beginsAnyOf(spellings);
   // Spacing, "and" and a word ending make no difference.
   return (units: Unit[], from: number): number => {
     let [spelled, end] = ['', 0];
-    for (let at = from; at < units.length && (at === from || beginnings.has(spelled)); at++) {
+    for (let at = from; at < units.length && (at === from || beginsAName(spelled)); at++) {
       const folded = units[at]?.folded ?? '';
       if (spelled && folded === 'and') continue;
       spelled += folded;

@@ -7,6 +7,7 @@ const endingIn = (...lines: string[]) =>
 /** What anyone does with any tool. */
 const USE = endingIn(
   'engineer programmer coding usage えんじにあ ぷろぐらみんぐ ぷろぐらま 構築 導入 運用 活用 使用 利用',
+  '設計 保守 実装 設定 環境 での開発 を用いた開発',
 );
 /** What a tool is. Not "server", "cloud", "studio" or "ads", which make other products. */
 const KINDS =

@@ -1,4 +1,6 @@
 import { companyKey, companyTerms, spellingsOf } from '@job-scouting/contract/company-names';
+import { matchKey } from '@job-scouting/contract/text';
+import { hasJapanese } from './japanese';
 import { remembered } from './remembered';
 import { respell } from './spelling';
 import { LINKING_WORDS } from './tokens';
@@ -47,6 +49,13 @@ const waysToWrite = (entry: string) => [...spellingsOf(entry), entry.replace(/(?
 
 const isTelling = (spelling: string) => spelling.length > 1 && !LINKING_WORDS.has(spelling);
 
+/** Many a company is named like its product, and a search for "Oracle" also finds オラクル. */
+function inOtherScript(listed: Vocabulary['listed'], spelling: string): string[] {
+  const skill = listed.get(respell(spelling));
+  const names = skill?.isTool ? skill.names.map(matchKey) : [];
+  return names.filter((name) => hasJapanese(name) !== hasJapanese(spelling));
+}
+
 /**
  * What could stand for the companies under "Hide me from" on a card with these letters: an entry's first words, its
  * words run together, and each word alone. A field of work, or a word of one such as "software", is `doubtful`.
@@ -64,5 +73,6 @@ export function namesToCut({ listed, subjectWords }: Vocabulary, hiddenNames: st
     isTelling(spelling) && names[isField ? 'doubtful' : 'sure'].push(spelling);
   for (const run of new Set(runs)) add(run, listed.get(respell(run))?.isTool === false);
   for (const word of new Set(words)) if (!/^\d+$/.test(word)) add(word, subjectWords.has(respell(word)));
+  for (const name of new Set([...runs, ...words])) names.sure.push(...inOtherScript(listed, name));
   return names;
 }

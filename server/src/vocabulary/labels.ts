@@ -1,24 +1,18 @@
 import { descriptorRules } from './descriptors';
-import { likenessIndex } from './likeness';
+import { agreed, likenessIndex } from './likeness';
 import { spellingOf } from './spelling';
 import type { Listing, Skill } from './vocabulary';
 import { ordersOf, wordingOf } from './wording';
 
-const BETWEEN_WORDS = /[\s/／・()（）]+/;
+const BETWEEN_WORDS = /\s[-–—]\s|[\s/／・()（）]+/;
 /** What follows may be a level or another skill. */
-const SECOND_SKILL = /[/／・(（]/;
+const SECOND_SKILL = /[/／(（]|・(?![一-鿿])/;
 const MINOR_WORD = /^(?:and|of|the|for|in)$/;
 const PLURAL_ABBREVIATION = /^([A-Z]{3,})s$/;
 /** No name has more, and the rules try each place to cut. */
 const MOST_WORDS = 12;
 
 const initialsOf = (words: string[]) => words.map((word) => (MINOR_WORD.test(word) ? '' : word[0])).join('');
-
-/** The one skill that all readings lead to, if they agree. */
-function agreed(readings: (Skill | undefined)[]): Skill | undefined {
-  const [skill, ...others] = new Set(readings.filter(Boolean));
-  return others.length === 0 ? skill : undefined;
-}
 
 const halvesOf = (words: string[]) =>
   words.slice(1).map((_, at) => [words.slice(0, at + 1).join(''), words.slice(at + 1).join('')]);

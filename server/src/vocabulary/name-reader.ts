@@ -1,4 +1,4 @@
-import { beginningsOf, respell } from './spelling';
+import { beginsAnyOf, respell } from './spelling';
 import type { Unit } from './units';
 
 /** Some units in a row, read as a skill's name. */
@@ -18,14 +18,14 @@ export function nameReader<Skill>(
   listed: Map<string, Skill>,
   lookUp: (spelling: string) => Skill | undefined,
 ) {
-  const beginnings = beginningsOf(listed.keys());
+  const beginsAName = beginsAnyOf(listed.keys());
   const noName: Reading<Skill> = { folded: '', spelling: '' };
   let steps = 0;
 
   function readingOf(folded: string, endsInCharacter: boolean): Reading<Skill> {
-    const spelling = beginnings.has(folded) ? folded : respell(folded);
+    const spelling = beginsAName(folded) ? folded : respell(folded);
     const skill = endsInCharacter ? listed.get(spelling) : lookUp(spelling);
-    if (beginnings.has(spelling)) return { folded, spelling, skill, next: stepsFrom(folded) };
+    if (beginsAName(spelling)) return { folded, spelling, skill, next: stepsFrom(folded) };
     return skill ? { folded, spelling, skill } : noName;
   }
 

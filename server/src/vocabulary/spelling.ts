@@ -44,10 +44,17 @@ const PLURAL = /(?<=.{6})(?:ies|(?<=ss)es|(?<=.{6}[^su])s)$/;
 export const singular = (spelling: string) =>
   spelling.endsWith('s') ? spelling.replace(PLURAL, (ending) => (ending === 'ies' ? 'y' : '')) : spelling;
 
-/** Every beginning of each, so that a scan of a text knows when to give up. */
-export function beginningsOf(spellings: Iterable<string>): Set<string> {
-  const beginnings = new Set<string>();
-  for (let start of spellings)
-    for (; start && !beginnings.has(start); start = start.slice(0, -1)) beginnings.add(start);
-  return beginnings;
+/** Returns a test of whether any of these begins with a text, so that a scan knows when to give up. */
+export function beginsAnyOf(spellings: Iterable<string>): (text: string) => boolean {
+  // A set of every beginning would take 30 MB for the catalogue.
+  const sorted = [...spellings].sort();
+  return (text) => {
+    let [low, high] = [0, sorted.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if ((sorted[middle] ?? '') < text) low = middle + 1;
+      else high = middle;
+    }
+    return text !== '' && (sorted[low]?.startsWith(text) ?? false);
+  };
 }

@@ -27,14 +27,15 @@ export function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames?: Cutt
     units.length === whole.length
       ? skillsInTag(vocabulary, tag)
       : [vocabulary.lookUp(respell(spell(units)))?.usualName ?? []].flat();
-  const skills = labels.map((label) => ({ label, key: vocabulary.keyOf(label) }));
+  const skills = labels.map((label) => ({ label, key: vocabulary.writtenKeyOf(label) }));
+  const keys = labels.map(vocabulary.keyOf);
   // As one word too, so that "snowpipe" finds "Snow Pipe".
-  const asOneWord = skills.flatMap(({ key }) => {
+  const asOneWord = keys.flatMap((key) => {
     if (vocabulary.listed.has(key)) return TOKEN.mention(key);
     return /^[a-z\d]+$/.test(key) ? stemToken(key) : [];
   });
   const words = [...occurrencesIn(vocabulary, units, 'label').map(({ token }) => token), ...asOneWord];
-  const exact = skills.map(({ key }) => TOKEN.skill(key));
+  const exact = keys.map(TOKEN.skill);
   return { skills, words, exact, rankTokens: [...exact, ...words.map(TOKEN.inSkills)] };
 }
 

@@ -8,7 +8,7 @@ import { continues, type Unit } from './units';
 import type { Vocabulary } from './vocabulary';
 
 /** Raise it with any change to what a text's tokens are, and every profile is indexed again. */
-export const TOKEN_RULES_VERSION = 3;
+export const TOKEN_RULES_VERSION = 4;
 
 export const digest = (text: string) => hash('sha256', text, 'base64url').slice(0, 16);
 

@@ -98,6 +98,20 @@ test.each([
   ['an abbreviation in brackets', 'Natural Language Processing (NLP)', 'nlp'],
   ['letters that end in a long vowel', 'ブイビーエー', 'VBA'],
   ['letters and a digit in katakana', 'イーシーツー', 'EC2'],
+  ['words in katakana', 'アマゾンエススリー', 'S3'],
+  ['letters beside words in katakana', 'アイピーブイフォー', 'IPv4'],
+  ['katakana beside Latin letters', 'Azureファンクションズ', 'Azure Functions'],
+  ['katakana of an unknown skill', 'ドローンレーシング', 'Drone racing'],
+  ['a slip in a long loanword', 'エラスチックサーチ', 'Elasticsearch'],
+  ['several endings', 'データ入力業務のご経験', 'データ入力'],
+  ['a holder of a certificate', '秘書検定2級合格者', '秘書検定2級'],
+  ['a grade in Roman numerals', '秘書検定II級', '秘書検定2級'],
+  ['a grade in front of an unknown certificate', '1級凧揚げ技能士', '凧揚げ検定1級'],
+  ['kana after a kanji', '危険物取り扱い者', '危険物取扱者'],
+  ['士 for 師', '臨床検査技士', '臨床検査技師'],
+  ['a particle inside', 'インフラの構築', 'インフラ構築'],
+  ['phases behind a tool', 'Terraform設計・構築', 'Terraform'],
+  ['a score in points', 'TOEIC 800点', 'TOEIC800'],
   ['a grade in kana', '秘書検定にきゅう', '秘書検定2級'],
   ['a filler in kana', '経理けいけん', '経理'],
   ['a job ending', '経理の仕事', '経理'],
@@ -171,6 +185,17 @@ test.each([
   ['Accounting (UK)', 'Accounting (US)'],
   ['Accounting software sales', 'Account software sales'],
   ['経理補助', '経理'],
+  ['ビール', 'ビル'],
+  ['バッグ修理', 'バグ修理'],
+  ['リード', 'LEED'],
+  ['ビーエム', 'BEM'],
+  ['エスエス', 'SAS'],
+  ['オープンジーエル', 'OpenCL'],
+  ['ワイヤーカット', 'WireGuard'],
+  ['凧揚げ検定上級', '凧揚げ検定中級'],
+  ['TOEIC 600点', 'TOEIC 800点'],
+  ['CV0-003', 'C'],
+  ['Oracle Linux', 'Linux'],
   ['English (basic)', 'English (native)'],
 ])('two skills: %s, %s', (one, other) => {
   expect([hasSkill(one, other), hasSkill(other, one)]).toEqual([false, false]);
@@ -211,6 +236,10 @@ describe('keywords', () => {
     expect(finds(typed, { intro })).toBe(true);
     const { each } = readKeywords(vocabulary, typed);
     expect(sieveFor(vocabulary, each)([intro], each)).toEqual([{ sentence: intro, mayMeet: each }]);
+  });
+
+  test('read katakana as the listed name that it spells', () => {
+    expect(finds('アマゾンエススリー', { intro: 'We kept it all in S3.' })).toBe(true);
   });
 
   test.each([
@@ -270,6 +299,8 @@ describe('a name under "Hide me from"', () => {
     ['Works for Lathe Brothers', 'With Lathe Brothers since May.', 'brothers'],
     ['株式会社キツネに勤務', 'キツネで営業をしています', 'キツネ'],
     ['現職：元山猫電機', '山猫電機で営業をしています', '山猫電機'],
+    ['Salesforce Japan', 'セールスフォースで営業をしています', 'Salesforce'],
+    ['株式会社セールスフォース', 'I sell at Salesforce.', 'セールスフォース'],
     ['Hale & Brandt', 'Counsel at Hale and Brandt.', 'brandt'],
     ['株式会社タヌキ商事', '現在はタヌキで働いています', 'たぬき'],
     ['山猫電機(株)', '前職は山猫電機製造部です', '山猫'],

@@ -1,17 +1,17 @@
 import type { CatalogFile } from '../platform/config/catalog';
 import { fieldOf, withPlainVerb } from './fields';
 import { splitGrade } from './grades';
-import { inUsualJapanese } from './japanese';
+import { japaneseRules } from './japanese-rules';
 import { labelRules } from './labels';
 import { nameReader } from './name-reader';
 import { remembered } from './remembered';
-import { inLatinLetters } from './spelled-letters';
 import { singular, spellingOf } from './spelling';
 
 export interface Skill {
   /** The spelling of its usual name. */
   key: string;
   usualName: string;
+  names: string[];
   spellings: string[];
   isTool: boolean;
 }
@@ -31,7 +31,7 @@ export interface Listing {
   lookUp: (spelling: string) => Skill | undefined;
 }
 
-const VERSION = /^(?:(?:v|ver|version|cs|cc)?\d{1,4}(?:\.\d+){0,2}[x+]?|cc)$/;
+const VERSION = /^(?:(?:v|ver|version|cs|cc)?(?!0\d)\d{1,4}(?:\.\d+){0,2}[x+]?|cc)$/;
 const LONGEST_VERSION = 14;
 const KIND_OF_TOOL =
   /(?:js|lang|(?:programming)?language|programming|scripting|develop(?:ment|er)|framework|library|software|db|database|言語|開発|操作)$/;
@@ -41,12 +41,20 @@ const PROPER_NAME = / \p{Lu}/u;
 const SELDOM_TELLING =
   /^(?:adobe|apache|atlassian|autodesk|hashicorp|jetbrains|microsoft)(?=.{3})|(?<=.{3})js$/g;
 
-function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFile['skills']) {
+const inPlainForm = (spelling: string) => singular(withPlainVerb(spelling));
+
+function createVocabulary({ tools, subjects, makers, everydayWords, loanwords }: CatalogFile['skills']) {
   const spellingOfWord = remembered(spellingOf);
   const names = [...tools, ...subjects].flatMap((group, index): Name[] => {
     const [usualName = ''] = group;
     const spellings = group.map(spellingOf);
-    const skill: Skill = { key: spellings[0] ?? '', usualName, spellings, isTool: index < tools.length };
+    const skill: Skill = {
+      key: spellings[0] ?? '',
+      usualName,
+      names: group,
+      spellings,
+      isTool: index < tools.length,
+    };
     return group.map((name, at) => ({
       name,
       spelling: spellings[at] ?? '',
@@ -89,7 +97,7 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
   const named = (spelling: string) => listed.get(spelling) ?? inSingular.get(singular(spelling));
 
   function inOtherWords(spelling: string): Skill | undefined {
-    const plain = inLatinLetters(spelling) ?? fieldOf(spelling);
+    const plain = fieldOf(spelling);
     return plain === spelling ? undefined : (named(plain) ?? lessMaker(plain));
   }
 
@@ -112,10 +120,10 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
       byGrade.get(gradedKey(spelling)),
   );
 
+  const japanese = japaneseRules(names, loanwords, lookUpInProse);
+
   /** The catalogue's skill of this spelling, or of the one that a rule leads to. */
-  const lookUp = remembered(
-    (spelling) => lookUpInProse(spelling) ?? lookUpInProse(inUsualJapanese(spelling)),
-  );
+  const lookUp = remembered((spelling) => lookUpInProse(spelling) ?? japanese.lookUp(spelling));
   const listing: Listing = {
     names,
     listed,
@@ -124,18 +132,25 @@ function createVocabulary({ tools, subjects, makers, everydayWords }: CatalogFil
   };
   const lookUpLabel = labelRules(listing);
 
-  /** Two labels are of the same skill when their keys are the same. */
-  function keyOf(label: string): string {
+  /** The catalogue's key for a label, or else one that begins as the label does, which suggestions need. */
+  function writtenKeyOf(label: string): string {
     const spelling = spellingOf(label);
     const skill = lookUp(spelling) ?? lookUpLabel(label);
     if (skill) return skill.key;
     const bare = spelling.replace(SELDOM_TELLING, '');
     // If what is left is listed, it is a subject, and "Adobe Marketing" is not marketing.
-    return singular(withPlainVerb(lookUp(bare) ? spelling : bare));
+    return inPlainForm(lookUp(bare) ? spelling : bare);
+  }
+
+  /** Two labels are of the same skill when their keys are the same. */
+  function keyOf(label: string): string {
+    const key = writtenKeyOf(label);
+    return listed.has(key) ? key : inPlainForm(japanese.plainFormOf(key));
   }
 
   return {
     ...listing,
+    writtenKeyOf,
     keyOf,
     startOfName: nameReader(listed, lookUpInProse),
     subjectWords: new Set(

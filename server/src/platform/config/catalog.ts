@@ -18,6 +18,8 @@ const catalogFile = catalog.extend({
       makers: names.default([]),
       /** In a sentence, each names its skill only when written with these capitals, and never if it has none. */
       everydayWords: names.default([]),
+      /** Each group is an English word and its forms in katakana. */
+      loanwords: groups,
     })
     .prefault({}),
 });
