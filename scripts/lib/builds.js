@@ -14,7 +14,7 @@ async function bundleServer() {
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/src/cli.ts'],
+    entryPoints: { cli: 'server/src/cli.ts', 'card-worker': 'server/src/vocabulary/card-worker.ts' },
     outdir: 'server/dist',
     bundle: true,
     splitting: true,

@@ -25,6 +25,7 @@ import { hidingRoutes } from './profiles/hiding-routes';
 import { profileRoutes } from './profiles/routes';
 import { pushRoutes } from './push/routes';
 import { searchIndexBackfill } from './profiles/search-entry';
+import { indexWaitingTokens } from './profiles/waiting-tokens';
 import { qrRoutes } from './qr/routes';
 import { reportRoutes } from './reports/routes';
 import { closeOrphanedThreads } from './scouts/endings';
@@ -68,6 +69,8 @@ export const featureJobs = {
   purgeOverdue,
   mergeThinEras,
 };
+
+export const quickFeatureJobs = { indexWaitingTokens };
 
 /** Run in this order, before the first request. */
 export const featureBackfills: Backfill[] = [

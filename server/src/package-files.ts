@@ -6,6 +6,7 @@ const inPackage = (path: string) => fileURLToPath(new URL(`../../${path}`, impor
 export const PACKAGE_FILES = {
   migrations: inPackage('server/migrations'),
   catalog: inPackage('server/catalog.json'),
+  cardWorker: inPackage('server/dist/card-worker.js'),
   app: inPackage('mobile/dist'),
   office: inPackage('office/dist'),
 };

@@ -5,7 +5,7 @@ import type { SignInProvider } from './accounts/provider';
 import { oauthRoutes } from './accounts/oauth-routes';
 import { clearSignIns } from './accounts/sign-in';
 import { chatCalls } from './chat/calls';
-import { featureBackfills, featureJobs, featureRoutes } from './features';
+import { featureBackfills, featureJobs, featureRoutes, quickFeatureJobs } from './features';
 import { PACKAGE_FILES } from './package-files';
 import { caughtUp } from './platform/afterwards';
 import { readCatalog, type CatalogFile } from './platform/config/catalog';
@@ -23,6 +23,7 @@ import type { Settings } from './platform/config/settings';
 import { dropStaleSockets, resyncClients } from './platform/realtime/resync';
 import { serveSocketCalls } from './platform/realtime/socket-calls';
 import { serveWebSurface } from './platform/http/web-surfaces';
+import { cardThreadOf } from './vocabulary/card-thread';
 import { vocabularyOf } from './vocabulary/vocabulary';
 
 export interface ServerOptions {
@@ -49,7 +50,8 @@ export async function startServer({
   now = () => new Date().toISOString(),
   logStream,
 }: ServerOptions) {
-  // Now, or the first search would hold up every other call while the names are read.
+  // Now, or the first save and the first search would wait while the names are read.
+  cardThreadOf({ catalog, cardWorkerFile: PACKAGE_FILES.cardWorker });
   vocabularyOf(catalog);
   const listener = await listen(settings);
   const database = await open(settings);
@@ -60,6 +62,7 @@ export async function startServer({
   const context: Context = {
     settings,
     catalog,
+    cardWorkerFile: PACKAGE_FILES.cardWorker,
     now,
     publicUrl: listener.publicUrl,
     db: database.db,
@@ -80,12 +83,15 @@ export async function startServer({
   listener.open((request, response) => guards.http(request, response, () => app.routing(request, response)));
 
   const jobs = createScheduler(context, {
-    ...featureJobs,
-    clearSignIns,
-    clearRateWindows,
-    revokeIdleSessions,
-    dropStaleSockets: () => dropStaleSockets(context, realtime.io),
-    revokeGrants: () => revokeGrants(context, providers),
+    eachSecond: quickFeatureJobs,
+    eachMinute: {
+      ...featureJobs,
+      clearSignIns,
+      clearRateWindows,
+      revokeIdleSessions,
+      dropStaleSockets: () => dropStaleSockets(context, realtime.io),
+      revokeGrants: () => revokeGrants(context, providers),
+    },
   });
 
   async function close(): Promise<void> {

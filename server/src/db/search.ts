@@ -41,6 +41,11 @@ export const sliceToken = (ordinal: SQLWrapper) =>
 /** Written out, as a query must have it to use that kind's index of tokens. */
 export const isOfKind = (verified: boolean) => sql.raw(verified ? 'verified' : 'not verified');
 
+export const TOKEN_INDEXES = {
+  verified: 'search_entries_verified_tokens',
+  unverified: 'search_entries_unverified_tokens',
+};
+
 /**
  * A profile that has ever been visible has two: its card as verified companies see it, and as the others do.
  * Each has a place of its own in the order, so an edit of the intro moves nothing for those who cannot read it.
@@ -65,15 +70,15 @@ export const searchEntries = pgTable(
   (table) => [
     primaryKey({ columns: [table.seekerId, table.verified] }),
     index().on(table.verified, table.era, table.ordinal),
-    // Tokens enter an index in batches of so many kilobytes, about 80 cards. Every look-up reads those that still wait.
-    index('search_entries_verified_tokens')
+    // In a rush of saves, tokens enter an index in batches of so many kilobytes: about 350 cards.
+    index(TOKEN_INDEXES.verified)
       .using('gin', table.tokens)
       .where(isOfKind(true))
-      .with({ gin_pending_list_limit: 448 }),
-    index('search_entries_unverified_tokens')
+      .with({ gin_pending_list_limit: 2048 }),
+    index(TOKEN_INDEXES.unverified)
       .using('gin', table.tokens)
       .where(isOfKind(false))
-      .with({ gin_pending_list_limit: 160 }),
+      .with({ gin_pending_list_limit: 768 }),
   ],
 );
 

@@ -10,6 +10,7 @@ export interface Context {
   settings: Settings;
   publicUrl: string;
   catalog: CatalogFile;
+  cardWorkerFile: string;
   db: Db;
   log: FastifyBaseLogger;
   now: () => Instant;

@@ -6,6 +6,8 @@ import { loggable } from './errors';
 /** Any number of processes may run a job at once: each claims its rows, so an effect happens once. */
 export type Job = (context: Context) => Promise<void>;
 
+type Jobs = Record<string, Job>;
+
 const BATCH_SIZE = 100;
 
 /** Short transactions, each followed by as long a rest, so requests get their turn. A step returns how many rows it took. */
@@ -17,7 +19,7 @@ export async function inBatches(context: Context, step: (tx: Transaction, size: 
   }
 }
 
-export function createScheduler(context: Context, jobs: Record<string, Job>) {
+function scheduleOf(context: Context, pattern: string, jobs: Jobs) {
   let latestRun = Promise.resolve();
   let cron: Cron | undefined;
 
@@ -34,14 +36,26 @@ export function createScheduler(context: Context, jobs: Record<string, Job>) {
 
   return {
     run,
-    /** Now, and then every minute. */
     start: () => {
-      cron = new Cron('* * * * *', { protect: true }, run);
+      cron = new Cron(pattern, { protect: true }, run);
       void run();
     },
     stop: async () => {
       cron?.stop();
       await latestRun;
     },
+  };
+}
+
+/** Each job runs at the start, and then on its schedule. */
+export function createScheduler(context: Context, jobs: { eachMinute: Jobs; eachSecond: Jobs }) {
+  const schedules = [
+    scheduleOf(context, '* * * * *', jobs.eachMinute),
+    scheduleOf(context, '* * * * * *', jobs.eachSecond),
+  ];
+  return {
+    run: () => Promise.all(schedules.map(({ run }) => run())),
+    start: () => schedules.forEach(({ start }) => start()),
+    stop: () => Promise.all(schedules.map(({ stop }) => stop())),
   };
 }

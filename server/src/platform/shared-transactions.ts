@@ -4,7 +4,7 @@ import { perDatabase } from './database/queries';
 import { isDatabaseDown, only } from './errors';
 
 /** With more in one, this process and the database would take turns to idle. */
-const SHARING = { most: 4, longestWait: 5 };
+const SHARING = { most: 5, longestWait: 5 };
 
 /**
  * Calls that arrive at the same time share a transaction. `apply` gives an output for each input, in order. If it

@@ -1,14 +1,15 @@
 import { DAY, shift } from '@job-scouting/contract/time';
 import { and, eq, sql } from 'drizzle-orm';
 import { hidingTexts } from '../db/hiding';
-import { profiles } from '../db/profiles';
+import { profiles, type ProfileRow } from '../db/profiles';
 import { searchEntries } from '../db/search';
 import { cardColumnsOf, isSearchable, presentSeeker } from '../disclosure/gate';
 import type { Transaction } from '../platform/context';
 import type { Backfill } from '../platform/database/backfills';
+import { jsonOf } from '../platform/database/json';
 import { isInList, prepared, type Db } from '../platform/database/queries';
 import { found } from '../platform/errors';
-import { tokensOfCard } from '../vocabulary/card-tokens';
+import { readCards, type ReadCard } from '../vocabulary/card-thread';
 import { digest, TOKEN_RULES_VERSION } from '../vocabulary/tokens';
 import { writeEntries, type EntryToWrite } from './search-writing';
 
@@ -17,8 +18,7 @@ type StoredEntry = Pick<
   'verified' | 'era' | 'ordinal' | 'liftedAt' | 'cardDigest'
 >;
 
-/** What indexing needs beside the card, from a statement that has `profiles` in it. */
-export function columnsToIndex(db: Db) {
+function columnsBesideCard(db: Db) {
   const hiddenNames = db
     .select({ text: hidingTexts.text })
     .from(hidingTexts)
@@ -29,7 +29,6 @@ export function columnsToIndex(db: Db) {
     from ${searchEntries} where ${searchEntries.seekerId} = ${profiles.userId} for no key update) as entry`;
   return {
     seekerId: profiles.userId,
-    searchable: sql<boolean>`${isSearchable}`,
     hiddenNames: sql<string[]>`array${hiddenNames}`,
     entries: sql<StoredEntry[]>`to_json(array(${entries}))`,
   };
@@ -37,41 +36,85 @@ export function columnsToIndex(db: Db) {
 
 const profilesToIndex = prepared((db) =>
   db
-    .select({ ...columnsToIndex(db), publicCode: profiles.publicCode, ...cardColumnsOf(profiles) })
+    .select({
+      ...columnsBesideCard(db),
+      searchable: isSearchable,
+      publicCode: profiles.publicCode,
+      ...cardColumnsOf(profiles),
+    })
+    .from(profiles)
+    .where(isInList(profiles.userId, 'ids')),
+);
+
+const besideCards = prepared((db) =>
+  db
+    .select({ beside: jsonOf(columnsBesideCard(db)) })
     .from(profiles)
     .where(isInList(profiles.userId, 'ids')),
 );
 
 type ProfileToIndex = Awaited<ReturnType<ReturnType<typeof profilesToIndex>['execute']>>[number];
 
-function entryOf(tx: Transaction, profile: ProfileToIndex, verified: boolean): EntryToWrite[] {
-  const { seekerId } = profile;
-  const stored = profile.entries.find((entry) => entry.verified === verified);
-  // A hidden profile keeps its place, so that hiding and showing it again gains nothing.
-  if (!profile.searchable)
-    return stored ? [{ ...stored, seekerId, tokens: [], rankTokens: [], skills: [] }] : [];
+const STRANGER = { gone: false, cardOpen: true, frozen: null, identity: null };
 
-  const stranger = { gone: false, cardOpen: true, frozen: null, identity: null };
-  const card = found(presentSeeker('', { ...profile, ...stranger }, verified));
-  const { isEmpty, ...content } = tokensOfCard(tx.catalog, card, profile.hiddenNames);
-  const entry = { seekerId, verified, cardDigest: digest(JSON.stringify(card)), ...content };
-  if (!stored) return [{ ...entry, liftedAt: null }];
+function entryOf(
+  tx: Transaction,
+  { seekerId, entries }: ProfileToIndex,
+  verified: boolean,
+  { isEmpty, ...content }: ReadCard,
+): EntryToWrite {
+  const stored = entries.find((entry) => entry.verified === verified);
+  const entry = { seekerId, verified, ...content };
+  if (!stored) return { ...entry, liftedAt: null };
 
   const isEdit = stored.cardDigest !== null && stored.cardDigest !== entry.cardDigest;
   const mayLift = !isEmpty && (stored.liftedAt === null || shift(stored.liftedAt, DAY) <= tx.now());
-  return [isEdit && mayLift ? { ...entry, liftedAt: tx.now() } : { ...stored, ...entry }];
+  return isEdit && mayLift ? { ...entry, liftedAt: tx.now() } : { ...stored, ...entry };
 }
 
-export async function indexRows(tx: Transaction, rows: ProfileToIndex[]): Promise<void> {
-  const entries = rows.flatMap((profile) =>
-    [true, false].flatMap((verified) => entryOf(tx, profile, verified)),
+async function searchableEntries(tx: Transaction, rows: ProfileToIndex[]): Promise<EntryToWrite[]> {
+  const views = rows.flatMap((profile) => [true, false].map((verified) => ({ profile, verified })));
+  const cards = await readCards(
+    tx,
+    views.map(({ profile, verified }) => ({
+      card: found(presentSeeker('', { ...profile, ...STRANGER }, verified)),
+      hiddenNames: profile.hiddenNames,
+    })),
   );
-  if (entries.length > 0) await writeEntries(tx.db, entries);
+  return views.map(({ profile, verified }, at) => entryOf(tx, profile, verified, found(cards[at])));
+}
+
+/** A hidden profile keeps its place, so that hiding and showing it again gains nothing. */
+const emptiedEntries = ({ seekerId, entries }: ProfileToIndex): EntryToWrite[] =>
+  entries.map((stored) => ({ ...stored, seekerId, tokens: '', rankTokens: '', skills: [] }));
+
+async function entriesOf(tx: Transaction, rows: ProfileToIndex[]): Promise<EntryToWrite[]> {
+  const shown = rows.filter(({ searchable }) => searchable);
+  const emptied = rows.filter(({ searchable }) => !searchable).flatMap(emptiedEntries);
+  // Hiding never waits for the thread.
+  return shown.length > 0 ? [...emptied, ...(await searchableEntries(tx, shown))] : emptied;
 }
 
 /** The caller holds these profiles' locks. */
 export async function indexProfiles(tx: Transaction, ids: string[]): Promise<void> {
-  await indexRows(tx, await profilesToIndex(tx.db).execute({ ids }));
+  await writeEntries(tx.db, await entriesOf(tx, await profilesToIndex(tx.db).execute({ ids })));
+}
+
+export const isShown = ({ visible, suspended }: ProfileRow) => visible && !suspended;
+
+/** Indexes locked profiles as they are about to be stored. Their cards are read on the thread while `store` runs. */
+export async function indexWhile(tx: Transaction, rows: ProfileRow[], store: () => Promise<void>) {
+  if (rows.length === 0) return store();
+  const stored = await besideCards(tx.db).execute({ ids: rows.map(({ userId }) => userId) });
+  const besideOf = new Map(stored.map(({ beside }) => [beside.seekerId, beside]));
+  const entries = entriesOf(
+    tx,
+    rows.map((row) => ({ ...row, searchable: isShown(row), ...found(besideOf.get(row.userId)) })),
+  );
+  // Its failure is met below, so that no statement of `store` follows the rollback.
+  entries.catch(() => undefined);
+  await store();
+  await writeEntries(tx.db, await entries);
 }
 
 const BACKFILL_BATCH = 200;

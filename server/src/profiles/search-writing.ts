@@ -12,6 +12,7 @@ import {
 } from '../db/search';
 import { givenRows } from '../platform/database/json';
 import { param, prepared, type Db } from '../platform/database/queries';
+import { noteWritten } from './waiting-tokens';
 
 export interface EntryToWrite {
   seekerId: string;
@@ -21,8 +22,9 @@ export interface EntryToWrite {
   ordinal?: number;
   liftedAt: string | null;
   cardDigest: string | null;
-  tokens: string[];
-  rankTokens: string[];
+  /** These two are joined by spaces. */
+  tokens: string;
+  rankTokens: string;
   skills: { key: string; label: string }[];
 }
 
@@ -31,12 +33,14 @@ const LONGEST_KEY = sql.raw('200');
 
 const nextOf = ({ seqName }: PgSequence) => sql.raw(`nextval('${seqName}')`);
 
-const withSlice = sql`coalesce(${sliceToken(sql`place`)} || nullif(tokens, ''), '')`;
+const prefix = eraPrefix(sql`verified`, sql`its.era`);
+const prefixedTokens = sql`coalesce(replace(${sliceToken(sql`place`)}, ${ERA_MARK}, ${prefix})
+  || replace(' ' || nullif(tokens, ''), ' ', ' ' || ${prefix}), '')`;
 
 const upsertEntries = sql`
   insert into ${searchEntries} as stored (seeker_id, verified, era, ordinal, lifted_at, card_digest, rank_tokens, tokens)
   select "seekerId", verified, its.era, place, "liftedAt", "cardDigest", "rankTokens"::tsvector,
-    array_to_tsvector(string_to_array(replace(${withSlice}, ${ERA_MARK}, ${eraPrefix(sql`verified`, sql`its.era`)}), ' '))
+    array_to_tsvector(string_to_array(${prefixedTokens}, ' '))
   from (
     select *, coalesce(ordinal, case when verified then ${nextOf(verifiedOrdinals)} else ${nextOf(unverifiedOrdinals)} end) as place
     from json_to_recordset(${param('entries')}::text::json) as given ("seekerId" uuid, verified boolean, era int, ordinal bigint,
@@ -69,18 +73,14 @@ const writeStatement = prepared((db) =>
 );
 
 export async function writeEntries(db: Db, entries: EntryToWrite[]): Promise<void> {
+  if (entries.length === 0) return;
   await writeStatement(db).execute({
-    entries: JSON.stringify(
-      entries.map(({ tokens, rankTokens, skills: _, ...place }) => ({
-        ...place,
-        tokens: ['', ...tokens].join(` ${ERA_MARK}`),
-        rankTokens: rankTokens.join(' '),
-      })),
-    ),
+    entries: JSON.stringify(entries.map(({ skills: _, ...entry }) => entry)),
     skills: JSON.stringify(
       entries.flatMap(({ seekerId, verified, skills }) =>
         verified ? [] : skills.map((skill) => ({ seekerId, ...skill })),
       ),
     ),
   });
+  noteWritten(entries.length);
 }

@@ -8,18 +8,15 @@ import { CARD_FIELDS, mayFind } from '../disclosure/gate';
 import { employerOf } from '../disclosure/hidings';
 import { lockProfile, revoke } from '../disclosure/seekers';
 import type { Transaction } from '../platform/context';
-import { givenRows, jsonOf } from '../platform/database/json';
+import { givenRows } from '../platform/database/json';
 import { isInList, param, prepared } from '../platform/database/queries';
-import { found } from '../platform/errors';
 import { changed, rooms } from '../platform/realtime/announcements';
 import { hideFromEmployers } from './hiding';
-import { columnsToIndex, indexRows } from './search-entry';
+import { indexWhile, isShown } from './search-entry';
 
 export function differ<Row>(before: Row, after: NoInfer<Row>, fields: readonly (keyof Row)[]): boolean {
   return fields.some((field) => !isDeepStrictEqual(before[field], after[field]));
 }
-
-const isShown = ({ visible, suspended }: ProfileRow) => visible && !suspended;
 
 /** A company that has this seeker in a list drops or regains the card at once. One that they hide from hears nothing. */
 async function announceVisibility(tx: Transaction, userId: string): Promise<void> {
@@ -42,8 +39,7 @@ const writeProfiles = prepared((db) => {
     .update(profiles)
     .set(Object.fromEntries(values))
     .from(givenRows(param('rows'), { userId, ...editable }))
-    .where(eq(userId, sql`given."userId"`))
-    .returning({ written: jsonOf(columnsToIndex(db)) });
+    .where(eq(userId, sql`given."userId"`));
 });
 
 /** `before` is the profile's locked row. */
@@ -58,8 +54,7 @@ export function editOf<Row extends ProfileRow>(tx: Transaction, before: Row, cha
   return { before, after: { ...before, ...changes, updatedAt: tx.now() } };
 }
 
-/** Every change to a profile goes through here. */
-export async function updateProfiles(tx: Transaction, edits: Edit[]): Promise<void> {
+async function store(tx: Transaction, edits: Edit[], withNewCard: string[]): Promise<void> {
   // First, so that the company that this very edit hides from keeps the card from before it.
   await hideFromEmployers(
     tx,
@@ -67,18 +62,19 @@ export async function updateProfiles(tx: Transaction, edits: Edit[]): Promise<vo
       .filter(({ before, after }) => employerOf(before) !== employerOf(after))
       .map(({ after }) => ({ seekerId: after.userId, text: employerOf(after) })),
   );
+  const rows = JSON.stringify(edits.map(({ after }) => after));
+  await writeProfiles(tx.db).execute({ rows, withNewCard, now: tx.now() });
+}
+
+/** Every change to a profile goes through here. */
+export async function updateProfiles(tx: Transaction, edits: Edit[]): Promise<void> {
   const withNewCard = edits
     .filter(({ before, after }) => differ(before, after, CARD_FIELDS))
     .map(({ after }) => after.userId);
-  const rows = JSON.stringify(edits.map(({ after }) => after));
-  const results = await writeProfiles(tx.db).execute({ rows, withNewCard, now: tx.now() });
-  const writtenOf = new Map(results.map(({ written }) => [written.seekerId, written]));
-  await indexRows(
-    tx,
-    edits
-      .filter((edit) => withNewCard.includes(edit.after.userId) || comesOrGoes(edit))
-      .map(({ after }) => ({ ...after, ...found(writtenOf.get(after.userId)) })),
-  );
+  const toIndex = edits
+    .filter((edit) => withNewCard.includes(edit.after.userId) || comesOrGoes(edit))
+    .map(({ after }) => after);
+  await indexWhile(tx, toIndex, () => store(tx, edits, withNewCard));
   // A deletion must send a company just what a block does.
   for (const { after } of edits.filter(comesOrGoes))
     if (!after.deletionRequested) await announceVisibility(tx, after.userId);

@@ -3,15 +3,17 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MINUTE } from '@job-scouting/contract/time';
 import { sql } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
-import { ERA_SIZE, searchEntries } from '../db/search';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { ERA_SIZE, searchEntries, TOKEN_INDEXES } from '../db/search';
 import { PACKAGE_FILES } from '../package-files';
 import { readCatalog } from '../platform/config/catalog';
 import { transact } from '../platform/context';
 import { runBackfill } from '../platform/database/backfills';
 import { indexProfiles, searchIndexBackfill } from '../profiles/search-entry';
+import { noteWritten } from '../profiles/waiting-tokens';
 import { codesFound, codesOf, searchPath, skipOrdinals } from '../testing/searching';
-import { startTestServer } from '../testing/server';
+import { PROFILE, startTestServer } from '../testing/server';
+import { cardThreadOf } from '../vocabulary/card-thread';
 
 async function start(environment) {
   const server = await startTestServer({ environment: { RATE_LIMITS: 'off', ...environment } });
@@ -78,4 +80,52 @@ test('thin eras are merged, and a cursor from before goes on where it was', asyn
     { era: 15 },
   ]);
   expect(await codesFound(recruiter, { q: 'reliable', cursor })).toEqual(codesOf(...seekers.slice(2)));
+});
+
+test('new tokens leave the waiting list at the next run, but not during a rush of saves', async () => {
+  const { server, recruiter } = await start();
+  const indexPagesThatWait = async () =>
+    Number(
+      (
+        await server.db.execute(
+          sql`select gin_clean_pending_list(${TOKEN_INDEXES.verified}::regclass) as pages`,
+        )
+      ).rows[0].pages,
+    );
+  const seeker = await server.seeker({ skills: ['Zig'] });
+  const rush = async (intro) => {
+    await seeker.put('/me/profile', { ...PROFILE, skills: ['Zig'], intro });
+    noteWritten(1000);
+    await server.runJobs();
+  };
+
+  await rush('First');
+  expect(await indexPagesThatWait()).toBeGreaterThan(0);
+  await rush('Second');
+  await server.runJobs();
+  expect(await indexPagesThatWait()).toBe(0);
+  expect(await codesFound(recruiter, { q: 'second zig' })).toEqual(codesOf(seeker));
+});
+
+test('a save whose card cannot be read is refused whole, and hiding needs no reading', async () => {
+  const { server, recruiter } = await start();
+  const seeker = await server.seeker({ skills: ['Zig'] });
+  const reading = vi.spyOn(cardThreadOf(server.context), 'run').mockRejectedValue(new Error('Thread ended'));
+  onTestFinished(() => reading.mockRestore());
+
+  const failed = await seeker.call('PUT', '/me/profile', { ...PROFILE, skills: ['Elm'] });
+  expect(failed.status).toBe(500);
+  expect((await seeker.get('/me/profile')).skills).toEqual(['Zig']);
+  expect(await codesFound(recruiter, { skill: 'Zig' })).toEqual(codesOf(seeker));
+  await seeker.put('/me/profile', { ...PROFILE, visible: false });
+  expect(await codesFound(recruiter, {})).toEqual([]);
+});
+
+test('a katakana skill that the catalogue lacks is found in English, and suggested as it is written', async () => {
+  const { server, recruiter } = await start();
+  const seeker = await server.seeker({ skills: ['ドローンレーシング'] });
+  expect(await codesFound(recruiter, { skill: 'drone racing' })).toEqual(codesOf(seeker));
+  expect(await recruiter.get(`/skills?q=${encodeURIComponent('ドローン')}`)).toEqual({
+    items: ['ドローンレーシング'],
+  });
 });
