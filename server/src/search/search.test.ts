@@ -155,6 +155,8 @@ test('a recruiter is offered the pool’s skills, beginnings first, and a seeker
   expect(await suggested(seeker, 'Payment Card Industry'), 'too long to save').toEqual([]);
   expect(await suggested(seeker, 'hask')).toEqual(['Haskell']);
   expect((await suggested(seeker, 'py'))[0]).toBe('Python');
+  expect((await suggested(seeker, 'java')).slice(0, 2)).toEqual(['Java', 'JavaScript']);
+  expect((await suggested(seeker, 'sal'))[0]).toBe('Sales');
   expect((await suggested(seeker, 'かんごし'))[0]).toBe('看護師');
 });
 

@@ -13,24 +13,29 @@ const [CANDIDATES, OWNERS] = [sql.raw('20'), sql.raw('20')];
 const LAST_CHARACTER = '\u{10ffff}';
 
 /** How well a name completes what was typed. */
-const CLOSENESS = { whole: 5, firstWord: 4, beginning: 3, beginningOfOtherName: 2, middle: 1, none: 0 };
+const CLOSENESS = { whole: 4, beginning: 3, beginningOfOtherName: 2, middle: 1, none: 0 };
 
-function closenessOf({ name, spelling, words, skill }: Vocabulary['names'][number], typed: string): number {
+function closenessOf({ name, spelling, skill }: Vocabulary['names'][number], typed: string): number {
   if (spelling === typed) return CLOSENESS.whole;
   if (name !== skill.usualName)
     return spelling.startsWith(typed) ? CLOSENESS.beginningOfOtherName : CLOSENESS.none;
-  if (spelling.startsWith(typed)) return words[0] === typed ? CLOSENESS.firstWord : CLOSENESS.beginning;
+  if (spelling.startsWith(typed)) return CLOSENESS.beginning;
   const isInOneWord = typed.length > 1 && name.split(/[ -]/).some((word) => spellingOf(word).includes(typed));
   return isInOneWord ? CLOSENESS.middle : CLOSENESS.none;
 }
 
-/** The catalogue's skills that complete the text, the closest first, each by its closest name. */
+/** The catalogue's skills that complete the text, the closest and then the commonest first, each by its closest name. */
 function listedLike({ names }: Vocabulary, typed: string) {
   const alike = names
     .filter(({ spelling }) => spelling.includes(typed))
-    .map((entry) => ({ key: entry.skill.key, name: entry.name, closeness: closenessOf(entry, typed) }))
+    .map((entry) => ({
+      key: entry.skill.key,
+      name: entry.name,
+      place: entry.skill.place,
+      closeness: closenessOf(entry, typed),
+    }))
     .filter(({ closeness }) => closeness > CLOSENESS.none)
-    .sort((a, b) => b.closeness - a.closeness);
+    .sort((a, b) => b.closeness - a.closeness || a.place - b.place);
   const offered = new Set<string>();
   return alike.filter(({ key }) => !offered.has(key) && offered.add(key));
 }

@@ -53,7 +53,8 @@ function readingsOf(spelling: string, { atStart, further }: ReturnType<typeof di
     if (!KANA.test(spelling.charAt(from))) readAs(spelling.charAt(from), from + 1);
     else
       for (let to = Math.min(spelling.length, from + LONGEST_WORD); to > from; to--)
-        for (const word of words.get(spelling.slice(from, to)) ?? []) readAs(word, to);
+        if (fromEach[to]?.length)
+          for (const word of words.get(spelling.slice(from, to)) ?? []) readAs(word, to);
     fromEach[from] = readings.slice(0, MOST_READINGS);
   }
   return fromEach[0] ?? [];

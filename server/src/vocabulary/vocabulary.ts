@@ -14,6 +14,8 @@ export interface Skill {
   names: string[];
   spellings: string[];
   isTool: boolean;
+  /** Among the tools or among the subjects, where the commonest come first. */
+  place: number;
 }
 
 export interface Name {
@@ -48,12 +50,14 @@ function createVocabulary({ tools, subjects, makers, everydayWords, loanwords }:
   const names = [...tools, ...subjects].flatMap((group, index): Name[] => {
     const [usualName = ''] = group;
     const spellings = group.map(spellingOf);
+    const isTool = index < tools.length;
     const skill: Skill = {
       key: spellings[0] ?? '',
       usualName,
       names: group,
       spellings,
-      isTool: index < tools.length,
+      isTool,
+      place: isTool ? index : index - tools.length,
     };
     return group.map((name, at) => ({
       name,
