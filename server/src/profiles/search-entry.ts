@@ -91,7 +91,7 @@ const emptiedEntries = ({ seekerId, entries }: ProfileToIndex): EntryToWrite[] =
 async function entriesOf(tx: Transaction, rows: ProfileToIndex[]): Promise<EntryToWrite[]> {
   const shown = rows.filter(({ searchable }) => searchable);
   const emptied = rows.filter(({ searchable }) => !searchable).flatMap(emptiedEntries);
-  // Hiding never waits for the thread.
+  // Hiding works even if the thread has failed.
   return shown.length > 0 ? [...emptied, ...(await searchableEntries(tx, shown))] : emptied;
 }
 

@@ -1,15 +1,12 @@
 import { splitGrade } from './grades';
-import { pairsIn } from './short-tables';
+import { replacerOf } from './short-tables';
 
-const USUAL_WORDS = new Map(
-  pairsIn(
-    'いっきゅう:1級 にきゅう:2級 さんきゅう:3級 よんきゅう:4級 じゅん:準 いっしゅ:1種 にしゅ:2種 さんしゅ:3種',
-    'iii級:3級 ii級:2級 i級:1級 iii種:3種 ii種:2種 i種:1種',
-    'けんてい:検定 けいけん:経験 しかく:資格 めんきょ:免許 しけん:試験 げんご:言語 かいはつ:開発',
-    '技術検定:技士 技能検定:技能士 製作:制作 障がい:障害 障碍:障害 志向:指向 運転士:運転手',
-  ),
+const inUsualWords = replacerOf(
+  'いっきゅう:1級 にきゅう:2級 さんきゅう:3級 よんきゅう:4級 じゅん:準 いっしゅ:1種 にしゅ:2種 さんしゅ:3種',
+  'iii級:3級 ii級:2級 i級:1級 iii種:3種 ii種:2種 i種:1種',
+  'けんてい:検定 けいけん:経験 しかく:資格 めんきょ:免許 しけん:試験 げんご:言語 かいはつ:開発',
+  '技術検定:技士 技能検定:技能士 製作:制作 障がい:障害 障碍:障害 志向:指向 運転士:運転手',
 );
-const OTHER_WORD = new RegExp([...USUAL_WORDS.keys()].join('|'), 'g');
 
 const ENDINGS = [
   // Not 士, 師 or 者, which make a licence of a field, nor 補助 or 助手, which make another job.
@@ -24,7 +21,7 @@ const HOLDING =
 
 /** With kanji for the kana of a grade or filler, and then less one ending after another: 経理の仕事 is 経理. */
 export function usualJapaneseOf(spelling: string): string[] {
-  let usual = spelling.replace(OTHER_WORD, (word) => USUAL_WORDS.get(word) ?? word).replace(HOLDING, '');
+  let usual = inUsualWords(spelling).replace(HOLDING, '');
   const forms = [usual];
   while (forms.length <= MOST_ENDINGS && ENDING.test(usual)) forms.push((usual = usual.replace(ENDING, '')));
   return forms;

@@ -6,3 +6,10 @@ export const pairsIn = (...lines: string[]) =>
       const [key = '', value = ''] = pair.split(':');
       return [key, value];
     });
+
+/** Returns a function that replaces each key of such a table by its value, the earlier keys first. */
+export function replacerOf(...lines: string[]): (text: string) => string {
+  const table = new Map(pairsIn(...lines));
+  const anyKey = new RegExp([...table.keys()].join('|'), 'g');
+  return (text) => text.replace(anyKey, (key) => table.get(key) ?? key);
+}

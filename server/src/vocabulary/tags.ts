@@ -28,7 +28,7 @@ export function readTagAnew(vocabulary: Vocabulary, tag: string, cutNames?: Cutt
       ? skillsInTag(vocabulary, tag)
       : [vocabulary.lookUp(respell(spell(units)))?.usualName ?? []].flat();
   const skills = labels.map((label) => ({ label, key: vocabulary.writtenKeyOf(label) }));
-  const keys = labels.map(vocabulary.keyOf);
+  const keys = skills.map(({ key }) => vocabulary.keyOfWritten(key));
   // As one word too, so that "snowpipe" finds "Snow Pipe".
   const asOneWord = keys.flatMap((key) => {
     if (vocabulary.listed.has(key)) return TOKEN.mention(key);

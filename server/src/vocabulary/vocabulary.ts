@@ -146,15 +146,15 @@ function createVocabulary({ tools, subjects, makers, everydayWords, loanwords }:
     return inPlainForm(lookUp(bare) ? spelling : bare);
   }
 
+  const keyOfWritten = (key: string) => (listed.has(key) ? key : inPlainForm(japanese.plainFormOf(key)));
+
   /** Two labels are of the same skill when their keys are the same. */
-  function keyOf(label: string): string {
-    const key = writtenKeyOf(label);
-    return listed.has(key) ? key : inPlainForm(japanese.plainFormOf(key));
-  }
+  const keyOf = (label: string) => keyOfWritten(writtenKeyOf(label));
 
   return {
     ...listing,
     writtenKeyOf,
+    keyOfWritten,
     keyOf,
     startOfName: nameReader(listed, lookUpInProse),
     subjectWords: new Set(
